@@ -1,0 +1,58 @@
+import { oc } from '@orpc/contract';
+import { Cursor, Id, NullableText, Text } from './fields';
+import { Prefecture } from './prefectures';
+import { type } from './schema';
+
+export const MAX_GROUP_NAME_LENGTH = 200;
+export const MAX_MUNICIPALITY_LENGTH = 50;
+export const MAX_SEARCH_TEXT_LENGTH = 200;
+
+export const GROUPS_ERRORS = { DUPLICATE_GROUP: 409 } as const;
+
+export const GROUP_TYPES = ['junior_high', 'high', 'university', 'workplace', 'community', 'other'] as const;
+export const GroupType = type.enumerated(...GROUP_TYPES);
+export type GroupType = typeof GroupType.infer;
+
+export const GroupName = Text.to(`1 <= string <= ${MAX_GROUP_NAME_LENGTH}`);
+export const SearchText = Text.to(`string <= ${MAX_SEARCH_TEXT_LENGTH}`);
+
+export const GroupSummary = type({
+  id: Id,
+  name: 'string',
+  prefecture: Prefecture,
+  municipality: 'string | null',
+  type: GroupType,
+});
+export type GroupSummary = typeof GroupSummary.infer;
+
+export const Group = GroupSummary.merge({ kana: 'string | null', intro: 'string | null', schoolCode: 'string | null' });
+export type Group = typeof Group.infer;
+
+export const GroupInput = type({
+  name: GroupName,
+  kana: NullableText.to(`string <= ${MAX_GROUP_NAME_LENGTH} | null`),
+  prefecture: Prefecture,
+  municipality: NullableText.to(`string <= ${MAX_MUNICIPALITY_LENGTH} | null`),
+  type: GroupType,
+});
+export type GroupInput = typeof GroupInput.infer;
+
+export const GroupSearchInput = type({
+  'text?': SearchText,
+  'prefecture?': Prefecture,
+  'type?': GroupType,
+  'cursor?': Cursor,
+});
+export type GroupSearchInput = typeof GroupSearchInput.infer;
+
+export const groupsContract = {
+  search: oc
+    .route({ method: 'GET', path: '/public/groups' })
+    .input(GroupSearchInput)
+    .output(type({ items: GroupSummary.array(), nextCursor: 'string | null' })),
+  get: oc
+    .route({ method: 'GET', path: '/public/groups/{groupId}' })
+    .input(type({ groupId: Id }))
+    .output(Group),
+  create: oc.route({ method: 'POST', path: '/editor/groups' }).input(GroupInput).output(Group),
+};

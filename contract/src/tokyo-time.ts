@@ -1,0 +1,28 @@
+// Asia/Tokyo has had no daylight saving time since 1951.
+const TOKYO_OFFSET_MS = 9 * 60 * 60 * 1000;
+
+function formatTokyoIsoString(instant: Date): string {
+  return new Date(instant.getTime() + TOKYO_OFFSET_MS).toISOString();
+}
+
+/** Returns the date of `instant` in Asia/Tokyo, as YYYY-MM-DD. */
+export function getTokyoDate(instant: Date): string {
+  return formatTokyoIsoString(instant).slice(0, 10);
+}
+
+/** Returns the time of `instant` in Asia/Tokyo, as HH:MM. */
+export function getTokyoTime(instant: Date): string {
+  return formatTokyoIsoString(instant).slice(11, 16);
+}
+
+/** Returns the instant at which `date` (YYYY-MM-DD) starts in Asia/Tokyo. */
+export function getTokyoDayStart(date: string): Date {
+  return new Date(`${date}T00:00:00+09:00`);
+}
+
+/** Returns the school year (年度) of `date` (YYYY-MM-DD), which runs from April to March. */
+export function getSchoolYear(date: string): number {
+  const year = Number(date.slice(0, 4));
+  const month = Number(date.slice(5, 7));
+  return month >= 4 ? year : year - 1;
+}

@@ -1,0 +1,51 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+// Jest loads CommonJS, so packages that ship only ES modules must be transformed.
+const ES_MODULE_PACKAGES = ['@orpc', 'arktype', 'jose', 'json-schema-typed', 'p-map', 'rou3'];
+const REACT_NATIVE_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
+const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
+function defineAppProject(displayName, preset, testMatch) {
+  const { watchPlugins, ...projectOptions } = preset;
+  return {
+    ...projectOptions,
+    displayName,
+    testMatch,
+    testEnvironment: '<rootDir>/test/app/environment.cjs',
+    setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
+    // The server runs in the test process. It is Node code, which the phone's Babel preset must not rewrite.
+    transform: {
+      [`/(server|contract|node_modules/(${ES_MODULE_PACKAGES.join('|')}))/.+\\.m?[jt]s$`]: SWC_TRANSFORM,
+      ...preset.transform,
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${[...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')})`],
+  };
+}
+
+const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.tsx';
+
+export default {
+  globalSetup: '<rootDir>/test/server/global-setup.ts',
+  globalTeardown: '<rootDir>/test/server/global-teardown.ts',
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{contract,server,dev/server,test}/**/*.test.ts'],
+      transform: { '\\.m?[jt]s$': SWC_TRANSFORM },
+      transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+    },
+    defineAppProject('ios', iosPreset, [ACCEPTANCE_TESTS, '<rootDir>/app/src/**/*.test.{ts,tsx}']),
+    defineAppProject('android', androidPreset, [ACCEPTANCE_TESTS]),
+  ],
+};
