@@ -1,0 +1,56 @@
+import type { Plan } from '@wind-band/contract/account';
+import type { Logger } from 'pino';
+import type { Database } from './database/connection';
+import type { RateLimiter } from './http/rate-limiter';
+import type { Clock } from './ports/clock';
+import type { Mailer } from './ports/mailer';
+import type { PushSender } from './ports/push-sender';
+
+export interface ServerConfig {
+  databaseUrl: string;
+  host: string;
+  /** 0 selects a free port. */
+  port: number;
+  /** The origin under which users reach this server, without a trailing slash. */
+  publicUrl: string;
+  /** Signs session tokens and keys the hashes of emailed codes and rate limit keys. */
+  authSecret: string;
+  mediaDirectory: string;
+  /** The number of reverse proxies in front of the server that append to X-Forwarded-For. */
+  trustedProxyCount: number;
+  /** 0 disables the response cache. */
+  responseCacheTtlMs: number;
+}
+
+/** What an entry point passes to startServer: real adapters in production, stand-ins in development and tests. */
+export interface ServerDependencies {
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  pushSender: PushSender;
+}
+
+export interface ServerContext extends ServerDependencies {
+  config: ServerConfig;
+  database: Database;
+  rateLimiter: RateLimiter;
+}
+
+export interface RequestContext extends ServerContext {
+  /** The bearer token of the request, not yet verified. */
+  token: string | null;
+  clientAddress: string;
+}
+
+export interface AuthenticatedUser {
+  id: string;
+  sessionId: string;
+  isGuest: boolean;
+  isEditor: boolean;
+  plan: Plan;
+  planExpiresAt: string | null;
+}
+
+export interface UserContext extends ServerContext {
+  user: AuthenticatedUser;
+}

@@ -1,0 +1,53 @@
+import { CompetitionFields, type FieldChange, type PerformanceChange } from '@wind-band/contract/competitions';
+import {
+  hasSameGroups,
+  Outcome,
+  PERFORMANCE_FIELD_NAMES,
+  type PerformanceFields,
+  type PerformanceInput,
+} from '@wind-band/contract/performances';
+
+export type PerformanceRow = PerformanceInput & { id: string };
+type PerformanceVersion = NonNullable<PerformanceChange['after']>;
+
+const COMPETITION_FIELD_NAMES = CompetitionFields.props.map((property) => property.key);
+const OUTCOME_FIELD_NAMES = Outcome.props.map((property) => property.key);
+
+function hasDifference(
+  before: PerformanceVersion,
+  after: PerformanceVersion,
+  fields: (keyof PerformanceFields)[],
+): boolean {
+  return fields.some((field) => before[field] !== after[field]) || !hasSameGroups(before, after);
+}
+
+/** Lists the added and changed rows in the sequence of `rowsAfter`, then the removed rows. */
+export function listPerformanceChanges(rowsBefore: PerformanceRow[], rowsAfter: PerformanceRow[]): PerformanceChange[] {
+  const beforeById = new Map(rowsBefore.map((row) => [row.id, row]));
+  const afterById = new Map(rowsAfter.map((row) => [row.id, row]));
+
+  return [...new Set([...afterById.keys(), ...beforeById.keys()])]
+    .map((id) => ({ performanceId: id, before: beforeById.get(id) ?? null, after: afterById.get(id) ?? null }))
+    .filter(
+      ({ before, after }) => before === null || after === null || hasDifference(before, after, PERFORMANCE_FIELD_NAMES),
+    );
+}
+
+export function listFieldChanges(before: CompetitionFields | undefined, after: CompetitionFields): FieldChange[] {
+  return COMPETITION_FIELD_NAMES.map((field) => ({
+    field,
+    before: String(before?.[field] ?? ''),
+    after: String(after[field] ?? ''),
+  })).filter((change) => change.before !== change.after);
+}
+
+/** Followers are notified of a new row and of a changed award, advancement or group, but not of a spelling fix. */
+export function isNotifiedChange({ before, after }: PerformanceChange): boolean {
+  return after !== null && (before === null || hasDifference(before, after, OUTCOME_FIELD_NAMES));
+}
+
+/** A correction changes or removes an outcome that was published. Filling in a pending award is not one. */
+export function isCorrection({ before, after }: PerformanceChange): boolean {
+  if (before === null || before.award === 'pending') return false;
+  return after === null || hasDifference(before, after, OUTCOME_FIELD_NAMES);
+}

@@ -1,0 +1,47 @@
+import type { GroupResult } from '@wind-band/contract/competitions';
+import type { Page } from '@wind-band/contract/fields';
+import type { Expression, SelectQueryBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import type { Database } from '../../database/connection';
+import { buildPage, isBelowCursor, PAGE_QUERY_LIMIT } from '../../database/pagination';
+import type { DB } from '../../database/schema';
+import { PERFORMANCE_COLUMNS } from './performance-queries';
+
+/** Selects a group's published performances, newest first. */
+export function selectGroupResults(
+  database: Database,
+  groupId: string | Expression<string>,
+): SelectQueryBuilder<DB, 'performanceGroup' | 'performance' | 'competition', GroupResult> {
+  return database
+    .selectFrom('performanceGroup')
+    .innerJoin('performance', 'performance.id', 'performanceGroup.performanceId')
+    .innerJoin('competition', 'competition.id', 'performance.competitionId')
+    .select(PERFORMANCE_COLUMNS)
+    .select((builder) =>
+      jsonBuildObject({
+        id: builder.ref('competition.id'),
+        name: builder.ref('name'),
+        category: builder.ref('category'),
+        level: builder.ref('level'),
+        division: builder.ref('division'),
+        year: builder.ref('year'),
+        date: builder.ref('date'),
+      }).as('competition'),
+    )
+    .where('performanceGroup.groupId', '=', groupId)
+    .where('competition.status', '=', 'published')
+    .orderBy('date', 'desc')
+    .orderBy('level', 'desc')
+    .orderBy('performance.id', 'desc');
+}
+
+export async function listGroupResults(
+  database: Database,
+  { groupId, cursor }: { groupId: string; cursor?: string },
+): Promise<Page<GroupResult>> {
+  const rows = await selectGroupResults(database, groupId)
+    .where(isBelowCursor(['date', 'level', 'performance.id'], cursor))
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
+  return buildPage(rows, (row) => [row.competition.date, row.competition.level, row.id]);
+}

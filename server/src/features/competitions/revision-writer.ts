@@ -1,0 +1,99 @@
+import type { Competition, CompetitionSaveInput } from '@wind-band/contract/competitions';
+import { getSchoolYear } from '@wind-band/contract/tokyo-time';
+import type { Database } from '../../database/connection';
+import { enqueueJob } from '../../jobs/job';
+import { markGroupsActive } from '../groups/queries';
+import { isCorrection, isNotifiedChange, listFieldChanges } from './changes';
+import { findDivisionGroupType, normalizeDivision } from './division';
+import { resultPushJobs } from './jobs';
+import { findMostCommonGroupType, replacePerformances } from './performance-queries';
+import { getStoredCompetition, lockCompetition, upsertCompetition, type StoredCompetition } from './queries';
+import { getLastPublishedRows, planRevision, type RevisionPlan } from './revision-plan';
+import { insertRevision } from './revision-queries';
+
+export interface RevisionAuthor {
+  editorId: string;
+  savedAt: Date;
+}
+
+/** Stores `input` as the competition's next revision and, if it is published, enqueues the followers' push. */
+export async function writeRevision(
+  transaction: Database,
+  input: CompetitionSaveInput,
+  { editorId, savedAt }: RevisionAuthor,
+): Promise<Competition> {
+  const { competitionId, status } = input;
+  const revision = input.expectedRevision + 1;
+  const stored = await lockCompetition(transaction, competitionId);
+  const plan = planRevision(stored, input);
+
+  await writeCompetitionRow(transaction, { stored, input, plan, savedAt });
+  await replacePerformances(transaction, competitionId, plan.rows);
+  await insertRevision(transaction, {
+    competitionId,
+    revision,
+    status,
+    editorId,
+    createdAt: savedAt,
+    fieldChanges: listFieldChanges(stored, input),
+    performanceChanges: plan.savedChanges,
+  });
+  if (status === 'published')
+    await markGroupsActive(
+      transaction,
+      plan.rows.flatMap((row) => row.groupIds),
+    );
+
+  const notifiedChanges = plan.publishedChanges.filter(isNotifiedChange);
+  if (notifiedChanges.length > 0) {
+    await enqueueJob(transaction, resultPushJobs.fanOut, {
+      competitionId,
+      revision,
+      performanceIds: notifiedChanges.map((change) => change.performanceId),
+      correctedPerformanceIds: notifiedChanges.filter(isCorrection).map((change) => change.performanceId),
+    });
+  }
+  return getStoredCompetition(transaction, competitionId);
+}
+
+interface CompetitionWrite {
+  stored: StoredCompetition | undefined;
+  input: CompetitionSaveInput;
+  plan: RevisionPlan;
+  savedAt: Date;
+}
+
+async function writeCompetitionRow(
+  transaction: Database,
+  { stored, input, plan, savedAt }: CompetitionWrite,
+): Promise<void> {
+  const { rows, publishedChanges } = plan;
+  const groupIds = rows.flatMap((row) => row.groupIds);
+  const isFirstPublication = input.status === 'published' && getLastPublishedRows(stored) === null;
+  const hasNewResults = publishedChanges.some((change) => isNotifiedChange(change) && !isCorrection(change));
+
+  await upsertCompetition(transaction, {
+    id: input.competitionId,
+    name: input.name,
+    category: input.category,
+    level: input.level,
+    division: input.division,
+    normalizedDivision: normalizeDivision(input.division),
+    groupType:
+      findDivisionGroupType(input.division) ?? (await findMostCommonGroupType(transaction, groupIds)) ?? 'other',
+    date: input.date,
+    year: getSchoolYear(input.date),
+    venue: input.venue,
+    prefectures: [...new Set(input.prefectures)],
+    sourceNote: input.sourceNote,
+    sourceUrl: input.sourceUrl,
+    status: input.status,
+    revision: input.expectedRevision + 1,
+    performanceCount: rows.length,
+    isAwaitingResults: rows.length === 0 || rows.some((row) => row.award === 'pending'),
+    withdrawnPerformances: input.status === 'draft' ? getLastPublishedRows(stored) : null,
+    publishedAt: isFirstPublication || hasNewResults ? savedAt : (stored?.publishedAt ?? null),
+    correctedAt: publishedChanges.some(isCorrection) ? savedAt : (stored?.correctedAt ?? null),
+    updatedAt: savedAt,
+  });
+}

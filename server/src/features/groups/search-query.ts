@@ -1,0 +1,69 @@
+import type { Page } from '@wind-band/contract/fields';
+import type { GroupSearchInput, GroupSummary } from '@wind-band/contract/groups';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/connection';
+import { buildPage, isAboveCursor, PAGE_QUERY_LIMIT } from '../../database/pagination';
+import type { DB } from '../../database/schema';
+import { GROUP_SUMMARY_COLUMNS } from './queries';
+import { normalizeSearchText } from './search-text';
+
+type GroupQuery = SelectQueryBuilder<DB, 'bandGroup', GroupSummary & { isInactive: boolean }>;
+
+const IS_INACTIVE = sql<boolean>`(not has_activity)`;
+
+export async function searchGroups(database: Database, input: GroupSearchInput): Promise<Page<GroupSummary>> {
+  let query = database
+    .selectFrom('bandGroup')
+    .select([...GROUP_SUMMARY_COLUMNS, IS_INACTIVE.as('isInactive')])
+    .limit(PAGE_QUERY_LIMIT);
+  if (input.prefecture !== undefined) query = query.where('prefecture', '=', input.prefecture);
+  if (input.type !== undefined) query = query.where('type', '=', input.type);
+
+  if (!input.text) return listByName(query, input.cursor);
+  const searchText = normalizeSearchText(input.text);
+  return searchText === '' ? { items: [], nextCursor: null } : listByMatchRank(query, searchText, input.cursor);
+}
+
+async function listByName(query: GroupQuery, cursor: string | undefined): Promise<Page<GroupSummary>> {
+  const rows = await query
+    .where(isAboveCursor([IS_INACTIVE, 'name', 'id'], cursor))
+    .orderBy(IS_INACTIVE)
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+  return buildPage(rows, (row) => [row.isInactive, row.name, row.id]);
+}
+
+/** Ranks an equal alias first, then substrings, then subsequences (淀工 in 淀川工科高等学校). */
+async function listByMatchRank(
+  query: GroupQuery,
+  searchText: string,
+  cursor: string | undefined,
+): Promise<Page<GroupSummary>> {
+  // searchText has only letters and digits, so it needs no escaping in a pattern.
+  const substringPattern = `%${searchText}%`;
+  const subsequencePattern = `%${[...searchText].join('%')}%`;
+
+  const equalsAlias = sql`id = any(array(select group_id from group_alias where search_text = ${searchText}))`;
+  const isAliasSubstring = sql`id = any(array(select group_id from group_alias where search_text like ${substringPattern}))`;
+  // The @> condition is implied by the pattern; it lets PostgreSQL use the index band_group_search_characters.
+  const isSubsequence = sql`(
+    string_to_array(search_text, null) @> ${[...searchText]}::text[] and search_text like ${subsequencePattern}
+  )`;
+  const matchRank = sql<number>`case
+    when ${equalsAlias} then 0
+    when search_text like ${substringPattern} or ${isAliasSubstring} then 1
+    else 2
+  end`;
+
+  const rows = await query
+    .select(matchRank.as('matchRank'))
+    .where(sql<boolean>`(${isSubsequence} or ${isAliasSubstring})`)
+    .where(isAboveCursor([matchRank, IS_INACTIVE, 'name', 'id'], cursor))
+    .orderBy('matchRank')
+    .orderBy('isInactive')
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+  return buildPage(rows, (row) => [row.matchRank, row.isInactive, row.name, row.id]);
+}

@@ -1,0 +1,32 @@
+import { OpenAPIHandler } from '@orpc/openapi/fetch';
+import { API_PREFIX } from '@wind-band/contract/route';
+import type { RequestContext } from '../context';
+import { ApiError } from './api-error';
+import { apiRouter } from './api-router';
+import { toApiError } from './error-mapping';
+
+const apiHandler = new OpenAPIHandler<RequestContext>(apiRouter, {
+  clientInterceptors: [
+    (call) =>
+      call.next().catch((error: unknown) => {
+        throw toApiError(error, call.context.logger);
+      }),
+  ],
+  // oRPC reports a body or URL that it cannot decode as BAD_REQUEST, before clientInterceptors run.
+  customErrorResponseBodyEncoder: (error) =>
+    error.code === 'BAD_REQUEST' ? new ApiError('INVALID_INPUT', error.message).toJSON() : error.toJSON(),
+});
+
+export function createErrorResponse(error: ApiError): Response {
+  return Response.json(error.toJSON(), { status: error.status });
+}
+
+/** Answers a request for a route of the contract. */
+export async function handleApiRequest(request: Request, context: RequestContext): Promise<Response> {
+  const { response } = await apiHandler.handle(request, { prefix: API_PREFIX, context });
+  if (response === undefined)
+    return createErrorResponse(new ApiError('NOT_FOUND', 'no route matches the method and path'));
+
+  response.headers.set('cache-control', 'no-store');
+  return response;
+}
