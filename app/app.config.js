@@ -1,0 +1,3 @@
+const { createExpoConfig } = require('./expo-config');
+
+module.exports = createExpoConfig({ assetDirectory: './assets', applicationId: 'jp.windband.competition' });

@@ -1,0 +1,25 @@
+import { createORPCClient } from '@orpc/client';
+import { StandardOpenAPILink } from '@orpc/openapi-client/standard';
+import { apiContract, type ApiClient } from '@wind-band/contract/api';
+import { API_PREFIX } from '@wind-band/contract/route';
+import type { RequestSender } from './request-sender';
+
+export function createApiClient(serverUrl: string, sendRequest: RequestSender): ApiClient {
+  const link = new StandardOpenAPILink(
+    apiContract,
+    {
+      async call({ url, method, body }) {
+        const content =
+          body === undefined ? {} : { headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) };
+        const text = await sendRequest(url.pathname + url.search, { method, ...content });
+        return {
+          status: 200,
+          headers: {},
+          body: () => Promise.resolve<unknown>(text === '' ? undefined : JSON.parse(text)),
+        };
+      },
+    },
+    { url: serverUrl + API_PREFIX },
+  );
+  return createORPCClient(link);
+}

@@ -1,0 +1,63 @@
+import { useMutation } from '@tanstack/react-query';
+import { CODE_LIFETIME_MINUTES, CodeVerificationInput } from '@wind-band/contract/auth';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services-context';
+import { Button } from '../../ui/button';
+import { FormScreen } from '../../ui/form/form-screen';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { TextField } from '../../ui/form/text-field';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Text } from '../../ui/text';
+import { useCompleteSignIn } from './hooks';
+
+export function CodeVerificationScreen({ route }: ScreenProps<'CodeVerification'>): ReactNode {
+  const { challengeId, email } = route.params;
+  const { t } = useTranslation('auth');
+  const { api, dialogs } = useServices();
+  const completeSignIn = useCompleteSignIn();
+  const form = useSchemaForm(CodeVerificationInput, { challengeId, code: '' });
+  const verifyCode = useMutation(
+    api.auth.verifyCode.mutationOptions({
+      meta: { hasInlineError: true, invalidates: 'none' },
+      onSuccess: completeSignIn,
+    }),
+  );
+  const resendCode = useMutation(
+    api.auth.resendCode.mutationOptions({
+      meta: { invalidates: 'none' },
+      onSuccess: () => dialogs.showToast(t('codeResent')),
+    }),
+  );
+
+  return (
+    <FormScreen
+      title={t('enterCode')}
+      footer={
+        <SubmitButton
+          label={t('verify')}
+          error={verifyCode.error}
+          isPending={verifyCode.isPending}
+          onPress={form.handleSubmit((input) => verifyCode.mutate(input))}
+        />
+      }
+    >
+      <Text>{t('codeSent', { email, minutes: CODE_LIFETIME_MINUTES })}</Text>
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+      <Button
+        variant="plain"
+        label={t('resendCode')}
+        isPending={resendCode.isPending}
+        onPress={() => resendCode.mutate({ challengeId })}
+      />
+    </FormScreen>
+  );
+}

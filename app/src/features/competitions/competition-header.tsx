@@ -1,0 +1,60 @@
+import type { Competition } from '@wind-band/contract/competitions';
+import type { Performance } from '@wind-band/contract/performances';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails, useFormatters } from '../../i18n/use-formatters';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { RowContainer } from '../../ui/list-row';
+import { Masthead } from '../../ui/masthead';
+import { Notice } from '../../ui/notice';
+import { SectionHeader } from '../../ui/section-header';
+import { Text } from '../../ui/text';
+import { OutcomeBadges } from './outcome-badges';
+
+interface CompetitionHeaderProps {
+  competition: Competition;
+  followedPerformances: Performance[];
+  onPerformancePress: (performance: Performance) => void;
+}
+
+/** The competition's masthead, then the outcomes of the groups that the user follows. */
+export function CompetitionHeader({
+  competition,
+  followedPerformances,
+  onPerformancePress,
+}: CompetitionHeaderProps): ReactNode {
+  const { t } = useTranslation('competitions');
+  const { formatDate, formatTimestamp } = useFormatters();
+
+  return (
+    <>
+      <Masthead
+        overline={joinDetails([t(`categories.${competition.category}`), t(`levels.${competition.level}`)])}
+        title={competition.name}
+      >
+        <Text variant="strong" align="center">
+          {competition.division}
+        </Text>
+        <Text variant="caption" align="center">
+          {joinDetails([formatDate(competition.date), competition.venue])}
+        </Text>
+        {competition.correctedAt !== null && (
+          <Notice message={t('correctedAt', { time: formatTimestamp(competition.correctedAt) })} />
+        )}
+      </Masthead>
+      {followedPerformances.length > 0 && <SectionHeader title={t('followedGroups')} />}
+      {followedPerformances.map((performance) => (
+        <RowContainer key={performance.id} background="accentSurface" onPress={() => onPerformancePress(performance)}>
+          <Row testID="followed-performance" gap="sm">
+            <Icon name="star" color="accent" size={18} />
+            <Column flex={1}>
+              <Text variant="strong">{joinDetails([performance.groupName, performance.instrumentation])}</Text>
+            </Column>
+            <OutcomeBadges outcome={performance} />
+          </Row>
+        </RowContainer>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { useMutation } from '@tanstack/react-query';
+import { hasSource, type CompetitionStatus } from '@wind-band/contract/competitions';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../../api/errors';
+import { useStackNavigation } from '../../../navigation/types';
+import { useServices } from '../../../services-context';
+import { FormBody } from '../../../ui/form/form-screen';
+import { SubmitButton } from '../../../ui/form/submit-button';
+import { useFormDraft } from '../../../ui/form/use-form-draft';
+import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { Footer } from '../../../ui/screen';
+import { SegmentedTabs } from '../../../ui/segmented-tabs';
+import { CompetitionDetailFields } from './competition-detail-fields';
+import { CompetitionFormValues, toSaveInput } from './form-values';
+import { PerformanceListEditor } from './performance-list-editor';
+import { PublicationSheet } from './publication-sheet';
+import { DeleteDraftButton, WithdrawButton } from './removal-buttons';
+import { StaleRevisionActions } from './stale-revision-actions';
+
+interface CompetitionFormProps {
+  draftName: string;
+  initialValues: CompetitionFormValues;
+  /** Null for a competition that has not been saved. */
+  savedStatus: CompetitionStatus | null;
+}
+
+export function CompetitionForm({ draftName, initialValues, savedStatus }: CompetitionFormProps): ReactNode {
+  const { t } = useTranslation(['competitionEditor', 'common']);
+  const { api, dialogs } = useServices();
+  const navigation = useStackNavigation();
+  const [tab, setTab] = useState<'details' | 'rows'>(savedStatus === null ? 'details' : 'rows');
+  const form = useSchemaForm(CompetitionFormValues, initialValues);
+  const rowsField = useController({ control: form.control, name: 'performances' }).field;
+  const { discardDraft } = useFormDraft(draftName, form);
+
+  function closeForm(): void {
+    discardDraft();
+    navigation.goBack();
+  }
+
+  const previewPublication = useMutation(
+    api.competitions.previewPublication.mutationOptions({ meta: { hasInlineError: true, invalidates: 'none' } }),
+  );
+  const saveCompetition = useMutation(
+    api.competitions.save.mutationOptions({
+      meta: { hasInlineError: true },
+      onMutate: () => previewPublication.reset(),
+      onSuccess({ status }) {
+        dialogs.showToast(status === 'published' ? t('published') : t('common:saved'));
+        closeForm();
+      },
+    }),
+  );
+  const error = previewPublication.error ?? saveCompetition.error;
+
+  function clearErrors(): void {
+    previewPublication.reset();
+    saveCompetition.reset();
+  }
+
+  const showDetails = (): void => setTab('details');
+  const submitDraft = form.handleSubmit((values) => saveCompetition.mutate(toSaveInput(values, 'draft')), showDetails);
+  const submitForPreview = form.handleSubmit((values) => {
+    clearErrors();
+    if (hasSource(values)) return previewPublication.mutate(toSaveInput(values, 'published'));
+    form.setError('sourceNote', { message: t('errors.SOURCE_REQUIRED') }, { shouldFocus: true });
+    showDetails();
+  }, showDetails);
+
+  const footer = (
+    <>
+      <SubmitButton
+        label={t('review')}
+        error={error}
+        hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+        isPending={previewPublication.isPending || saveCompetition.isPending}
+        onPress={submitForPreview}
+        secondaryAction={savedStatus === 'published' ? undefined : { label: t('saveDraft'), onPress: submitDraft }}
+      />
+      {getErrorCode(error) === 'STALE_REVISION' && <StaleRevisionActions form={form} onRebased={clearErrors} />}
+    </>
+  );
+
+  return (
+    <>
+      <SegmentedTabs
+        value={tab}
+        onChange={setTab}
+        options={[
+          { value: 'details', label: t('detailsTab') },
+          { value: 'rows', label: t('rowsTab', { rowCount: rowsField.value.length }) },
+        ]}
+      />
+      {tab === 'details' ? (
+        <FormBody footer={footer}>
+          <CompetitionDetailFields control={form.control} />
+          {savedStatus === 'published' && <WithdrawButton reference={initialValues} onDone={closeForm} />}
+          {savedStatus === 'draft' && <DeleteDraftButton reference={initialValues} onDone={closeForm} />}
+        </FormBody>
+      ) : (
+        <>
+          <PerformanceListEditor
+            performances={rowsField.value}
+            prefectures={form.getValues('prefectures')}
+            onChange={rowsField.onChange}
+          />
+          <Footer>{footer}</Footer>
+        </>
+      )}
+      {previewPublication.isSuccess && (
+        <PublicationSheet
+          preview={previewPublication.data}
+          onConfirm={() => saveCompetition.mutate(previewPublication.variables)}
+          onClose={previewPublication.reset}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { PerformanceChange } from '@wind-band/contract/competitions';
+import { OUTCOME_LABELS } from '@wind-band/contract/outcome-labels';
+import { hasSameGroups, PERFORMANCE_FIELD_NAMES, type PerformanceFields } from '@wind-band/contract/performances';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../../i18n/use-formatters';
+import { Column, Row } from '../../../ui/layout';
+import { RowContainer } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import { OutcomeBadges } from '../outcome-badges';
+
+const KIND_COLORS = { added: 'success', changed: 'accent', removed: 'danger' } as const;
+
+function getChangeKind({ before, after }: PerformanceChange): keyof typeof KIND_COLORS {
+  if (before === null) return 'added';
+  return after === null ? 'removed' : 'changed';
+}
+
+/** One added, changed or removed row. A changed row lists each field as "old → new". */
+export function PerformanceChangeRow({ change }: { change: PerformanceChange }): ReactNode {
+  const { t } = useTranslation('competitionEditor');
+  const outcomeLabels = OUTCOME_LABELS[useLocale()];
+  const { before, after } = change;
+  const kind = getChangeKind(change);
+  const performance = after ?? before;
+  if (performance === null) return null;
+
+  function formatValue(row: PerformanceFields, field: keyof PerformanceFields): string {
+    if (field === 'award') return outcomeLabels[row.award];
+    return row[field] === true ? t('yes') : String(row[field] || t('none'));
+  }
+
+  return (
+    <RowContainer>
+      <Row gap="sm">
+        <Column flex={1}>
+          <Text variant="label" color={KIND_COLORS[kind]}>
+            {t(`changeKinds.${kind}`)}
+          </Text>
+          <Text variant="strong">{performance.groupName}</Text>
+        </Column>
+        <OutcomeBadges outcome={performance} />
+      </Row>
+      {before && after && !hasSameGroups(before, after) && <Text variant="caption">{t('groupsChanged')}</Text>}
+      {before &&
+        after &&
+        PERFORMANCE_FIELD_NAMES.filter((field) => before[field] !== after[field]).map((field) => (
+          <Text key={field} variant="caption">
+            {`${t(`rowFields.${field}`)}: ${formatValue(before, field)} → ${formatValue(after, field)}`}
+          </Text>
+        ))}
+    </RowContainer>
+  );
+}

@@ -1,0 +1,63 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { CompetitionRevision } from '@wind-band/contract/competitions';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CURSOR_PAGING, type PageCursor } from '../../../api/paging';
+import { joinDetails, useFormatters } from '../../../i18n/use-formatters';
+import type { ScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services-context';
+import { PagedList } from '../../../ui/list';
+import { RowContainer } from '../../../ui/list-row';
+import { Screen } from '../../../ui/screen';
+import { SectionHeader } from '../../../ui/section-header';
+import { EmptyState } from '../../../ui/states';
+import { Text } from '../../../ui/text';
+import { PerformanceChangeRow } from './performance-change-row';
+
+function RevisionEntry({ revision }: { revision: CompetitionRevision }): ReactNode {
+  const { t } = useTranslation('competitionEditor');
+  const { formatTimestamp } = useFormatters();
+
+  return (
+    <>
+      <SectionHeader
+        title={joinDetails([t('revision', { revision: revision.revision }), t(`statuses.${revision.status}`)])}
+      />
+      <RowContainer>
+        <Text>{joinDetails([revision.editorName ?? t('deletedEditor'), formatTimestamp(revision.createdAt)])}</Text>
+        {revision.fieldChanges.map(({ field, before, after }) => (
+          <Text key={field} variant="caption">
+            {`${t(`fields.${field}`)}: ${before || t('none')} → ${after || t('none')}`}
+          </Text>
+        ))}
+      </RowContainer>
+      {revision.performanceChanges.map((change) => (
+        <PerformanceChangeRow key={change.performanceId} change={change} />
+      ))}
+    </>
+  );
+}
+
+export function RevisionListScreen({ route }: ScreenProps<'RevisionList'>): ReactNode {
+  const { competitionId } = route.params;
+  const { t } = useTranslation('competitionEditor');
+  const { api } = useServices();
+  const revisionsQuery = useInfiniteQuery(
+    api.competitions.listRevisions.infiniteOptions({
+      ...CURSOR_PAGING,
+      input: (cursor: PageCursor) => ({ competitionId, cursor }),
+      staleTime: 0,
+    }),
+  );
+
+  return (
+    <Screen title={t('history')}>
+      <PagedList
+        query={revisionsQuery}
+        getKey={(revision) => String(revision.revision)}
+        renderItem={(revision) => <RevisionEntry revision={revision} />}
+        emptyState={<EmptyState icon="time-outline" title={t('emptyList')} />}
+      />
+    </Screen>
+  );
+}

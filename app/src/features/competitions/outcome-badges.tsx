@@ -1,0 +1,40 @@
+import { listOutcomeParts, type OutcomePart } from '@wind-band/contract/outcome-labels';
+import type { Outcome } from '@wind-band/contract/performances';
+import type { ReactNode } from 'react';
+import type { DimensionValue } from 'react-native';
+import { useLocale } from '../../i18n/use-formatters';
+import { Badge, type BadgeTone } from '../../ui/badge';
+import { Row } from '../../ui/layout';
+
+const BADGE_TONES: Record<OutcomePart['kind'], BadgeTone> = {
+  gold: 'gold',
+  silver: 'silver',
+  bronze: 'bronze',
+  none: 'neutral',
+  pending: 'neutral',
+  awardLabel: 'neutral',
+  representative: 'primary',
+  runnerUp: 'neutral',
+};
+
+/** The badges at the end of a row. They wrap at `maxWidth`. */
+export function OutcomeBadges({
+  outcome,
+  maxWidth = '45%',
+}: {
+  outcome: Outcome;
+  maxWidth?: DimensionValue;
+}): ReactNode {
+  return (
+    <Row wrap gap="xs" justify="flex-end" style={{ maxWidth }}>
+      {listOutcomeParts(outcome, useLocale()).map(({ kind, text }) => (
+        <Badge
+          key={kind}
+          tone={BADGE_TONES[kind]}
+          label={text}
+          icon={kind === 'representative' ? 'arrow-up' : undefined}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/types';
+import { List } from '../../ui/list';
+import { QueryContent } from '../../ui/query-content';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+import { useHasSession } from '../auth/hooks';
+import { FavoriteEntry } from './favorite-entry';
+import { useFavorites } from './hooks';
+
+export function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>): ReactNode {
+  const { t } = useTranslation('favorites');
+  const hasSession = useHasSession();
+  const favoritesQuery = useFavorites();
+  const emptyState = (
+    <EmptyState
+      icon="star-outline"
+      title={t('empty')}
+      message={t('emptyHint')}
+      action={{ label: t('findGroups'), icon: 'search', onPress: () => navigation.navigate('GroupSearch') }}
+    />
+  );
+
+  return (
+    <Screen title={t('title')}>
+      {hasSession ? (
+        <QueryContent query={favoritesQuery}>
+          {(favorites) => (
+            <List
+              items={favorites}
+              getKey={(favorite) => favorite.group.id}
+              renderItem={(favorite) => <FavoriteEntry favorite={favorite} />}
+              emptyState={emptyState}
+              onRefresh={() => favoritesQuery.refetch()}
+            />
+          )}
+        </QueryContent>
+      ) : (
+        emptyState
+      )}
+    </Screen>
+  );
+}

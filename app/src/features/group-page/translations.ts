@@ -1,0 +1,7 @@
+export const en = {
+  title: 'Group',
+};
+
+export const ja: typeof en = {
+  title: '団体',
+};

@@ -1,0 +1,77 @@
+import type { GroupSummary, GroupType } from '@wind-band/contract/groups';
+import type { Prefecture } from '@wind-band/contract/prefectures';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { ChipBar } from '../../ui/chip';
+import { FilterChip, PrefectureFilterChip } from '../../ui/filter-chip';
+import { PagedList } from '../../ui/list';
+import { ListRow } from '../../ui/list-row';
+import { Footer } from '../../ui/screen';
+import { SearchField } from '../../ui/search-field';
+import { Sheet } from '../../ui/sheet';
+import { EmptyState } from '../../ui/states';
+import { useIsEditor } from '../account/hooks';
+import { GroupCreationForm } from './group-creation-form';
+import { useDescribeGroup, useGroupSearch, useGroupTypeOptions } from './hooks';
+
+interface GroupPickerSheetProps {
+  initialText?: string;
+  initialPrefecture?: Prefecture;
+  onSelect: (group: GroupSummary) => void;
+  onClose: () => void;
+}
+
+/** Searches for a group and closes itself after a choice. An editor can also create the group in place. */
+export function GroupPickerSheet({
+  initialText = '',
+  initialPrefecture,
+  onSelect,
+  onClose,
+}: GroupPickerSheetProps): ReactNode {
+  const { t } = useTranslation('groups');
+  const describeGroup = useDescribeGroup();
+  const typeOptions = useGroupTypeOptions();
+  const isEditor = useIsEditor();
+  const [text, setText] = useState(initialText);
+  const [prefecture, setPrefecture] = useState(initialPrefecture);
+  const [type, setType] = useState<GroupType>();
+  const [isCreating, setIsCreating] = useState(false);
+  const groupsQuery = useGroupSearch({ text, prefecture, type });
+
+  function selectGroup(group: GroupSummary): void {
+    onClose();
+    onSelect(group);
+  }
+
+  if (isCreating) {
+    return (
+      <Sheet title={t('create')} height="full" onClose={() => setIsCreating(false)}>
+        <GroupCreationForm initialValues={{ name: text, prefecture, type }} onCreated={selectGroup} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet title={t('choose')} height="full" onClose={onClose}>
+      <SearchField label={t('search')} initialText={text} onSearch={setText} autoFocus />
+      <ChipBar>
+        <PrefectureFilterChip value={prefecture} onChange={setPrefecture} />
+        <FilterChip title={t('division')} options={typeOptions} value={type} onChange={setType} />
+      </ChipBar>
+      <PagedList
+        query={groupsQuery}
+        getKey={(group) => group.id}
+        renderItem={(group) => (
+          <ListRow title={group.name} subtitle={describeGroup(group)} onPress={() => selectGroup(group)} />
+        )}
+        emptyState={<EmptyState icon="search-outline" title={t('noMatch')} message={t('noMatchHint')} />}
+      />
+      {isEditor && (
+        <Footer>
+          <Button variant="secondary" icon="add" label={t('create')} onPress={() => setIsCreating(true)} />
+        </Footer>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { TITLE_FONT_FAMILY, useColors } from '../ui/theme';
+import { SCREENS } from './screens';
+import type { ScreenName } from './types';
+
+const Stack = createNativeStackNavigator();
+
+/** One tab's stack. It holds every screen, so that following a link never switches the tab. */
+export function TabStack({ firstScreen }: { firstScreen: ScreenName }): ReactNode {
+  const colors = useColors();
+
+  return (
+    <Stack.Navigator
+      initialRouteName={firstScreen}
+      screenOptions={{
+        title: '',
+        headerStyle: { backgroundColor: colors.header },
+        headerTintColor: colors.onHeader,
+        headerTitleStyle: { fontFamily: TITLE_FONT_FAMILY, fontSize: 18, fontWeight: '600' },
+        headerTitleAlign: 'center',
+        headerBackButtonDisplayMode: 'minimal',
+        headerShadowVisible: false,
+      }}
+    >
+      {Object.entries(SCREENS).map(([name, { component }]) => (
+        // ScreenRegistry has already matched each component with its name; Object.entries loses that pairing.
+        <Stack.Screen key={name} name={name} component={component as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}

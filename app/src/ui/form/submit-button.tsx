@@ -1,0 +1,48 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isOfflineAtom } from '../../api/state';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Button, type ButtonProps } from '../button';
+import { Column, Row } from '../layout';
+import { Notice } from '../notice';
+
+interface SubmitButtonProps extends ButtonProps {
+  /** The error of the mutation that the button starts. Give that mutation `meta.hasInlineError`. */
+  error: Error | null;
+  /** For a long form, where an invalid field can be out of view. */
+  hasFieldErrors?: boolean;
+  /** A second way to submit, shown on the left: save as draft, reject. */
+  secondaryAction?: ButtonProps;
+}
+
+/** Shows why the last submit failed. Offline, it is disabled with an explanation. */
+export function SubmitButton({
+  error,
+  hasFieldErrors = false,
+  secondaryAction,
+  ...button
+}: SubmitButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatError } = useFormatters();
+  const isOffline = useAtomValue(isOfflineAtom);
+  const isBlocked = isOffline || button.isPending === true || secondaryAction?.isPending === true;
+
+  return (
+    <Column gap="sm">
+      {isOffline && <Notice message={t('offlineSubmit')} />}
+      {!isOffline && error !== null && <Notice tone="danger" message={formatError(error)} />}
+      {hasFieldErrors && <Notice tone="danger" message={t('validation.summary')} />}
+      <Row gap="sm" align="stretch">
+        {secondaryAction && (
+          <Column flex={1}>
+            <Button variant="secondary" {...secondaryAction} isDisabled={isBlocked || secondaryAction.isDisabled} />
+          </Column>
+        )}
+        <Column flex={1}>
+          <Button {...button} isDisabled={isBlocked || button.isDisabled} />
+        </Column>
+      </Row>
+    </Column>
+  );
+}

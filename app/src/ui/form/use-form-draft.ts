@@ -1,0 +1,59 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useConfirmDiscard } from '../use-confirm';
+import { useDraftStorage } from './draft-storage';
+
+interface FormDraft {
+  /** Call after a successful submit, before leaving the screen. */
+  discardDraft: () => void;
+}
+
+/**
+ * Protects a screen's form: saves its input on every change, restores it after a killed process, and asks before
+ * the user leaves with unsaved changes. Never use it for a form that holds a password.
+ */
+export function useFormDraft<Values extends FieldValues, Output>(
+  draftName: string,
+  form: UseFormReturn<Values, unknown, Output>,
+): FormDraft {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const draftStorage = useDraftStorage<Values>(draftName);
+  const isDiscardedRef = useRef(false);
+  const { reset, subscribe } = form;
+
+  useEffect(() => {
+    const draft = draftStorage.read();
+    if (draft !== null) reset(draft, { keepDefaultValues: true });
+
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        if (!isDiscardedRef.current) draftStorage.write(values);
+      },
+    });
+  }, [draftStorage, reset, subscribe]);
+
+  function discardDraft(): void {
+    isDiscardedRef.current = true;
+    draftStorage.remove();
+  }
+
+  const { isDirty } = form.formState;
+  useEffect(
+    () => (isDirty ? undefined : navigation.addListener('beforeRemove', () => draftStorage.remove())),
+    [draftStorage, isDirty, navigation],
+  );
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isDiscardedRef.current) return navigation.dispatch(data.action);
+    void confirmDiscard().then((isConfirmed) => {
+      if (!isConfirmed) return;
+      discardDraft();
+      navigation.dispatch(data.action);
+    });
+  });
+
+  return { discardDraft };
+}

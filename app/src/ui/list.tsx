@@ -1,0 +1,95 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { PagedQuery } from '../api/paging';
+import { QueryContent } from './query-content';
+import { ErrorState } from './states';
+import { SPACING, useColors } from './theme';
+
+interface ListContentProps<Item> {
+  getKey: (item: Item, index: number) => string;
+  /** `previousItem` lets a row decide whether it starts a section. Rows are recycled, so they must hold no state. */
+  renderItem: (item: Item, position: { index: number; previousItem: Item | undefined }) => ReactElement;
+  header?: ReactElement;
+  emptyState?: ReactElement;
+}
+
+interface ListProps<Item>
+  extends ListContentProps<Item>, Pick<FlashListProps<Item>, 'stickyHeaderIndices' | 'getItemType' | 'onEndReached'> {
+  items: Item[];
+  footer?: ReactElement;
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A virtualized list. Never nest it in a ScrollView: pass the content above it as `header`. */
+export function List<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  emptyState,
+  onRefresh,
+  ...flashListProps
+}: ListProps<Item>): ReactNode {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshItems(): void {
+    setIsRefreshing(true);
+    void onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <FlashList
+      {...flashListProps}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => renderItem(item, { index, previousItem: items[index - 1] })}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh && refreshItems}
+      // The default would hold the old first row in place and hide a newly published one above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+/** A list that loads a cursor-paginated query, with its skeleton, error and empty states. */
+export function PagedList<Item>({
+  query,
+  emptyState,
+  ...props
+}: ListContentProps<Item> & { query: PagedQuery<Item> }): ReactNode {
+  const colors = useColors();
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  function renderFooter(): ReactElement | undefined {
+    if (query.isFetchingNextPage) return <ActivityIndicator color={colors.accent} style={styles.spinner} />;
+    return query.isFetchNextPageError ? <ErrorState error={query.error} onRetry={loadNextPage} /> : undefined;
+  }
+
+  return (
+    <List
+      {...props}
+      items={query.data?.pages.flatMap((page) => page.items) ?? []}
+      emptyState={<QueryContent query={query}>{() => emptyState}</QueryContent>}
+      footer={renderFooter()}
+      onRefresh={() => query.refetch()}
+      onEndReached={loadNextPage}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xl },
+  spinner: { padding: SPACING.lg },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Divider, Row } from './layout';
+import { Footer } from './screen';
+import { Text } from './text';
+import { SPACING, useColors } from './theme';
+
+interface SheetProps {
+  title: string;
+  /** Called for the close button, the backdrop and Android's back button. */
+  onClose: () => unknown;
+  /** `full` suits a list, which needs a fixed height. */
+  height?: 'content' | 'full';
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet({ title, onClose, height = 'content', footer, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const requestClose = (): void => void onClose();
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={requestClose}>
+      <Pressable
+        aria-hidden
+        onPress={requestClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}>
+        <Column
+          aria-modal
+          testID="sheet"
+          onAccessibilityEscape={requestClose}
+          background="surface"
+          flex={height === 'full' ? 1 : undefined}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <IconButton label={t('close')} icon="close" onPress={onClose} />
+          </Row>
+          <Divider />
+          {children}
+          {footer !== undefined && <Footer>{footer}</Footer>}
+        </Column>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** Padded, scrolling content of a sheet. */
+export function SheetBody({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: { flexShrink: 1, overflow: 'hidden', borderTopLeftRadius: 14, borderTopRightRadius: 14 },
+  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
+  body: { gap: SPACING.lg, padding: SPACING.lg },
+});
