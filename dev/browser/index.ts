@@ -1,0 +1,25 @@
+import { registerApp } from '@wind-band/app/src/register-app';
+import { browserDialogs } from './dialogs';
+import { browserLinks } from './links';
+import { browserNetwork } from './network';
+import { createBannerPush } from './push';
+import { browserSessionStorage, browserStorage } from './storage';
+
+// The stand-in server forwards API requests and adds the CORS headers that only a browser needs.
+const standInUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_STAND_IN_PORT}`;
+const locale = (new URLSearchParams(location.search).get('lang') ?? navigator.language).startsWith('ja') ? 'ja' : 'en';
+
+// Without this the browser draws kanji with Chinese glyph shapes.
+document.documentElement.lang = 'ja';
+
+registerApp({
+  serverUrl: standInUrl,
+  generateId: () => crypto.randomUUID(),
+  getLocale: () => locale,
+  dialogs: browserDialogs,
+  links: browserLinks,
+  network: browserNetwork,
+  push: createBannerPush(standInUrl),
+  sessionStorage: browserSessionStorage,
+  storage: browserStorage,
+});

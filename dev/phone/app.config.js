@@ -1,0 +1,3 @@
+const { createExpoConfig } = require('@wind-band/app/expo-config');
+
+module.exports = createExpoConfig({ assetDirectory: '../../app/assets', applicationId: 'jp.windband.competition.dev' });

@@ -1,0 +1,53 @@
+import path from 'node:path';
+import { createSmtpMailer } from '@wind-band/server/adapters/smtp-mailer';
+import { systemClock } from '@wind-band/server/adapters/system-clock';
+import { DEFAULT_RESPONSE_CACHE_TTL_MS } from '@wind-band/server/http/response-cache';
+import { createLogger } from '@wind-band/server/logger';
+import { startServer, type RunningServer } from '@wind-band/server/start-server';
+import { MailDev } from 'maildev';
+import { createFakePushSender } from './fake-push-sender';
+import { getDatabaseUrl } from './local-database';
+import type { DevelopmentPorts } from './ports';
+import { startStandInServer } from './stand-in-server';
+
+interface BackendOptions {
+  databaseName: string;
+  publicUrl: string;
+  ports: DevelopmentPorts;
+}
+
+/** Starts the real server with stand-ins for the hosted services, and the local mail inbox. */
+export async function startBackend({ databaseName, publicUrl, ports }: BackendOptions): Promise<RunningServer> {
+  const inbox = new MailDev({ ip: '127.0.0.1', webIp: '127.0.0.1', smtp: ports.smtp, web: ports.inbox, silent: true });
+  await inbox.start();
+
+  const dependencies = {
+    clock: systemClock,
+    logger: createLogger('warn'),
+    mailer: createSmtpMailer({ url: `smtp://127.0.0.1:${ports.smtp}?ignoreTLS=true`, from: 'no-reply@example.com' }),
+    pushSender: createFakePushSender(({ title, body, devices }) =>
+      console.log(`[push to ${devices.length} devices] ${title} | ${body.replaceAll('\n', ' | ')}`),
+    ),
+  };
+  const config = {
+    databaseUrl: getDatabaseUrl(databaseName),
+    host: '0.0.0.0',
+    port: ports.api,
+    publicUrl,
+    authSecret: 'development-only-secret',
+    mediaDirectory: path.resolve('.data', databaseName),
+    trustedProxyCount: 0,
+    responseCacheTtlMs: DEFAULT_RESPONSE_CACHE_TTL_MS,
+  };
+  const server = await startServer(config, dependencies);
+  const standInServer = await startStandInServer(ports, dependencies);
+
+  return {
+    ...server,
+    async stop() {
+      await standInServer.stop();
+      await server.stop();
+      await inbox.stop();
+    },
+  };
+}

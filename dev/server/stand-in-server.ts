@@ -1,0 +1,22 @@
+import { startHttpServer, type HttpServer } from '@wind-band/server/http/http-server';
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+import { proxy } from 'hono/proxy';
+import type { FakePushSender } from './fake-push-sender';
+import type { DevelopmentPorts } from './ports';
+
+interface StandIns {
+  pushSender: FakePushSender;
+}
+
+/** Connects the server's stand-ins with those in the app, and lets the browser preview call the API across origins. */
+export function startStandInServer(ports: DevelopmentPorts, { pushSender }: StandIns): Promise<HttpServer> {
+  const app = new Hono();
+  app.use(cors());
+  app.get('/pushes', (http) => http.json(pushSender.sentPushes));
+  app.all('*', (http) => {
+    const { pathname, search } = new URL(http.req.url);
+    return proxy(`http://127.0.0.1:${ports.api}${pathname}${search}`, { raw: http.req.raw, redirect: 'manual' });
+  });
+  return startHttpServer(app, { host: '0.0.0.0', port: ports.standIns });
+}

@@ -1,0 +1,7 @@
+import { ANYONE, EDITOR, type AccessTable } from './roles';
+
+export const groupsAccess: AccessTable = {
+  'GET /api/v1/public/groups': ANYONE,
+  'GET /api/v1/public/groups/{groupId}': ANYONE,
+  'POST /api/v1/editor/groups': EDITOR,
+};

@@ -1,0 +1,19 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+const NODE_GLOBAL_NAMES = [
+  'fetch',
+  'FormData',
+  'performance',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+  'URLSearchParams',
+];
+
+/** jest-expo replaces these globals with stubs. The server and the app's requests need Node's, which setup.ts restores. */
+module.exports = class AppEnvironment extends ReactNativeEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.global.nodeGlobals = Object.fromEntries(NODE_GLOBAL_NAMES.map((name) => [name, globalThis[name]]));
+  }
+};

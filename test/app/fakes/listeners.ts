@@ -1,0 +1,12 @@
+import { act } from '@testing-library/react-native';
+
+export function createListeners<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener: (value: Value) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (value: Value) => act(() => listeners.forEach((listener) => listener(value))),
+  };
+}

@@ -1,0 +1,18 @@
+import { apiContract } from '@wind-band/contract/api';
+import { API_PREFIX } from '@wind-band/contract/route';
+import { PLAIN_ROUTES } from '@wind-band/server/http/plain-routes';
+
+export function listContractProcedures() {
+  return Object.values(apiContract).flatMap((procedures) =>
+    Object.values(procedures).map((procedure) => procedure['~orpc']),
+  );
+}
+
+/** Lists every route of the server as "METHOD /path/{parameter}". */
+export function listRoutes(): string[] {
+  const contractRoutes = listContractProcedures().map(({ route }) => `${route.method} ${API_PREFIX}${route.path}`);
+  const plainRoutes = PLAIN_ROUTES.flatMap((router) => router.routes).map(
+    ({ method, path }) => `${method} ${path.replace(/:(\w+)/g, '{$1}')}`,
+  );
+  return [...new Set([...contractRoutes, ...plainRoutes, `GET ${API_PREFIX}/openapi.json`])];
+}
