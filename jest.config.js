@@ -2,7 +2,7 @@ import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
 // Jest loads CommonJS, so packages that ship only ES modules must be transformed.
-const ES_MODULE_PACKAGES = ['@orpc', 'arktype', 'jose', 'json-schema-typed', 'p-map', 'rou3'];
+const ES_MODULE_PACKAGES = ['@orpc', 'arktype', 'jose', 'json-schema-typed', 'p-map', 'rou3', 'unpdf'];
 const REACT_NATIVE_PACKAGES = [
   '@?expo',
   '@?react-native',

@@ -1,3 +1,5 @@
+const englishStrings = require('./assets/locales/en.json');
+
 const NAVY = '#14213D';
 
 /**
@@ -25,6 +27,18 @@ function createExpoConfig({ assetDirectory, applicationId }) {
       adaptiveIcon: { foregroundImage: `${assetDirectory}/emblem.png`, backgroundColor: NAVY },
     },
     plugins: [
+      [
+        'expo-camera',
+        {
+          cameraPermission: englishStrings.ios.NSCameraUsageDescription,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        { photosPermission: englishStrings.ios.NSPhotoLibraryUsageDescription, microphonePermission: false },
+      ],
       ['expo-localization', { supportedLocales: ['ja', 'en'] }],
       ['expo-notifications', { icon: `${assetDirectory}/notification-icon.png`, color: NAVY }],
       ['expo-secure-store', { faceIDPermission: false }],

@@ -1,8 +1,15 @@
 import { registerApp } from '@wind-band/app/src/register-app';
+import { createFakePurchases } from '../client/fake-purchases';
+import { createBrowserCamera } from './camera';
 import { browserDialogs } from './dialogs';
+import { createBrowserDocumentInput } from './document-input';
+import { createBrowserFileSharing } from './file-sharing';
+import { createBrowserImages } from './images';
 import { browserLinks } from './links';
 import { browserNetwork } from './network';
 import { createBannerPush } from './push';
+import { createBrowserRichTextEditor } from './rich-text-editor';
+import { createBrowserScanner } from './scanner';
 import { browserSessionStorage, browserStorage } from './storage';
 
 // The stand-in server forwards API requests and adds the CORS headers that only a browser needs.
@@ -22,4 +29,11 @@ registerApp({
   push: createBannerPush(standInUrl),
   sessionStorage: browserSessionStorage,
   storage: browserStorage,
+  purchases: createFakePurchases(standInUrl),
+  richTextEditor: createBrowserRichTextEditor(),
+  scanner: createBrowserScanner(),
+  fileSharing: createBrowserFileSharing(),
+  documentInput: createBrowserDocumentInput(),
+  images: createBrowserImages(),
+  camera: createBrowserCamera(),
 });

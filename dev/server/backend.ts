@@ -5,9 +5,12 @@ import { DEFAULT_RESPONSE_CACHE_TTL_MS } from '@wind-band/server/http/response-c
 import { createLogger } from '@wind-band/server/logger';
 import { startServer, type RunningServer } from '@wind-band/server/start-server';
 import { MailDev } from 'maildev';
+import { createFakeImageGenerator } from './fake-image-generator';
+import { createFakePaymentProvider } from './fake-payment-provider';
 import { createFakePushSender } from './fake-push-sender';
 import { getDatabaseUrl } from './local-database';
 import type { DevelopmentPorts } from './ports';
+import { SAMPLE_OPERATOR } from './sample-data/operator';
 import { startStandInServer } from './stand-in-server';
 
 interface BackendOptions {
@@ -23,6 +26,11 @@ export async function startBackend({ databaseName, publicUrl, ports }: BackendOp
 
   const dependencies = {
     clock: systemClock,
+    imageGenerator: createFakeImageGenerator(),
+    paymentProvider: createFakePaymentProvider({
+      clock: systemClock,
+      getServerUrl: () => `http://127.0.0.1:${ports.api}`,
+    }),
     logger: createLogger('warn'),
     mailer: createSmtpMailer({ url: `smtp://127.0.0.1:${ports.smtp}?ignoreTLS=true`, from: 'no-reply@example.com' }),
     pushSender: createFakePushSender(({ title, body, devices }) =>
@@ -37,6 +45,7 @@ export async function startBackend({ databaseName, publicUrl, ports }: BackendOp
     authSecret: 'development-only-secret',
     mediaDirectory: path.resolve('.data', databaseName),
     trustedProxyCount: 0,
+    operator: SAMPLE_OPERATOR,
     responseCacheTtlMs: DEFAULT_RESPONSE_CACHE_TTL_MS,
   };
   const server = await startServer(config, dependencies);

@@ -3,7 +3,9 @@ import type { Logger } from 'pino';
 import type { Database } from './database/connection';
 import type { RateLimiter } from './http/rate-limiter';
 import type { Clock } from './ports/clock';
+import type { ImageGenerator } from './ports/image-generator';
 import type { Mailer } from './ports/mailer';
+import type { PaymentProvider } from './ports/payment-provider';
 import type { PushSender } from './ports/push-sender';
 
 export interface ServerConfig {
@@ -20,6 +22,8 @@ export interface ServerConfig {
   trustedProxyCount: number;
   /** 0 disables the response cache. */
   responseCacheTtlMs: number;
+  /** Who runs this service, as shown in the terms, the privacy policy and the 特定商取引法 notice. */
+  operator: { name: string; representative: string; address: string; phone: string; email: string };
 }
 
 /** What an entry point passes to startServer: real adapters in production, stand-ins in development and tests. */
@@ -28,6 +32,10 @@ export interface ServerDependencies {
   logger: Logger;
   mailer: Mailer;
   pushSender: PushSender;
+  /** Null if the service is not configured. */
+  paymentProvider: PaymentProvider | null;
+  /** Null if the service is not configured. */
+  imageGenerator: ImageGenerator | null;
 }
 
 export interface ServerContext extends ServerDependencies {

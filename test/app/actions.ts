@@ -28,8 +28,8 @@ export async function typeText(label: string | RegExp, text: string): Promise<vo
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 }
 
-export async function setSwitch(name: string | RegExp, value: boolean): Promise<void> {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+export async function setSwitch(label: string | RegExp, value: boolean): Promise<void> {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
 }
 
 /** Sends the app to the background and brings it back, as a visit to Settings does. */

@@ -2,9 +2,16 @@ import { randomUUID } from 'node:crypto';
 import type { Locale } from '@wind-band/contract/fields';
 import type { TestUser } from '../factories/users';
 import type { TestServer } from '../server/test-server';
+import { createFakeCamera } from './fakes/camera';
+import { createFakeDocumentInput } from './fakes/document-input';
+import { createFakeFileSharing } from './fakes/file-sharing';
+import { createFakeImages } from './fakes/images';
 import { createListeners } from './fakes/listeners';
 import { createFakeNetwork } from './fakes/network';
+import { createFakePurchases } from './fakes/purchases';
 import { createFakePush } from './fakes/push';
+import { createFakeRichTextEditor } from './fakes/rich-text-editor';
+import { createFakeScanner } from './fakes/scanner';
 import { createMemorySessionStorage, createMemoryStorage } from './fakes/storage';
 
 export interface DeviceOptions {
@@ -20,6 +27,7 @@ export type TestDevice = ReturnType<typeof createDevice>;
 /** The app's dependencies as fakes. Their state outlives the app, as a phone's does. */
 export function createDevice(server: TestServer, { user, locale = 'en', linkPath }: DeviceOptions = {}) {
   const session = user && JSON.stringify({ token: user.token, userId: user.id, isGuest: user.email === null });
+  const network = createFakeNetwork();
   const urls = createListeners<string>();
 
   return {
@@ -35,9 +43,16 @@ export function createDevice(server: TestServer, { user, locale = 'en', linkPath
       subscribeToUrls: urls.subscribe,
       receiveUrl: urls.emit,
     },
-    network: createFakeNetwork(),
+    network,
     push: createFakePush(),
     sessionStorage: createMemorySessionStorage(session ?? null),
     storage: createMemoryStorage(),
+    purchases: createFakePurchases(server),
+    richTextEditor: createFakeRichTextEditor(),
+    scanner: createFakeScanner(),
+    fileSharing: createFakeFileSharing(network),
+    documentInput: createFakeDocumentInput(),
+    images: createFakeImages(network),
+    camera: createFakeCamera(),
   };
 }

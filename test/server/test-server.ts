@@ -6,8 +6,11 @@ import type { ServerConfig, ServerDependencies } from '@wind-band/server/context
 import { createLogger } from '@wind-band/server/logger';
 import { startServer } from '@wind-band/server/start-server';
 import { sql } from 'kysely';
+import { createFakeImageGenerator } from '../../dev/server/fake-image-generator';
+import { createFakePaymentProvider } from '../../dev/server/fake-payment-provider';
 import { createFakePushSender } from '../../dev/server/fake-push-sender';
 import { dropDatabase, getDatabaseUrl } from '../../dev/server/local-database';
+import { SAMPLE_OPERATOR } from '../../dev/server/sample-data/operator';
 import { createTestClient } from './api-client';
 import { startSmtpInbox } from './smtp-inbox';
 import { createTestDatabase, snapshotDatabase } from './test-database';
@@ -37,7 +40,13 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'wind-band-media-'));
   const inbox = await startSmtpInbox();
   const logEntries = [];
-  const standIns = { clock: createTestClock(), pushSender: createFakePushSender() };
+  const clock = createTestClock();
+  const standIns = {
+    clock,
+    imageGenerator: createFakeImageGenerator(),
+    paymentProvider: createFakePaymentProvider({ clock, getServerUrl: () => url }),
+    pushSender: createFakePushSender(),
+  };
 
   const config: ServerConfig = {
     databaseUrl: getDatabaseUrl(databaseName),
@@ -47,6 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     authSecret: 'test-only-secret',
     mediaDirectory,
     trustedProxyCount: 0,
+    operator: SAMPLE_OPERATOR,
     responseCacheTtlMs: 0,
     ...options.config,
   };
@@ -102,7 +112,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
       await restoreDatabase();
       await rm(mediaDirectory, { recursive: true });
       await mkdir(mediaDirectory);
-      standIns.clock.setTime(undefined);
+      clock.setTime(undefined);
+      standIns.imageGenerator.resetState();
+      standIns.paymentProvider.resetState();
       standIns.pushSender.failureKindsByToken.clear();
       for (const records of [standIns.pushSender.sentPushes, inbox.mails, logEntries]) records.length = 0;
     },

@@ -14,6 +14,7 @@ const Tabs = createBottomTabNavigator();
 const TABS = [
   { name: 'results', firstScreen: 'ResultsHome', icon: 'trophy' },
   { name: 'groups', firstScreen: 'GroupSearch', icon: 'people' },
+  { name: 'concerts', firstScreen: 'ConcertList', icon: 'musical-notes' },
   { name: 'favorites', firstScreen: 'Favorites', icon: 'star' },
   { name: 'myPage', firstScreen: 'MyPage', icon: 'person-circle' },
 ] as const;

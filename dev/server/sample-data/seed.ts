@@ -1,9 +1,20 @@
 import type { ServerContext } from '@wind-band/server/context';
 import { insertAccount, insertAccounts, SAMPLE_ACCOUNTS } from './accounts';
+import { insertArticles } from './articles';
+import { insertColumns } from './columns';
 import { insertCompetitions } from './competitions';
+import { insertConcerts } from './concerts';
+import { insertContributions } from './contributions';
 import { insertFavorites } from './favorites';
+import { insertGroupRepresentatives } from './group-representatives';
 import { insertGroups } from './groups';
+import { insertOrganizerConcert } from './organizer-concert';
+import { insertPlans } from './plans';
 import { createSample } from './sample';
+import { insertSchools } from './schools';
+import { insertSupportMessages } from './support-messages';
+import { insertSurveys } from './surveys';
+import { insertTickets } from './tickets';
 
 /** Runs `insertData` in one transaction, unless the database already has a user. */
 async function seedOnce(
@@ -26,5 +37,16 @@ export function seedSampleData(serverContext: ServerContext): Promise<void> {
     const sample = createSample(context, await insertAccounts(context.database), await insertGroups(context.database));
     await insertCompetitions(sample);
     await insertFavorites(sample);
+    await insertSchools(sample);
+    await insertGroupRepresentatives(sample);
+    await insertPlans(sample);
+    await insertConcerts(sample);
+    await insertContributions(sample);
+    await insertArticles(sample);
+    await insertColumns(sample);
+    await insertSupportMessages(sample);
+    await insertOrganizerConcert(sample);
+    await insertTickets(sample);
+    await insertSurveys(sample);
   });
 }

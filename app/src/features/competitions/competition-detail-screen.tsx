@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOfflineAtom } from '../../api/state';
 import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services-context';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { useIsEditor } from '../account/hooks';
@@ -13,6 +14,7 @@ export function CompetitionDetailScreen({ navigation, route }: ScreenProps<'Comp
   const { competitionId } = route.params;
   const minRevision = Number(route.params.revision) || undefined;
   const { t } = useTranslation(['competitions', 'common']);
+  const { links, serverUrl } = useServices();
   const isEditor = useIsEditor();
   const isOffline = useAtomValue(isOfflineAtom);
   const { data, error, refetch } = useCompetition(competitionId, minRevision);
@@ -24,6 +26,11 @@ export function CompetitionDetailScreen({ navigation, route }: ScreenProps<'Comp
     <Screen
       title={t('detailTitle')}
       actions={[
+        {
+          label: t('common:share'),
+          icon: 'share-outline',
+          onPress: () => links.shareText(`${serverUrl}/competitions/${competitionId}`),
+        },
         isEditor && {
           label: t('common:edit'),
           icon: 'create-outline',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
 import { List } from '../../ui/list';
+import { ListRow } from '../../ui/list-row';
 import { OptionSheet } from '../../ui/option-sheet';
 import { SectionHeader } from '../../ui/section-header';
 import { EmptyState } from '../../ui/states';
@@ -76,7 +77,16 @@ export function PerformanceList({ competition, onRefresh }: PerformanceListProps
           />
         }
         emptyState={<EmptyState icon="time-outline" title={t('awaitingResults')} message={t('awaitingResultsHint')} />}
-        footer={<CompetitionSource competition={competition} />}
+        footer={
+          <>
+            <CompetitionSource competition={competition} />
+            <ListRow
+              icon="create-outline"
+              title={t('contribute')}
+              onPress={() => navigation.navigate('ContributionForm', { competitionId: competition.id })}
+            />
+          </>
+        }
         onRefresh={onRefresh}
       />
       {jointPerformance !== null && (

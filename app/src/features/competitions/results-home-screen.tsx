@@ -30,7 +30,13 @@ export function ResultsHomeScreen({ navigation }: ScreenProps<'ResultsHome'>): R
   }
 
   return (
-    <Screen title={t('title')}>
+    <Screen
+      title={t('title')}
+      actions={[
+        { label: t('searchPieces'), icon: 'search', onPress: () => navigation.navigate('PieceSearch') },
+        { label: t('reportCompetition'), icon: 'add', onPress: () => navigation.navigate('ContributionForm', {}) },
+      ]}
+    >
       <CompetitionFilterBar filters={filters} onChange={setFilters} />
       <PagedList
         key={JSON.stringify(filters)}

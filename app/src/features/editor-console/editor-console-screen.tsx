@@ -9,11 +9,13 @@ import { Sheet } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
 import { useIsEditor } from '../account/hooks';
 import { GroupCreationForm } from '../groups/group-creation-form';
+import { GroupPickerSheet } from '../groups/group-picker-sheet';
 
 export function EditorConsoleScreen({ navigation }: ScreenProps<'EditorConsole'>): ReactNode {
   const { t } = useTranslation(['editorConsole', 'competitionEditor', 'errors', 'groups']);
   const isEditor = useIsEditor();
   const [isCreatingGroup, setIsCreatingGroup] = useState(false);
+  const [isPickingGroup, setIsPickingGroup] = useState(false);
 
   if (!isEditor) {
     return (
@@ -26,7 +28,18 @@ export function EditorConsoleScreen({ navigation }: ScreenProps<'EditorConsole'>
   return (
     <Screen title={t('title')}>
       <ScrollBody>
+        <SectionHeader title={t('review')} />
+        <ListRow
+          icon="file-tray-full-outline"
+          title={t('reviewQueue')}
+          onPress={() => navigation.navigate('ReviewQueue')}
+        />
         <SectionHeader title={t('results')} />
+        <ListRow
+          icon="clipboard-outline"
+          title={t('importSheet')}
+          onPress={() => navigation.navigate('ResultImport', {})}
+        />
         <ListRow
           icon="add-circle-outline"
           title={t('competitionEditor:create')}
@@ -39,7 +52,33 @@ export function EditorConsoleScreen({ navigation }: ScreenProps<'EditorConsole'>
         />
         <SectionHeader title={t('groups')} />
         <ListRow icon="people-outline" title={t('groups:create')} onPress={() => setIsCreatingGroup(true)} />
+        <ListRow icon="git-merge-outline" title={t('editGroup')} onPress={() => setIsPickingGroup(true)} />
+        <ListRow
+          icon="id-card-outline"
+          title={t('representatives')}
+          onPress={() => navigation.navigate('RepresentativeList')}
+        />
+        <SectionHeader title={t('publishing')} />
+        <ListRow
+          icon="musical-notes-outline"
+          title={t('concerts')}
+          onPress={() => navigation.navigate('EditorConcertList')}
+        />
+        <ListRow icon="book-outline" title={t('columns')} onPress={() => navigation.navigate('EditorColumnList')} />
+        <SectionHeader title={t('moderation')} />
+        <ListRow
+          icon="chatbubbles-outline"
+          title={t('moderatedContent')}
+          onPress={() => navigation.navigate('ModeratedContent')}
+        />
+        <ListRow icon="funnel-outline" title={t('wordLists')} onPress={() => navigation.navigate('WordLists')} />
       </ScrollBody>
+      {isPickingGroup && (
+        <GroupPickerSheet
+          onSelect={(group) => navigation.navigate('GroupEdit', { groupId: group.id })}
+          onClose={() => setIsPickingGroup(false)}
+        />
+      )}
       {isCreatingGroup && (
         <Sheet title={t('groups:create')} height="full" onClose={() => setIsCreatingGroup(false)}>
           <GroupCreationForm onCreated={() => setIsCreatingGroup(false)} />

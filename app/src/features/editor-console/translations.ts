@@ -1,11 +1,33 @@
 export const en = {
   title: 'Editor console',
+  review: 'Review',
+  reviewQueue: 'Review queue',
   results: 'Results',
+  importSheet: 'Import a result sheet',
   groups: 'Groups',
+  editGroup: 'Rename or merge a group',
+  representatives: 'Representatives',
+  publishing: 'Concerts and columns',
+  concerts: 'Manage concerts',
+  columns: 'Write columns and announcements',
+  moderation: 'Moderation',
+  moderatedContent: 'Messages and articles',
+  wordLists: 'Word lists',
 };
 
 export const ja: typeof en = {
   title: '編集者メニュー',
+  review: '審査',
+  reviewQueue: '確認待ち',
   results: '大会結果',
+  importSheet: '結果表を取り込む',
   groups: '団体',
+  editGroup: '団体の名称変更・統合',
+  representatives: '団体の代表者',
+  publishing: '演奏会・コラム',
+  concerts: '演奏会の管理',
+  columns: 'コラム・お知らせの管理',
+  moderation: '投稿の管理',
+  moderatedContent: 'メッセージと記事',
+  wordLists: 'NGワード・許可ワード',
 };

@@ -4,9 +4,11 @@ import { GroupSearchScreen } from './group-search-screen';
 declare global {
   interface ScreenParameters {
     GroupSearch: undefined;
+    GroupEdit: { groupId: string };
   }
 }
 
 export const groupsScreens = {
   GroupSearch: { component: GroupSearchScreen },
+  GroupEdit: { component: () => null },
 } satisfies Partial<ScreenRegistry>;

@@ -1,0 +1,5 @@
+import type { Camera } from '../ports/camera';
+
+export function createNativeCamera(): Camera {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentInput } from '../ports/document-input';
+
+export function createNativeDocumentInput(): DocumentInput {
+  return {};
+}

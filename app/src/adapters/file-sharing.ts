@@ -1,0 +1,5 @@
+import type { FileSharing } from '../ports/file-sharing';
+
+export function createNativeFileSharing(): FileSharing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Images } from '../ports/images';
+
+export function createNativeImages(): Images {
+  return {};
+}

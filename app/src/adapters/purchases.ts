@@ -1,0 +1,5 @@
+import type { Purchases } from '../ports/purchases';
+
+export function createNativePurchases(): Purchases {
+  return {};
+}

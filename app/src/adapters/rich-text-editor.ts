@@ -1,0 +1,5 @@
+import type { RichTextEditor } from '../ports/rich-text-editor';
+
+export function createNativeRichTextEditor(): RichTextEditor {
+  return {};
+}

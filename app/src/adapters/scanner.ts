@@ -1,0 +1,5 @@
+import type { Scanner } from '../ports/scanner';
+
+export function createNativeScanner(): Scanner {
+  return {};
+}

@@ -1,0 +1,7 @@
+export const en = {
+  errors: {},
+};
+
+export const ja: typeof en = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ConcertOrganizerSection(props: { concertId: string }): ReactNode {
+  return null;
+}

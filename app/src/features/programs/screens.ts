@@ -1,0 +1,3 @@
+import type { ScreenRegistry } from '../../navigation/types';
+
+export const programsScreens = {} satisfies Partial<ScreenRegistry>;

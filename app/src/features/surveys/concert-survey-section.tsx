@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ConcertSurveySection(props: { concertId: string }): ReactNode {
+  return null;
+}

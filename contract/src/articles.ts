@@ -1,0 +1,3 @@
+export const ARTICLES_ERRORS = {} as const;
+
+export const articlesContract = {};

@@ -1,0 +1,3 @@
+export const COLUMNS_ERRORS = {} as const;
+
+export const columnsContract = {};

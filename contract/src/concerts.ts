@@ -1,0 +1,3 @@
+export const CONCERTS_ERRORS = {} as const;
+
+export const concertsContract = {};

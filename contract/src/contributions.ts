@@ -1,0 +1,3 @@
+export const CONTRIBUTIONS_ERRORS = {} as const;
+
+export const contributionsContract = {};

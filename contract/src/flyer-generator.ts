@@ -1,0 +1,3 @@
+export const FLYER_GENERATOR_ERRORS = {} as const;
+
+export const flyerGeneratorContract = {};

@@ -1,0 +1,3 @@
+export const GROUP_REPRESENTATIVES_ERRORS = {} as const;
+
+export const groupRepresentativesContract = {};

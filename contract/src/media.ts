@@ -1,0 +1,3 @@
+export const MEDIA_ERRORS = {} as const;
+
+export const mediaContract = {};

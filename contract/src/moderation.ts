@@ -1,0 +1,3 @@
+export const MODERATION_ERRORS = {} as const;
+
+export const moderationContract = {};

@@ -1,0 +1,3 @@
+export const ORGANIZERS_ERRORS = {} as const;
+
+export const organizersContract = {};

@@ -1,0 +1,3 @@
+export const PIECES_ERRORS = {} as const;
+
+export const piecesContract = {};

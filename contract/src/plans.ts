@@ -1,0 +1,3 @@
+export const PLANS_ERRORS = {} as const;
+
+export const plansContract = {};

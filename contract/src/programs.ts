@@ -1,0 +1,3 @@
+export const PROGRAMS_ERRORS = {} as const;
+
+export const programsContract = {};

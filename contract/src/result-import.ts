@@ -1,0 +1,3 @@
+export const RESULT_IMPORT_ERRORS = {} as const;
+
+export const resultImportContract = {};

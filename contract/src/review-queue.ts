@@ -1,0 +1,3 @@
+export const REVIEW_QUEUE_ERRORS = {} as const;
+
+export const reviewQueueContract = {};

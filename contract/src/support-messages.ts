@@ -1,0 +1,3 @@
+export const SUPPORT_MESSAGES_ERRORS = {} as const;
+
+export const supportMessagesContract = {};

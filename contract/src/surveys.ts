@@ -1,0 +1,3 @@
+export const SURVEYS_ERRORS = {} as const;
+
+export const surveysContract = {};

@@ -1,0 +1,3 @@
+export const TICKETS_ERRORS = {} as const;
+
+export const ticketsContract = {};

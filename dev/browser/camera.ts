@@ -1,0 +1,5 @@
+import type { Camera } from '@wind-band/app/src/ports/camera';
+
+export function createBrowserCamera(): Camera {
+  return {};
+}

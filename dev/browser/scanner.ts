@@ -1,0 +1,5 @@
+import type { Scanner } from '@wind-band/app/src/ports/scanner';
+
+export function createBrowserScanner(): Scanner {
+  return {};
+}

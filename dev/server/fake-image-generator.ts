@@ -1,0 +1,7 @@
+export interface FakeImageGenerator {
+  resetState(): void;
+}
+
+export function createFakeImageGenerator(): FakeImageGenerator {
+  return { resetState() {} };
+}

@@ -1,0 +1,3 @@
+import type { Sample } from './sample';
+
+export async function insertArticles(sample: Sample): Promise<void> {}

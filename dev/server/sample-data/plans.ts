@@ -1,0 +1,3 @@
+import type { Sample } from './sample';
+
+export async function insertPlans(sample: Sample): Promise<void> {}

@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const previewResultsCommand = new Command('preview-results');

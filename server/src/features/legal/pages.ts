@@ -1,0 +1,3 @@
+import { createPageRoutes } from '../../web/page-routes';
+
+export const legalPages = createPageRoutes();

@@ -1,0 +1,4 @@
+import { Hono } from 'hono';
+import type { HttpEnvironment } from '../../http/request-context';
+
+export const resultImportPlainRoutes = new Hono<HttpEnvironment>();

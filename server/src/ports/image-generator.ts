@@ -1,0 +1,1 @@
+export type ImageGenerator = object;
