@@ -2,7 +2,17 @@ import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
 // Jest loads CommonJS, so packages that ship only ES modules must be transformed.
-const ES_MODULE_PACKAGES = ['@orpc', 'arktype', 'jose', 'json-schema-typed', 'p-map', 'rou3', 'unpdf'];
+const ES_MODULE_PACKAGES = [
+  '@orpc',
+  'arktype',
+  'jose',
+  'json-schema-typed',
+  'p-limit',
+  'p-map',
+  'rou3',
+  'unpdf',
+  'yocto-queue',
+];
 const REACT_NATIVE_PACKAGES = [
   '@?expo',
   '@?react-native',
@@ -23,7 +33,7 @@ function defineAppProject(displayName, preset, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
     // The server runs in the test process. It is Node code, which the phone's Babel preset must not rewrite.
     transform: {
-      [`/(server|contract|node_modules/(${ES_MODULE_PACKAGES.join('|')}))/.+\\.m?[jt]s$`]: SWC_TRANSFORM,
+      [`/(server|contract|node_modules/(${ES_MODULE_PACKAGES.join('|')}))/.+\\.[cm]?[jt]s$`]: SWC_TRANSFORM,
       ...preset.transform,
     },
     transformIgnorePatterns: [`/node_modules/(?!${[...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')})`],
@@ -42,7 +52,7 @@ export default {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/{contract,server,dev/server,test}/**/*.test.ts'],
-      transform: { '\\.m?[jt]s$': SWC_TRANSFORM },
+      transform: { '\\.[cm]?[jt]s$': SWC_TRANSFORM },
       transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
     },
     defineAppProject('ios', iosPreset, [ACCEPTANCE_TESTS, '<rootDir>/app/src/**/*.test.{ts,tsx}']),

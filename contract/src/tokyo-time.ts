@@ -1,3 +1,5 @@
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
 // Asia/Tokyo has had no daylight saving time since 1951.
 const TOKYO_OFFSET_MS = 9 * 60 * 60 * 1000;
 
@@ -18,6 +20,11 @@ export function getTokyoTime(instant: Date): string {
 /** Returns the instant at which `date` (YYYY-MM-DD) starts in Asia/Tokyo. */
 export function getTokyoDayStart(date: string): Date {
   return new Date(`${date}T00:00:00+09:00`);
+}
+
+/** Returns the date `dayCount` days after `date`; both are YYYY-MM-DD. */
+export function addDays(date: string, dayCount: number): string {
+  return getTokyoDate(new Date(getTokyoDayStart(date).getTime() + dayCount * DAY_MS));
 }
 
 /** Returns the school year (年度) of `date` (YYYY-MM-DD), which runs from April to March. */

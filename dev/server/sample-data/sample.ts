@@ -1,10 +1,8 @@
 import type { Group } from '@wind-band/contract/groups';
-import { getTokyoDate } from '@wind-band/contract/tokyo-time';
+import { addDays, getTokyoDate } from '@wind-band/contract/tokyo-time';
 import type { ServerContext } from '@wind-band/server/context';
 import type { SampleRole } from './accounts';
 import { FEATURED_GROUP_NAME } from './groups';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** What each feature's sample data builds on. `database` is the one transaction in which all of it is inserted. */
 export interface Sample extends ServerContext {
@@ -21,6 +19,6 @@ export function createSample(context: ServerContext, userIds: Sample['userIds'],
   if (featuredGroup === undefined) throw new Error(`groups has no group with name=${FEATURED_GROUP_NAME}`);
 
   const getDateFromToday = (dayCount: number): string =>
-    getTokyoDate(new Date(context.clock.getCurrentTime().getTime() + dayCount * DAY_MS));
+    addDays(getTokyoDate(context.clock.getCurrentTime()), dayCount);
   return { ...context, userIds, groups, featuredGroup, getDateFromToday };
 }

@@ -6,6 +6,7 @@ import { concertsJobs } from '../features/concerts/jobs';
 import { contributionsJobs } from '../features/contributions/jobs';
 import { groupRepresentativesJobs } from '../features/group-representatives/jobs';
 import { mediaJobs } from '../features/media/jobs';
+import { sendUserMailJob } from '../features/notifications/user-mail';
 import { organizersJobs } from '../features/organizers/jobs';
 import { plansJobs } from '../features/plans/jobs';
 import { supportMessagesJobs } from '../features/support-messages/jobs';
@@ -15,6 +16,7 @@ import { maintenanceJobs } from './maintenance';
 
 export const JOBS: (Job<unknown> | ScheduledJob)[] = [
   ...maintenanceJobs,
+  sendUserMailJob,
   ...authJobs,
   ...ticketsJobs,
   ...organizersJobs,

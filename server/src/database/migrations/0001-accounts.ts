@@ -54,6 +54,13 @@ create table email_challenge (
 );
 create index on email_challenge (email);
 
+create table pending_mail (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references app_user on delete cascade,
+  content jsonb not null
+);
+create index on pending_mail (user_id);
+
 -- The layout, including the column order, is that of rate-limiter-flexible.
 create table rate_limit (
   key varchar(255) primary key,
