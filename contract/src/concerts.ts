@@ -1,3 +1,127 @@
-export const CONCERTS_ERRORS = {} as const;
+import { oc } from '@orpc/contract';
+import { CalendarDate, Cursor, Id, NoContent, NullableText, Text, Timestamp } from './fields';
+import { GroupSummary, SearchText } from './groups';
+import { Image } from './media';
+import { Prefecture } from './prefectures';
+import { type } from './schema';
 
-export const concertsContract = {};
+export const MAX_CONCERT_TEXT_LENGTH = 200;
+export const MAX_ADMISSION_NOTE_LENGTH = 500;
+export const MAX_CONCERT_REJECTION_LENGTH = 500;
+export const MAX_DAILY_FLYER_COUNT = 30;
+
+export const CONCERTS_ERRORS = { CONCERT_ALREADY_REVIEWED: 409 } as const;
+
+export const CONCERT_TYPES = ['regular', 'festival', 'parade', 'other'] as const;
+export const ConcertType = type.enumerated(...CONCERT_TYPES);
+export type ConcertType = typeof ConcertType.infer;
+
+export const ConcertStatus = type("'submitted' | 'published' | 'rejected' | 'withdrawn'");
+export type ConcertStatus = typeof ConcertStatus.infer;
+
+/** A time in Asia/Tokyo, as HH:MM. */
+export const TimeOfDay = type(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+export const Concert = type({
+  id: Id,
+  group: GroupSummary.or('null'),
+  title: 'string',
+  type: ConcertType,
+  date: 'string',
+  startTime: 'string | null',
+  venue: 'string',
+  prefecture: Prefecture,
+  admissionNote: 'string',
+  flyer: Image.or('null'),
+  status: ConcertStatus,
+  hasOrganizer: 'boolean',
+});
+export type Concert = typeof Concert.infer;
+
+/** A concert as it was sent for review. A photographed flyer can lack every field but the image. */
+export const ConcertSubmission = Concert.merge({
+  date: 'string | null',
+  prefecture: Prefecture.or('null'),
+  submitterName: 'string | null',
+  createdAt: Timestamp,
+});
+export type ConcertSubmission = typeof ConcertSubmission.infer;
+
+export const ConcertFields = type({
+  groupId: Id.or('null'),
+  title: Text.to(`1 <= string <= ${MAX_CONCERT_TEXT_LENGTH}`),
+  type: ConcertType,
+  date: CalendarDate,
+  startTime: NullableText.to(TimeOfDay.or('null')),
+  venue: Text.to(`1 <= string <= ${MAX_CONCERT_TEXT_LENGTH}`),
+  prefecture: Prefecture,
+  admissionNote: Text.to(`string <= ${MAX_ADMISSION_NOTE_LENGTH}`),
+  flyerMediaId: Id.or('null'),
+});
+export type ConcertFields = typeof ConcertFields.infer;
+
+/** The client chooses `concertId` for a new concert, so that a retried request cannot create a second one. */
+export const ConcertSaveInput = ConcertFields.merge({ concertId: Id });
+export type ConcertSaveInput = typeof ConcertSaveInput.infer;
+
+/** What the photographer of a flyer may add. Every field can be empty. */
+export const FlyerFields = type({
+  title: Text.to(`string <= ${MAX_CONCERT_TEXT_LENGTH}`),
+  date: NullableText.to(CalendarDate.or('null')),
+  venue: Text.to(`string <= ${MAX_CONCERT_TEXT_LENGTH}`),
+});
+
+export const FlyerInput = FlyerFields.merge({ concertId: Id, flyerMediaId: Id });
+export type FlyerInput = typeof FlyerInput.infer;
+
+export const ConcertFilters = type({
+  /** The first date listed. The default is today. */
+  'startDate?': CalendarDate,
+  /** The last date listed. */
+  'endDate?': CalendarDate,
+  /** Words that must each occur in the venue, the title, the prefecture or the group's name. */
+  'text?': SearchText,
+  'prefecture?': Prefecture,
+  'type?': ConcertType,
+  'groupId?': Id,
+});
+export type ConcertFilters = typeof ConcertFilters.infer;
+
+export const ConcertListInput = ConcertFilters.merge({ 'cursor?': Cursor });
+export type ConcertListInput = typeof ConcertListInput.infer;
+
+export const EditorConcertListInput = type({
+  status: "'published' | 'withdrawn'",
+  'text?': SearchText,
+  'cursor?': Cursor,
+});
+export type EditorConcertListInput = typeof EditorConcertListInput.infer;
+
+export const DuplicateSearchInput = type({
+  concertId: Id,
+  date: CalendarDate,
+  title: SearchText,
+  venue: SearchText,
+  'groupId?': Id,
+});
+export type DuplicateSearchInput = typeof DuplicateSearchInput.infer;
+
+export const ConcertRejection = type({ reason: Text.to(`1 <= string <= ${MAX_CONCERT_REJECTION_LENGTH}`) });
+
+const ConcertReference = type({ concertId: Id });
+const ConcertPage = type({ items: Concert.array(), nextCursor: 'string | null' });
+
+/** Returns the path of a published concert's iCalendar file. */
+export function getConcertCalendarPath(concertId: string): string {
+  return `/concerts/${concertId}/calendar.ics`;
+}
+
+/** Returns a link that opens the venue in Google Maps: in its app where installed, otherwise on the web. */
+export function getVenueMapUrl({ venue, prefecture }: Pick<Concert, 'venue' | 'prefecture'>): string {
+  return `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(`${prefecture} ${venue}`)}`;
+}
+
+export const concertsContract = {
+  list: oc.route({ method: 'GET', path: '/public/concerts' }).input(ConcertListInput).output(ConcertPage),
+  get: oc.route({ method: 'GET', path: '/public/concerts/{concertId}' }).input(ConcertReference).output(Concert),
+};

@@ -1,3 +1,7 @@
-import type { AccessTable } from './roles';
+import { ANYONE, USER, type AccessTable } from './roles';
 
-export const mediaAccess: AccessTable = {};
+export const mediaAccess: AccessTable = {
+  'POST /api/v1/media': USER,
+  'GET /api/v1/media/{mediaId}/full.jpg': ANYONE,
+  'GET /api/v1/media/{mediaId}/thumbnail.jpg': ANYONE,
+};
