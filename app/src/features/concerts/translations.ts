@@ -1,7 +1,7 @@
 export const en = {
-  errors: {},
+  errors: { CONCERT_ALREADY_REVIEWED: 'Another editor has already reviewed this concert.' },
 };
 
 export const ja: typeof en = {
-  errors: {},
+  errors: { CONCERT_ALREADY_REVIEWED: 'この演奏会は、ほかの編集者がすでに確認しました。' },
 };

@@ -36,7 +36,7 @@ export async function deleteUnreferencedMedia(transaction: Database, createdBefo
   const candidates = await transaction
     .selectFrom('media')
     .select('id')
-    .where('createdAt', '<', createdBefore)
+    .where('createdAt', '<', createdBefore.toISOString())
     .where(isUnreferenced)
     .forUpdate()
     .skipLocked()
