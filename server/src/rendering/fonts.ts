@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import type { Font } from 'satori';
+
+const FONT_FACES = {
+  sans: { name: 'Noto Sans JP', weight: 400, file: 'noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf' },
+  sansBold: { name: 'Noto Sans JP', weight: 700, file: 'noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf' },
+} as const;
+
+type FontFaceName = keyof typeof FONT_FACES;
+
+async function readFont(faceName: FontFaceName): Promise<Font> {
+  const { file, ...face } = FONT_FACES[faceName];
+  const filePath = createRequire(path.resolve('package.json')).resolve(`@expo-google-fonts/${file}`);
+  return { ...face, data: await readFile(filePath) };
+}
+
+/**
+ * Returns a function that reads the fonts for satori on its first call, from the working directory's node_modules.
+ * Every call resolves with the same array, which is the key of satori's cache of parsed fonts.
+ */
+export function createFontLoader(faceNames: FontFaceName[]): () => Promise<Font[]> {
+  let fonts: Promise<Font[]> | undefined;
+  return () => (fonts ??= Promise.all(faceNames.map(readFont)));
+}
