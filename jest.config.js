@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   'json-schema-typed',
   'p-limit',
   'p-map',
+  'p-timeout',
   'rou3',
   'unpdf',
   'yocto-queue',

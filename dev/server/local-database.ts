@@ -1,7 +1,6 @@
 import { userInfo } from 'node:os';
-import { connectDatabase } from '@wind-band/server/database/connection';
 import { describeCommandError, getSystemErrorCode } from '@wind-band/server/database/connection-errors';
-import { migrateDatabase } from '@wind-band/server/database/migrate';
+import { migrateDatabaseAt } from '@wind-band/server/database/migrate';
 import { readEnvironment } from '@wind-band/server/environment';
 import { createLogger } from '@wind-band/server/logger';
 import pg from 'pg';
@@ -62,12 +61,5 @@ export async function dropDatabase(databaseName: string): Promise<void> {
 export async function prepareDatabase(databaseName: string): Promise<void> {
   const { rowCount } = await runMaintenanceStatement('select from pg_database where datname = $1', [databaseName]);
   if (rowCount === 0) await createDatabase(databaseName);
-
-  const logger = createLogger('silent');
-  const connection = connectDatabase(getDatabaseUrl(databaseName), logger);
-  try {
-    await migrateDatabase(connection, logger);
-  } finally {
-    await connection.pool.end();
-  }
+  await migrateDatabaseAt(getDatabaseUrl(databaseName), createLogger('silent'));
 }

@@ -60,12 +60,19 @@ export function List<Item>({
   );
 }
 
+interface PagedListProps<Item> extends ListContentProps<Item> {
+  query: PagedQuery<Item>;
+  /** Omits the items of a public list that this user should not see, such as those of a blocked author. */
+  filterItem?: (item: Item) => boolean;
+}
+
 /** A list that loads a cursor-paginated query, with its skeleton, error and empty states. */
 export function PagedList<Item>({
   query,
+  filterItem = () => true,
   emptyState,
   ...props
-}: ListContentProps<Item> & { query: PagedQuery<Item> }): ReactNode {
+}: PagedListProps<Item>): ReactNode {
   const colors = useColors();
 
   function loadNextPage(): void {
@@ -80,7 +87,7 @@ export function PagedList<Item>({
   return (
     <List
       {...props}
-      items={query.data?.pages.flatMap((page) => page.items) ?? []}
+      items={query.data?.pages.flatMap((page) => page.items).filter(filterItem) ?? []}
       emptyState={<QueryContent query={query}>{() => emptyState}</QueryContent>}
       footer={renderFooter()}
       onRefresh={() => query.refetch()}

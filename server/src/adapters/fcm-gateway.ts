@@ -24,7 +24,7 @@ function buildPayload({ title, body, collapseId, type, targetId, revision }: Pus
       token,
       notification: { title, body },
       // expo-notifications reads a notification's data from the JSON string `data.body`.
-      data: { body: JSON.stringify({ type, targetId, revision }), tag: collapseId, channelId },
+      data: { body: JSON.stringify({ type, targetId, revision }), tag: collapseId },
       android: { priority: 'high', notification: { channel_id: channelId, tag: collapseId } },
     },
   });

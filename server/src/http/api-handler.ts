@@ -5,12 +5,20 @@ import { ApiError } from './api-error';
 import { apiRouter } from './api-router';
 import { toApiError } from './error-mapping';
 
-const apiHandler = new OpenAPIHandler<RequestContext>(apiRouter, {
+interface ApiContext extends RequestContext {
+  onMatch?: (procedureName: string) => void;
+}
+
+const apiHandler = new OpenAPIHandler<ApiContext>(apiRouter, {
   clientInterceptors: [
-    (call) =>
-      call.next().catch((error: unknown) => {
+    async (call) => {
+      call.context.onMatch?.(call.path.join('.'));
+      try {
+        return await call.next();
+      } catch (error) {
         throw toApiError(error, call.context.logger);
-      }),
+      }
+    },
   ],
   // oRPC reports a body or URL that it cannot decode as BAD_REQUEST, before clientInterceptors run.
   customErrorResponseBodyEncoder: (error) =>
@@ -22,7 +30,7 @@ export function createErrorResponse(error: ApiError): Response {
 }
 
 /** Answers a request for a route of the contract. */
-export async function handleApiRequest(request: Request, context: RequestContext): Promise<Response> {
+export async function handleApiRequest(request: Request, context: ApiContext): Promise<Response> {
   const { response } = await apiHandler.handle(request, { prefix: API_PREFIX, context });
   if (response === undefined)
     return createErrorResponse(new ApiError('NOT_FOUND', 'no route matches the method and path'));

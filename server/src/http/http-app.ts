@@ -8,6 +8,7 @@ import { toApiError } from './error-mapping';
 import { generateOpenApiDocument } from './openapi-document';
 import { PLAIN_ROUTES } from './plain-routes';
 import { provideRequestContext, type HttpEnvironment } from './request-context';
+import { logRequests } from './request-log';
 import { cacheResponses } from './response-cache';
 
 const OPENAPI_DOCUMENT_TTL_MS = 60 * 60 * 1000;
@@ -26,10 +27,10 @@ export function createHttpApp(context: ServerContext): Hono<HttpEnvironment> {
     cacheResponses(OPENAPI_DOCUMENT_TTL_MS, async () => Response.json(await generateOpenApiDocument())),
   );
 
-  app.use(provideRequestContext(context));
+  app.use(provideRequestContext(context), logRequests);
   for (const routes of PLAIN_ROUTES) app.route('/', routes);
   app.all(`${API_PREFIX}/*`, limitBodySize(MAX_JSON_BODY_BYTES), (http) =>
-    handleApiRequest(http.req.raw, http.var.context),
+    handleApiRequest(http.req.raw, { ...http.var.context, onMatch: (name) => http.set('procedureName', name) }),
   );
 
   app.notFound(() => createErrorResponse(new ApiError('NOT_FOUND', 'no route matches the method and path')));

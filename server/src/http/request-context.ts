@@ -5,7 +5,7 @@ import type { RequestContext, ServerContext } from '../context';
 /** The Hono environment of every plain route: `http.var.context` is the request's context. */
 export interface HttpEnvironment {
   Bindings: HttpBindings;
-  Variables: { context: RequestContext };
+  Variables: { context: RequestContext; procedureName?: string };
 }
 
 // A client can send X-Forwarded-For itself, so only the entries appended by trusted proxies count.

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 
+export const JOB_TIMEOUT_MS = 45_000;
 const MAX_ATTEMPT_COUNT = 10;
 
 /** A side effect that runs at least once. If `run` rejects, the job is retried with exponential backoff. */

@@ -1,0 +1,19 @@
+import { readFile } from 'node:fs/promises';
+import { build } from 'esbuild';
+
+/** Bundles the server and the admin command into `outputDirectory`. Returns the paths of the bundled source files. */
+export async function bundleServer(outputDirectory = 'server/dist'): Promise<string[]> {
+  const { dependencies } = JSON.parse(await readFile('server/package.json', 'utf8')) as { dependencies: object };
+  const { metafile } = await build({
+    entryPoints: ['server/src/main.ts', 'server/src/admin.ts'],
+    outdir: outputDirectory,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    charset: 'utf8',
+    external: Object.keys(dependencies).filter((name) => name !== '@wind-band/contract'),
+    metafile: true,
+  });
+  return Object.keys(metafile.inputs);
+}
