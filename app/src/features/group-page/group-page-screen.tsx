@@ -1,21 +1,38 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services-context';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
-import { GroupResultList } from '../competitions/group-result-list';
+import { useIsEditor } from '../account/hooks';
 import { useGroup } from '../groups/hooks';
-import { GroupMasthead } from './group-masthead';
+import { GroupTabs } from './group-tabs';
 
-export function GroupPageScreen({ route }: ScreenProps<'GroupPage'>): ReactNode {
-  const { t } = useTranslation('groupPage');
+export function GroupPageScreen({ navigation, route }: ScreenProps<'GroupPage'>): ReactNode {
+  const { t } = useTranslation(['groupPage', 'common']);
+  const { links, serverUrl } = useServices();
+  const isEditor = useIsEditor();
   const groupQuery = useGroup(route.params.groupId);
+  // After a merge, the id in the route resolves to a group with another id.
+  const groupId = groupQuery.data?.id ?? route.params.groupId;
 
   return (
-    <Screen title={t('title')}>
-      <QueryContent query={groupQuery}>
-        {(group) => <GroupResultList group={group} header={<GroupMasthead group={group} />} />}
-      </QueryContent>
+    <Screen
+      title={t('title')}
+      actions={[
+        {
+          label: t('common:share'),
+          icon: 'share-outline',
+          onPress: () => links.shareText(`${serverUrl}/groups/${groupId}`),
+        },
+        isEditor && {
+          label: t('common:edit'),
+          icon: 'create-outline',
+          onPress: () => navigation.navigate('GroupEdit', { groupId }),
+        },
+      ]}
+    >
+      <QueryContent query={groupQuery}>{(group) => <GroupTabs key={group.id} group={group} />}</QueryContent>
     </Screen>
   );
 }

@@ -1,0 +1,50 @@
+import { HalfWidthText } from '@wind-band/contract/fields';
+import { LinkUrl } from '@wind-band/contract/rich-text';
+import { type } from '@wind-band/contract/schema';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { TextField } from '../../ui/form/text-field';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Sheet, SheetBody } from '../../ui/sheet';
+
+const LinkInput = type({ url: HalfWidthText.to(LinkUrl) });
+
+interface LinkSheetProps {
+  url: string | undefined;
+  /** An empty `url` removes the link. */
+  onChange: (url: string) => void;
+  onClose: () => void;
+}
+
+export function LinkSheet({ url, onChange, onClose }: LinkSheetProps): ReactNode {
+  const { t } = useTranslation('richText');
+  const form = useSchemaForm(LinkInput, { url: url ?? '' });
+
+  function applyLink(newUrl: string): void {
+    onClose();
+    onChange(newUrl);
+  }
+
+  return (
+    <Sheet
+      title={t('link')}
+      onClose={onClose}
+      footer={<Button label={t('setLink')} onPress={form.handleSubmit((input) => applyLink(input.url))} />}
+    >
+      <SheetBody>
+        <TextField
+          control={form.control}
+          name="url"
+          label={t('linkUrl')}
+          hint={t('linkUrlHint')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+        />
+        {url !== undefined && <Button variant="destructive" label={t('removeLink')} onPress={() => applyLink('')} />}
+      </SheetBody>
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import { buildRichText } from '@wind-band/contract/rich-text';
+import { toJsonb } from '@wind-band/server/database/column-types';
+import type { Article } from '@wind-band/server/database/schema';
+import type { Insertable } from 'kysely';
+import type { TestServer } from '../server/test-server';
+
+type ArticleValues = Partial<Insertable<Article>> & { groupId: string; authorId: string; text?: string };
+
+/** Stores a published activity article whose body is `text`. */
+export function createArticle(server: TestServer, { text = '三日間の合宿を行いました。', ...values }: ArticleValues) {
+  return server.database
+    .insertInto('article')
+    .values({
+      kind: 'activity',
+      title: '夏合宿の報告',
+      body: toJsonb(buildRichText(text)),
+      excerpt: text,
+      status: 'published',
+      publishedAt: values.status === 'draft' ? null : server.clock.getCurrentTime(),
+      ...values,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
