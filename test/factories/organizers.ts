@@ -1,0 +1,12 @@
+import type { TestServer } from '../server/test-server';
+import { createConcert } from './concerts';
+import { createSubscriber } from './plans';
+
+export type TestOrganizer = Awaited<ReturnType<typeof createOrganizer>>;
+
+/** Creates a Concertmaster subscriber who organizes one concert, published by default. */
+export async function createOrganizer(server: TestServer, concertValues: Parameters<typeof createConcert>[1] = {}) {
+  const user = await createSubscriber(server, 'concertmaster');
+  const concert = await createConcert(server, { ...concertValues, organizerId: user.id });
+  return { ...user, concertId: concert.id };
+}
