@@ -1,0 +1,80 @@
+import type { Database } from '../../database/connection';
+import { recordAcceptance, recordRejection, type Review } from './decisions';
+import { insertContribution, lockContribution, updateContribution, type StoredContribution } from './queries';
+
+// A flyer contribution has the id of the concert that it submitted.
+
+/** The lock orders simultaneous acceptances for one concert, so that only the first earns points. */
+async function lockConcertTitle(transaction: Database, concertId: string): Promise<string> {
+  const { title } = await transaction
+    .selectFrom('concert')
+    .select('title')
+    .where('id', '=', concertId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return title;
+}
+
+async function lockPendingFlyer(transaction: Database, concertId: string): Promise<StoredContribution | undefined> {
+  const contribution = await lockContribution(transaction, concertId);
+  return contribution?.kind === 'flyer' && contribution.status === 'pending' ? contribution : undefined;
+}
+
+async function hasAcceptedFlyer(database: Database, concertId: string): Promise<boolean> {
+  const contribution = await database
+    .selectFrom('contribution')
+    .select('id')
+    .where('concertId', '=', concertId)
+    .where('status', '=', 'accepted')
+    .limit(1)
+    .executeTakeFirst();
+  return contribution !== undefined;
+}
+
+/** Call after inserting the submitted concert. A repeated call changes nothing. */
+export async function recordFlyerContribution(
+  transaction: Database,
+  { userId, concertId, submittedAt }: { userId: string; concertId: string; submittedAt: Date },
+): Promise<void> {
+  const title = await lockConcertTitle(transaction, concertId);
+  await insertContribution(transaction, {
+    id: concertId,
+    userId,
+    kind: 'flyer',
+    concertId,
+    title,
+    createdAt: submittedAt,
+  });
+}
+
+/**
+ * Accepts the flyer of `submittedConcertId`. `publishedConcertId` differs from it if the flyer shows a concert that is
+ * already listed. Returns false if the concert has no pending flyer contribution.
+ */
+export async function acceptFlyerContribution(
+  transaction: Database,
+  { submittedConcertId, publishedConcertId }: { submittedConcertId: string; publishedConcertId: string },
+  review: Review,
+): Promise<boolean> {
+  const contribution = await lockPendingFlyer(transaction, submittedConcertId);
+  if (contribution === undefined) return false;
+
+  const title = await lockConcertTitle(transaction, publishedConcertId);
+  const isDuplicate = await hasAcceptedFlyer(transaction, publishedConcertId);
+  await updateContribution(transaction, contribution.id, { concertId: publishedConcertId, title });
+  await recordAcceptance(transaction, { ...contribution, title }, { ...review, isDuplicate });
+  return true;
+}
+
+/** Returns false if the concert has no pending flyer contribution. */
+export async function rejectFlyerContribution(
+  transaction: Database,
+  { concertId, reason }: { concertId: string; reason: string },
+  review: Review,
+): Promise<boolean> {
+  const contribution = await lockPendingFlyer(transaction, concertId);
+  if (contribution === undefined) return false;
+
+  await recordRejection(transaction, contribution, { ...review, reason });
+  return true;
+}

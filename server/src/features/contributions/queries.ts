@@ -1,0 +1,44 @@
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Contribution } from '../../database/schema';
+
+export type StoredContribution = Selectable<Contribution>;
+
+/** Does nothing if the id exists, so a retried submission creates one contribution. */
+export async function insertContribution(database: Database, contribution: Insertable<Contribution>): Promise<void> {
+  await database
+    .insertInto('contribution')
+    .values(contribution)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+}
+
+export function lockContribution(
+  transaction: Database,
+  contributionId: string,
+): Promise<StoredContribution | undefined> {
+  return transaction
+    .selectFrom('contribution')
+    .selectAll()
+    .where('id', '=', contributionId)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export async function updateContribution(
+  database: Database,
+  contributionId: string,
+  values: Updateable<Contribution>,
+): Promise<void> {
+  await database.updateTable('contribution').set(values).where('id', '=', contributionId).execute();
+}
+
+/** Call before deleting a user. Only accepted contributions remain, without their note; the foreign key clears `userId`. */
+export async function anonymizeContributions(transaction: Database, userId: string): Promise<void> {
+  await transaction.deleteFrom('contribution').where('userId', '=', userId).where('status', '!=', 'accepted').execute();
+  await transaction
+    .updateTable('contribution')
+    .set({ note: '', sourceImageId: null })
+    .where('userId', '=', userId)
+    .execute();
+}
