@@ -1,3 +1,14 @@
-import type { AccessTable } from './roles';
+import { EDITOR, GUEST_OR_USER, type AccessTable } from './roles';
 
-export const moderationAccess: AccessTable = {};
+export const moderationAccess: AccessTable = {
+  'POST /api/v1/me/reports': GUEST_OR_USER,
+  'GET /api/v1/me/blocked-users': GUEST_OR_USER,
+  'PUT /api/v1/me/blocked-users/{userId}': GUEST_OR_USER,
+  'DELETE /api/v1/me/blocked-users/{userId}': GUEST_OR_USER,
+  'GET /api/v1/editor/reports/{reportId}': EDITOR,
+  'GET /api/v1/editor/moderated-content': EDITOR,
+  'PUT /api/v1/editor/moderated-content/{id}/status': EDITOR,
+  'GET /api/v1/editor/moderation-words': EDITOR,
+  'POST /api/v1/editor/moderation-words': EDITOR,
+  'DELETE /api/v1/editor/moderation-words/{wordId}': EDITOR,
+};

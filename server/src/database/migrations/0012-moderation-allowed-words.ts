@@ -1,0 +1,1 @@
+export const INITIAL_ALLOWED_WORDS = 'アレグロ, デュカス, ばかり';

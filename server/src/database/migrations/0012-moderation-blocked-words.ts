@@ -1,0 +1,1 @@
+export const INITIAL_BLOCKED_WORDS = '死ね, バカ, カス, へたくそ';

@@ -1,0 +1,84 @@
+import type { WordList } from '@wind-band/contract/moderation';
+import { extractLetters, foldKana, parseLetterSequence, type LetterSequence } from './letters';
+
+export type WordLists = Record<WordList, string[]>;
+
+interface Occurrence {
+  word: string;
+  start: number;
+  end: number;
+}
+
+const LATIN_WORD_PATTERN = /^[a-z\d]+$/;
+const SHORT_KANA_WORD_PATTERN = /^[ぁ-ゖ]{1,2}$/;
+
+// A Japanese word of this length rarely arises by accident inside or across other words.
+const MIN_UNAMBIGUOUS_LENGTH = 4;
+
+function findOccurrences(letters: string, words: string[]): Occurrence[] {
+  const occurrences: Occurrence[] = [];
+  for (const word of words) {
+    for (let start = letters.indexOf(word); start !== -1; start = letters.indexOf(word, start + 1)) {
+      occurrences.push({ word, start, end: start + word.length });
+    }
+  }
+  return occurrences;
+}
+
+function countGaps({ gapIndexes }: LetterSequence, { start, end }: Occurrence): number {
+  let gapCount = 0;
+  for (let index = start + 1; index < end; index++) {
+    if (gapIndexes.has(index)) gapCount++;
+  }
+  return gapCount;
+}
+
+/** False if the allowed word arises only by joining separate words, as ばかり does in 「ばか りんご」. */
+function isAllowedWordIntended(sequence: LetterSequence, occurrence: Occurrence): boolean {
+  const gapCount = countGaps(sequence, occurrence);
+  const isSpelledOut = sequence.gapIndexes.has(occurrence.start) && gapCount === occurrence.word.length - 1;
+  return gapCount === 0 || isSpelledOut || LATIN_WORD_PATTERN.test(occurrence.word);
+}
+
+/**
+ * False if the blocked word is an accident of other words, as かす is in 「なんかすごい」.
+ * An adjacent occurrence in `listedOccurrences` marks a word boundary too, which splits compounds such as クソバンド.
+ */
+function isBlockedWordIntended(
+  sequence: LetterSequence,
+  occurrence: Occurrence,
+  listedOccurrences: Occurrence[],
+): boolean {
+  const { word, start, end } = occurrence;
+  const startsWord = sequence.boundaryIndexes.has(start) || listedOccurrences.some((other) => other.end === start);
+  const endsWord = sequence.boundaryIndexes.has(end) || listedOccurrences.some((other) => other.start === end);
+
+  if (LATIN_WORD_PATTERN.test(word) || SHORT_KANA_WORD_PATTERN.test(word)) return startsWord && endsWord;
+  return word.length >= MIN_UNAMBIGUOUS_LENGTH || startsWord || (endsWord && countGaps(sequence, occurrence) > 0);
+}
+
+function listSpellings(words: string[]): string[] {
+  return words.map(extractLetters).filter((letters) => letters !== '');
+}
+
+/** Returns a function that is true for a text with a blocked word that is not part of an allowed word. */
+export function createWordMatcher(lists: WordLists): (text: string) => boolean {
+  const blockedWords = listSpellings(lists.blocked).map(foldKana);
+  // An allowed word counts as listed or wholly in hiragana, so that だしね does not excuse 「下手だシネ」.
+  const allowedWords = listSpellings(lists.allowed).flatMap((word) => [word, foldKana(word)]);
+
+  return (text) => {
+    const sequence = parseLetterSequence(text);
+    const blockedOccurrences = findOccurrences(foldKana(sequence.letters), blockedWords);
+    const allowedOccurrences = findOccurrences(sequence.letters, allowedWords).filter((occurrence) =>
+      isAllowedWordIntended(sequence, occurrence),
+    );
+    const listedOccurrences = [...blockedOccurrences, ...allowedOccurrences];
+
+    return blockedOccurrences.some(
+      (blocked) =>
+        isBlockedWordIntended(sequence, blocked, listedOccurrences) &&
+        !allowedOccurrences.some((allowed) => allowed.start <= blocked.start && blocked.end <= allowed.end),
+    );
+  };
+}
