@@ -1,9 +1,23 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Plan } from '@wind-band/contract/account';
-import { hasPlan } from '@wind-band/contract/plans';
+import { getActivePlan, hasPlan, PLAN_PRODUCT_IDS, type PaidPlan } from '@wind-band/contract/plans';
+import { useServices } from '../../services-context';
 import { useAccount } from '../account/hooks';
 
-/** Whether the user had an unexpired plan of at least `minPlan` when the account was last fetched. */
+const SIGNED_OUT_PLAN = { plan: 'free', planExpiresAt: null } as const;
+
+/** The user's unexpired plan at the time that the account was last fetched. */
+export function useActivePlan(): Plan {
+  const { data: account, dataUpdatedAt } = useAccount();
+  return getActivePlan(account ?? SIGNED_OUT_PLAN, new Date(dataUpdatedAt));
+}
+
 export function useHasPlan(minPlan: Plan): boolean {
   const { data: account, dataUpdatedAt } = useAccount();
-  return hasPlan(account ?? { plan: 'free', planExpiresAt: null }, minPlan, new Date(dataUpdatedAt));
+  return hasPlan(account ?? SIGNED_OUT_PLAN, minPlan, new Date(dataUpdatedAt));
+}
+
+export function useStorePrice(plan: PaidPlan): UseQueryResult<string> {
+  const { purchases } = useServices();
+  return useQuery({ queryKey: ['store-price', plan], queryFn: () => purchases.getPrice(PLAN_PRODUCT_IDS[plan]) });
 }

@@ -1,4 +1,5 @@
 import type { ScreenRegistry } from '../../navigation/types';
+import { PlanScreen } from './plan-screen';
 
 declare global {
   interface ScreenParameters {
@@ -7,5 +8,5 @@ declare global {
 }
 
 export const plansScreens = {
-  Plan: { component: () => null },
+  Plan: { component: PlanScreen, linkPath: 'plan' },
 } satisfies Partial<ScreenRegistry>;

@@ -23,7 +23,7 @@ export const en = {
   storeUnavailable: 'The store cannot be reached right now. Your plan has not changed.',
   subscribed: 'Your plan is active',
   awaitingConfirmation:
-    'Your plan will change once the store confirms it. A change to a lower plan starts at the next renewal.',
+    'Your plan will change once the store confirms it. A change to a lower plan may wait until the next renewal.',
   restore: 'Restore purchases',
   restored: 'Purchases restored',
   nothingToRestore: 'This store account has no active subscription.',
@@ -34,7 +34,6 @@ export const en = {
     'You keep your plan until the end of the paid period. After that, what you have made stays and the organizer tools become read-only.',
   openStore: 'Open the store',
   nothingToManage: 'The store has no active subscription for this account.',
-  subscription: 'Subscription',
   beforeSubscribing: 'Before you subscribe',
   renewalTerms:
     'A paid plan is charged to your store account and renews every month unless you cancel at least 24 hours before the period ends. Deleting the app or your account does not cancel it.',
@@ -71,7 +70,8 @@ export const ja: typeof en = {
   tryLater: 'あとでお試しください',
   storeUnavailable: 'ただいまストアに接続できません。プランは変更されていません。',
   subscribed: 'プランが有効になりました',
-  awaitingConfirmation: 'ストアでの確認が済みしだいプランが切り替わります。下位プランへの変更は次回の更新日からです。',
+  awaitingConfirmation:
+    'ストアでの確認が済みしだいプランが切り替わります。下位プランへの変更は次回更新時になる場合があります。',
   restore: '購入を復元',
   restored: '購入を復元しました',
   nothingToRestore: 'このストアアカウントに有効な定期購入はありません。',
@@ -82,7 +82,6 @@ export const ja: typeof en = {
     'お支払い済みの期間が終わるまではそのまま使えます。終了後も作成した内容は残り、主催者ツールは閲覧のみになります。',
   openStore: 'ストアを開く',
   nothingToManage: 'このアカウントの有効な定期購入がストアに見つかりません。',
-  subscription: '定期購入',
   beforeSubscribing: 'ご登録の前に',
   renewalTerms:
     '料金はストアのアカウントに請求され、期間終了の24時間前までに解約しない限り毎月自動で更新されます。アプリやアカウントを削除しても解約にはなりません。',
