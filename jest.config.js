@@ -22,6 +22,9 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+// unpdf exports its PDF.js build for `import` only. The path is relative to unpdf's own entry file.
+const PDFJS_MAPPING = { '^unpdf/pdfjs$': './pdfjs.mjs' };
+
 const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
 function defineAppProject(displayName, preset, testMatch) {
@@ -30,6 +33,7 @@ function defineAppProject(displayName, preset, testMatch) {
     ...projectOptions,
     displayName,
     testMatch,
+    moduleNameMapper: { ...preset.moduleNameMapper, ...PDFJS_MAPPING },
     testEnvironment: '<rootDir>/test/app/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
     // The server runs in the test process. It is Node code, which the phone's Babel preset must not rewrite.
@@ -52,6 +56,7 @@ export default {
   projects: [
     {
       displayName: 'node',
+      moduleNameMapper: PDFJS_MAPPING,
       testMatch: ['<rootDir>/{contract,server,dev/server,test}/**/*.test.ts'],
       transform: { '\\.[cm]?[jt]s$': SWC_TRANSFORM },
       transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],

@@ -50,7 +50,7 @@ export function createDevice(server: TestServer, { user, locale = 'en', linkPath
     purchases: createFakePurchases(server),
     richTextEditor: createFakeRichTextEditor(),
     scanner: createFakeScanner(),
-    fileSharing: createFakeFileSharing(network),
+    fileSharing: createFakeFileSharing(),
     documentInput: createFakeDocumentInput(),
     images: createFakeImages(network),
     camera: createFakeCamera(),

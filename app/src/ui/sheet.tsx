@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './button';
+import { Button, IconButton } from './button';
 import { Column, Divider, Row } from './layout';
 import { Footer } from './screen';
 import { Text } from './text';
@@ -15,12 +15,14 @@ interface SheetProps {
   onClose: () => unknown;
   /** `full` suits a list, which needs a fixed height. */
   height?: 'content' | 'full';
+  /** Replaces the close icon with a word, where closing keeps the input. */
+  closeLabel?: string;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted. */
-export function Sheet({ title, onClose, height = 'content', footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, height = 'content', closeLabel, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -46,7 +48,11 @@ export function Sheet({ title, onClose, height = 'content', footer, children }: 
             <Text role="heading" variant="title">
               {title}
             </Text>
-            <IconButton label={t('close')} icon="close" onPress={onClose} />
+            {closeLabel === undefined ? (
+              <IconButton label={t('close')} icon="close" onPress={onClose} />
+            ) : (
+              <Button variant="plain" label={closeLabel} onPress={onClose} />
+            )}
           </Row>
           <Divider />
           {children}
