@@ -1,5 +1,78 @@
-import type { Images } from '../ports/images';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import { Image as ImageCompressor } from 'react-native-compressor';
+import ImageCropPicker from 'react-native-image-crop-picker';
+import type { CropLabels, Images, Photo } from '../ports/images';
+
+async function pickFromGallery(maxCount: number): Promise<Photo[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+    // These two make Android and iOS convert a HEIC photo to JPEG.
+    quality: 0.95,
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  return assets ?? [];
+}
+
+async function cropPhoto(photo: Photo, labels: CropLabels): Promise<string | null> {
+  try {
+    const { path } = await ImageCropPicker.openCropper({
+      mediaType: 'photo',
+      path: photo.uri,
+      // The shape of the initial frame and the bounds of the result. Without them iOS returns at most 200 × 200 px.
+      width: photo.width,
+      height: photo.height,
+      freeStyleCropEnabled: true,
+      cropperToolbarTitle: labels.title,
+      cropperChooseText: labels.confirm,
+      cropperCancelText: labels.cancel,
+    });
+    // Android returns a URI and iOS a path.
+    return path.startsWith('/') ? `file://${path}` : path;
+  } catch (error) {
+    if (error instanceof Error && 'code' in error && error.code === 'E_PICKER_CANCELLED') return null;
+    throw error;
+  }
+}
 
 export function createNativeImages(): Images {
-  return {};
+  const draftDirectory = new Directory(Paths.document, 'draft-images');
+  draftDirectory.create({ idempotent: true });
+  // A key is a file name and not a URI, because the path of an iOS app's directories changes with each update.
+  const getDraftFile = (fileKey: string): File => new File(draftDirectory, fileKey);
+
+  return {
+    pickFromGallery,
+    cropPhoto,
+    async compressImage(sourceUri, { maxSide, quality }) {
+      // The method 'manual' would enlarge a small image.
+      const uri = await ImageCompressor.compress(sourceUri, {
+        compressionMethod: 'auto',
+        maxWidth: maxSide,
+        maxHeight: maxSide,
+        quality,
+      });
+      return { uri, byteCount: new File(uri).size };
+    },
+    async saveDraftFile(uri) {
+      const fileKey = `${randomUUID()}.jpg`;
+      await new File(uri).copy(getDraftFile(fileKey));
+      return fileKey;
+    },
+    getDraftFileUri: (fileKey) => getDraftFile(fileKey).uri,
+    listDraftFileKeys: () => draftDirectory.list().map((file) => file.name),
+    deleteDraftFile: (fileKey) => getDraftFile(fileKey).delete(),
+    uploadDraftFile: (fileKey, { url, headers, signal, onProgress }) =>
+      getDraftFile(fileKey).upload(url, {
+        headers,
+        signal,
+        // A background session would wait for a connection instead of failing.
+        sessionType: 'foreground',
+        onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+      }),
+  };
 }

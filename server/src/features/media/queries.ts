@@ -3,12 +3,6 @@ import { sql, type Insertable, type RawBuilder } from 'kysely';
 import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
 import type { Media } from '../../database/schema';
-import { isPublicMedia } from './visibility';
-
-interface MediaAccess {
-  ownerId: string | null;
-  isPublic: boolean;
-}
 
 /** The Image of the current row of `media`, for a query that joins that table. */
 export function buildImageJson(): RawBuilder<Image> {
@@ -35,12 +29,14 @@ export async function insertMedia(database: Database, media: Insertable<Media>):
   return image;
 }
 
-export function findMediaAccess(database: Database, mediaId: string): Promise<MediaAccess | undefined> {
-  return database
+export async function hasMedia(database: Database, mediaId: string, condition: RawBuilder<boolean>): Promise<boolean> {
+  const row = await database
     .selectFrom('media')
-    .select(['ownerId', isPublicMedia().as('isPublic')])
+    .select('id')
     .where('id', '=', mediaId)
+    .where(condition)
     .executeTakeFirst();
+  return row !== undefined;
 }
 
 /** Returns those of `mediaIds` that `ownerId` uploaded, and keeps them from being deleted during the transaction. */

@@ -1,11 +1,13 @@
 import type { Image } from '@wind-band/contract/media';
+import { sql } from 'kysely';
 import type { RequestContext, ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { findRequestUser } from '../../http/authentication';
 import { encodeImage } from './encode-image';
 import { writeImageFiles, type MediaConfig } from './files';
-import { findMediaAccess, insertMedia, lockOwnedMediaIds } from './queries';
+import { hasMedia, insertMedia, lockOwnedMediaIds } from './queries';
+import { isMediaSharedWith, isPublicMedia } from './visibility';
 
 interface StorageContext extends Pick<ServerContext, 'database' | 'clock'> {
   config: MediaConfig;
@@ -44,12 +46,14 @@ export async function requireOwnImages(
   if (foreignId !== undefined) throw new ApiError('FORBIDDEN', `mediaId=${foreignId} is not an upload of the caller`);
 }
 
-/** Throws NOT_FOUND unless the image is public or the caller is its uploader or an editor. */
+/** Throws NOT_FOUND unless the image is public, is shared with the caller, or the caller is an editor. */
 export async function requireReadableImage(context: RequestContext, mediaId: string): Promise<{ isPublic: boolean }> {
-  const access = await findMediaAccess(context.database, mediaId);
-  if (access?.isPublic) return access;
+  if (await hasMedia(context.database, mediaId, isPublicMedia())) return { isPublic: true };
 
   const user = await findRequestUser(context);
-  if (access !== undefined && user !== null && (user.isEditor || user.id === access.ownerId)) return access;
+  if (user !== null) {
+    const isReadable = user.isEditor ? sql<boolean>`true` : isMediaSharedWith(user.id);
+    if (await hasMedia(context.database, mediaId, isReadable)) return { isPublic: false };
+  }
   throw new ApiError('NOT_FOUND', `mediaId=${mediaId} does not exist or is private`);
 }

@@ -7,5 +7,22 @@ import { sql, type RawBuilder } from 'kysely';
 export function isPublicMedia(): RawBuilder<boolean> {
   return sql`(
     exists (select from concert where concert.flyer_media_id = media.id and concert.status = 'published')
+    or exists (
+      select from article_photo join article on article.id = article_photo.article_id
+      where article_photo.media_id = media.id and article.status = 'published' and not article.is_hidden
+    )
+  )`;
+}
+
+/** True for a row of `media` that `userId` uploaded, or that is in an article of a group they represent. */
+export function isMediaSharedWith(userId: string): RawBuilder<boolean> {
+  return sql`(
+    media.owner_id = ${userId}
+    or exists (
+      select from article_photo
+      join article on article.id = article_photo.article_id
+      join representative_application as application on application.group_id = article.group_id
+      where article_photo.media_id = media.id and application.user_id = ${userId} and application.status = 'approved'
+    )
   )`;
 }

@@ -1,5 +1,0 @@
-import type { Camera } from '../ports/camera';
-
-export function createNativeCamera(): Camera {
-  return {};
-}
