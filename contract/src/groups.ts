@@ -6,6 +6,7 @@ import { type } from './schema';
 export const MAX_GROUP_NAME_LENGTH = 200;
 export const MAX_MUNICIPALITY_LENGTH = 50;
 export const MAX_SEARCH_TEXT_LENGTH = 200;
+export const MAX_CANDIDATE_COUNT = 20;
 
 export const GROUPS_ERRORS = { DUPLICATE_GROUP: 409 } as const;
 
@@ -36,6 +37,19 @@ export const GroupInput = type({
   type: GroupType,
 });
 export type GroupInput = typeof GroupInput.infer;
+
+/** What a printed name can stand for: a group, or a listed school that becomes a group with this id when a row names it. */
+export const MatchTarget = GroupSummary.merge({ schoolCode: 'string | null' });
+export type MatchTarget = typeof MatchTarget.infer;
+
+export const NameMatch = type({
+  status: "'matched' | 'ambiguous' | 'unmatched'",
+  /** Empty unless matched. A joint or combined band has several targets. */
+  targets: MatchTarget.array(),
+  /** Empty unless ambiguous. The best candidate comes first. */
+  candidates: MatchTarget.array(),
+});
+export type NameMatch = typeof NameMatch.infer;
 
 export const GroupSearchInput = type({
   'text?': SearchText,

@@ -1,7 +1,10 @@
 import type { Group, GroupInput } from '@wind-band/contract/groups';
+import { sql } from 'kysely';
 import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
-import { buildGroupSearchText, normalizeSearchText } from './search-text';
+import { buildMatchKeys } from '../schools/matching/match-keys';
+import { insertAliases } from './alias-queries';
+import { buildGroupSearchText } from './search-text';
 
 export const GROUP_SUMMARY_COLUMNS = [
   'bandGroup.id',
@@ -12,8 +15,14 @@ export const GROUP_SUMMARY_COLUMNS = [
 ] as const;
 const GROUP_COLUMNS = [...GROUP_SUMMARY_COLUMNS, 'kana', 'intro', 'schoolCode'] as const;
 
+/** The id of a merged group finds the group that it was merged into, so use the `id` of the result. */
 export function findGroup(database: Database, groupId: string): Promise<Group | undefined> {
-  return database.selectFrom('bandGroup').select(GROUP_COLUMNS).where('id', '=', groupId).executeTakeFirst();
+  const mergeTargetId = database.selectFrom('mergedGroup').select('groupId').where('formerId', '=', groupId);
+  return database
+    .selectFrom('bandGroup')
+    .select(GROUP_COLUMNS)
+    .where('id', '=', sql<string>`coalesce(${mergeTargetId}, ${groupId})`)
+    .executeTakeFirst();
 }
 
 /** Groups of one name, type and prefecture count as different only if both name a municipality and these differ. */
@@ -30,20 +39,22 @@ export async function hasIdenticalGroup(database: Database, group: GroupInput): 
   );
 }
 
+/** Returns the columns by which search and name matching find a group. Write them whenever the name changes. */
+export function buildGroupIndexColumns(group: Omit<GroupInput, 'type'>): { searchText: string; matchKeys: string[] } {
+  return { searchText: buildGroupSearchText(group), matchKeys: buildMatchKeys(group.name, group) };
+}
+
 export function insertGroup(database: Database, group: GroupInput): Promise<Group> {
   return database
     .insertInto('bandGroup')
-    .values({ ...group, searchText: buildGroupSearchText(group) })
+    .values({ ...group, ...buildGroupIndexColumns(group) })
     .returning(GROUP_COLUMNS)
     .executeTakeFirstOrThrow();
 }
 
 export async function insertGroupAlias(database: Database, groupId: string, name: string): Promise<void> {
-  await database
-    .insertInto('groupAlias')
-    .values({ groupId, name, searchText: normalizeSearchText(name) })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const group = await findGroup(database, groupId);
+  if (group !== undefined) await insertAliases(database, [{ group, name }]);
 }
 
 /** Call when a result or concert of these groups is published: search lists such groups first. */

@@ -1,0 +1,55 @@
+import type { Prefecture } from '@wind-band/contract/prefectures';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { SchoolKind } from '../../database/schema';
+import type { DirectoryEntry } from './matching/types';
+import { GROUP_TYPE_BY_KIND } from './school-kinds';
+
+interface DirectoryFilter {
+  keys: string[];
+  prefectures: Prefecture[];
+  /** The kinds of the schools without a group to include. */
+  kinds: SchoolKind[];
+}
+
+/** Selects `column` of the rows with one of `keys`. One index lookup per key is faster than `&&` on a long array. */
+function selectByKeys(table: string, column: string, keys: string[], condition = sql`true`): RawBuilder<string> {
+  return sql`
+    select unnest(array(select ${sql.ref(column)} from ${sql.table(table)} where match_keys @> array[key] and ${condition}))
+    from unnest(${keys}::text[]) as key`;
+}
+
+function listGroupEntries(database: Database, { keys, prefectures }: DirectoryFilter): Promise<DirectoryEntry[]> {
+  const groupIds = sql`${selectByKeys('bandGroup', 'id', keys)} union ${selectByKeys('groupAlias', 'groupId', keys)}`;
+  return database
+    .selectFrom('bandGroup')
+    .leftJoin('school', 'school.code', 'bandGroup.schoolCode')
+    .select(['bandGroup.id', 'schoolCode', 'bandGroup.name', 'bandGroup.prefecture', 'bandGroup.municipality'])
+    .select(['type', 'hasActivity', 'kind', 'isPublic', 'isClosed', 'successorCode'])
+    .select([
+      sql<string[]>`array(select name from group_alias where group_id = band_group.id)`.as('aliases'),
+      sql<string[]>`band_group.match_keys || array(select unnest(match_keys) from group_alias where group_id = band_group.id)`.as('matchKeys'),
+    ])
+    .where('bandGroup.id', '=', sql<string>`any(array(${groupIds}))`)
+    .where('bandGroup.prefecture', '=', sql<Prefecture>`any(${prefectures})`)
+    .orderBy('bandGroup.name')
+    .execute();
+}
+
+async function listSchoolEntries(database: Database, { keys, prefectures, kinds }: DirectoryFilter): Promise<DirectoryEntry[]> {
+  const schools = await database
+    .selectFrom('school')
+    .select(['id', 'code as schoolCode', 'name', 'formerNames as aliases', 'prefecture', 'municipality'])
+    .select(['kind', 'isPublic', 'isClosed', 'successorCode', 'matchKeys'])
+    .where('code', '=', sql<string>`any(array(${selectByKeys('school', 'code', keys, sql`group_id is null`)}))`)
+    .where('prefecture', '=', sql<Prefecture>`any(${prefectures})`)
+    .where('kind', '=', sql<SchoolKind>`any(${kinds})`)
+    .orderBy('code')
+    .execute();
+  return schools.map((school) => ({ ...school, type: GROUP_TYPE_BY_KIND[school.kind], hasActivity: false }));
+}
+
+/** Lists the groups, and the schools without a group, whose name or alias has one of the filter's keys. */
+export async function listDirectoryEntries(database: Database, filter: DirectoryFilter): Promise<DirectoryEntry[]> {
+  return [...(await listGroupEntries(database, filter)), ...(await listSchoolEntries(database, filter))];
+}

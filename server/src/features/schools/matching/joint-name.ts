@@ -1,0 +1,77 @@
+import { MAX_GROUPS_PER_PERFORMANCE } from '@wind-band/contract/performances';
+import { splitPublicFounder } from './founder';
+import { splitAtKindWord } from './kind-word';
+import { FINAL_KIND_WORD_PATTERN, KIND_WORD_SOURCE, SEPARATOR, splitAfterKindWords } from './name-text';
+
+/** The complete names that one school of a joint name can have, the most likely first. */
+export type MemberNames = string[];
+
+interface Segment {
+  stem: string;
+  /** The kind word and what follows it. Empty if the segment has no kind word. */
+  ending: string;
+}
+
+const JOINT_SUFFIX_PATTERN = /・?(?:[二三四五六]校)?合同(?:ばんど|ちーむ|吹奏楽[部団])?$/;
+
+/** The position between two schools that have no separator: 盈進中学|高等学校, 土佐女子中|高. */
+const IMPLICIT_SEPARATOR_PATTERN = new RegExp(
+  `(?<=[小中]学校|高等学校|高校|[中高]等部)(?=[^・]*${KIND_WORD_SOURCE})|(?<=中学?)(?=高等学校|高校|高$)|(?<=小)(?=中学校|中$)`,
+  'g',
+);
+
+function parseSegment(text: string): Segment {
+  const finalWordIndex = FINAL_KIND_WORD_PATTERN.exec(text)?.index;
+  const kindSplit = splitAtKindWord(text);
+  const stemLength = finalWordIndex ?? (kindSplit?.kind === 'university' ? undefined : kindSplit?.stem.length) ?? text.length;
+  return { stem: text.slice(0, stemLength), ending: text.slice(stemLength) };
+}
+
+function findEnding(segments: Segment[]): string {
+  return segments.find((segment) => segment.ending !== '')?.ending ?? '';
+}
+
+function findPrecedingFounder(precedingSegments: Segment[]): string {
+  for (const { stem } of precedingSegments.toReversed()) {
+    const split = splitPublicFounder(stem);
+    if (split !== null) return stem.slice(0, stem.length - split.properName.length);
+  }
+  return '';
+}
+
+/** The first segment takes its kind word, or else its campus, from the segments that follow it. */
+function completeFirstSegment({ stem, ending }: Segment, following: Segment[]): MemberNames {
+  const nextEnding = findEnding(following);
+  const sharedBranch = following[0]?.stem === '' ? (splitAtKindWord(nextEnding)?.branch ?? '') : '';
+  // In 府中・東中学校, the first 中 is not a kind word.
+  return ending === '' ? [stem + nextEnding] : [stem + ending + sharedBranch, stem + ending + nextEnding];
+}
+
+/** A later segment takes its founder, or its whole proper name, from the segments that precede it. */
+function completeSegment(segment: Segment, preceding: Segment[], following: Segment[]): MemberNames {
+  const previous = preceding.at(-1);
+  if (previous === undefined) return completeFirstSegment(segment, following);
+
+  const name = segment.stem + findEnding([segment, ...following]);
+  const siblingName = previous.stem + name;
+  const affiliateName = previous.stem + previous.ending + name;
+  if (segment.stem === '') return [siblingName, affiliateName, `${previous.stem}${previous.ending}付属${name}`];
+  if (/^付属?$/.test(segment.stem)) return [siblingName, affiliateName];
+  if (splitPublicFounder(segment.stem) !== null) return [name];
+  return [findPrecedingFounder(preceding) + name, name, siblingName];
+}
+
+/**
+ * Lists the ways to read a normalized name as several schools. A separator after a kind word always separates
+ * schools; any other can be part of a name (ラ・サール中学校・高等学校) or not (中部・浜の宮中学校).
+ */
+export function splitJointName(normalizedName: string): MemberNames[][] {
+  const text = normalizedName.replace(JOINT_SUFFIX_PATTERN, '').replace(IMPLICIT_SEPARATOR_PATTERN, SEPARATOR);
+  const coarseParts = splitAfterKindWords(text);
+  const fineParts = text.split(SEPARATOR);
+
+  return (coarseParts.length === fineParts.length ? [fineParts] : [coarseParts, fineParts])
+    .filter((parts) => parts.length > 1 && parts.length <= MAX_GROUPS_PER_PERFORMANCE)
+    .map((parts) => parts.map(parseSegment))
+    .map((segments) => segments.map((segment, index) => completeSegment(segment, segments.slice(0, index), segments.slice(index + 1))));
+}

@@ -1,0 +1,13 @@
+import { parseListedName, type Location } from './listed-name';
+import type { PrintedName } from './printed-name';
+
+/** Returns the keys to store with a name. A printed name can fit it only if one of its lookup keys is among them. */
+export function buildMatchKeys(name: string, location: Location): string[] {
+  const { fullText, abbreviations, partialNames } = parseListedName(name, location);
+  return [...new Set([fullText, ...abbreviations, ...partialNames])].filter((key) => key !== '');
+}
+
+export function listLookupKeys({ fullText, interpretations }: PrintedName): string[] {
+  const keys = interpretations.flatMap(({ abbreviations, withoutCorporation }) => [...abbreviations, withoutCorporation]);
+  return [...new Set([fullText, ...keys])];
+}

@@ -1,0 +1,74 @@
+import { splitJointName } from './joint-name';
+import { normalizeName } from './name-text';
+import { parsePrintedName, type PrintedName } from './printed-name';
+import { resolveSchool, type DirectoryIndex, type SchoolResolution } from './resolve-school';
+import type { DirectoryEntry, NameQuery } from './types';
+
+/** The names that one school of a joint band can have, the most likely first. */
+type Member = PrintedName[];
+
+export interface ParsedQuery extends NameQuery {
+  wholeName: PrintedName;
+  /** Each way to read the name as several schools. */
+  memberLists: Member[][];
+}
+
+export interface NameResolution {
+  /** Empty unless every school of the name is certain. */
+  matches: DirectoryEntry[];
+  fittingEntries: DirectoryEntry[];
+  candidates: DirectoryEntry[];
+}
+
+export function parseQuery(query: NameQuery): ParsedQuery {
+  const normalizedName = normalizeName(query.name);
+  const parseName = (name: string): PrintedName => parsePrintedName(name, query.groupType);
+  const memberLists = splitJointName(normalizedName).map((members) => members.map((names) => names.map(parseName)));
+  return { ...query, wholeName: parseName(normalizedName), memberLists };
+}
+
+function resolveMember(member: Member, query: NameQuery, index: DirectoryIndex): SchoolResolution {
+  const resolutions = member.map((name) => resolveSchool(name, query, index));
+  const candidates = resolutions.flatMap((resolution) => resolution.candidates);
+  return resolutions.find(({ fittingEntries }) => fittingEntries.length > 0) ?? { match: null, fittingEntries: [], candidates };
+}
+
+/** In 遠軽中学校・南中学校, the second school is the 南中学校 of the first school's municipality. */
+function findNeighbor({ fittingEntries }: SchoolResolution, partners: DirectoryEntry[]): DirectoryEntry | undefined {
+  const neighbors = fittingEntries.filter((entry) =>
+    partners.some(
+      (partner) =>
+        partner.municipality !== null &&
+        partner.municipality === entry.municipality &&
+        partner.prefecture === entry.prefecture &&
+        partner.isPublic === entry.isPublic,
+    ),
+  );
+  return neighbors.length === 1 ? neighbors[0] : undefined;
+}
+
+function resolveMembers(members: Member[], query: NameQuery, index: DirectoryIndex): NameResolution {
+  const resolutions = members.map((member) => resolveMember(member, query, index));
+  const partners = resolutions.flatMap(({ match }) => match ?? []);
+  const matches = resolutions.flatMap((resolution) => resolution.match ?? findNeighbor(resolution, partners) ?? []);
+  return {
+    matches: matches.length === members.length ? [...new Set(matches)] : [],
+    fittingEntries: resolutions.flatMap(({ fittingEntries }) => fittingEntries),
+    candidates: [...partners, ...resolutions.flatMap(({ candidates }) => candidates)],
+  };
+}
+
+/** Reads a name as one school or group and, if none fits, as a joint band. */
+export function resolveName(query: ParsedQuery, index: DirectoryIndex): NameResolution {
+  const whole = resolveSchool(query.wholeName, query, index);
+  if (whole.fittingEntries.length > 0) return { ...whole, matches: whole.match === null ? [] : [whole.match] };
+
+  const joints = query.memberLists.map((members) => resolveMembers(members, query, index));
+  return (
+    joints.find(({ matches }) => matches.length > 0) ?? {
+      matches: [],
+      fittingEntries: joints.flatMap(({ fittingEntries }) => fittingEntries),
+      candidates: [...joints, whole].flatMap(({ candidates }) => candidates),
+    }
+  );
+}

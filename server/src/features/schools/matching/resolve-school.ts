@@ -1,0 +1,85 @@
+import { calculateFit, FIT } from './fit';
+import { parseListedName, type ListedName } from './listed-name';
+import { listLookupKeys } from './match-keys';
+import type { PrintedName } from './printed-name';
+import type { DirectoryEntry, NameQuery } from './types';
+
+interface IndexedEntry {
+  entry: DirectoryEntry;
+  listedNames: ListedName[];
+}
+
+/** Directory entries by match key. */
+export type DirectoryIndex = Map<string, IndexedEntry[]>;
+
+interface ScoredEntry {
+  entry: DirectoryEntry;
+  fit: number;
+}
+
+export interface SchoolResolution {
+  match: DirectoryEntry | null;
+  /** The entries that the name can stand for. */
+  fittingEntries: DirectoryEntry[];
+  /** `fittingEntries`, then the entries with a similar name. */
+  candidates: DirectoryEntry[];
+}
+
+export function indexDirectory(entries: DirectoryEntry[]): DirectoryIndex {
+  const index: DirectoryIndex = new Map();
+  for (const entry of entries) {
+    const indexedEntry = { entry, listedNames: [entry.name, ...entry.aliases].map((name) => parseListedName(name, entry)) };
+    for (const key of entry.matchKeys) {
+      const keyEntries = index.get(key) ?? [];
+      keyEntries.push(indexedEntry);
+      index.set(key, keyEntries);
+    }
+  }
+  return index;
+}
+
+function compareScoredEntries(left: ScoredEntry, right: ScoredEntry): number {
+  return (
+    right.fit - left.fit ||
+    Number(left.entry.isClosed) - Number(right.entry.isClosed) ||
+    Number(right.entry.hasActivity) - Number(left.entry.hasActivity)
+  );
+}
+
+function scoreEntries(printed: PrintedName, { prefectures, groupType }: NameQuery, index: DirectoryIndex): ScoredEntry[] {
+  return [...new Set(listLookupKeys(printed).flatMap((key) => index.get(key) ?? []))]
+    .filter(({ entry }) => prefectures.length === 0 || prefectures.includes(entry.prefecture))
+    .map(({ entry, listedNames }) => ({
+      entry,
+      fit: Math.max(...listedNames.map((listed) => calculateFit({ printed, groupType, listed, entry }))),
+    }))
+    .filter(({ fit }) => fit > FIT.none)
+    .sort(compareScoredEntries);
+}
+
+/** A school that reopens under its name gets a new code, and the list keeps the old code as a closed school. */
+function isReplacedBy(entry: DirectoryEntry, other: DirectoryEntry): boolean {
+  if (!entry.isClosed || other.isClosed !== false) return false;
+  const isNamesake = entry.name === other.name && entry.municipality === other.municipality;
+  return entry.successorCode === other.schoolCode || (isNamesake && entry.prefecture === other.prefecture);
+}
+
+/** A federation's spelling is only unique within its prefecture, so the best fit of every prefecture is kept. */
+function selectBestFits(sortedEntries: ScoredEntry[]): ScoredEntry[] {
+  const minFit = sortedEntries[0]?.fit === FIT.sameFounderAndName ? FIT.sameFounderAndName : FIT.partial;
+  const bestFitByPrefecture = new Map(sortedEntries.toReversed().map(({ entry, fit }) => [entry.prefecture, fit]));
+  const bestFits = sortedEntries.filter(({ entry, fit }) => fit >= minFit && fit === bestFitByPrefecture.get(entry.prefecture));
+  return bestFits.filter(({ entry }) => !bestFits.some((other) => isReplacedBy(entry, other.entry)));
+}
+
+/** Resolves the name of one school or group. */
+export function resolveSchool(printed: PrintedName, query: NameQuery, index: DirectoryIndex): SchoolResolution {
+  const scoredEntries = scoreEntries(printed, query, index);
+  const bestFits = selectBestFits(scoredEntries);
+  const onlyFit = bestFits.length === 1 ? bestFits[0] : undefined;
+  return {
+    match: onlyFit !== undefined && onlyFit.fit > FIT.partial ? onlyFit.entry : null,
+    fittingEntries: bestFits.map(({ entry }) => entry),
+    candidates: [...new Set([...bestFits, ...scoredEntries])].map(({ entry }) => entry),
+  };
+}

@@ -1,0 +1,55 @@
+import { MAX_CANDIDATE_COUNT, type MatchTarget, type NameMatch } from '@wind-band/contract/groups';
+import { PREFECTURES } from '@wind-band/contract/prefectures';
+import type { Database } from '../../database/connection';
+import { insertGroupAlias } from '../groups/queries';
+import { listDirectoryEntries } from './directory-queries';
+import { listLookupKeys } from './matching/match-keys';
+import { parseQuery, resolveName, type NameResolution, type ParsedQuery } from './matching/resolve-name';
+import { indexDirectory } from './matching/resolve-school';
+import type { DirectoryEntry, NameQuery } from './matching/types';
+import { ensureSchoolGroups } from './school-groups';
+
+async function resolveNames(database: Database, queries: ParsedQuery[]): Promise<NameResolution[]> {
+  const names = queries.flatMap((query) => [query.wholeName, ...query.memberLists.flat(2)]);
+  const entries = await listDirectoryEntries(database, {
+    keys: [...new Set(names.flatMap(listLookupKeys))],
+    prefectures: [...new Set(queries.flatMap(({ prefectures }) => (prefectures.length > 0 ? prefectures : PREFECTURES)))],
+    kinds: [...new Set(names.flatMap((name) => name.interpretations).flatMap(({ kinds }) => kinds))],
+  });
+  const index = indexDirectory(entries);
+  return queries.map((query) => resolveName(query, index));
+}
+
+function toTarget({ id, schoolCode, name, prefecture, municipality, type }: DirectoryEntry): MatchTarget {
+  return { id, schoolCode, name, prefecture, municipality, type };
+}
+
+function toNameMatch({ matches, candidates }: NameResolution): NameMatch {
+  if (matches.length > 0) return { status: 'matched', targets: matches.map(toTarget), candidates: [] };
+  return {
+    status: candidates.length > 0 ? 'ambiguous' : 'unmatched',
+    targets: [],
+    candidates: [...new Set(candidates)].slice(0, MAX_CANDIDATE_COUNT).map(toTarget),
+  };
+}
+
+/** Matches printed names against groups, aliases and listed schools. Returns one result per query and writes nothing. */
+export async function matchGroupNames(database: Database, queries: NameQuery[]): Promise<NameMatch[]> {
+  const resolutions = await resolveNames(database, queries.map(parseQuery));
+  return resolutions.map(toNameMatch);
+}
+
+function isNewAlias({ matches, fittingEntries }: NameResolution, query: ParsedQuery, groupId: string): boolean {
+  const isJointName = query.memberLists.length > 0 && fittingEntries.length > 0;
+  return matches.length === 0 && !isJointName && fittingEntries.every((entry) => entry.id === groupId);
+}
+
+/** Stores `query.name` as an alias of the group that an editor chose, unless the name also stands for another school. */
+export async function rememberAlias(transaction: Database, query: NameQuery, groupId: string): Promise<void> {
+  const parsedQuery = parseQuery(query);
+  const resolutions = await resolveNames(transaction, [parsedQuery]);
+  if (!resolutions.every((resolution) => isNewAlias(resolution, parsedQuery, groupId))) return;
+
+  await ensureSchoolGroups(transaction, [groupId]);
+  await insertGroupAlias(transaction, groupId, query.name);
+}
