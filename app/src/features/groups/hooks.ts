@@ -34,7 +34,7 @@ export function useGroupTypeOptions(): Option<GroupType>[] {
 }
 
 /** Returns a function that gives a group's location and type as one caption. */
-export function useDescribeGroup(): (group: GroupSummary) => string {
+export function useDescribeGroup(): (group: Omit<GroupSummary, 'id'>) => string {
   const { t } = useTranslation('groups');
   const { formatPlace } = useFormatters();
   return (group) => joinDetails([formatPlace(group.prefecture), group.municipality, t(`types.${group.type}`)]);
