@@ -44,7 +44,8 @@ export function listFounderSplits(text: string): FounderSplit[] {
   if (publicSplit !== null) return [publicSplit];
 
   const splits = [{ founder: NO_FOUNDER, properName: text }];
-  if (/^[国私]立./.test(text)) splits.push({ founder: { ...NO_FOUNDER, authority: text[0] }, properName: text.slice(2) });
+  if (/^[国私]立./.test(text))
+    splits.push({ founder: { ...NO_FOUNDER, authority: text.charAt(0) }, properName: text.slice(2) });
 
   const prefecture = PREFECTURE_PATTERN.exec(text)?.[0] ?? '';
   const remainder = text.slice(prefecture.length);
