@@ -1,0 +1,59 @@
+import {
+  MAX_APPLICATION_COUNT,
+  type ApplicationInput,
+  type GroupProfileInput,
+} from '@wind-band/contract/group-representatives';
+import type { UserContext } from '../../context';
+import { ApiError } from '../../http/api-error';
+import { lockUser } from '../account/queries';
+import { getGroup } from '../groups/service';
+import { requireOwnImages } from '../media/service';
+import { requireGroupRepresentative } from './access';
+import { insertApplication, listUserApplications, updateGroupProfile, type ApplicationRow } from './queries';
+
+type ApplicationTarget = Pick<ApplicationInput, 'groupId' | 'newGroup'>;
+
+function hasTarget({ groupId, group }: ApplicationRow, target: ApplicationTarget): boolean {
+  if (target.newGroup === null) return groupId === target.groupId;
+  return group.name === target.newGroup.name && group.prefecture === target.newGroup.prefecture;
+}
+
+/** Throws if one of a user's `applications` for `target` is pending or approved. */
+export function requireNoOpenApplication(applications: ApplicationRow[], target: ApplicationTarget): void {
+  const duplicate = applications
+    .filter(({ status }) => status === 'pending' || status === 'approved')
+    .find((application) => hasTarget(application, target));
+  if (duplicate !== undefined) {
+    throw new ApiError('DUPLICATE_APPLICATION', `applicationId=${duplicate.id} for this group is ${duplicate.status}`);
+  }
+}
+
+export async function submitApplication(
+  { database, clock, user }: UserContext,
+  input: ApplicationInput,
+): Promise<void> {
+  if ((input.groupId === null) === (input.newGroup === null)) {
+    throw new ApiError('INVALID_INPUT', 'exactly one of groupId and newGroup must be null');
+  }
+
+  await database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, user.id);
+    const applications = await listUserApplications(transaction, user.id);
+    const isRetry = applications.some((application) => application.id === input.applicationId);
+    if (isRetry) return;
+
+    requireNoOpenApplication(applications, input);
+    if (applications.length >= MAX_APPLICATION_COUNT) {
+      throw new ApiError('APPLICATION_LIMIT_EXCEEDED', `a user can have at most ${MAX_APPLICATION_COUNT} applications`);
+    }
+    await requireOwnImages(transaction, user.id, [input.proofId]);
+    await insertApplication(transaction, { ...input, userId: user.id, createdAt: clock.getCurrentTime() });
+  });
+}
+
+/** An editor may change any profile, in order to remove unsuitable text. */
+export async function saveGroupProfile(context: UserContext, input: GroupProfileInput): Promise<void> {
+  const { database, user } = context;
+  if (!user.isEditor) await requireGroupRepresentative(database, user.id, input.groupId);
+  await updateGroupProfile(database, await getGroup(context, input.groupId), input);
+}
