@@ -1,7 +1,9 @@
-import type { Prefecture } from '@wind-band/contract/prefectures';
+import { PREFECTURES, type Prefecture } from '@wind-band/contract/prefectures';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { SchoolKind } from '../../database/schema';
+import { listLookupKeys } from './matching/match-keys';
+import type { ParsedQuery } from './matching/resolve-name';
 import type { DirectoryEntry } from './matching/types';
 import { GROUP_TYPE_BY_KIND } from './school-kinds';
 
@@ -28,7 +30,11 @@ function listGroupEntries(database: Database, { keys, prefectures }: DirectoryFi
     .select(['type', 'hasActivity', 'kind', 'isPublic', 'isClosed', 'successorCode'])
     .select([
       sql<string[]>`array(select name from group_alias where group_id = band_group.id)`.as('aliases'),
-      sql<string[]>`band_group.match_keys || array(select unnest(match_keys) from group_alias where group_id = band_group.id)`.as('matchKeys'),
+      sql<
+        string[]
+      >`band_group.match_keys || array(select unnest(match_keys) from group_alias where group_id = band_group.id)`.as(
+        'matchKeys',
+      ),
     ])
     .where('bandGroup.id', '=', sql<string>`any(array(${groupIds}))`)
     .where('bandGroup.prefecture', '=', sql<Prefecture>`any(${prefectures})`)
@@ -36,7 +42,10 @@ function listGroupEntries(database: Database, { keys, prefectures }: DirectoryFi
     .execute();
 }
 
-async function listSchoolEntries(database: Database, { keys, prefectures, kinds }: DirectoryFilter): Promise<DirectoryEntry[]> {
+async function listSchoolEntries(
+  database: Database,
+  { keys, prefectures, kinds }: DirectoryFilter,
+): Promise<DirectoryEntry[]> {
   const schools = await database
     .selectFrom('school')
     .select(['id', 'code as schoolCode', 'name', 'formerNames as aliases', 'prefecture', 'municipality'])
@@ -49,7 +58,15 @@ async function listSchoolEntries(database: Database, { keys, prefectures, kinds 
   return schools.map((school) => ({ ...school, type: GROUP_TYPE_BY_KIND[school.kind], hasActivity: false }));
 }
 
-/** Lists the groups, and the schools without a group, whose name or alias has one of the filter's keys. */
-export async function listDirectoryEntries(database: Database, filter: DirectoryFilter): Promise<DirectoryEntry[]> {
+/** Lists the groups, and the schools without a group, that share a match key with one of `queries`. */
+export async function listDirectoryEntries(database: Database, queries: ParsedQuery[]): Promise<DirectoryEntry[]> {
+  const names = queries.flatMap((query) => [query.wholeName, ...query.memberLists.flat(2)]);
+  const filter = {
+    keys: [...new Set(names.flatMap(listLookupKeys))],
+    prefectures: [
+      ...new Set(queries.flatMap(({ prefectures }) => (prefectures.length > 0 ? prefectures : PREFECTURES))),
+    ],
+    kinds: [...new Set(names.flatMap((name) => name.interpretations).flatMap(({ kinds }) => kinds))],
+  };
   return [...(await listGroupEntries(database, filter)), ...(await listSchoolEntries(database, filter))];
 }

@@ -1,22 +1,14 @@
 import { MAX_CANDIDATE_COUNT, type MatchTarget, type NameMatch } from '@wind-band/contract/groups';
-import { PREFECTURES } from '@wind-band/contract/prefectures';
 import type { Database } from '../../database/connection';
 import { insertGroupAlias } from '../groups/queries';
 import { listDirectoryEntries } from './directory-queries';
-import { listLookupKeys } from './matching/match-keys';
 import { parseQuery, resolveName, type NameResolution, type ParsedQuery } from './matching/resolve-name';
 import { indexDirectory } from './matching/resolve-school';
 import type { DirectoryEntry, NameQuery } from './matching/types';
 import { ensureSchoolGroups } from './school-groups';
 
 async function resolveNames(database: Database, queries: ParsedQuery[]): Promise<NameResolution[]> {
-  const names = queries.flatMap((query) => [query.wholeName, ...query.memberLists.flat(2)]);
-  const entries = await listDirectoryEntries(database, {
-    keys: [...new Set(names.flatMap(listLookupKeys))],
-    prefectures: [...new Set(queries.flatMap(({ prefectures }) => (prefectures.length > 0 ? prefectures : PREFECTURES)))],
-    kinds: [...new Set(names.flatMap((name) => name.interpretations).flatMap(({ kinds }) => kinds))],
-  });
-  const index = indexDirectory(entries);
+  const index = indexDirectory(await listDirectoryEntries(database, queries));
   return queries.map((query) => resolveName(query, index));
 }
 
