@@ -4,6 +4,7 @@ import { Masthead } from '../../ui/masthead';
 import { Text } from '../../ui/text';
 import { FollowButton } from '../favorites/follow-button';
 import { useDescribeGroup } from '../groups/hooks';
+import { RecruitmentBanner } from './recruitment-banner';
 
 export function GroupMasthead({ group }: { group: Group }): ReactNode {
   const describeGroup = useDescribeGroup();
@@ -15,6 +16,7 @@ export function GroupMasthead({ group }: { group: Group }): ReactNode {
         </Text>
       )}
       <FollowButton groupId={group.id} />
+      <RecruitmentBanner groupId={group.id} />
     </Masthead>
   );
 }

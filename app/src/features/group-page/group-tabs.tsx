@@ -5,12 +5,18 @@ import { SegmentedTabs } from '../../ui/segmented-tabs';
 import { GroupResultList } from '../competitions/group-result-list';
 import { GroupConcertList } from '../concerts/group-concert-list';
 import { SupportMessageList } from '../support-messages/support-message-list';
+import { GroupAboutList } from './group-about-list';
 import { GroupMasthead } from './group-masthead';
 
-const TABS = ['results', 'concerts', 'support'] as const;
+const TABS = ['results', 'concerts', 'about', 'support'] as const;
 type Tab = (typeof TABS)[number];
 
-const TAB_LISTS = { results: GroupResultList, concerts: GroupConcertList, support: SupportMessageList };
+const TAB_LISTS = {
+  results: GroupResultList,
+  concerts: GroupConcertList,
+  about: GroupAboutList,
+  support: SupportMessageList,
+};
 
 /** Each tab is one virtualized list whose header is the masthead and the tab bar. */
 export function GroupTabs({ group }: { group: Group }): ReactNode {

@@ -24,7 +24,9 @@ export const en = {
   introHint: 'Size of the band, rehearsal days, what you play. Everyone can read this.',
   review: {
     unlisted: 'This band is not listed. Approving creates it.',
-    assign: 'Approve for a listed group',
+    assign: 'Look for it among listed groups',
+    assigned: 'Approving makes the applicant a representative of {{group}}.',
+    unassign: 'Create a new group instead',
     openGroup: 'Open the group page',
     applicant: 'Applicant',
     role: 'Role',
@@ -73,7 +75,9 @@ export const ja: typeof en = {
   introHint: '人数、練習日、よく演奏する曲など。どなたでも閲覧できます。',
   review: {
     unlisted: '未登録の団体です。承認すると団体が作成されます。',
-    assign: '登録済みの団体を選んで承認',
+    assign: '登録済みの団体からさがす',
+    assigned: '承認すると、登録済みの「{{group}}」の代表者になります。',
+    unassign: '新しい団体として作成する',
     openGroup: '団体のページを開く',
     applicant: '申請者',
     role: '役職',

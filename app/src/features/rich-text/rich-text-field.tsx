@@ -59,7 +59,7 @@ export function RichTextField<Values extends FieldValues>({ control, name, ...fr
         </Text>
       </Touchable>
       {isEditing && (
-        <Sheet title={frame.label} height="full" onClose={() => setIsEditing(false)}>
+        <Sheet title={frame.label} height="full" closeLabel={t('common:done')} onClose={() => setIsEditing(false)}>
           <EditorView
             label={frame.label}
             initialContent={document}

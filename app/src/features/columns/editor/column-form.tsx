@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import { PLANS } from '@wind-band/contract/account';
+import { ColumnFields, type Column, type ColumnSaveInput } from '@wind-band/contract/columns';
+import { buildRichText } from '@wind-band/contract/rich-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStackNavigation } from '../../../navigation/types';
+import { useServices } from '../../../services-context';
+import { ChoiceField } from '../../../ui/form/choice-fields';
+import { FormBody } from '../../../ui/form/form-screen';
+import { TextField } from '../../../ui/form/text-field';
+import { useFormDraft } from '../../../ui/form/use-form-draft';
+import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { useConfirm } from '../../../ui/use-confirm';
+import { DeletePostButton } from '../../articles/delete-post-button';
+import { PublishButtons } from '../../articles/publish-buttons';
+import { RichTextField } from '../../rich-text/rich-text-field';
+
+/** Edits `column`, or writes a new column if it is undefined. */
+export function ColumnForm({ column }: { column?: Column }): ReactNode {
+  const { t } = useTranslation(['columns', 'articles', 'plans']);
+  const { api, dialogs, generateId } = useServices();
+  const navigation = useStackNavigation();
+  const confirmAction = useConfirm();
+  const form = useSchemaForm(ColumnFields, {
+    columnId: column?.id ?? generateId(),
+    title: column?.title ?? '',
+    minPlan: column?.minPlan ?? 'partLeader',
+    body: column?.body ?? buildRichText(''),
+  });
+  const { discardDraft } = useFormDraft(`column:${column?.id ?? 'new'}`, form);
+
+  function closeForm(toast: string): void {
+    discardDraft();
+    dialogs.showToast(toast);
+    navigation.goBack();
+  }
+
+  const saveColumn = useMutation(
+    api.columns.save.mutationOptions({
+      meta: { hasInlineError: true },
+      onSuccess: (_result, { status }) => closeForm(t(`articles:toasts.${status}`)),
+    }),
+  );
+
+  async function confirmAndSave(input: ColumnSaveInput): Promise<void> {
+    const isFirstPublication = input.status === 'published' && !column?.publishedAt;
+    const confirmation = {
+      title: t('confirmPublish'),
+      message: t('confirmPublishMessage'),
+      confirmLabel: t('articles:publish'),
+      isDestructive: false,
+    };
+    if (!isFirstPublication || (await confirmAction(confirmation))) saveColumn.mutate(input);
+  }
+
+  return (
+    <FormBody
+      footer={
+        <PublishButtons
+          savedStatus={column?.status}
+          pendingStatus={saveColumn.isPending ? saveColumn.variables.status : undefined}
+          error={saveColumn.error}
+          onSave={(status) => form.handleSubmit((fields) => confirmAndSave({ ...fields, status }))()}
+        />
+      }
+    >
+      <TextField control={form.control} name="title" label={t('articles:title')} />
+      <RichTextField control={form.control} name="body" label={t('articles:body')} />
+      <ChoiceField
+        control={form.control}
+        name="minPlan"
+        label={t('audience')}
+        hint={t('audienceHint')}
+        options={PLANS.map((value) => ({ value, label: value === 'free' ? t('everyone') : t(`plans:names.${value}`) }))}
+      />
+      {column && (
+        <DeletePostButton
+          question={t('confirmDelete')}
+          deletePost={() => api.columns.delete.call({ columnId: column.id })}
+          onDeleted={() => closeForm(t('articles:toasts.deleted'))}
+        />
+      )}
+    </FormBody>
+  );
+}

@@ -1,0 +1,35 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CURSOR_PAGING, type PageCursor } from '../../../api/paging';
+import type { ScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services-context';
+import { Button } from '../../../ui/button';
+import { PagedList } from '../../../ui/list';
+import { Footer, Screen } from '../../../ui/screen';
+import { EmptyState } from '../../../ui/states';
+import { ColumnRow } from '../column-row';
+
+export function EditorColumnListScreen({ navigation }: ScreenProps<'EditorColumnList'>): ReactNode {
+  const { t } = useTranslation('columns');
+  const { api } = useServices();
+  const columnsQuery = useInfiniteQuery(
+    api.columns.listForEditor.infiniteOptions({ ...CURSOR_PAGING, input: (cursor: PageCursor) => ({ cursor }) }),
+  );
+
+  return (
+    <Screen title={t('title')}>
+      <PagedList
+        query={columnsQuery}
+        getKey={(column) => column.id}
+        renderItem={(column) => (
+          <ColumnRow column={column} onPress={() => navigation.navigate('ColumnEdit', { columnId: column.id })} />
+        )}
+        emptyState={<EmptyState icon="book-outline" title={t('empty')} message={t('editorEmptyHint')} />}
+      />
+      <Footer>
+        <Button icon="add" label={t('create')} onPress={() => navigation.navigate('ColumnCreation')} />
+      </Footer>
+    </Screen>
+  );
+}
