@@ -1,7 +1,5 @@
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isOfflineAtom } from '../../api/state';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { QueryContent } from '../../ui/query-content';
@@ -16,11 +14,7 @@ export function CompetitionDetailScreen({ navigation, route }: ScreenProps<'Comp
   const { t } = useTranslation(['competitions', 'common']);
   const { links, serverUrl } = useServices();
   const isEditor = useIsEditor();
-  const isOffline = useAtomValue(isOfflineAtom);
-  const { data, error, refetch } = useCompetition(competitionId, minRevision);
-
-  // A saved copy that is older than the tapped push could contradict it, so it is shown only under the offline banner.
-  const isOutdated = data !== undefined && data.revision < (minRevision ?? 0) && !isOffline;
+  const competitionQuery = useCompetition(competitionId, minRevision);
 
   return (
     <Screen
@@ -38,8 +32,8 @@ export function CompetitionDetailScreen({ navigation, route }: ScreenProps<'Comp
         },
       ]}
     >
-      <QueryContent query={{ data: isOutdated ? undefined : data, error, refetch }}>
-        {(competition) => <PerformanceList competition={competition} onRefresh={() => refetch()} />}
+      <QueryContent query={competitionQuery}>
+        {(competition) => <PerformanceList competition={competition} onRefresh={() => competitionQuery.refetch()} />}
       </QueryContent>
     </Screen>
   );

@@ -16,9 +16,11 @@ import {
   type GroupResult,
   type Level,
 } from '@wind-band/contract/competitions';
+import { useAtomValue } from 'jotai';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CURSOR_PAGING, type PageCursor, type PagedQuery } from '../../api/paging';
-import { STALE_TIME_MS } from '../../api/query-client';
+import { isOfflineAtom } from '../../api/state';
 import { useServices } from '../../services-context';
 import type { Option } from '../../ui/option-sheet';
 
@@ -40,16 +42,30 @@ export function useFilterOptions(): UseQueryResult<CompetitionFilterOptions> {
   return useQuery(api.competitions.getFilterOptions.queryOptions({ meta: { isSavedOffline: true } }));
 }
 
-/** A saved copy older than `minRevision` is refetched at once, from a URL that names the revision. */
-export function useCompetition(competitionId: string, minRevision?: number): UseQueryResult<Competition> {
+/**
+ * A saved copy older than `minRevision` could contradict the tapped push. It is refetched from a URL that names the
+ * revision, and meanwhile shown only under the offline banner.
+ */
+export function useCompetition(
+  competitionId: string,
+  minRevision?: number,
+): Pick<UseQueryResult<Competition>, 'data' | 'error' | 'refetch'> {
   const { api } = useServices();
-  return useQuery({
+  const isOffline = useAtomValue(isOfflineAtom);
+  const query = useQuery({
     // The key omits the revision, so that there is one saved copy however the screen was opened.
     queryKey: api.competitions.get.queryKey({ input: { competitionId } }),
     queryFn: () => api.competitions.get.call({ competitionId, revision: minRevision }),
-    staleTime: ({ state }) => ((state.data?.revision ?? 0) < (minRevision ?? 0) ? 0 : STALE_TIME_MS),
     meta: { isSavedOffline: true },
   });
+
+  const { data, refetch } = query;
+  const isOutdated = data !== undefined && data.revision < (minRevision ?? 0);
+  useEffect(() => {
+    if (isOutdated) void refetch();
+  }, [isOutdated, refetch]);
+
+  return { data: isOutdated && query.isFetching && !isOffline ? undefined : data, error: query.error, refetch };
 }
 
 export function useGroupResults(groupId: string): PagedQuery<GroupResult> {

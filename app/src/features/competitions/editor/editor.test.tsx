@@ -1,0 +1,118 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../../../../../test/app/actions';
+import { renderApp, startApp } from '../../../../../test/app/render-app';
+import { buildPerformance, createCompetition, reviseCompetition } from '../../../../../test/factories/competitions';
+import { createGroup } from '../../../../../test/factories/groups';
+import { createEditor } from '../../../../../test/factories/users';
+import { setUpTestServer } from '../../../../../test/server/test-server';
+
+const server = setUpTestServer();
+
+async function startNewCompetition() {
+  const device = await renderApp(server, { user: await createEditor(server), linkPath: 'editor' });
+  await pressButton('New competition');
+  await typeText('Competition name', '北摂地区大会');
+  await typeText('Division', '高等学校A');
+  return device;
+}
+
+async function editPublishedCompetition() {
+  const group = await createGroup(server, { name: '青葉高校' });
+  const competition = await createCompetition(server, { performances: [buildPerformance(group, { award: 'gold' })] });
+  await renderApp(server, { user: await createEditor(server), linkPath: `competitions/${competition.id}` });
+  await pressButton('Edit');
+  await screen.findByText('Entries (1)');
+  return competition;
+}
+
+async function changeAwardToSilver() {
+  await pressButton('青葉高校');
+  await chooseOption('Silver');
+  await pressButton('Done');
+  await pressButton('Publish…');
+}
+
+test('a saved draft appears in the list of drafts', async () => {
+  await startNewCompetition();
+
+  await pressButton('Save draft');
+  await pressButton('Drafts and published competitions');
+
+  expect(await screen.findByText('北摂地区大会')).toBeOnTheScreen();
+});
+
+test('creates a missing group from inside the entry sheet', async () => {
+  await startNewCompetition();
+  await selectSegment(/Entries/);
+  await pressButton('Add entry');
+  await pressButton('Choose a group');
+  await pressButton('New group');
+  await typeText('Group name', '北摂ウインズ');
+  await chooseOption('Community');
+  await pressButton('Prefecture');
+  await chooseOption('Osaka');
+
+  await pressButton('Create group');
+
+  expect(await screen.findByLabelText('Name as printed')).toHaveDisplayValue('北摂ウインズ');
+});
+
+test('a corrected award is shown with the time of the correction', async () => {
+  await editPublishedCompetition();
+  server.clock.setTime('2026-08-10T19:05:00+09:00');
+  await changeAwardToSilver();
+
+  await pressButton('Publish correction');
+
+  expect(await screen.findByText('Corrected on Mon, Aug 10, 2026 19:05')).toBeOnTheScreen();
+});
+
+test('a withdrawn competition is no longer shown', async () => {
+  await editPublishedCompetition();
+  await selectSegment('Details');
+
+  await pressButton('Withdraw');
+
+  expect(await screen.findByText(/may have been withdrawn/)).toBeOnTheScreen();
+});
+
+test("after a stale save, the editor's input can still be published", async () => {
+  const competition = await editPublishedCompetition();
+  await reviseCompetition(server, competition, { venue: '大ホール' });
+  await changeAwardToSilver();
+
+  await pressButton('Keep my version');
+  await waitFor(() => expect(screen.queryByText('Keep my version')).not.toBeOnTheScreen());
+  await pressButton('Publish…');
+
+  expect(await screen.findByText('Award: Gold → Silver')).toBeOnTheScreen();
+});
+
+test('a refused save shows "Not permitted" and keeps what was typed', async () => {
+  await startNewCompetition();
+  await server.database.updateTable('appUser').set({ isEditor: false }).execute();
+
+  await pressButton('Save draft');
+
+  expect(await screen.findByText('Not permitted')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Competition name')).toHaveDisplayValue('北摂地区大会');
+});
+
+test('unsaved input survives a killed app', async () => {
+  const device = await startNewCompetition();
+
+  await startApp(device);
+  await pressButton('New competition');
+
+  expect(await screen.findByDisplayValue('北摂地区大会')).toBeOnTheScreen();
+});
+
+test('leaving a form with unsaved input asks first', async () => {
+  const device = await startNewCompetition();
+  device.dialogs.confirm.mockResolvedValue(false);
+
+  await openTab('results');
+
+  await waitFor(() => expect(device.dialogs.confirm).toHaveBeenCalled());
+  expect(screen.getByDisplayValue('北摂地区大会')).toBeOnTheScreen();
+});

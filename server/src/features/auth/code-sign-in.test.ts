@@ -1,0 +1,94 @@
+import { createUser, readMailedCode } from '../../../../test/factories/users';
+import { createTestClient } from '../../../../test/server/api-client';
+import { setUpTestServer } from '../../../../test/server/test-server';
+
+const server = setUpTestServer();
+
+async function requestCode(email) {
+  const { challengeId } = await server.client.auth.requestSignInCode({ email, locale: 'ja' });
+  return { challengeId, code: await readMailedCode(server) };
+}
+
+async function requestCodeForNewUser() {
+  return requestCode((await createUser(server)).email);
+}
+
+test('signs in with the mailed code', async () => {
+  const user = await createUser(server);
+
+  const session = await server.client.auth.verifyCode(await requestCode(user.email));
+
+  expect(await createTestClient(server.url, session.token).account.get()).toMatchObject({ id: user.id });
+});
+
+test('accepts a code typed in full-width digits', async () => {
+  const { challengeId, code } = await requestCodeForNewUser();
+  const fullWidthCode = code.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
+
+  expect(await server.client.auth.verifyCode({ challengeId, code: fullWidthCode })).toMatchObject({ isGuest: false });
+});
+
+test('accepts a code once, even from simultaneous requests', async () => {
+  const input = await requestCodeForNewUser();
+
+  const results = await Promise.allSettled([1, 2, 3].map(() => server.client.auth.verifyCode(input)));
+
+  expect(results.filter((result) => result.status === 'fulfilled')).toHaveLength(1);
+});
+
+test.each([
+  ['2026-08-01T10:09:59Z', 'fulfilled'],
+  ['2026-08-01T10:10:00Z', 'rejected'],
+])('a code issued at 10:00 and entered at %s is %s', async (entryTime, expectedStatus) => {
+  server.clock.setTime('2026-08-01T10:00:00Z');
+  const input = await requestCodeForNewUser();
+  server.clock.setTime(entryTime);
+
+  const [result] = await Promise.allSettled([server.client.auth.verifyCode(input)]);
+
+  expect(result.status).toBe(expectedStatus);
+});
+
+test('refuses the correct code after five wrong ones, even after a resend', async () => {
+  const { challengeId, code } = await requestCodeForNewUser();
+  const wrongInput = { challengeId, code: code === '000000' ? '000001' : '000000' };
+  await Promise.allSettled([1, 2, 3, 4, 5].map(() => server.client.auth.verifyCode(wrongInput)));
+  await server.client.auth.resendCode({ challengeId });
+
+  const response = server.client.auth.verifyCode({ challengeId, code: await readMailedCode(server) });
+
+  await expect(response).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+});
+
+test('stores only a hash of the code', async () => {
+  const { code } = await requestCodeForNewUser();
+
+  const { codeHash } = await server.database.selectFrom('emailChallenge').select('codeHash').executeTakeFirst();
+
+  expect(codeHash).toHaveLength(43);
+  expect(codeHash).not.toContain(code);
+});
+
+test('answers for an unknown address as for a known one, and mails it no code', async () => {
+  const result = await requestCode('nobody@example.com');
+
+  expect(result).toEqual({ challengeId: expect.any(String), code: undefined });
+  expect(server.mails).toMatchObject([{ to: 'nobody@example.com' }]);
+});
+
+test('refuses the 11th code request for one address in an hour', async () => {
+  const input = { email: 'nobody@example.com', locale: 'ja' };
+  await Promise.all(Array.from({ length: 10 }, () => server.client.auth.requestSignInCode(input)));
+
+  await expect(server.client.auth.requestSignInCode(input)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+});
+
+test('logs no address, code or token', async () => {
+  const user = await createUser(server);
+  const input = await requestCode(user.email);
+
+  const session = await server.client.auth.verifyCode(input);
+
+  const logText = JSON.stringify(server.logEntries.map(({ time, durationMs, ...entry }) => entry));
+  expect([user.email, input.code, session.token].filter((secret) => logText.includes(secret))).toEqual([]);
+});

@@ -1,0 +1,164 @@
+import { MAX_PERFORMANCE_COUNT } from '@wind-band/contract/performances';
+import {
+  buildCompetitionInput,
+  buildPerformance,
+  createCompetition,
+  reviseCompetition,
+  reviseFirstRow,
+} from '../../../../test/factories/competitions';
+import { createGroup } from '../../../../test/factories/groups';
+import { createEditor } from '../../../../test/factories/users';
+import { setUpTestServer } from '../../../../test/server/test-server';
+
+const server = setUpTestServer();
+
+async function createOneRowCompetition(rowValues = {}, values = {}) {
+  return createCompetition(server, {
+    performances: [buildPerformance(await createGroup(server), rowValues)],
+    ...values,
+  });
+}
+
+test('refuses to publish without a source', async () => {
+  await expect(createCompetition(server, { sourceNote: '', sourceUrl: null })).rejects.toMatchObject({
+    code: 'SOURCE_REQUIRED',
+  });
+});
+
+test.each([{ date: '2026-02-30' }, { date: '2026-13-01' }, { sourceUrl: 'javascript:alert(1)' }, { name: 'a\0b' }])(
+  'rejects %j',
+  async (values) => {
+    await expect(createCompetition(server, values)).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+  },
+);
+
+test('assigns a March competition to the previous school year', async () => {
+  expect(await createCompetition(server, { date: '2027-03-20' })).toMatchObject({ year: 2026 });
+});
+
+test.each([
+  [{ award: 'pending' }, true],
+  [{ award: 'pending', awardLabel: '辞退' }, false],
+  [{ award: 'bronze' }, false],
+])('a row with %j gives isAwaitingResults=%s', async (rowValues, isAwaitingResults) => {
+  expect(await createOneRowCompetition(rowValues)).toMatchObject({ isAwaitingResults });
+});
+
+test("keeps a row's id through an edit", async () => {
+  const competition = await createOneRowCompetition();
+
+  const revisedCompetition = await reviseFirstRow(server, competition, { order: 9 });
+
+  expect(revisedCompetition.performances).toMatchObject([{ id: competition.performances[0].id, order: 9 }]);
+});
+
+test("rejects the id of another competition's row", async () => {
+  const otherCompetition = await createOneRowCompetition();
+
+  const response = createOneRowCompetition({ id: otherCompetition.performances[0].id });
+
+  await expect(response).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+});
+
+test('refuses a save from a stale revision', async () => {
+  const competition = await createOneRowCompetition();
+  await reviseCompetition(server, competition, { venue: '大ホール' });
+
+  await expect(reviseCompetition(server, competition, { venue: '小ホール' })).rejects.toMatchObject({
+    code: 'STALE_REVISION',
+  });
+});
+
+test('accepts one of five simultaneous requests that create the same competition', async () => {
+  const input = buildCompetitionInput();
+
+  const results = await Promise.allSettled([1, 2, 3, 4, 5].map(() => createCompetition(server, input)));
+
+  expect(results.filter((result) => result.status === 'fulfilled')).toHaveLength(1);
+});
+
+test('stores MAX_PERFORMANCE_COUNT rows', async () => {
+  const performances = Array(MAX_PERFORMANCE_COUNT).fill(buildPerformance(await createGroup(server)));
+
+  expect((await createCompetition(server, { performances })).performances).toHaveLength(MAX_PERFORMANCE_COUNT);
+});
+
+test.each([
+  [{ award: 'silver' }, '2026-08-11T01:00:00.000Z'],
+  [{ groupName: '青葉高校' }, null],
+])('changing a published gold row by %j gives correctedAt=%s', async (change, correctedAt) => {
+  const competition = await createOneRowCompetition({ award: 'gold' });
+  server.clock.setTime('2026-08-11T01:00:00Z');
+
+  expect(await reviseFirstRow(server, competition, change)).toMatchObject({ correctedAt });
+});
+
+test('an award changed while withdrawn is a correction when published again', async () => {
+  const withdrawnCompetition = await reviseCompetition(server, await createOneRowCompetition({ award: 'gold' }), {
+    status: 'draft',
+  });
+  const changedCompetition = await reviseFirstRow(server, withdrawnCompetition, { award: 'silver' });
+
+  const publishedCompetition = await reviseCompetition(server, changedCompetition, { status: 'published' });
+
+  expect(publishedCompetition.correctedAt).not.toBeNull();
+});
+
+test('records the editor and the changes of a revision', async () => {
+  const competition = await createOneRowCompetition({ award: 'gold' });
+  await reviseFirstRow(server, competition, { award: 'silver' });
+  const editor = await createEditor(server);
+
+  const { items } = await editor.client.competitions.listRevisions({ competitionId: competition.id });
+
+  expect(items[0]).toMatchObject({
+    revision: 2,
+    editorName: '編集部',
+    fieldChanges: [],
+    performanceChanges: [{ before: { award: 'gold' }, after: { award: 'silver' } }],
+  });
+});
+
+test('refuses to delete a published competition', async () => {
+  const { id } = await createOneRowCompetition();
+  const editor = await createEditor(server);
+
+  await expect(
+    editor.client.competitions.deleteDraft({ competitionId: id, expectedRevision: 1 }),
+  ).rejects.toMatchObject({ code: 'CONFLICT' });
+});
+
+describe.each([
+  ['a draft', () => createOneRowCompetition({}, { status: 'draft' })],
+  [
+    'a withdrawn competition',
+    async () => {
+      const { id } = await createOneRowCompetition();
+      return (await createEditor(server)).client.competitions.withdraw({ competitionId: id, expectedRevision: 1 });
+    },
+  ],
+])('%s', (_description, createHiddenCompetition) => {
+  test('cannot be read by id', async () => {
+    const { id } = await createHiddenCompetition();
+
+    await expect(server.client.competitions.get({ competitionId: id })).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  });
+
+  test('is not listed', async () => {
+    await createHiddenCompetition();
+
+    expect((await server.client.competitions.list({})).items).toEqual([]);
+  });
+
+  test("is not in a group's history", async () => {
+    const groupId = (await createHiddenCompetition()).performances[0].groups[0].id;
+
+    expect((await server.client.competitions.listGroupResults({ groupId })).items).toEqual([]);
+  });
+
+  test('adds no filter option', async () => {
+    await createHiddenCompetition();
+
+    expect(await server.client.competitions.getFilterOptions()).toEqual({ years: [], divisions: [] });
+  });
+});
