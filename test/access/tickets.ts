@@ -1,3 +1,33 @@
-import type { AccessTable } from './roles';
+import { ANYONE, GUEST_OR_USER, USER, type AccessTable } from './roles';
 
-export const ticketsAccess: AccessTable = {};
+export const ticketsAccess: AccessTable = {
+  'GET /api/v1/public/concerts/{concertId}/booking': ANYONE,
+  'POST /api/v1/me/bookings': GUEST_OR_USER,
+  'GET /api/v1/me/tickets': GUEST_OR_USER,
+  'POST /api/v1/me/tickets': GUEST_OR_USER,
+  'GET /api/v1/bookings/{bookingCode}': ANYONE,
+  'GET /api/v1/tickets/{code}': ANYONE,
+  'POST /api/v1/tickets/{code}/cancel': ANYONE,
+  'GET /api/v1/organizer/concerts/{concertId}/ticket-overview': USER,
+  'PUT /api/v1/organizer/concerts/{concertId}/ticket-settings': USER,
+  'POST /api/v1/organizer/concerts/{concertId}/booking/open': USER,
+  'POST /api/v1/organizer/concerts/{concertId}/booking/close': USER,
+  'GET /api/v1/organizer/concerts/{concertId}/tickets': USER,
+  'POST /api/v1/organizer/concerts/{concertId}/tickets': USER,
+  'GET /api/v1/organizer/concerts/{concertId}/tickets.pdf': USER,
+  'POST /api/v1/organizer/concerts/{concertId}/tickets/{ticketId}/cancel': USER,
+  'POST /api/v1/organizer/concerts/{concertId}/check-ins': USER,
+  'DELETE /api/v1/organizer/concerts/{concertId}/check-ins/{ticketId}': USER,
+  'GET /api/v1/organizer/concerts/{concertId}/door-invitations': USER,
+  'PUT /api/v1/organizer/concerts/{concertId}/door-invitations/{invitationId}': USER,
+  'DELETE /api/v1/organizer/concerts/{concertId}/door-invitations/{invitationId}': USER,
+  'GET /api/v1/door/{invitationCode}': ANYONE,
+  'POST /api/v1/door/{invitationCode}/check-ins': ANYONE,
+  'GET /concerts/{concertId}/book': ANYONE,
+  'POST /concerts/{concertId}/book': ANYONE,
+  'GET /bookings/{code}': ANYONE,
+  'POST /bookings/{code}/cancel': ANYONE,
+  'GET /tickets/{code}': ANYONE,
+  'POST /tickets/{code}/cancel': ANYONE,
+  'GET /door/{code}': ANYONE,
+};

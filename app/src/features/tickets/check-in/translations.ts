@@ -1,0 +1,53 @@
+export const en = {
+  title: 'Check-in',
+  scanTab: 'Scan',
+  searchTab: 'Search by name',
+  progress: '{{checkedInCount}} of {{issuedCount}} checked in',
+  ready: 'Point the camera at a ticket',
+  pending: 'Checking…',
+  failed: 'Could not check this ticket',
+  retry: 'Check again',
+  undo: 'Undo check-in',
+  undone: 'Check-in undone',
+  manual: 'Check in',
+  statuses: {
+    checkedIn: 'Checked in',
+    alreadyCheckedIn: 'Already checked in at {{time}}',
+    cancelled: 'This ticket was cancelled',
+    otherConcert: 'This ticket is for another concert',
+    unknown: 'Unknown code',
+  },
+  camera: {
+    title: 'Scanning needs the camera',
+    message: 'The camera only reads QR codes. No picture is saved.',
+    allow: 'Continue',
+    openSettings: 'Open Settings',
+  },
+};
+
+export const ja: typeof en = {
+  title: '入場受付',
+  scanTab: 'スキャン',
+  searchTab: '名前で探す',
+  progress: '入場 {{checkedInCount}} / {{issuedCount}}人',
+  ready: 'QRコードをかざしてください',
+  pending: '確認中…',
+  failed: '確認できませんでした',
+  retry: 'もう一度確認する',
+  undo: '入場を取り消す',
+  undone: '入場を取り消しました',
+  manual: '入場済みにする',
+  statuses: {
+    checkedIn: '入場OK',
+    alreadyCheckedIn: '{{time}} に入場済みです',
+    cancelled: 'キャンセル済みです',
+    otherConcert: '別の演奏会のチケットです',
+    unknown: '登録のないコードです',
+  },
+  camera: {
+    title: '読み取りにはカメラが必要です',
+    message: 'カメラはQRコードの読み取りにだけ使い、写真は保存しません。',
+    allow: '続ける',
+    openSettings: '設定を開く',
+  },
+};

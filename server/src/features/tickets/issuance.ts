@@ -1,0 +1,56 @@
+import type { Database } from '../../database/connection';
+import { ApiError } from '../../http/api-error';
+import { normalizeSearchText } from '../groups/search-text';
+import { generateSecretCode } from './codes';
+import { countTickets } from './queries';
+
+interface RequestKey {
+  concertId: string;
+  requestId: string;
+}
+
+interface TicketBatch extends RequestKey {
+  /** One name per seat. */
+  holderNames: string[];
+  bookingCode: string | null;
+  userId: string | null;
+}
+
+/** Lists the tickets that earlier submissions of the same form issued. */
+export function listRequestTickets(
+  transaction: Database,
+  { concertId, requestId }: RequestKey,
+): Promise<{ holderName: string; bookingCode: string | null }[]> {
+  return transaction
+    .selectFrom('ticket')
+    .select(['holderName', 'bookingCode'])
+    .where('concertId', '=', concertId)
+    .where('requestId', '=', requestId)
+    .execute();
+}
+
+/** Issues the whole batch or throws NOT_ENOUGH_SEATS. The transaction must hold the lock of lockSettings. */
+export async function insertTicketBatch(transaction: Database, batch: TicketBatch, capacity: number): Promise<void> {
+  const { holderNames, ...values } = batch;
+  const remainingCount = capacity - (await countTickets(transaction, batch.concertId)).issuedCount;
+  if (holderNames.length > remainingCount) {
+    throw new ApiError(
+      'NOT_ENOUGH_SEATS',
+      `ticketCount=${holderNames.length} exceeds remainingCount=${remainingCount}`,
+    );
+  }
+
+  const { lastSerialNumber } = await transaction
+    .selectFrom('ticket')
+    .select(({ fn }) => fn.max<number | null>('serialNumber').as('lastSerialNumber'))
+    .where('concertId', '=', batch.concertId)
+    .executeTakeFirstOrThrow();
+  const rows = holderNames.map((holderName, holderIndex) => ({
+    ...values,
+    holderName,
+    searchText: normalizeSearchText(holderName),
+    serialNumber: (lastSerialNumber ?? 0) + holderIndex + 1,
+    code: generateSecretCode(),
+  }));
+  await transaction.insertInto('ticket').values(rows).execute();
+}

@@ -1,0 +1,94 @@
+import type { Page } from '@wind-band/contract/fields';
+import type {
+  Ticket,
+  TicketIssueInput,
+  TicketKey,
+  TicketOverview,
+  TicketSettingsInput,
+} from '@wind-band/contract/tickets';
+import type { UserContext } from '../../context';
+import { ApiError } from '../../http/api-error';
+import type { RateLimit } from '../../http/rate-limiter';
+import { requireActiveOrganizer, requireOrganizer } from '../organizers/access';
+import { cancelTicket, getConcertTicketing, isConcertBookable } from './booking-service';
+import { insertTicketBatch, listRequestTickets } from './issuance';
+import { countTickets, findIssuedTicket, listValidTickets, searchTickets, type IssuedTicketQuery } from './queries';
+import { lockSettings, updateBookingState, upsertSettings } from './settings-queries';
+import { renderTicketPdf } from './ticket-pdf';
+
+const TICKET_PDFS_PER_USER: RateLimit = { name: 'ticket_pdfs_per_user', maxCount: 3, windowSeconds: 60 };
+
+export function createMissingSettingsError(concertId: string): ApiError {
+  return new ApiError('CONFLICT', `concertId=${concertId} has no capacity; save the ticket settings first`);
+}
+
+export async function getTicketOverview(context: UserContext, concertId: string): Promise<TicketOverview> {
+  await requireOrganizer(context, concertId);
+
+  const ticketing = await getConcertTicketing(context.database, concertId);
+  return {
+    settings: ticketing.settings,
+    isConcertBookable: isConcertBookable(ticketing, context.clock.getCurrentTime()),
+    ...(await countTickets(context.database, concertId)),
+  };
+}
+
+export async function saveTicketSettings(context: UserContext, input: TicketSettingsInput): Promise<void> {
+  await requireActiveOrganizer(context, input.concertId);
+
+  await context.database.transaction().execute(async (transaction) => {
+    await upsertSettings(transaction, input);
+    const { issuedCount } = await countTickets(transaction, input.concertId);
+    if (input.capacity < issuedCount) {
+      throw new ApiError('CAPACITY_BELOW_ISSUED', `capacity=${input.capacity} is below issuedCount=${issuedCount}`);
+    }
+  });
+}
+
+export async function openBooking(context: UserContext, concertId: string): Promise<void> {
+  await requireActiveOrganizer(context, concertId);
+  const hasSettings = await updateBookingState(context.database, concertId, true);
+  if (!hasSettings) throw createMissingSettingsError(concertId);
+}
+
+export async function closeBooking(context: UserContext, concertId: string): Promise<void> {
+  await requireOrganizer(context, concertId);
+  await updateBookingState(context.database, concertId, false);
+}
+
+export async function issueTickets(context: UserContext, input: TicketIssueInput): Promise<void> {
+  await requireActiveOrganizer(context, input.concertId);
+
+  await context.database.transaction().execute(async (transaction) => {
+    const settings = await lockSettings(transaction, input.concertId);
+    if (settings === undefined) throw createMissingSettingsError(input.concertId);
+
+    // After a lost response, the organizer can add names before retrying.
+    const issuedNames = new Set((await listRequestTickets(transaction, input)).map((ticket) => ticket.holderName));
+    const holderNames = input.holderNames.filter((holderName) => !issuedNames.has(holderName));
+    if (holderNames.length === 0) return;
+    await insertTicketBatch(transaction, { ...input, holderNames, bookingCode: null, userId: null }, settings.capacity);
+  });
+}
+
+export async function listIssuedTickets(context: UserContext, query: IssuedTicketQuery): Promise<Page<Ticket>> {
+  await requireOrganizer(context, query.concertId);
+  return searchTickets(context.database, query);
+}
+
+export async function cancelIssuedTicket(context: UserContext, key: TicketKey): Promise<void> {
+  await requireActiveOrganizer(context, key.concertId);
+
+  const ticket = await findIssuedTicket(context.database, key);
+  if (ticket === undefined)
+    throw new ApiError('NOT_FOUND', `concertId=${key.concertId} has no ticketId=${key.ticketId}`);
+  await cancelTicket(context, ticket);
+}
+
+export async function exportTicketPdf(context: UserContext, concertId: string): Promise<Uint8Array> {
+  await requireOrganizer(context, concertId);
+  await context.rateLimiter.consume(TICKET_PDFS_PER_USER, context.user.id);
+
+  const { concert } = await getConcertTicketing(context.database, concertId);
+  return renderTicketPdf(concert, await listValidTickets(context.database, concertId), context.config.publicUrl);
+}
