@@ -16,6 +16,9 @@ import { type } from './schema';
 export const MAX_SHEET_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_SHEET_ROW_COUNT = MAX_PERFORMANCE_COUNT;
 export const MAX_SHEET_TEXT_LENGTH = 500_000;
+export const MAX_SHEET_LINE_COUNT = 20_000;
+export const MAX_SHEET_LINE_LENGTH = 3000;
+export const MAX_SHEET_PAGE_COUNT = 200;
 export const MAX_SHEET_DIVISION_COUNT = 100;
 
 /** POST the bytes of a text, CSV, TSV, xlsx or PDF file here. The response is its content as plain text. */
@@ -30,10 +33,8 @@ export const RESULT_IMPORT_ERRORS = {
   SHEET_EMPTY: 422,
 } as const;
 
-export const SheetText = Text.to(`1 <= string <= ${MAX_SHEET_TEXT_LENGTH}`);
-
 // Not trimmed, because leading blank lines count for line numbers and a leading tab is an empty cell.
-const UntrimmedSheetText = type(`string <= ${MAX_SHEET_TEXT_LENGTH}`);
+export const SheetText = type(`string <= ${MAX_SHEET_TEXT_LENGTH}`);
 
 /** Why a row that was read should be compared with the sheet. */
 export const RowWarning = type.enumerated(
@@ -43,6 +44,7 @@ export const RowWarning = type.enumerated(
   'UNKNOWN_MARK',
   'UNKNOWN_AWARD',
   'MISSING_AWARD',
+  'INHERITED_AWARD',
   'DUPLICATE_ORDER',
 );
 export type RowWarning = typeof RowWarning.infer;
@@ -71,7 +73,7 @@ export const SheetLineError = SheetLine.merge({ code: "'UNREADABLE_LINE' | 'TEXT
 export type SheetLineError = typeof SheetLineError.infer;
 
 export const SheetPreviewInput = CompetitionFields.pick('prefectures').merge({
-  text: UntrimmedSheetText,
+  text: SheetText,
   /** Gives the group type for rows whose own division names none. */
   'division?': Text.to(`string <= ${MAX_COMPETITION_TEXT_LENGTH}`),
 });
@@ -90,7 +92,7 @@ export type SheetPreview = typeof SheetPreview.infer;
 export const EventFields = CompetitionFields.omit('division', 'date');
 export type EventFields = typeof EventFields.infer;
 
-export const ImportPreparationInput = type({ text: UntrimmedSheetText, 'competitionId?': Id });
+export const ImportPreparationInput = type({ text: SheetText, 'competitionId?': Id });
 export type ImportPreparationInput = typeof ImportPreparationInput.infer;
 
 /** A sheet as the editor's form starts with it. `division` is empty where nothing names one. */

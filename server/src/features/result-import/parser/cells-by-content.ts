@@ -1,0 +1,112 @@
+import { findNameSpan } from './name-span';
+import { assignTextColumns, TEXT_ROLES } from './text-columns';
+import type { Token, TokenKind } from './tokens';
+import type { Cell, Column, ColumnRole, RowCells } from './types';
+import { parsePieceNumber } from './values';
+import { INLINE_LABELS } from './vocabulary/names';
+import { MARKS } from './vocabulary/outcomes';
+import { PLACE_NAMES } from './vocabulary/places';
+
+const ROLE_BY_KIND: Partial<Record<TokenKind, ColumnRole>> = {
+  outcome: 'outcome',
+  prefecture: 'prefecture',
+  block: 'block',
+  division: 'division',
+  instrumentation: 'instrumentation',
+  pieceNumber: 'requiredPiece',
+};
+
+/** Before the name, 関西代表 says where the band comes from. */
+const ORIGIN_PATTERN = new RegExp(`^(?:${PLACE_NAMES})(?:支部)?代表$`);
+
+function assignCellsBeforeName(tokens: Token[], roles: ColumnRole[]): Cell[] {
+  const numberRoles = roles.filter((role) => ['order', 'serial', 'score', 'requiredPiece'].includes(role));
+  if (numberRoles.length === 0) numberRoles.push('order');
+  const textRole = roles.find((role) => [...TEXT_ROLES, 'ignored', 'unknown'].includes(role)) ?? 'note';
+
+  return tokens.map(({ kind, text }): Cell => {
+    if (kind === 'number') return { role: numberRoles.shift() ?? 'note', text };
+    if (kind === 'text') return { role: textRole, text };
+    if (kind === 'letter') return { role: 'division', text };
+    return { role: ORIGIN_PATTERN.test(text) ? 'ignored' : (ROLE_BY_KIND[kind] ?? 'ignored'), text };
+  });
+}
+
+/** Returns the index of the token that is the number of the required piece, or -1. */
+function findPieceNumberIndex(tokens: Token[], roles: ColumnRole[] | null): number {
+  const index = tokens.findIndex((token) => token.startsCell && parsePieceNumber(token.text) !== null);
+  const isWord = (token: Token): boolean => token.kind === 'text' || token.kind === 'name';
+  const followsText = tokens.slice(0, index).some(isWord);
+  if (roles === null) {
+    const isRoman = tokens[index]?.kind === 'pieceNumber';
+    return !followsText && (isRoman || tokens.slice(index).some(isWord)) ? index : -1;
+  }
+  const columnIndex = roles.findIndex((role) => role === 'requiredPiece' || role === 'bothPieces');
+  const canFollowText = roles.slice(0, columnIndex).some((role) => TEXT_ROLES.includes(role));
+  return columnIndex >= 0 && (!followsText || canFollowText) ? index : -1;
+}
+
+/** Splits off the tokens from the first inline label on, each label with the words up to the next one. */
+function splitLabelledCells(tokens: Token[]): { tokens: Token[]; cells: Cell[] } {
+  const unlabelledTokens: Token[] = [];
+  const cells: Cell[] = [];
+  for (const token of tokens) {
+    const [role, pattern] = INLINE_LABELS.find(([, labelPattern]) => labelPattern.test(token.text)) ?? [];
+    const cell = cells.at(-1);
+    if (role !== undefined && pattern !== undefined) cells.push({ role, text: token.text.replace(pattern, '') });
+    else if (cell === undefined || token.kind === 'outcome' || token.kind === 'ignored') unlabelledTokens.push(token);
+    else cell.text = `${cell.text} ${token.text}`.trim();
+  }
+  return { tokens: unlabelledTokens, cells };
+}
+
+function assignCellsAfterName(tokensAfterName: Token[], roles: ColumnRole[] | null): RowCells {
+  const { tokens, cells } = splitLabelledCells(tokensAfterName);
+  const pieceNumberIndex = findPieceNumberIndex(tokens, roles);
+  const isWordByIndex = tokens.map((token) => token.kind === 'text' || token.kind === 'name');
+  const firstWordIndex = isWordByIndex.indexOf(true);
+  const lastWordIndex = isWordByIndex.lastIndexOf(true);
+
+  const textTokens: Token[] = [];
+  for (const [index, token] of tokens.entries()) {
+    // Inside a title, words such as 3, Ⅱ or 大阪 are part of the title.
+    const isAmongWords =
+      index >= firstWordIndex && (index <= lastWordIndex || (firstWordIndex >= 0 && !token.startsCell));
+    const isOwnCell =
+      token.kind === 'outcome' || (token.startsCell && ['ignored', 'instrumentation'].includes(token.kind));
+    if (index === pieceNumberIndex) cells.push({ role: 'requiredPiece', text: token.text });
+    else if (isAmongWords && !isOwnCell) textTokens.push(token);
+    else cells.push({ role: ROLE_BY_KIND[token.kind] ?? 'ignored', text: token.text });
+  }
+  const textCells = assignTextColumns(textTokens, roles);
+  return { cells: [...cells, ...textCells.cells], warnings: textCells.warnings };
+}
+
+/** Without delimiters a mark has no column, but if the header has only one for marks, it is that one. */
+function assignFlagColumn(cells: Cell[], columns: Column[]): Cell[] {
+  const [flagColumn, ...otherFlagColumns] = columns.filter((column) => column.role === 'flag');
+  if (flagColumn === undefined || otherFlagColumns.length > 0) return cells;
+  return cells.map((cell) =>
+    cell.role === 'outcome' && MARKS.includes(cell.text) ? { ...cell, ...flagColumn } : cell,
+  );
+}
+
+/** Finds the role of each word from what it says and where it stands. Returns null if no word can be a name. */
+export function assignCellsByContent(tokens: Token[], columns: Column[] | null): RowCells | null {
+  const nameSpan = findNameSpan(tokens);
+  if (nameSpan === null) return null;
+  const name = tokens
+    .slice(nameSpan.startIndex, nameSpan.endIndex)
+    .map((token) => token.text)
+    .join(' ');
+
+  const roles = columns?.map((column) => column.role);
+  const nameColumnIndex = roles?.indexOf(roles.includes('groupName') ? 'groupName' : 'unknown') ?? -1;
+  const cellsBefore = assignCellsBeforeName(
+    tokens.slice(0, nameSpan.startIndex),
+    roles?.slice(0, nameColumnIndex) ?? [],
+  );
+  const after = assignCellsAfterName(tokens.slice(nameSpan.endIndex), roles?.slice(nameColumnIndex + 1) ?? null);
+  const cells: Cell[] = [...cellsBefore, { role: 'groupName', text: name }, ...after.cells];
+  return { cells: assignFlagColumn(cells, columns ?? []), warnings: after.warnings };
+}

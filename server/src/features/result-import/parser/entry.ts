@@ -1,0 +1,106 @@
+import type { RowWarning } from '@wind-band/contract/result-import';
+import { splitNameCell } from './name-cell';
+import { parseOutcomeWords } from './outcome';
+import { splitComposerCell, splitPieceCell, splitPieceNumber } from './piece-cells';
+import { compactText, splitWords } from './text';
+import type { Cell, ColumnRole, Entry, Legend, OutcomeWord, RowCells } from './types';
+import { findDate, parseOrder, parsePrefecture, type DateContext } from './values';
+import { DIVISION_PATTERN } from './vocabulary/headings';
+import { AFFIRMATIVE_PATTERN, BLANK_CELL_PATTERN } from './vocabulary/outcomes';
+
+type PieceFields = Pick<Entry, 'requiredPieceNumber' | 'requiredPiece' | 'freePiece' | 'composer' | 'arranger'>;
+
+interface OutcomeReading {
+  words: OutcomeWord[];
+  warning?: RowWarning;
+}
+
+/** A circle or a "yes" means the column's title, unless the legend gives the circle a meaning. */
+function readFlagCell({ text, title = '' }: Cell, legend: Legend): OutcomeReading {
+  const titleWords = parseOutcomeWords(compactText(title).replace(/\(.*\)/, '')) ?? [];
+  if (AFFIRMATIVE_PATTERN.test(compactText(text))) return { words: titleWords };
+  const words = parseOutcomeWords(text, legend);
+  if (words === null) return { words: [], warning: 'UNREAD_TEXT' };
+  const isCheckMark = (word: OutcomeWord): boolean => word.kind === 'unknownMark' && !/[△▲※*]/.test(word.text);
+  return { words: words.flatMap((word) => (isCheckMark(word) && titleWords.length === 1 ? titleWords : [word])) };
+}
+
+function readOutcomeCell(cell: Cell, legend: Legend): OutcomeReading {
+  if (cell.role === 'flag') return readFlagCell(cell, legend);
+  const words = parseOutcomeWords(cell.text, legend);
+  if (words !== null) return { words };
+  if (cell.role === 'note') return { words: [], warning: 'UNREAD_TEXT' };
+
+  // In the award column, a word outside the vocabulary is kept as printed.
+  const parts = splitWords(cell.text.replace(/[・、()（）]/g, ' '));
+  return {
+    words: parts.flatMap((text) => parseOutcomeWords(text, legend) ?? [{ kind: 'grade', text }]),
+    warning: 'UNKNOWN_AWARD',
+  };
+}
+
+function findText(cells: Cell[], role: ColumnRole): string | undefined {
+  const texts = cells.filter((cell) => cell.role === role).map((cell) => cell.text);
+  return [...new Set(texts)].join(' ') || undefined;
+}
+
+function readPieceFields(cells: Cell[]): PieceFields {
+  const required = splitPieceNumber(findText(cells, 'requiredPiece') ?? '');
+  const both = splitPieceNumber(findText(cells, 'bothPieces') ?? '');
+  const pieceText = findText(cells, 'freePiece') ?? both.rest;
+  const composerText = findText(cells, 'composer');
+  const piece =
+    composerText === undefined
+      ? splitPieceCell(pieceText)
+      : { freePiece: pieceText, ...splitComposerCell(composerText) };
+  return {
+    requiredPieceNumber: required.pieceNumber ?? both.pieceNumber,
+    requiredPiece: required.rest || null,
+    freePiece: piece.freePiece || null,
+    composer: piece.composer ?? null,
+    arranger: findText(cells, 'arranger') ?? piece.arranger ?? null,
+  };
+}
+
+/** A column titled 編成 holds either an ensemble's instruments or a class such as A or 小編成. */
+function correctRole(cell: Cell): Cell {
+  return cell.role === 'instrumentation' && DIVISION_PATTERN.test(compactText(cell.text))
+    ? { ...cell, role: 'division' }
+    : cell;
+}
+
+/** Reads the values of one row from its cells. */
+export function buildEntry(row: RowCells, context: DateContext & { legend: Legend }): Omit<Entry, 'lineNumber'> {
+  const cells = row.cells
+    .flatMap((cell) => (cell.role === 'groupName' ? splitNameCell(cell.text) : [correctRole(cell)]))
+    .filter((cell) => !BLANK_CELL_PATTERN.test(compactText(cell.text)));
+  const outcomes = cells
+    .filter(({ role }) => role === 'outcome' || role === 'flag' || role === 'note')
+    .map((cell) => readOutcomeCell(cell, context.legend));
+  const orderText = findText(cells, 'order') ?? findText(cells, 'serial');
+  const order = parseOrder(orderText ?? '');
+  const warnings = [...row.warnings, ...outcomes.flatMap((outcome) => outcome.warning ?? [])];
+  if (orderText !== undefined && order === null) warnings.push('UNREAD_TEXT');
+
+  return {
+    ...readPieceFields(cells),
+    sourceText: row.cells
+      .map((cell) => cell.text)
+      .filter(Boolean)
+      .join(' '),
+    order,
+    groupName: findText(cells, 'groupName') ?? '',
+    division: findText(cells, 'division') ?? null,
+    blockLabel: findText(cells, 'block') ?? null,
+    date: findDate(findText(cells, 'date') ?? '', context),
+    prefecture:
+      cells
+        .filter(({ role }) => role === 'prefecture')
+        .map(({ text }) => parsePrefecture(text))
+        .find(Boolean) ?? null,
+    instrumentation: findText(cells, 'instrumentation') ?? null,
+    outcomeWords: outcomes.flatMap((outcome) => outcome.words),
+    isReference: false,
+    warnings,
+  };
+}

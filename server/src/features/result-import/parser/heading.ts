@@ -1,0 +1,119 @@
+import { collapseSpaces, compactText, splitWords } from './text';
+import { isGroupName, parsePrefecture } from './values';
+import {
+  BLOCK_WORDS,
+  BREAK_PATTERN,
+  BULLETS,
+  DIVISION_PATTERN,
+  DOCUMENT_WORDS_PATTERN,
+  OTHER_DIVISION_PATTERN,
+  PAGE_NUMBER_PATTERN,
+  TITLE_PATTERN,
+} from './vocabulary/headings';
+import { AREA_PATTERN } from './vocabulary/places';
+
+/** What one line says about the rows below it. */
+export interface Heading {
+  title?: string;
+  division?: string;
+  blockLabel?: string;
+  dateText?: string;
+  venue?: string;
+  organizer?: string;
+}
+
+const MAX_HEADING_LENGTH = 200;
+const NUMBER = '\\s?[0-9０-９元]{1,4}\\s?';
+const WEEKDAY = '(?:\\s?[(（][日月火水木金土][^()（）]{0,4}[)）])?';
+const DATE_PATTERN = new RegExp(
+  `(?:(?:期\\s*日|日\\s*[時程付]|開催日時?)[\\s:：]*)?(?:(?:(?:令和|平成|昭和|[RH])?${NUMBER}年(?:[(（][^()（）]{1,8}[)）])?)?${NUMBER}月${NUMBER}日|[RH]?${NUMBER}[./／-]${NUMBER}[./／-][0-9０-９]{1,2}|${NUMBER}[/／]${NUMBER}(?=[(（]))${WEEKDAY}(?:\\s?[・、,~〜～](?:${NUMBER}月)?${NUMBER}日${WEEKDAY})*(?:開催|実施)?`,
+);
+const TIME_PATTERN = /(?:午[前後])?[0-9０-９]{1,2}(?:[:：][0-9０-９]{2}|時(?:[0-9０-９]{1,2}分)?)|[~〜～]/g;
+const VENUE_PATTERN = /(?:^|[\s(（【])(?:会\s*場|場\s*所|於)[\s:：】・]*([^\s:：].*?)(?=[)）]?$|\s主催)/;
+const HALL_PATTERN = /(?:ホール|会館|劇場|センター|文化館|体育館|アリーナ|公会堂|プラザ)[)）]?$/;
+const ORGANIZER_PATTERN = /主\s*催[\s:：】]*(.+)|(\S*連盟)(?=\s|$)/;
+const BLOCK_PATTERN = new RegExp(`[(（]?((?:${BLOCK_WORDS})(?:[\\s・]?(?:${BLOCK_WORDS}))?)[)）]?`);
+const DECORATION_PATTERN = new RegExp(
+  `[${BULLETS.replace('・', '')}【】＜＞<>〈〉《》[\\]［］〔〕=＝―─*:：|｜]|^・|-{2,}`,
+  'g',
+);
+
+export function isDivision(text: string): boolean {
+  const compactedText = compactText(text);
+  return compactedText.length > 1 && DIVISION_PATTERN.test(compactedText);
+}
+
+function isDivisionWord(word: string): boolean {
+  return (
+    DIVISION_PATTERN.test(compactText(word).replace(/^\(/, '')) ||
+    /^(?:の部|部門|編成)$/.test(word) ||
+    OTHER_DIVISION_PATTERN.test(word)
+  );
+}
+
+/** True for a page number, a rule, or a timetable item such as 休憩. */
+export function isFiller(text: string): boolean {
+  const compactedText = compactText(text);
+  if (!/[\p{L}\p{N}]/u.test(compactedText) || PAGE_NUMBER_PATTERN.test(compactedText)) return true;
+  return BREAK_PATTERN.test(compactedText.replace(/\d+分間?|[^\p{L}]/gu, '')) && !splitWords(text).some(isGroupName);
+}
+
+function closeSpacedLetters(text: string): string {
+  return text.replace(/(?<=^|\s)\S(?:\s\S(?=\s|$))+/g, (letters) => letters.replace(/\s/g, ''));
+}
+
+/** Reads the words that remain once the labelled parts are gone. Returns null if one of them belongs to no heading. */
+function parseHeadingWords(text: string): Heading | null {
+  const words = splitWords(
+    closeSpacedLetters(text.replace(DECORATION_PATTERN, ' '))
+      .replace(DOCUMENT_WORDS_PATTERN, ' ')
+      .replace(/(コンクール|コンテスト|大会)(?=[(（]?(?:[小中]学|高等学校|高校|大学|職場|一般))/, '$1 '),
+  ).filter((word) => !isFiller(word));
+  const divisionWords = words.filter(isDivisionWord);
+  const hallWords = words.filter((word) => HALL_PATTERN.test(word));
+  const otherWords = words.filter((word) => !divisionWords.includes(word) && !hallWords.includes(word));
+
+  const hasTitle = otherWords.some((word) => TITLE_PATTERN.test(word));
+  const isName = (word: string): boolean => isGroupName(word) && !TITLE_PATTERN.test(word);
+  const isContext = (word: string): boolean =>
+    /^(?:\(?\d[.)]?|.{2,5}年度?)$/.test(compactText(word)) ||
+    (/[都道府県区部市][)）]?$/.test(word) &&
+      (parsePrefecture(word) !== null || AREA_PATTERN.test(word.replace(/[()（）]/g, ''))));
+  if (hasTitle ? otherWords.some(isName) : !otherWords.every(isContext)) return null;
+
+  return {
+    title: hasTitle ? otherWords.join(' ').replace(/第 ?(\S{1,3}) 回/, '第$1回') : undefined,
+    division: divisionWords.join(' ').replace(/^[(（](.*)[)）]$/, '$1') || undefined,
+    venue: hallWords.join(' ').replace(/^[(（](.*)[)）]$/, '$1') || undefined,
+  };
+}
+
+/** Reads a line of title, date, venue, organizer, division and block in any combination. Returns null for any other. */
+export function parseHeading(lineText: string): Heading | null {
+  if (lineText.length > MAX_HEADING_LENGTH || /^\d+$/.test(compactText(lineText))) return null;
+  let text = lineText;
+
+  function takeMatch(pattern: RegExp): string | undefined {
+    const match = pattern.exec(text);
+    if (match === null) return undefined;
+    text = text.replace(pattern, ' ');
+    return collapseSpaces(match[1] ?? match[0]);
+  }
+
+  const dateText = takeMatch(DATE_PATTERN);
+  const isUpdateTime = takeMatch(/(?:最終)?更新日?|現在|掲載日?|投稿日?/) !== undefined;
+  text = text.replace(TIME_PATTERN, ' ').trim();
+  const venue = takeMatch(VENUE_PATTERN);
+  const organizer = takeMatch(ORGANIZER_PATTERN);
+  const blockLabel = takeMatch(BLOCK_PATTERN);
+
+  const heading = parseHeadingWords(text);
+  if (heading === null) return null;
+  return {
+    ...heading,
+    blockLabel,
+    organizer,
+    venue: venue ?? heading.venue,
+    dateText: isUpdateTime ? undefined : dateText,
+  };
+}

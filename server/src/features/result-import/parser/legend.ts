@@ -1,0 +1,65 @@
+import { normalizeMark, parseOutcomeHeading } from './outcome';
+import type { Legend, Line, OutcomeWord } from './types';
+import { isGroupName } from './values';
+import { MARKS } from './vocabulary/outcomes';
+
+const MEANING = `[^${MARKS}\\s、。,，;；()（）]{1,40}`;
+
+/** ◎は県代表, ○印…朝日賞, 「☆」＝次点. */
+const DEFINITION_PATTERN = new RegExp(
+  `「?(?<![${MARKS.replace('※', '')}])([${MARKS}])」?(?:(?:印|マーク)?(?:の団体|の学校)?\\s{0,3}(?:は、?|が|[=＝:：…‥→]{1,3}|[・.]{2,6})|印)\\s{0,3}(${MEANING})`,
+  'g',
+);
+
+/** ◎県代表, ☆ 朝日賞. Only on a line that holds nothing else, since a row can hold the same. */
+const BARE_DEFINITION_PATTERN = new RegExp(`([${MARKS.replace('※', '')}])\\s{0,3}(${MEANING})`, 'g');
+
+function parseMeaning(text: string): OutcomeWord[] {
+  const words = parseOutcomeHeading(text.replace(/(?:を受賞|を(?:示|表)(?:す|します)|です)$/, ''));
+  if (words !== null) return words;
+  if (/初出場|連続|昨年|前年|辞退|ない|ません/.test(text)) return [];
+  if (/次点|補欠/.test(text)) return [{ kind: 'runnerUp', text }];
+  if (/代表|推薦|進出|(?:大会|コンクール|コンテスト)(?:へ|に?出場|$)/.test(text))
+    return [{ kind: 'representative', text }];
+  return [{ kind: 'unknownMark', text }];
+}
+
+function isBareLegend(line: Line, sheetText: string): boolean {
+  const definitions = [...line.text.matchAll(BARE_DEFINITION_PATTERN)];
+  if (
+    definitions.length === 0 ||
+    /[\p{L}\p{N}]/u.test(line.text.replace(BARE_DEFINITION_PATTERN, '').replace('凡例', ''))
+  ) {
+    return false;
+  }
+  // In ●金賞 and ■代表 the mark is a bullet.
+  return definitions.every(
+    ([, mark = '', meaning = '']) =>
+      parseOutcomeHeading(meaning) !== null &&
+      (definitions.length > 1 || (/[◎○◯〇☆★]/.test(mark) && !/^[金銀銅]|団体$/.test(meaning))) &&
+      sheetText.indexOf(mark) !== sheetText.lastIndexOf(mark),
+  );
+}
+
+/** Collects the marks that the sheet defines, wherever it does, and removes the definitions from their lines. */
+export function extractLegend(lines: Line[]): { legend: Legend; lines: Line[] } {
+  const sheetText = lines.map((line) => line.text).join('\n');
+  const legend: Legend = new Map();
+
+  function takeDefinition(definition: string, mark: string, meaning: string): string {
+    // ◎はるひ野中学校 is a marked name.
+    if (isGroupName(meaning) && !/代表|推薦|出場|合同/.test(meaning)) return definition;
+    const words = parseMeaning(meaning);
+    const earlierWords = legend.get(normalizeMark(mark)) ?? words;
+    const isRedefined = earlierWords[0]?.kind !== words[0]?.kind;
+    legend.set(normalizeMark(mark), isRedefined ? [{ kind: 'unknownMark', text: mark }] : words);
+    return '';
+  }
+
+  const remainingLines = lines.map((line) => {
+    const pattern = isBareLegend(line, sheetText) ? BARE_DEFINITION_PATTERN : DEFINITION_PATTERN;
+    const text = line.text.replace(pattern, takeDefinition);
+    return text === line.text ? line : { ...line, text: text.replace(/[（(][\s、。,※]*[)）]|凡例/g, '').trim() };
+  });
+  return { legend, lines: remainingLines };
+}

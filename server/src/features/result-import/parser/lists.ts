@@ -1,0 +1,73 @@
+import { isDivision } from './heading';
+import { parseOutcomeHeading } from './outcome';
+import { splitOutsideBrackets } from './text';
+import { splitTokens, type Token } from './tokens';
+import { isNamePart } from './name-span';
+import { BULLETS } from './vocabulary/headings';
+
+const LABEL_PATTERN = new RegExp(
+  `^[${BULLETS}※]?\\s?(?:[【〈《＜<[［]([^【〈《＜<[［]{1,40}?)[】〉》＞>\\]］]|([金銀銅]\\s賞|代\\s表|[^\\s:：=＝…]{1,40})(?=[\\s:：=＝…]))[\\s:：=＝…]*`,
+);
+
+/** Splits 【金賞】A、B or 中学校の部：A、B into its outcome or division label and the rest. */
+export function splitLeadingLabel(text: string): { label: string; rest: string } | null {
+  const match = LABEL_PATTERN.exec(text);
+  const label = match?.[1] ?? match?.[2];
+  if (match === null || label === undefined) return null;
+  const isLabel = isDivision(label) || parseOutcomeHeading(label) !== null;
+  return isLabel ? { label, rest: text.slice(match[0].length) } : null;
+}
+
+/** Splits a paragraph that runs several lists together: 【高校】▽金賞 A、B▽銀賞 C。銅賞 D. */
+export function splitParagraph(text: string): string[] {
+  const segments: string[] = [];
+  for (const part of text.split(/(?=[▽▼◆◇■【〈《])|(?<=。)/)) {
+    const labelledPart = splitLeadingLabel(`${part.trim()} `);
+    // In A中学校【金賞】 the label ends a row.
+    const startsList = labelledPart !== null && (labelledPart.rest !== '' || isDivision(labelledPart.label));
+    const isInRow = /^[0-9０-９]{1,3}[\s.．]/.test(segments.at(-1) ?? '');
+    if (segments.length === 0 || (startsList && !isInRow)) segments.push(part);
+    else segments[segments.length - 1] += part;
+  }
+  return segments.map((segment) => segment.trim());
+}
+
+/** Splits the tokens of a line that holds several rows, each starting with the kind of token that the line does. */
+function splitRepeatedRows(tokens: Token[]): Token[][] {
+  const rows: Token[][] = [];
+  for (const [index, token] of tokens.entries()) {
+    const row = rows.at(-1);
+    const firstWord = tokens.slice(index, index + 4).find(({ kind }) => ['name', 'text'].includes(kind));
+    const isNumberRepeated = token.kind === 'number' && tokens[index + 1]?.kind === 'number';
+    const startsRow =
+      token.kind === tokens[0]?.kind &&
+      firstWord?.kind === 'name' &&
+      !isNumberRepeated &&
+      !isNamePart(tokens[index - 1], token) &&
+      row?.some(({ kind }) => kind === 'name');
+    if (row === undefined || startsRow) rows.push([token]);
+    else row.push(token);
+  }
+  return rows;
+}
+
+/** Returns the tokens of each row in a line that no outcome heading applies to. */
+export function splitRows(text: string): Token[][] {
+  return splitRepeatedRows(splitTokens(text));
+}
+
+/** Returns the tokens of each item listed under an outcome heading. Newspapers omit 中学校, so any word is a name. */
+export function splitListItems(text: string): Token[][] {
+  const items = splitOutsideBrackets(text.replace(/。$/, ''), '、，,▽／');
+  const [firstItem = ''] = items;
+  const tokens = splitTokens(firstItem);
+  const hasPiece = tokens.some(({ kind }) => kind === 'name') && tokens.some(({ kind }) => kind === 'text');
+  if (items.length > 1 && !hasPiece) return items.map(splitTokens);
+
+  const words = splitOutsideBrackets(text, ' \u3000');
+  const isBareName = (token: Token): boolean =>
+    ['text', 'prefecture', 'area'].includes(token.kind) && !/^[(（A-Za-z]/.test(token.text);
+  if (items.length === 1 && tokens.every(isBareName))
+    return words.map((word) => splitTokens(word.replace(/[、。]$/, '')));
+  return splitRows(text.replace(/[、。]$/, ''));
+}

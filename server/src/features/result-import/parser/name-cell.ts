@@ -1,0 +1,59 @@
+import { parseOutcomeWords } from './outcome';
+import { splitWords } from './text';
+import { classifyWord, closeSpacedLetters } from './tokens';
+import type { Cell } from './types';
+import { parsePrefecture } from './values';
+import { MARKS } from './vocabulary/outcomes';
+
+const EDGE_MARKS_PATTERN = new RegExp(`^[${MARKS}]{1,3}|[${MARKS}]{1,3}$`, 'g');
+
+/** Reads the content of brackets such as （打八、長野）. Returns null if it is part of the name, as （後期課程） is. */
+function parseAttributes(text: string): Cell[] | null {
+  const cells: Cell[] = [];
+  for (const word of splitWords(text.replace(/[、,，・/／=＝]/g, ' '))) {
+    const kind = classifyWord(word);
+    // （関西代表） says where the band comes from.
+    const originKind = classifyWord(word.replace(/(?<=..)代表$/, ''));
+    if (originKind === 'prefecture') cells.push({ role: 'prefecture', text: word.replace(/代表$/, '') });
+    else if (originKind === 'area' || kind === 'ignored') cells.push({ role: 'ignored', text: word });
+    else if (kind === 'instrumentation' || kind === 'outcome') cells.push({ role: kind, text: word });
+    else return null;
+  }
+  // A municipality tells schools of the same name apart, so it stays for the matcher.
+  return /^[^、,，・]+市$/.test(text) ? null : cells;
+}
+
+/** Separates a name from what is printed around it: ◎朝日大（木三、岐阜）＝朝日新聞社賞, 石川・小松市立丸内中. */
+export function splitNameCell(text: string): Cell[] {
+  const cells: Cell[] = [];
+
+  function takeOutcome(match: string): string {
+    if (parseOutcomeWords(match) === null) return match;
+    cells.push({ role: 'outcome', text: match });
+    return '';
+  }
+
+  function takeAttributes(match: string, content: string): string {
+    const attributes = parseAttributes(content);
+    cells.push(...(attributes ?? []));
+    return attributes === null ? match : '';
+  }
+
+  // Only before a founder, since 福島・大島中学校 can be a joint band.
+  function takePrefecture(match: string, prefix: string, rest: string): string {
+    if (parsePrefecture(prefix) === null || !(/[都道府県]$/.test(prefix) || rest.includes('立'))) return match;
+    cells.push({ role: 'prefecture', text: prefix });
+    return rest;
+  }
+
+  const name = closeSpacedLetters(text)
+    .replace(/[=＝][^=＝()（）]+$/, takeOutcome)
+    .replace(EDGE_MARKS_PATTERN, takeOutcome)
+    .replace(/[(（【[［]([^()（）【】[\]［］]+)[)）】\]］]/g, takeAttributes)
+    .trim()
+    .replace(EDGE_MARKS_PATTERN, takeOutcome)
+    .replace(/^・/, '')
+    .replace(/^(.{2,4})・(.+)/, takePrefecture)
+    .replace(/(?<![A-Za-z.])\s|\s(?![A-Za-z])/g, '');
+  return [{ role: 'groupName', text: name }, ...cells];
+}

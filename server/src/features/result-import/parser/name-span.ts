@@ -1,0 +1,38 @@
+import { compactText } from './text';
+import type { Token } from './tokens';
+import { COMPLETE_NAME_PATTERN, NAME_PREFIX_PATTERN, NAME_SUFFIX_PATTERN } from './vocabulary/names';
+
+const LATIN_WORD_PATTERN = /^[A-Za-z][A-Za-z'.&-]*$/;
+
+function isWord(token: Token): boolean {
+  return token.kind === 'name' || token.kind === 'text';
+}
+
+/** True if `token` continues a name that `previousToken` is part of. */
+export function isNamePart(previousToken: Token | undefined, token: Token | undefined): boolean {
+  if (previousToken === undefined || token === undefined) return false;
+  const previousWord = compactText(previousToken.text);
+  const word = compactText(token.text);
+  if (!isWord(previousToken)) return false;
+  if (NAME_SUFFIX_PATTERN.test(word)) return isWord(token) || token.kind === 'division';
+  if (!isWord(token) || COMPLETE_NAME_PATTERN.test(previousWord)) return false;
+  if (/(?:立|[附付]属|法人|・)$/.test(previousWord)) return true;
+  if (token.kind === 'name' && NAME_PREFIX_PATTERN.test(previousWord)) return !/立.|大学$/.test(word);
+  if (previousToken.kind === 'name') return false;
+  return !token.startsCell || (LATIN_WORD_PATTERN.test(previousWord) && LATIN_WORD_PATTERN.test(word));
+}
+
+/** Returns the range of the tokens that make up the group's name, or null if no token can be a name. */
+export function findNameSpan(tokens: Token[]): { startIndex: number; endIndex: number } | null {
+  // A school can be called after its prefecture or area: 山口, 中央.
+  const index = ['name', 'text', 'area', 'prefecture']
+    .map((kind) => tokens.findIndex((token) => token.kind === kind))
+    .find((tokenIndex) => tokenIndex >= 0);
+  if (index === undefined) return null;
+
+  let startIndex = index;
+  let endIndex = index + 1;
+  while (isNamePart(tokens[startIndex - 1], tokens[startIndex])) startIndex -= 1;
+  while (isNamePart(tokens[endIndex - 1], tokens[endIndex])) endIndex += 1;
+  return { startIndex, endIndex };
+}

@@ -1,0 +1,84 @@
+import type { Outcome } from '@wind-band/contract/performances';
+import { compactText } from './text';
+import type { Legend, OutcomeWord } from './types';
+import { BULLETS, OUTCOME_HEADING_SUFFIX_PATTERN } from './vocabulary/headings';
+import { MARK_VARIANTS, MARKS, OUTCOME_WORDS, PRIZE_PATTERN } from './vocabulary/outcomes';
+
+const MAX_OUTCOME_LENGTH = 80;
+const MEDALS = ['gold', 'silver', 'bronze'] as const;
+const WORD_PATTERNS = OUTCOME_WORDS.map(([kind, pattern]) => ({ kind, pattern: new RegExp(`^(?:${pattern})`, 'i') }));
+const PART_PATTERN = new RegExp(`[${MARKS}]|[^${MARKS}\\s・、,/()【】<>〈〉《》[\\]=:+&→]+`, 'g');
+const HEADING_DECORATION_PATTERN = new RegExp(`^[${BULLETS}※]+|[【】<>〈〉《》[\\]:=]|第\\d+回`, 'g');
+
+export function normalizeMark(mark: string): string {
+  return MARK_VARIANTS[mark] ?? mark;
+}
+
+/** Reads words that are written without a separator, as in 金賞代表. */
+function parseJoinedWords(text: string): OutcomeWord[] | null {
+  if (text === '') return [];
+  for (const { kind, pattern } of WORD_PATTERNS) {
+    const word = pattern.exec(text)?.[0];
+    if (word === undefined) continue;
+    const otherWords = parseJoinedWords(text.slice(word.length));
+    // 優秀指揮者賞 is one prize, not the grade 優秀 and a prize.
+    const isPrizePrefix = otherWords?.[0]?.kind === 'prize' && !word.endsWith('賞');
+    if (otherWords !== null && !isPrizePrefix) return [{ kind, text: word }, ...otherWords];
+    break;
+  }
+  return PRIZE_PATTERN.test(text) && !/[金銀銅]賞$/.test(text) ? [{ kind: 'prize', text }] : null;
+}
+
+function parseParts(text: string, legend: Legend | undefined): OutcomeWord[] | null {
+  const parts = (text.match(PART_PATTERN) ?? []).map((part): OutcomeWord[] | null => {
+    if (!MARKS.includes(part)) return parseJoinedWords(part);
+    return legend?.get(normalizeMark(part)) ?? [{ kind: 'unknownMark', text: part }];
+  });
+  return parts.length > 0 && parts.every((words) => words !== null) ? parts.flat() : null;
+}
+
+/** Reads a text such as 金・代表・朝日賞 or 金賞◎. Returns null unless all of it is about the outcome. */
+export function parseOutcomeWords(text: string, legend?: Legend): OutcomeWord[] | null {
+  if (text.length > MAX_OUTCOME_LENGTH) return null;
+  const isSpacedOut = /(?:^|\s)\S\s+\S(?:\s|$)/.test(text);
+  return (isSpacedOut ? parseParts(compactText(text), legend) : null) ?? parseParts(text.normalize('NFKC'), legend);
+}
+
+/** Reads a heading such as 【金賞】, 優勝（演奏順） or ◆県大会出場団体, under which names are listed. */
+export function parseOutcomeHeading(text: string): OutcomeWord[] | null {
+  if (text.length > MAX_OUTCOME_LENGTH) return null;
+  const label = text
+    .normalize('NFKC')
+    .replace(HEADING_DECORATION_PATTERN, '')
+    .replace(/\s+(?=\(|$)/g, '')
+    .replace(OUTCOME_HEADING_SUFFIX_PATTERN, '')
+    .trim();
+  // Alone on a line, 県大会 is a title and 出場団体 introduces all entrants.
+  if (/(?:大会|コンクール|コンテスト|選考会|^出場)$/.test(label)) return null;
+  const words = parseOutcomeWords(label)?.filter((word) => word.kind !== 'unknownMark') ?? [];
+  return words.length > 0 && !hasConflictingMedals(words) ? words : null;
+}
+
+function listMedals(words: OutcomeWord[]): (typeof MEDALS)[number][] {
+  return MEDALS.filter((medal) => words.some((word) => word.kind === medal));
+}
+
+export function hasConflictingMedals(words: OutcomeWord[]): boolean {
+  return listMedals(words).length > 1;
+}
+
+/** True if `words` hold the main award: gold, silver, bronze or a grade in their place. */
+export function hasMainAward(words: OutcomeWord[]): boolean {
+  return listMedals(words).length > 0 || words.some((word) => word.kind === 'grade');
+}
+
+export function toOutcome(words: OutcomeWord[]): Outcome {
+  const labels = words.filter(({ kind }) => kind === 'grade' || kind === 'prize').map((word) => word.text);
+  const isDecided = words.some((word) => word.kind !== 'unknownMark');
+  return {
+    award: listMedals(words)[0] ?? (isDecided ? 'none' : 'pending'),
+    awardLabel: [...new Set(labels)].join('・') || null,
+    representative: words.some((word) => word.kind === 'representative'),
+    runnerUp: words.some((word) => word.kind === 'runnerUp'),
+  };
+}

@@ -1,0 +1,78 @@
+import {
+  MAX_SHEET_LINE_LENGTH,
+  MAX_SHEET_ROW_COUNT,
+  type SheetLine,
+  type SheetLineError,
+} from '@wind-band/contract/result-import';
+import { extractLegend } from './legend';
+import { splitLines } from './lines';
+import { readLine } from './read-line';
+import { resolveReferences } from './references';
+import { fillDittoCells } from './repeated-cells';
+import { finishRows } from './row-checks';
+import { createSheetState } from './sheet-state';
+import { stackSideBySideTables } from './side-by-side';
+import type { Line, ParsedRow } from './types';
+import { joinWrappedLines } from './wrapped-lines';
+
+export interface ParsedSheet {
+  title: string | null;
+  venue: string | null;
+  organizer: string | null;
+  rows: ParsedRow[];
+  errors: SheetLineError[];
+  otherLines: SheetLine[];
+}
+
+function listErrors(line: Line, code: SheetLineError['code']): SheetLineError[] {
+  return line.sourceLines.map((sourceLine) => ({ ...sourceLine, code }));
+}
+
+function listOtherLines(lines: Line[], reportedLines: { lineNumber: number }[]): SheetLine[] {
+  const reportedLineNumbers = new Set(reportedLines.map((line) => line.lineNumber));
+  const sourceLines = new Set(lines.flatMap((line) => line.sourceLines));
+  return [...sourceLines].filter((line) => !reportedLineNumbers.has(line.lineNumber));
+}
+
+/**
+ * Reads the rows of a result sheet or program. `today` (YYYY-MM-DD) supplies the year of a date printed without one.
+ * Returns null as soon as the sheet exceeds MAX_SHEET_ROW_COUNT rows.
+ */
+export function parseResultSheet(text: string, today: string): ParsedSheet | null {
+  const allLines = splitLines(text);
+  const isTooLong = (line: Line): boolean => line.text.length > MAX_SHEET_LINE_LENGTH;
+  const errors = allLines.filter(isTooLong).flatMap((line) => listErrors(line, 'TEXT_TOO_LONG'));
+
+  const { legend, lines: linesWithoutLegend } = extractLegend(
+    fillDittoCells(allLines.filter((line) => !isTooLong(line))),
+  );
+  const lines = joinWrappedLines(stackSideBySideTables(linesWithoutLegend));
+
+  const state = createSheetState(legend, today);
+  for (const line of lines) {
+    const errorCode = readLine(state, line);
+    if (errorCode !== null) errors.push(...listErrors(line, errorCode));
+    if (state.entries.length > MAX_SHEET_ROW_COUNT) return null;
+  }
+
+  // An award that no name followed probably belongs to a row above it.
+  for (const { line, entryCount } of state.outcomeHeadings) {
+    const isReported = errors.some((error) => error.lineNumber === line.lineNumber);
+    if (entryCount === 0 && !isReported) errors.push(...listErrors(line, 'UNREADABLE_LINE'));
+  }
+
+  const { entries, unresolvedEntries } = resolveReferences(state.entries);
+  for (const { lineNumber, sourceText } of unresolvedEntries) {
+    errors.push({ lineNumber, text: sourceText, code: 'UNRESOLVED_REFERENCE' });
+  }
+
+  const rows = finishRows(entries);
+  return {
+    title: [...new Set(state.titles)].join(' ') || null,
+    venue: state.venue,
+    organizer: state.organizer,
+    rows,
+    errors: errors.sort((left, right) => left.lineNumber - right.lineNumber),
+    otherLines: listOtherLines(lines, [...rows, ...errors]),
+  };
+}

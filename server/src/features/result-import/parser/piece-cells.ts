@@ -1,0 +1,40 @@
+import { parsePieceNumber } from './values';
+
+interface Credits {
+  composer?: string;
+  arranger?: string;
+}
+
+/** Brackets at the end of a title that hold no composer: (1947年版), (抜粋). */
+const TITLE_REMARK_PATTERN = /[0-9０-９Ⅰ-Ⅻ]|版|抜粋|より|から|楽章|ため|初演/;
+const LEADING_NUMBER_PATTERN =
+  /^(?:課題曲)?\s?([[(（]?(?:[Ⅰ-Ⅴ①-⑤]|(?:IV|V|I{1,3}|[1-5１-５])(?![A-Za-z0-9０-９つ]))[\])）]?)[\s.．:：/／・,、]*(.*)$/;
+
+function removeCreditLabel(text: string): string {
+  return text.replace(/^\s?(?:[作編]曲者?[\s:：]?|arr\.)|[\s(（]?(?:[作編]曲|編)[)）]?\s?$/gi, '').trim();
+}
+
+/** Reads レハール/鈴木英史, レハール（鈴木英史 編） and レハール arr. 鈴木英史. */
+export function splitComposerCell(text: string): Credits {
+  const [composer = '', ...arrangers] = text
+    .replace(/[(（]([^()（）]{3,})[)）]$/, '/$1')
+    .split(/[/／]|\s(?=arr\.|編曲[:：])/i);
+  return {
+    composer: removeCreditLabel(composer) || undefined,
+    arranger: arrangers.map(removeCreditLabel).filter(Boolean).join('・') || undefined,
+  };
+}
+
+/** Reads 曲名(作曲者/編曲者) and 曲名／作曲者. */
+export function splitPieceCell(text: string): Credits & { freePiece: string } {
+  const [, title, credits] = /^([^/／(（]+)[/／](.+)$/.exec(text) ?? /^(.+)[(（]([^()（）]+)[)）]$/.exec(text) ?? [];
+  if (title === undefined || credits === undefined || TITLE_REMARK_PATTERN.test(credits)) return { freePiece: text };
+  return { freePiece: title.trim(), ...splitComposerCell(credits) };
+}
+
+/** Splits Ⅲ 行進曲「春」 into the number of the required piece and the text after it. */
+export function splitPieceNumber(text: string): { pieceNumber: number | null; rest: string } {
+  if (parsePieceNumber(text) !== null) return { pieceNumber: parsePieceNumber(text), rest: '' };
+  const [, numeral = '', rest = text] = LEADING_NUMBER_PATTERN.exec(text) ?? [];
+  return { pieceNumber: parsePieceNumber(numeral), rest };
+}

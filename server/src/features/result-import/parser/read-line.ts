@@ -1,0 +1,127 @@
+import { MAX_GROUP_NAME_LENGTH } from '@wind-band/contract/groups';
+import { MAX_LABEL_LENGTH, MAX_PIECE_TEXT_LENGTH } from '@wind-band/contract/performances';
+import type { SheetLineError } from '@wind-band/contract/result-import';
+import { assignCellsByContent } from './cells-by-content';
+import { assignCellsByHeader } from './cells-by-header';
+import { buildEntry } from './entry';
+import { parseHeader } from './header';
+import { isFiller, parseHeading } from './heading';
+import { splitLeadingLabel, splitListItems, splitParagraph, splitRows } from './lists';
+import { hasMainAward, parseOutcomeHeading, parseOutcomeWords } from './outcome';
+import { addEntry, applyHeader, applyHeading, applyOutcomeHeading, type SheetState } from './sheet-state';
+import { compactText, splitWords } from './text';
+import type { Token } from './tokens';
+import type { Cell, Line, RowCells } from './types';
+import { isGroupName, parseOrder } from './values';
+import { NOTE_PATTERN, RESULT_NOTE_PATTERN } from './vocabulary/headings';
+import { BLANK_CELL_PATTERN } from './vocabulary/outcomes';
+
+type ErrorCode = SheetLineError['code'];
+
+function isTooLong({ role, text }: Cell): boolean {
+  if (['note', 'ignored', 'unknown'].includes(role)) return false;
+  if (role === 'groupName') return text.length > MAX_GROUP_NAME_LENGTH;
+  const isLabel = ['outcome', 'division', 'block', 'instrumentation'].includes(role);
+  return text.length > (isLabel ? MAX_LABEL_LENGTH : MAX_PIECE_TEXT_LENGTH);
+}
+
+/** Adds the rows of one line, or none of them if one is not credible. */
+function addRows(state: SheetState, line: Line, rows: (RowCells | null)[]): ErrorCode | null {
+  if (rows.length === 0 || !rows.every((row) => row !== null)) return 'UNREADABLE_LINE';
+  if (rows.some((row) => row.cells.some(isTooLong))) return 'TEXT_TOO_LONG';
+
+  const entries = rows.map((row) => buildEntry(row, state));
+  const { outcomeHeading } = state;
+  const areCredible = entries.every(({ groupName, order, outcomeWords }) => {
+    if (groupName === '') return order !== null && outcomeHeading !== null;
+    return order !== null || outcomeWords.length > 0 || outcomeHeading !== null || isGroupName(groupName);
+  });
+  if (!areCredible) return 'UNREADABLE_LINE';
+
+  for (const entry of entries) {
+    addEntry(state, {
+      ...entry,
+      lineNumber: line.lineNumber,
+      warnings: line.isJoined ? [...entry.warnings, 'JOINED_LINES'] : entry.warnings,
+    });
+  }
+  return null;
+}
+
+/** A list can name its bands by their numbers alone: 代表 3番、7番. */
+function assignListCells(tokens: Token[], state: SheetState): (RowCells | null)[] {
+  if (!tokens.every((token) => token.kind === 'number')) return [assignCellsByContent(tokens, state.columns)];
+  return tokens.map(({ text }) => ({ cells: [{ role: 'order', text }], warnings: [] }));
+}
+
+function readRows(state: SheetState, line: Line, text: string): ErrorCode | null {
+  const hasOwnAward = splitWords(text).some((word) => hasMainAward(parseOutcomeWords(word) ?? []));
+  const rows =
+    state.outcomeHeading === null || hasOwnAward
+      ? splitRows(text).map((tokens) => assignCellsByContent(tokens, state.columns))
+      : splitListItems(text).flatMap((tokens) => assignListCells(tokens, state));
+  return addRows(state, line, rows);
+}
+
+function readLabelledText(state: SheetState, line: Line, label: string, rest: string): ErrorCode | null {
+  const words = parseOutcomeHeading(label);
+  if (words === null) {
+    applyHeading(state, { division: label }, label);
+    return readSegment(state, line, rest);
+  }
+  if (BLANK_CELL_PATTERN.test(compactText(rest))) return null;
+  const isRowAward = line.text.startsWith(label) && splitListItems(rest).length === 1;
+  applyOutcomeHeading(state, { line, words, isRowAward });
+  return readRows(state, line, rest);
+}
+
+function readSegment(state: SheetState, line: Line, text: string): ErrorCode | null {
+  if (isFiller(text)) return null;
+  const words = splitWords(text);
+
+  const outcomeWords = parseOutcomeHeading(text);
+  if (outcomeWords !== null) {
+    applyOutcomeHeading(state, { line, words: outcomeWords, isRowAward: false });
+    return null;
+  }
+  if (state.outcomeHeading !== null && BLANK_CELL_PATTERN.test(compactText(text))) {
+    state.outcomeHeading.entryCount += 1;
+    return null;
+  }
+
+  const hasAward = words.some((word) => hasMainAward(parseOutcomeWords(word) ?? []));
+  const heading = hasAward ? null : parseHeading(text);
+  if (heading !== null) {
+    applyHeading(state, heading, text);
+    return null;
+  }
+
+  const labelledText = splitLeadingLabel(text);
+  if (labelledText !== null) return readLabelledText(state, line, labelledText.label, labelledText.rest);
+
+  const isRow = hasAward || parseOrder(words[0] ?? '') !== null;
+  const isListEnd = state.outcomeHeading !== null && /^[^※*]*[^\p{sc=Hira}]。$/u.test(text) && !/[はがを]/.test(text);
+  if (!isRow && !isListEnd && NOTE_PATTERN.test(compactText(text))) {
+    return RESULT_NOTE_PATTERN.test(compactText(text)) ? 'UNREADABLE_LINE' : null;
+  }
+  return readRows(state, line, text);
+}
+
+/** Applies one line to `state`. Returns an error code if the line, or a part of it, cannot be read. */
+export function readLine(state: SheetState, line: Line): ErrorCode | null {
+  if (isFiller(line.text)) return null;
+  const columns = parseHeader(line);
+  if (columns !== null) {
+    applyHeader(state, columns);
+    return null;
+  }
+
+  const row = line.cells && state.columns && assignCellsByHeader(line.cells, state.columns);
+  const isNumbered = row?.cells.some(
+    ({ role, text }) => ['order', 'serial'].includes(role) && parseOrder(text) !== null,
+  );
+  if (row !== null && (isNumbered || parseHeading(line.text) === null)) return addRows(state, line, [row]);
+
+  const errorCodes = splitParagraph(line.text).map((segment) => readSegment(state, line, segment));
+  return errorCodes.find((code) => code !== null) ?? null;
+}

@@ -1,0 +1,121 @@
+import type { Heading } from './heading';
+import { hasMainAward } from './outcome';
+import { compactText } from './text';
+import type { Column, Entry, Legend, Line, OutcomeWord } from './types';
+import { findDate, findYear, type DateContext } from './values';
+
+/** An outcome that applies to the names after it. */
+export interface OutcomeHeading {
+  line: Line;
+  words: OutcomeWord[];
+  /** True if it was printed like the award of a single row, so that applying it to later rows is a guess. */
+  isRowAward: boolean;
+  /** True if division headings stand under it, as in a closing list of the advancing bands. */
+  spansDivisions: boolean;
+  entryCount: number;
+}
+
+/** What the lines read so far say about the next row. */
+export interface SheetState extends DateContext {
+  legend: Legend;
+  titles: string[];
+  venue: string | null;
+  organizer: string | null;
+  date: string | null;
+  division: string | null;
+  blockLabel: string | null;
+  columns: Column[] | null;
+  outcomeHeading: OutcomeHeading | null;
+  outcomeHeadings: OutcomeHeading[];
+  entries: Entry[];
+}
+
+export function createSheetState(legend: Legend, today: string): SheetState {
+  return {
+    legend,
+    today,
+    schoolYear: null,
+    titles: [],
+    venue: null,
+    organizer: null,
+    date: null,
+    division: null,
+    blockLabel: null,
+    columns: null,
+    outcomeHeading: null,
+    outcomeHeadings: [],
+    entries: [],
+  };
+}
+
+/** A class alone (B部門) stays within the group type of the division before it (中学校の部 A部門). */
+function qualifyDivision(division: string, previousDivision: string | null): string {
+  const groupType = /^(?:[小中]学[校生]?|高等学校|高校生?|大学|職場・?一般)(?:の部)?/.exec(previousDivision ?? '')?.[0];
+  const isClassOnly = /^(?:[A-DJS]|[大中小]編成)[^学校般]*$/.test(compactText(division));
+  return groupType !== undefined && isClassOnly ? `${groupType} ${division}` : division;
+}
+
+function applyDivision(state: SheetState, printedDivision: string): void {
+  const division = qualifyDivision(printedDivision, state.division);
+  const isBlockUsed = state.entries.at(-1)?.blockLabel === state.blockLabel;
+  if (division !== state.division && isBlockUsed) state.blockLabel = null;
+  state.division = division;
+}
+
+export function applyHeading(state: SheetState, heading: Heading, text: string): void {
+  const { outcomeHeading } = state;
+  if (heading.title !== undefined && state.entries.length === 0) state.titles.push(heading.title);
+  if (heading.dateText === undefined || text.includes('年度')) state.schoolYear = findYear(text) ?? state.schoolYear;
+  if (heading.dateText !== undefined) state.date = findDate(heading.dateText, state) ?? state.date;
+  if (heading.division !== undefined) {
+    applyDivision(state, heading.division);
+    if (outcomeHeading?.entryCount === 0 && !hasMainAward(outcomeHeading.words)) outcomeHeading.spansDivisions = true;
+    if (!outcomeHeading?.spansDivisions) state.outcomeHeading = null;
+  }
+  state.blockLabel = heading.blockLabel ?? state.blockLabel;
+  state.venue ??= heading.venue ?? null;
+  state.organizer ??= heading.organizer ?? null;
+}
+
+export function applyOutcomeHeading(
+  state: SheetState,
+  heading: Pick<OutcomeHeading, 'line' | 'words' | 'isRowAward'>,
+): void {
+  state.outcomeHeading = { ...heading, spansDivisions: false, entryCount: 0 };
+  state.outcomeHeadings.push(state.outcomeHeading);
+}
+
+export function applyHeader(state: SheetState, columns: Column[]): void {
+  state.columns = columns;
+  const hasOwnOutcomes = columns.some(({ role }) => role === 'outcome');
+  if (hasOwnOutcomes && state.outcomeHeading?.entryCount !== 0) state.outcomeHeading = null;
+}
+
+function inheritOutcome(state: SheetState, entry: Entry): Entry {
+  const heading = state.outcomeHeading;
+  if (heading === null) return entry;
+  const isOnHeadingLine = heading.line.lineNumber === entry.lineNumber;
+  const repeatsHeading = heading.words.every(({ kind }) => entry.outcomeWords.some((word) => word.kind === kind));
+  if (!isOnHeadingLine && hasMainAward(entry.outcomeWords)) {
+    if (repeatsHeading) heading.entryCount += 1;
+    if (heading.isRowAward || !hasMainAward(heading.words)) state.outcomeHeading = null;
+    return entry;
+  }
+
+  heading.entryCount += 1;
+  return {
+    ...entry,
+    outcomeWords: [...heading.words, ...entry.outcomeWords],
+    warnings: heading.isRowAward && !isOnHeadingLine ? [...entry.warnings, 'INHERITED_AWARD'] : entry.warnings,
+    isReference: !hasMainAward([...heading.words, ...entry.outcomeWords]),
+  };
+}
+
+/** Adds a row under the current headings. Its own division, block and date also apply to the rows below it. */
+export function addEntry(state: SheetState, entry: Entry): void {
+  if (entry.division !== null) applyDivision(state, entry.division);
+  state.blockLabel = entry.blockLabel ?? state.blockLabel;
+  state.date = entry.date ?? state.date;
+  const { division, blockLabel, date } = state;
+  state.entries.push(inheritOutcome(state, { ...entry, division, blockLabel, date }));
+}

@@ -1,0 +1,72 @@
+import { splitPieceCell } from './piece-cells';
+import type { Token } from './tokens';
+import type { Cell, ColumnRole, RowCells } from './types';
+import { GIVEN_NAME_PATTERN, INITIALS_PATTERN, PERSON_NAME_PATTERN, SURNAME_PATTERN } from './vocabulary/names';
+
+/** The columns whose content is free text, which only its position tells apart. */
+export const TEXT_ROLES: ColumnRole[] = ['bothPieces', 'freePiece', 'composer', 'arranger', 'conductor'];
+
+function isPieceRole(role: ColumnRole): boolean {
+  return role === 'freePiece' || role === 'bothPieces';
+}
+
+function isSpacedPersonName([first = '', second = '']: string[]): boolean {
+  return (
+    (SURNAME_PATTERN.test(first) && GIVEN_NAME_PATTERN.test(second)) || (INITIALS_PATTERN.test(first) && second !== '')
+  );
+}
+
+function joinCellWords(tokens: Token[]): string[] {
+  const texts: string[] = [];
+  for (const { text, startsCell } of tokens) {
+    const previousText = texts.at(-1);
+    const isAttached = /^[(（/／]/.test(text) || /[/／]$|[(（「『][^()（）「」『』]*$/.test(previousText ?? '');
+    if (previousText === undefined || (startsCell && !isAttached)) texts.push(text);
+    else texts[texts.length - 1] = `${previousText} ${text}`;
+  }
+  return texts;
+}
+
+/** Without a header, the usual sequence is piece, composer, arranger, conductor. */
+function guessRoles(texts: string[]): ColumnRole[] {
+  const startsWithPerson = isSpacedPersonName(texts.join(' ').split(' ')) && texts.length !== 2;
+  if (startsWithPerson) return texts.length === 1 ? ['conductor'] : ['conductor', 'freePiece', 'composer'];
+  const creditIndex = texts.findIndex((text) => splitPieceCell(text).composer !== undefined);
+  if (creditIndex >= 0) return creditIndex === texts.length - 1 ? ['freePiece'] : ['freePiece', 'conductor'];
+  const hasTwoPeople = texts.length > 2 && PERSON_NAME_PATTERN.test(texts.at(-2)?.replace(' ', '') ?? '');
+  return hasTwoPeople ? ['freePiece', 'composer', 'arranger', 'conductor'] : ['freePiece', 'composer'];
+}
+
+/** People take one or two words each from both ends; the piece takes the words that remain. */
+function distributeTexts(cellTexts: string[], roles: ColumnRole[]): Cell[] {
+  const texts = [...cellTexts];
+  const pieceIndex = Math.max(0, roles.findIndex(isPieceRole));
+  const cells: Cell[] = roles.slice(0, pieceIndex).map((role) => ({
+    role,
+    text: texts.splice(0, isSpacedPersonName(texts) ? 2 : 1).join(' '),
+  }));
+
+  const openRoles = roles.slice(pieceIndex);
+  for (const role of openRoles.slice(1).reverse()) {
+    openRoles.pop();
+    const reservedCount = openRoles.filter((openRole) => openRole !== 'arranger').length;
+    const wordCount = texts.length - 2 >= reservedCount && isSpacedPersonName(texts.slice(-2)) ? 2 : 1;
+    const textsBefore = texts.slice(0, -wordCount);
+    const followsPerson =
+      PERSON_NAME_PATTERN.test(textsBefore.at(-1)?.replace(' ', '') ?? '') ||
+      isSpacedPersonName(textsBefore.slice(1).slice(-2));
+    if (textsBefore.length < reservedCount || (role === 'arranger' && !followsPerson)) continue;
+    cells.push({ role, text: texts.splice(-wordCount).join(' ') });
+  }
+  return [...cells, { role: openRoles[0] ?? 'note', text: texts.join(' ') }];
+}
+
+/** Assigns the free text after the name to the piece and people columns among `headerRoles`. */
+export function assignTextColumns(tokens: Token[], headerRoles: ColumnRole[] | null): RowCells {
+  const texts = joinCellWords(tokens);
+  if (texts.length === 0) return { cells: [], warnings: [] };
+
+  const roles = headerRoles?.filter((role) => TEXT_ROLES.includes(role)) ?? guessRoles(texts);
+  const isCertain = headerRoles !== null && (roles.length <= 1 || roles.length === texts.length);
+  return { cells: distributeTexts(texts, roles), warnings: isCertain ? [] : ['GUESSED_COLUMNS'] };
+}

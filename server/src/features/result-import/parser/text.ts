@@ -1,0 +1,52 @@
+/** Separates the cells of a delimited line in its `text`. No cell contains two spaces in a row. */
+export const CELL_GAP = '  ';
+
+const OPENING_BRACKETS = '(（「『【〈《[［';
+const CLOSING_BRACKETS = ')）」』】〉》]］';
+
+/** PDF text often has radicals in place of kanji. NFKC converts the Kangxi radicals, but not these. */
+// prettier-ignore
+const KANJI_BY_RADICAL: Record<string, string> = {
+  '⺟': '母', '⺠': '民', '⻄': '西', '⻑': '長', '⻘': '青', '⻤': '鬼', '⻨': '麦', '⻩': '黄', '⻫': '斉', '⻯': '竜', '⻲': '亀',
+};
+
+/** Unifies line endings, drops invisible characters, and repairs half-width kana and radicals. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n')
+    .replace(/\p{Cf}|\p{Surrogate}|\p{Variation_Selector}/gu, '')
+    .replace(/[^\S\n\t\u3000]|[^\P{Cc}\n\t]/gu, ' ')
+    .replace(/[\uff61-\uff9f]+|[\u2e80-\u2fdf]/g, (match) => KANJI_BY_RADICAL[match] ?? match.normalize('NFKC'))
+    .normalize('NFC');
+}
+
+/** Returns the form in which text is compared with a vocabulary: half-width and without spaces. */
+export function compactText(text: string): string {
+  return text.normalize('NFKC').replace(/\s/g, '');
+}
+
+export function collapseSpaces(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function splitWords(text: string): string[] {
+  return text.split(/\s+/).filter((word) => word !== '');
+}
+
+/** Returns the trimmed, non-empty parts of `text` between the `separators` that no bracket encloses. */
+export function splitOutsideBrackets(text: string, separators: string): string[] {
+  const parts = [''];
+  let depth = 0;
+  for (const character of text) {
+    if (OPENING_BRACKETS.includes(character)) depth += 1;
+    if (CLOSING_BRACKETS.includes(character)) depth = Math.max(0, depth - 1);
+    if (depth === 0 && separators.includes(character)) parts.push('');
+    else parts[parts.length - 1] += character;
+  }
+  return parts.map((part) => part.trim()).filter((part) => part !== '');
+}
+
+/** Builds a pattern that matches a whole text equal to one of `alternatives`, in any letter case. */
+export function buildWholePattern(...alternatives: string[]): RegExp {
+  return new RegExp(`^(?:${alternatives.join('|')})$`, 'iu');
+}

@@ -1,0 +1,42 @@
+/** Endings that only the name of a school or band has. */
+export const GROUP_NAME_PATTERN =
+  /.(?:学校|[中大]学|高校|高専|[中高]等部|[中小]学部|学[園院]|楽団|吹奏楽部|音楽[部隊]|クラブ|バンド|合同)(?:\(.{1,20}\))?$|^.{0,8}[都道府県市区町村]立.|.(?:ウ[イィ]ンズ|ウ[イィ]ンド・?(?:オーケストラ|アンサンブル)|ブラス|winds|orchestra|band|brass)$/i;
+
+/** Endings of abbreviated school names. Surnames such as 田中 are too short to match. */
+export const ABBREVIATED_NAME_PATTERN = /^.{2,}[^の][中高大小]$|^\p{Script=Han}{2}[中高大小]$/u;
+
+/** The first words of a name that a space or a line break interrupts: 埼玉県立, 東海大学付属. */
+export const NAME_PREFIX_PATTERN = /[都道府県市区町村国私]立|^学校法人|(?:[附付]属|大学|学[園院]|・)$/;
+
+/** The last words of such a name: 高等学校, 附属中学校, 吹奏楽部. */
+export const NAME_SUFFIX_PATTERN =
+  /^(?:[附付]属.*|・.+|(?:[小中]|高?等)?学?校|高校|[中高]等部|吹奏楽[部団]|音楽部|合同(?:バンド)?|(?:ウ[イィ]ンド)?(?:オーケストラ|アンサンブル)|ウ[イィ]ン[ドズ]|ブラス|バンド|\(.*\))$/;
+
+/** A name that is complete, so that a following name is another one. */
+export const COMPLETE_NAME_PATTERN = /(?:学校|高校|楽団|[中高])$/;
+
+const PLAYER_COUNT = '(?:[2-9二三四五六七八九十]|1\\d)';
+
+/** 金管八重奏, 金八, Cl.4. */
+export const INSTRUMENTATION_PATTERN = new RegExp(
+  `^(?:.{0,20}${PLAYER_COUNT}重奏|(?:[金木打管弦混フサクホユ]|管打|管弦|[金木]管|打楽器|混[合成]|フルート|クラ(?:リネット)?|サックス|(?:fl|cl|sax|sx|tp|trp|hr|tb|trb|perc|per|br|brass|ww)\\.?)${PLAYER_COUNT})$`,
+  'i',
+);
+
+/** Labels that some sheets print inside a row: 指揮：見本太郎. */
+export const INLINE_LABELS = [
+  ['requiredPiece', /^[[【（(]?(?:課題曲[\]】）):：]?|課[\]】）):：])/],
+  ['freePiece', /^[[【（(]?(?:自由曲[\]】）):：]?|(?:自|曲[名目])[\]】）):：])/],
+  ['composer', /^[[【（(]?作曲者?[\]】）):：/／]/],
+  ['arranger', /^[[【（(]?編曲者?[\]】）):：/／]/],
+  ['conductor', /^[[【（(]?指揮者?(?:[\]】）):：/／]|$)/],
+] as const;
+
+export const SURNAME_PATTERN =
+  /^(?:[\p{Script=Han}]{1,2}|佐々木|長谷[川部]|五十嵐|八木[澤沢]|[大小]久保|久保田|小[笠野]原|小野寺|宇[佐都][美宮])$/u;
+export const GIVEN_NAME_PATTERN = /^(?:\p{Script=Han}{1,3}|(?!より)\p{Script=Hiragana}{2,3})$/u;
+export const INITIALS_PATTERN = /^(?:[A-ZＡ-Ｚ][.．・]){1,3}$/;
+
+/** A person's name in one word: 保科洋, C.T.スミス, リムスキー＝コルサコフ. */
+export const PERSON_NAME_PATTERN =
+  /^(?:\p{Script=Han}{3,6}|(?:[A-ZＡ-Ｚ][.．・]){0,3}[\p{Script=Katakana}ー＝=・]{2,16})$/u;

@@ -1,0 +1,28 @@
+import { PREFECTURES, REGIONS, type Prefecture } from '@wind-band/contract/prefectures';
+
+export function getShortPrefectureName(prefecture: Prefecture): string {
+  return prefecture.replace(/[都府県]$/, '');
+}
+
+/** Keyed by both 長野県 and 長野. */
+export const PREFECTURES_BY_NAME = new Map<string, Prefecture>(
+  PREFECTURES.flatMap((prefecture) => [
+    [prefecture, prefecture],
+    [getShortPrefectureName(prefecture), prefecture],
+  ]),
+);
+
+/** The alternatives of a pattern that matches a prefecture or a region. */
+export const PLACE_NAMES = [...PREFECTURES_BY_NAME.keys(), ...REGIONS.map((region) => region.name)].join('|');
+
+/** Where a band comes from, other than its prefecture: 東関東, 県北, 西部地区, 水戸市. */
+export const AREA_PATTERN = new RegExp(
+  `^(?:${PLACE_NAMES}|[県道][東西南北央]|[東西南北中]部|中央|.{1,6}(?:地区|支部)|\\p{Script=Han}{1,5}[市郡]|都(?:[小中]学校|高等学校|大学|職場|一般))$`,
+  'u',
+);
+
+/** The members of the 中部日本 federation. */
+// prettier-ignore
+export const CENTRAL_PREFECTURES: Prefecture[] = [
+  '富山県', '石川県', '福井県', '長野県', '岐阜県', '静岡県', '愛知県', '三重県', '滋賀県',
+];
