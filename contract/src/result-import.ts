@@ -6,7 +6,7 @@ import {
   MAX_COMPETITION_TEXT_LENGTH,
   PublicationPreview,
 } from './competitions';
-import { Id, Text } from './fields';
+import { Id, NoContent, Text } from './fields';
 import { GroupName, GroupSummary } from './groups';
 import { MAX_PERFORMANCE_COUNT, PerformanceFields } from './performances';
 import { Prefecture } from './prefectures';
@@ -22,7 +22,7 @@ export const MAX_SHEET_PAGE_COUNT = 200;
 export const MAX_SHEET_DIVISION_COUNT = 100;
 
 /** POST the bytes of a text, CSV, TSV, xlsx or PDF file here. The response is its content as plain text. */
-export const SHEET_TEXT_PATH = `${API_PREFIX}/me/result-sheet-text`;
+export const SHEET_TEXT_PATH = `${API_PREFIX}/editor/result-import/file-text`;
 
 export const RESULT_IMPORT_ERRORS = {
   SHEET_TOO_LARGE: 413,
@@ -129,8 +129,5 @@ export const resultImportContract = {
     .route({ method: 'POST', path: '/editor/result-import/publication-preview' })
     .input(ImportInput)
     .output(PublicationPreview),
-  publish: oc
-    .route({ method: 'POST', path: '/editor/result-import/publication' })
-    .input(ImportInput)
-    .output(type({ competitionIds: Id.array() })),
+  publish: oc.route({ method: 'POST', path: '/editor/result-import/publication' }).input(ImportInput).output(NoContent),
 };

@@ -17,6 +17,8 @@ import { joinWrappedLines } from './wrapped-lines';
 
 export interface ParsedSheet {
   title: string | null;
+  /** The last date that the sheet prints. */
+  date: string | null;
   venue: string | null;
   organizer: string | null;
   rows: ParsedRow[];
@@ -69,6 +71,7 @@ export function parseResultSheet(text: string, today: string): ParsedSheet | nul
   const rows = finishRows(entries);
   return {
     title: [...new Set(state.titles)].join(' ') || null,
+    date: state.date,
     venue: state.venue,
     organizer: state.organizer,
     rows,

@@ -1,0 +1,56 @@
+import { MAX_SHEET_PAGE_COUNT } from '@wind-band/contract/result-import';
+import { getDocumentProxy } from 'unpdf';
+import { ApiError } from '../../../http/api-error';
+import { requireBoundedPdf } from './expansion-limits';
+import { layOutPage, type TextBox } from './pdf-layout';
+
+type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
+
+async function readPageBoxes(document: PdfDocument, pageNumber: number): Promise<TextBox[]> {
+  const page = await document.getPage(pageNumber);
+  const viewport = page.getViewport({ scale: 1 });
+  const { items } = await page.getTextContent();
+
+  return items.flatMap((item) => {
+    if (!('str' in item) || item.str.trim() === '') return [];
+    // The viewport applies the page's rotation.
+    const origin = viewport.convertToViewportPoint(Number(item.transform[4]), Number(item.transform[5]));
+    const [left, bottom] = [Number(origin[0]), Number(origin[1])];
+    return { text: item.str, left, right: left + item.width, top: bottom - item.height, bottom };
+  });
+}
+
+async function readPageTexts(content: Buffer): Promise<string[]> {
+  const document = await getDocumentProxy(new Uint8Array(content), { verbosity: 0 });
+  try {
+    if (document.numPages > MAX_SHEET_PAGE_COUNT) {
+      throw new ApiError(
+        'SHEET_TOO_LARGE',
+        `the PDF has ${document.numPages} pages; the limit is ${MAX_SHEET_PAGE_COUNT}`,
+      );
+    }
+    const pageTexts: string[] = [];
+    for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
+      pageTexts.push(layOutPage(await readPageBoxes(document, pageNumber)));
+    }
+    return pageTexts;
+  } finally {
+    await document.destroy();
+  }
+}
+
+/** Returns one line per table row. A page without text leaves a line that the parser reports as unreadable. */
+export async function readPdfText(content: Buffer): Promise<string> {
+  requireBoundedPdf(content);
+  const pageTexts = await readPageTexts(content).catch((error: unknown) => {
+    if (error instanceof ApiError) throw error;
+    throw new ApiError('SHEET_FILE_UNREADABLE', `the PDF is damaged or password-protected: ${String(error)}`);
+  });
+  if (pageTexts.every((text) => text === '')) {
+    throw new ApiError(
+      'SHEET_PDF_WITHOUT_TEXT',
+      'the PDF has no text layer, as in a scan; run OCR on it or paste its text',
+    );
+  }
+  return pageTexts.map((text, pageIndex) => text || `[page-${pageIndex + 1}-has-no-text]`).join('\n');
+}

@@ -1,0 +1,120 @@
+import type { CompetitionFields } from '@wind-band/contract/competitions';
+import { PREFECTURES, REGIONS, type Prefecture } from '@wind-band/contract/prefectures';
+import {
+  MAX_SHEET_DIVISION_COUNT,
+  type EventFields,
+  type ImportPreparationInput,
+  type PreparedImport,
+} from '@wind-band/contract/result-import';
+import { getTokyoDate } from '@wind-band/contract/tokyo-time';
+import type { UserContext } from '../../context';
+import type { Database } from '../../database/connection';
+import { ApiError } from '../../http/api-error';
+import { normalizeDivision } from '../competitions/division';
+import { getCompetition } from '../competitions/service';
+import { inferTitleFacts } from './event-title';
+import type { ParsedSheet } from './parser/parse-result-sheet';
+import { findSingleGroupType, matchRows, parseSheetWithinLimits, type MatchedRow } from './preview';
+import { findLastEditedCompetition } from './queries';
+
+type Division = PreparedImport['divisions'][number];
+
+/** The share of a sheet's matched groups that an area must hold to be taken as the competition's area. */
+const MIN_AREA_SHARE = 0.8;
+
+/** A competition is one division on one date. */
+function splitDivisions(rows: MatchedRow[], defaults: Omit<Division, 'rows'>): Division[] {
+  const divisionsByKey = new Map<string, Division>();
+  for (const row of rows) {
+    const division = row.division ?? defaults.division;
+    const date = row.date ?? defaults.date;
+    const key = `${date} ${normalizeDivision(division)}`;
+    if (!divisionsByKey.has(key)) divisionsByKey.set(key, { division, date, rows: [] });
+    divisionsByKey.get(key)?.rows.push(row);
+  }
+  if (divisionsByKey.size > MAX_SHEET_DIVISION_COUNT) {
+    throw new ApiError('SHEET_TOO_LARGE', `the sheet exceeds ${MAX_SHEET_DIVISION_COUNT} divisions`);
+  }
+  return [...divisionsByKey.values()];
+}
+
+/** For a sheet whose title names no area: the editor's last area, unless the sheet's groups are mostly in another. */
+async function inferPrefectures(
+  database: Database,
+  sheet: ParsedSheet,
+  lastPrefectures: Prefecture[],
+): Promise<Prefecture[]> {
+  const rows = await matchRows(database, sheet.rows, { prefectures: [], groupType: null });
+  const groups = rows.flatMap((row) => row.groups);
+  const areas: Prefecture[][] = [
+    lastPrefectures,
+    ...PREFECTURES.map((prefecture) => [prefecture]),
+    ...REGIONS.map((region) => [...region.prefectures]),
+  ];
+  const holdsMostGroups = (area: Prefecture[]): boolean =>
+    groups.filter((group) => area.includes(group.prefecture)).length >= groups.length * MIN_AREA_SHARE;
+  return areas.find(holdsMostGroups) ?? [];
+}
+
+/** `previous` is the editor's last competition, if it covered the same area. */
+function buildEventFields(
+  sheet: ParsedSheet,
+  prefectures: Prefecture[],
+  previous: CompetitionFields | undefined,
+): EventFields {
+  const name = sheet.title ?? previous?.name ?? '';
+  const { category, level } = inferTitleFacts(sheet.title ?? '');
+  const printedSource = sheet.organizer === null ? undefined : `${sheet.organizer} 発表`;
+  return {
+    name,
+    prefectures,
+    category: category ?? previous?.category ?? 'concours',
+    level: level ?? previous?.level ?? 'district',
+    venue: sheet.venue ?? previous?.venue ?? '',
+    sourceNote: printedSource ?? previous?.sourceNote ?? (name && `${name} 主催者発表`),
+    sourceUrl: previous?.sourceUrl ?? null,
+  };
+}
+
+async function prepareNewImport(
+  { database, user }: UserContext,
+  sheet: ParsedSheet,
+  today: string,
+): Promise<PreparedImport> {
+  const last = await findLastEditedCompetition(database, user.id);
+  const prefectures =
+    inferTitleFacts(sheet.title ?? '').prefectures ??
+    (await inferPrefectures(database, sheet, last?.prefectures ?? []));
+  const previous = String(last?.prefectures) === String(prefectures) ? last : undefined;
+  const rows = await matchRows(database, sheet.rows, { prefectures, groupType: null });
+
+  // The last division is offered only if it suits the sheet's groups: not 中学校A for a list of high schools.
+  const lastGroupType = findSingleGroupType(last?.division ?? '');
+  const groups = rows.flatMap((row) => row.groups);
+  const suitsGroups =
+    lastGroupType === null || groups.filter((group) => group.type === lastGroupType).length * 2 >= groups.length;
+  const division = suitsGroups ? (last?.division ?? '') : '';
+  return {
+    ...sheet,
+    event: buildEventFields(sheet, prefectures, previous),
+    divisions: splitDivisions(rows, { division, date: sheet.date ?? today }),
+  };
+}
+
+/** Reads a sheet and prefills the editor's form: from `competitionId` if given, else from headings and the last competition. */
+export async function prepareImport(
+  context: UserContext,
+  { text, competitionId }: ImportPreparationInput,
+): Promise<PreparedImport> {
+  const today = getTokyoDate(context.clock.getCurrentTime());
+  const sheet = parseSheetWithinLimits(text, today);
+  if (competitionId === undefined) return prepareNewImport(context, sheet, today);
+
+  const competition = await getCompetition(context, competitionId);
+  const scope = { prefectures: competition.prefectures, groupType: findSingleGroupType(competition.division) };
+  const rows = await matchRows(context.database, sheet.rows, scope);
+  const divisions = splitDivisions(rows, competition);
+  // The only division of a sheet is this competition, however the sheet spells it.
+  const onlyDivision = { division: competition.division, date: competition.date, rows };
+  return { ...sheet, event: competition, divisions: divisions.length === 1 ? [onlyDivision] : divisions };
+}

@@ -1,0 +1,76 @@
+import type { GroupType, MatchTarget } from '@wind-band/contract/groups';
+import type { Prefecture } from '@wind-band/contract/prefectures';
+import {
+  MAX_SHEET_LINE_COUNT,
+  MAX_SHEET_ROW_COUNT,
+  type SheetPreview,
+  type SheetPreviewInput,
+  type SheetRow,
+} from '@wind-band/contract/result-import';
+import { getTokyoDate } from '@wind-band/contract/tokyo-time';
+import type { UserContext } from '../../context';
+import type { Database } from '../../database/connection';
+import { ApiError } from '../../http/api-error';
+import type { RateLimit } from '../../http/rate-limiter';
+import { findDivisionGroupType } from '../competitions/division';
+import { matchGroupNames } from '../schools/name-matcher';
+import { parseResultSheet, type ParsedSheet } from './parser/parse-result-sheet';
+import type { ParsedRow } from './parser/types';
+
+const PREVIEWS_PER_USER: RateLimit = { name: 'sheet_previews_per_user', maxCount: 60, windowSeconds: 60 * 60 };
+
+export type MatchedRow = Omit<SheetRow, 'groups'> & { groups: MatchTarget[] };
+
+/** Where names are looked up, unless a row has its own prefecture or division. */
+export interface MatchScope {
+  /** Empty for the whole country. */
+  prefectures: Prefecture[];
+  groupType: GroupType | null;
+}
+
+/** Returns null for a division of several types, such as 中学校・高等学校の部. */
+export function findSingleGroupType(division: string): GroupType | null {
+  const typeCount = [/小学/, /中学/, /高等|高校/, /大学/, /職場|一般/].filter((pattern) =>
+    pattern.test(division),
+  ).length;
+  return typeCount === 1 ? findDivisionGroupType(division) : null;
+}
+
+export function parseSheetWithinLimits(text: string, today: string): ParsedSheet {
+  if (text.trim() === '') throw new ApiError('SHEET_EMPTY', 'the sheet holds no text');
+  if ((text.match(/[^\s,;][^\r\n]*/g)?.length ?? 0) > MAX_SHEET_LINE_COUNT) {
+    throw new ApiError(
+      'SHEET_TOO_LARGE',
+      `the sheet exceeds ${MAX_SHEET_ROW_COUNT} rows or ${MAX_SHEET_LINE_COUNT} non-empty lines`,
+    );
+  }
+  const sheet = parseResultSheet(text, today);
+  if (sheet === null) throw new ApiError('SHEET_TOO_LARGE', `the sheet exceeds ${MAX_SHEET_ROW_COUNT} rows`);
+  return sheet;
+}
+
+export async function matchRows(database: Database, rows: ParsedRow[], scope: MatchScope): Promise<MatchedRow[]> {
+  const matches = await matchGroupNames(
+    database,
+    rows.map((row) => ({
+      name: row.groupName,
+      prefectures: row.prefecture === null ? scope.prefectures : [row.prefecture],
+      groupType: findSingleGroupType(row.division ?? '') ?? scope.groupType,
+    })),
+  );
+  return rows.map((row, rowIndex) => {
+    const { status = 'unmatched', targets = [], candidates = [] } = matches[rowIndex] ?? {};
+    return { ...row, matchStatus: status, groups: targets, candidates };
+  });
+}
+
+/** Reads a sheet and matches its names. Stores nothing. */
+export async function previewSheet(
+  context: UserContext,
+  { text, prefectures, division = '' }: SheetPreviewInput,
+): Promise<SheetPreview> {
+  if (!context.user.isEditor) await context.rateLimiter.consume(PREVIEWS_PER_USER, context.user.id);
+  const { rows, errors, otherLines } = parseSheetWithinLimits(text, getTokyoDate(context.clock.getCurrentTime()));
+  const scope = { prefectures, groupType: findSingleGroupType(division) };
+  return { rows: await matchRows(context.database, rows, scope), errors, otherLines };
+}

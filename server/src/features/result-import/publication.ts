@@ -1,0 +1,68 @@
+import type { Competition, PerformanceChange, PublicationPreview } from '@wind-band/contract/competitions';
+import type { ImportInput, MergeTargetQuery } from '@wind-band/contract/result-import';
+import type { ServerContext, UserContext } from '../../context';
+import { isCorrection, isNotifiedChange } from '../competitions/changes';
+import { normalizeDivision } from '../competitions/division';
+import { findCompetition } from '../competitions/queries';
+import { planRevision } from '../competitions/revision-plan';
+import { writeRevision } from '../competitions/revision-writer';
+import { getCompetition } from '../competitions/service';
+import { countNotifiedFollowers } from '../notifications/queries';
+import { rememberAlias } from '../schools/name-matcher';
+import { findSingleGroupType } from './preview';
+import { listCompetitionsInArea } from './queries';
+
+export async function listMergeTargets(context: ServerContext, query: MergeTargetQuery): Promise<Competition[][]> {
+  const competitions = await listCompetitionsInArea(context.database, query);
+  return Promise.all(
+    query.divisions.map(({ division, date }) => {
+      const targets = competitions.filter(
+        (target) => target.date === date && target.normalizedDivision === normalizeDivision(division),
+      );
+      return Promise.all(targets.map(({ id }) => getCompetition(context, id)));
+    }),
+  );
+}
+
+/** A user who follows groups in several of the competitions is counted once. */
+export async function previewImport(
+  { database }: ServerContext,
+  { competitions }: ImportInput,
+): Promise<PublicationPreview> {
+  const changes: PerformanceChange[] = [];
+  for (const input of competitions) {
+    changes.push(...planRevision(await findCompetition(database, input.competitionId), input).publishedChanges);
+  }
+  const groupIds = changes.filter(isNotifiedChange).flatMap((change) => change.after?.groupIds ?? []);
+  return {
+    changes,
+    isCorrection: changes.some(isCorrection),
+    followerCount: await countNotifiedFollowers(database, groupIds),
+  };
+}
+
+/** Saves all competitions and aliases of a sheet, or none. */
+export async function publishImport(
+  { database, user, clock }: UserContext,
+  { competitions, aliases }: ImportInput,
+): Promise<void> {
+  const author = { editorId: user.id, savedAt: clock.getCurrentTime() };
+  // Locking in id order keeps two imports of the same competitions from deadlocking.
+  const sortedCompetitions = [...competitions].sort((left, right) =>
+    left.competitionId.localeCompare(right.competitionId),
+  );
+
+  await database.transaction().execute(async (transaction) => {
+    for (const input of sortedCompetitions) await writeRevision(transaction, input, author);
+
+    for (const { name, groupId } of aliases) {
+      const competition = competitions.find(({ performances }) =>
+        performances.some((row) => row.groupIds.includes(groupId)),
+      );
+      const isSharedName = aliases.some((alias) => alias.name === name && alias.groupId !== groupId);
+      if (competition === undefined || isSharedName) continue;
+      const groupType = findSingleGroupType(competition.division);
+      await rememberAlias(transaction, { name, prefectures: competition.prefectures, groupType }, groupId);
+    }
+  });
+}
