@@ -9,12 +9,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { createPersistOptions } from './api/offline-cache';
 import { useConnectivityMonitor } from './api/use-connectivity-monitor';
 import { useForegroundRefresh } from './api/use-foreground-refresh';
+import { useDraftImageCleanup } from './features/media/use-draft-image-cleanup';
 import { usePushRegistration } from './features/notifications/use-push-registration';
 import { RootNavigator } from './navigation/root-navigator';
 import { ServicesContext, type Services } from './services-context';
 
 function BackgroundTasks(): null {
   useConnectivityMonitor();
+  useDraftImageCleanup();
   useForegroundRefresh();
   usePushRegistration();
   return null;

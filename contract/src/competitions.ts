@@ -42,6 +42,8 @@ export const CompetitionSummary = type({
   division: 'string',
   year: 'number',
   date: 'string',
+  /** False for an archived competition whose day is unknown. `date` is then only a sort key. */
+  hasDate: 'boolean',
   venue: 'string',
   /** The area covered. Empty for a national competition. */
   prefectures: Prefecture.array(),
@@ -94,7 +96,7 @@ export type CompetitionFilterOptions = typeof CompetitionFilterOptions.infer;
 /** One performance in a group's history. */
 export const GroupResult = PerformanceFields.merge({
   id: Id,
-  competition: CompetitionSummary.pick('id', 'name', 'category', 'level', 'division', 'year', 'date'),
+  competition: CompetitionSummary.pick('id', 'name', 'category', 'level', 'division', 'year', 'date', 'hasDate'),
 });
 export type GroupResult = typeof GroupResult.infer;
 
@@ -152,7 +154,7 @@ export type FieldChange = typeof FieldChange.infer;
 export const CompetitionRevision = type({
   revision: 'number',
   status: CompetitionStatus,
-  /** Null once the editor's account is deleted. */
+  /** Null for an archive import, and once the editor's account is deleted. */
   editorName: 'string | null',
   createdAt: Timestamp,
   fieldChanges: FieldChange.array(),

@@ -23,3 +23,12 @@ export function formatTimestamp(timestamp: string, locale: Locale): string {
   const instant = new Date(timestamp);
   return `${formatDate(getTokyoDate(instant), locale)} ${getTokyoTime(instant)}`;
 }
+
+/** Formats the date of a competition, or its school year if the day is unknown. */
+export function formatCompetitionDate(
+  { date, hasDate, year }: { date: string; hasDate: boolean; year: number },
+  locale: Locale,
+): string {
+  if (hasDate) return formatDate(date, locale);
+  return locale === 'ja' ? `${year}年度` : `${year} season`;
+}

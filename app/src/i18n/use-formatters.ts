@@ -1,4 +1,4 @@
-import { formatDate, formatTimestamp } from '@wind-band/contract/date-format';
+import { formatCompetitionDate, formatDate, formatTimestamp } from '@wind-band/contract/date-format';
 import type { Locale } from '@wind-band/contract/fields';
 import type { Prefecture, RegionName } from '@wind-band/contract/prefectures';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { getErrorCode } from '../api/errors';
 
 interface Formatters {
   formatDate: (date: string) => string;
+  formatCompetitionDate: (competition: { date: string; hasDate: boolean; year: number }) => string;
   formatTimestamp: (timestamp: string) => string;
   formatPlace: (place: Prefecture | RegionName) => string;
   formatError: (error: unknown) => string;
@@ -21,6 +22,7 @@ export function useFormatters(): Formatters {
 
   return {
     formatDate: (date) => formatDate(date, locale),
+    formatCompetitionDate: (competition) => formatCompetitionDate(competition, locale),
     formatTimestamp: (timestamp) => formatTimestamp(timestamp, locale),
     formatPlace: (place) => t(`places:names.${place}`),
     formatError: (error) => t(getErrorCode(error)),

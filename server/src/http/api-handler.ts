@@ -1,6 +1,7 @@
 import { OpenAPIHandler } from '@orpc/openapi/fetch';
 import { API_PREFIX } from '@wind-band/contract/route';
 import type { RequestContext } from '../context';
+import { resolveMergedGroupIds } from '../features/groups/merged-ids';
 import { ApiError } from './api-error';
 import { apiRouter } from './api-router';
 import { toApiError } from './error-mapping';
@@ -14,7 +15,7 @@ const apiHandler = new OpenAPIHandler<ApiContext>(apiRouter, {
     async (call) => {
       call.context.onMatch?.(call.path.join('.'));
       try {
-        return await call.next();
+        return await call.next({ ...call, input: await resolveMergedGroupIds(call.context.database, call.input) });
       } catch (error) {
         throw toApiError(error, call.context.logger);
       }

@@ -53,14 +53,20 @@ export function useCompleteSignIn(): (session: Session) => void {
   };
 }
 
+/** Returns a function that removes the user's session, drafts and saved data from the phone. */
+export function useClearLocalAccount(): () => void {
+  const { storage, store } = useServices();
+  return () => {
+    removeAllDrafts(storage);
+    store.set(sessionAtom, null);
+  };
+}
+
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { api, storage, store } = useServices();
+  const { api } = useServices();
   return useMutation({
     mutationFn: () => api.auth.signOut.call(),
     meta: { invalidates: 'none' },
-    onSuccess() {
-      removeAllDrafts(storage);
-      store.set(sessionAtom, null);
-    },
+    onSuccess: useClearLocalAccount(),
   });
 }

@@ -25,7 +25,7 @@ export function CompetitionHeader({
   onPerformancePress,
 }: CompetitionHeaderProps): ReactNode {
   const { t } = useTranslation('competitions');
-  const { formatDate, formatTimestamp } = useFormatters();
+  const { formatCompetitionDate, formatTimestamp } = useFormatters();
 
   return (
     <>
@@ -37,7 +37,7 @@ export function CompetitionHeader({
           {competition.division}
         </Text>
         <Text variant="caption" align="center">
-          {joinDetails([formatDate(competition.date), competition.venue])}
+          {joinDetails([formatCompetitionDate(competition), competition.venue])}
         </Text>
         {competition.correctedAt !== null && (
           <Notice message={t('correctedAt', { time: formatTimestamp(competition.correctedAt) })} />

@@ -15,7 +15,7 @@ export function CompetitionRow({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation('competitions');
-  const { formatDate } = useFormatters();
+  const { formatCompetitionDate } = useFormatters();
   const { performanceCount } = competition;
 
   return (
@@ -28,7 +28,7 @@ export function CompetitionRow({
       </Row>
       <Text variant="caption">
         {joinDetails([
-          formatDate(competition.date),
+          formatCompetitionDate(competition),
           t(`levels.${competition.level}`),
           performanceCount > 0 && t('entryCount', { count: performanceCount }),
         ])}

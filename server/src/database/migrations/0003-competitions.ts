@@ -4,6 +4,7 @@ create type competition_level as enum ('district', 'prefectural', 'regional', 'n
 create type publication_status as enum ('draft', 'published');
 create type award as enum ('gold', 'silver', 'bronze', 'none', 'pending');
 
+-- has_date is false for an archived competition whose day is unknown; its date is then only a sort key.
 -- withdrawn_performances holds the rows as last published, from a withdrawal until the next publication.
 create table competition (
   id uuid primary key default gen_random_uuid(),
@@ -15,6 +16,7 @@ create table competition (
   group_type group_type not null,
   year integer not null,
   date date not null,
+  has_date boolean not null default true,
   venue text not null,
   prefectures text[] not null,
   source_note text not null,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { moveGuestModerationRows } from '../moderation/guest-queries';
 
 interface GuestMerge {
   guestId: string;
@@ -24,5 +25,7 @@ export async function mergeGuest(transaction: Database, { guestId, userId, sessi
     where app_user.id = ${userId} and guest.id = ${guestId}`.execute(transaction);
 
   await transaction.updateTable('device').set({ userId, sessionId }).where('userId', '=', guestId).execute();
+  await transaction.updateTable('ticket').set({ userId }).where('userId', '=', guestId).execute();
+  await moveGuestModerationRows(transaction, guestId, userId);
   await transaction.deleteFrom('appUser').where('id', '=', guestId).execute();
 }

@@ -11,6 +11,7 @@ import type { RequestContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { findRequestUser } from '../../http/authentication';
 import { signSessionToken } from '../../http/session-token';
+import { requireAcceptableDisplayName } from '../moderation/display-name';
 import { consumeChallenge, createChallenge } from './challenges';
 import { mergeGuest } from './guest-merge';
 import { hashPassword, verifyPassword } from './password-hash';
@@ -38,6 +39,7 @@ export async function signUp(
   context: RequestContext,
   { email, password, displayName, locale }: SignUpInput,
 ): Promise<Challenge> {
+  await requireAcceptableDisplayName(context.database, displayName);
   const passwordHash = password === null ? null : await hashPassword(password);
   return createChallenge(context, { purpose: 'sign_up', email, locale, displayName, passwordHash });
 }

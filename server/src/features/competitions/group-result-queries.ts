@@ -26,6 +26,7 @@ export function selectGroupResults(
         division: builder.ref('division'),
         year: builder.ref('year'),
         date: builder.ref('date'),
+        hasDate: builder.ref('hasDate'),
       }).as('competition'),
     )
     .where('performanceGroup.groupId', '=', groupId)

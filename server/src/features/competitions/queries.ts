@@ -16,6 +16,7 @@ export const COMPETITION_SUMMARY_COLUMNS = [
   'competition.division',
   'competition.year',
   'competition.date',
+  'competition.hasDate',
   'competition.venue',
   'competition.prefectures',
   'competition.status',

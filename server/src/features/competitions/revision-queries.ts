@@ -18,7 +18,8 @@ interface NewRevision extends RevisionChanges {
   competitionId: string;
   revision: number;
   status: CompetitionStatus;
-  editorId: string;
+  /** Null for an archive import. */
+  editorId: string | null;
   createdAt: Date;
 }
 

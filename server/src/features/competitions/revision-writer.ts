@@ -3,6 +3,7 @@ import { getSchoolYear } from '@wind-band/contract/tokyo-time';
 import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
 import { markGroupsActive } from '../groups/queries';
+import { ensureSchoolGroups } from '../schools/school-groups';
 import { isCorrection, isNotifiedChange, listFieldChanges } from './changes';
 import { findDivisionGroupType, normalizeDivision } from './division';
 import { resultPushJobs } from './jobs';
@@ -27,6 +28,8 @@ export async function writeRevision(
   const stored = await lockCompetition(transaction, competitionId);
   const plan = planRevision(stored, input);
 
+  const groupIds = plan.rows.flatMap((row) => row.groupIds);
+  await ensureSchoolGroups(transaction, groupIds);
   await writeCompetitionRow(transaction, { stored, input, plan, savedAt });
   await replacePerformances(transaction, competitionId, plan.rows);
   await insertRevision(transaction, {
@@ -38,11 +41,7 @@ export async function writeRevision(
     fieldChanges: listFieldChanges(stored, input),
     performanceChanges: plan.savedChanges,
   });
-  if (status === 'published')
-    await markGroupsActive(
-      transaction,
-      plan.rows.flatMap((row) => row.groupIds),
-    );
+  if (status === 'published') await markGroupsActive(transaction, groupIds);
 
   const notifiedChanges = plan.publishedChanges.filter(isNotifiedChange);
   if (notifiedChanges.length > 0) {
@@ -82,6 +81,7 @@ async function writeCompetitionRow(
     groupType:
       findDivisionGroupType(input.division) ?? (await findMostCommonGroupType(transaction, groupIds)) ?? 'other',
     date: input.date,
+    hasDate: stored?.date === input.date ? stored.hasDate : true,
     year: getSchoolYear(input.date),
     venue: input.venue,
     prefectures: [...new Set(input.prefectures)],

@@ -1,14 +1,16 @@
+import type { CompetitionFields } from '@wind-band/contract/competitions';
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../ui/form/choice-fields';
 import { DateField } from '../../../ui/form/date-field';
 import { PrefectureListField } from '../../../ui/form/prefecture-fields';
 import { TextField } from '../../../ui/form/text-field';
 import { useCategoryOptions, useLevelOptions } from '../hooks';
-import type { CompetitionFormValues } from './form-values';
 
-export function CompetitionDetailFields({ control }: { control: Control<CompetitionFormValues> }): ReactNode {
+/** The fields that identify a competition. They need a FormProvider. */
+export function CompetitionBasicFields(): ReactNode {
+  const { control } = useFormContext<CompetitionFields>();
   const { t } = useTranslation('competitionEditor');
   const categoryOptions = useCategoryOptions();
   const levelOptions = useLevelOptions();
@@ -25,6 +27,18 @@ export function CompetitionDetailFields({ control }: { control: Control<Competit
       )}
       <DateField control={control} name="date" label={t('fields.date')} />
       <TextField control={control} name="venue" label={t('fields.venue')} />
+    </>
+  );
+}
+
+/** CompetitionBasicFields and the source. */
+export function CompetitionDetailFields(): ReactNode {
+  const { t } = useTranslation('competitionEditor');
+  const { control } = useFormContext<CompetitionFields>();
+
+  return (
+    <>
+      <CompetitionBasicFields />
       <TextField control={control} name="sourceNote" label={t('fields.sourceNote')} hint={t('sourceHint')} />
       <TextField
         control={control}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { hasSource, type CompetitionStatus } from '@wind-band/contract/competitions';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
 import { useStackNavigation } from '../../../navigation/types';
@@ -95,7 +95,9 @@ export function CompetitionForm({ draftName, initialValues, savedStatus }: Compe
       />
       {tab === 'details' ? (
         <FormBody footer={footer}>
-          <CompetitionDetailFields control={form.control} />
+          <FormProvider {...form}>
+            <CompetitionDetailFields />
+          </FormProvider>
           {savedStatus === 'published' && <WithdrawButton reference={initialValues} onDone={closeForm} />}
           {savedStatus === 'draft' && <DeleteDraftButton reference={initialValues} onDone={closeForm} />}
         </FormBody>

@@ -24,7 +24,7 @@ function RevisionEntry({ revision }: { revision: CompetitionRevision }): ReactNo
         title={joinDetails([t('revision', { revision: revision.revision }), t(`statuses.${revision.status}`)])}
       />
       <RowContainer>
-        <Text>{joinDetails([revision.editorName ?? t('deletedEditor'), formatTimestamp(revision.createdAt)])}</Text>
+        <Text>{joinDetails([revision.editorName ?? t('noEditor'), formatTimestamp(revision.createdAt)])}</Text>
         {revision.fieldChanges.map(({ field, before, after }) => (
           <Text key={field} variant="caption">
             {`${t(`fields.${field}`)}: ${before || t('none')} → ${after || t('none')}`}

@@ -67,7 +67,7 @@ export const en = {
   confirmDeleteDraft: 'Delete this draft?',
   history: 'Revision history',
   revision: 'Revision {{revision}}',
-  deletedEditor: 'Deleted account',
+  noEditor: 'Archive import or deleted account',
   keepMine: 'Keep my version',
   confirmKeepMine: "Replace the other editor's changes with yours when you save?",
   errors: {
@@ -146,7 +146,7 @@ export const ja: typeof en = {
   confirmDeleteDraft: 'この下書きを削除しますか？',
   history: '変更履歴',
   revision: '第{{revision}}版',
-  deletedEditor: '削除されたアカウント',
+  noEditor: '過去データの取り込み、または削除されたアカウント',
   keepMine: '自分の内容を使う',
   confirmKeepMine: '保存するときに、ほかの編集者の変更を上書きしてよいですか？',
   errors: {
