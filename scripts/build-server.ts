@@ -1,4 +1,4 @@
 import { bundleServer } from './server-bundle';
 
 await bundleServer();
-console.error('Built server/dist/main.js and server/dist/admin.js.');
+console.error('Built the server in server/dist.');

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 
-/** Bundles the server and the admin command into `outputDirectory`. Returns the paths of the bundled source files. */
-export async function bundleServer(outputDirectory = 'server/dist'): Promise<string[]> {
+/** Bundles the server's entry points into server/dist. Returns the paths of the bundled source files. */
+export async function bundleServer(): Promise<string[]> {
   const { dependencies } = JSON.parse(await readFile('server/package.json', 'utf8')) as { dependencies: object };
   const { metafile } = await build({
-    entryPoints: ['server/src/main.ts', 'server/src/admin.ts'],
-    outdir: outputDirectory,
+    entryPoints: ['server/src/main.ts', 'server/src/admin.ts', 'server/src/render-flyer.ts'],
+    outdir: 'server/dist',
     bundle: true,
     platform: 'node',
     target: 'node20',

@@ -49,4 +49,9 @@ export const apiContract = {
   flyerGenerator: flyerGeneratorContract,
 };
 
-export type ApiClient = ContractRouterClient<typeof apiContract>;
+export interface ApiCallContext {
+  /** Replaces the client's default timeout. */
+  timeoutMs?: number;
+}
+
+export type ApiClient = ContractRouterClient<typeof apiContract, ApiCallContext>;

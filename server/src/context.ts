@@ -22,6 +22,8 @@ export interface ServerConfig {
   trustedProxyCount: number;
   /** 0 disables the response cache. */
   responseCacheTtlMs: number;
+  /** The arguments with which Node runs the entry point render-flyer.ts. */
+  flyerRendererArguments: string[];
   /** Who runs this service, as shown in the terms, the privacy policy and the 特定商取引法 notice. */
   operator: { name: string; representative: string; address: string; phone: string; email: string };
 }

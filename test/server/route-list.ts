@@ -8,11 +8,13 @@ export function listContractProcedures() {
   );
 }
 
+export function listPlainRoutes(): string[] {
+  const routes = PLAIN_ROUTES.flatMap((router) => router.routes);
+  return [...new Set(routes.map(({ method, path }) => `${method} ${path.replace(/:(\w+)/g, '{$1}')}`))];
+}
+
 /** Lists every route of the server as "METHOD /path/{parameter}". */
 export function listRoutes(): string[] {
   const contractRoutes = listContractProcedures().map(({ route }) => `${route.method} ${API_PREFIX}${route.path}`);
-  const plainRoutes = PLAIN_ROUTES.flatMap((router) => router.routes).map(
-    ({ method, path }) => `${method} ${path.replace(/:(\w+)/g, '{$1}')}`,
-  );
-  return [...new Set([...contractRoutes, ...plainRoutes, `GET ${API_PREFIX}/openapi.json`])];
+  return [...contractRoutes, ...listPlainRoutes(), `GET ${API_PREFIX}/openapi.json`];
 }

@@ -56,6 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     authSecret: 'test-only-secret',
     mediaDirectory,
     trustedProxyCount: 0,
+    flyerRendererArguments: ['--import', 'tsx', 'server/src/render-flyer.ts'],
     operator: SAMPLE_OPERATOR,
     responseCacheTtlMs: 0,
     ...options.config,

@@ -23,14 +23,13 @@ export async function enqueueJob<Payload>(
   transaction: Database,
   job: Job<Payload>,
   payload: Payload,
-  { delayMs = 0, priority = 0 }: { delayMs?: number; priority?: number } = {},
+  { delayMs = 0 }: { delayMs?: number } = {},
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
       run_at => now() + ${delayMs} * interval '1 millisecond',
-      max_attempts => ${MAX_ATTEMPT_COUNT},
-      priority => ${priority}
+      max_attempts => ${MAX_ATTEMPT_COUNT}
     )`.execute(transaction);
 }

@@ -14,7 +14,9 @@ import { ticketsJobs } from '../features/tickets/jobs';
 import type { Job, ScheduledJob } from './job';
 import { maintenanceJobs } from './maintenance';
 
-export const JOBS: (Job<unknown> | ScheduledJob)[] = [
+export const PUSH_JOBS: Job<unknown>[] = [...competitionsJobs, ...concertsJobs, ...columnsJobs];
+
+export const GENERAL_JOBS: (Job<unknown> | ScheduledJob)[] = [
   ...maintenanceJobs,
   sendUserMailJob,
   ...authJobs,
@@ -22,11 +24,8 @@ export const JOBS: (Job<unknown> | ScheduledJob)[] = [
   ...organizersJobs,
   ...plansJobs,
   ...supportMessagesJobs,
-  ...columnsJobs,
   ...groupRepresentativesJobs,
   ...contributionsJobs,
-  ...concertsJobs,
   ...mediaJobs,
   ...accountJobs,
-  ...competitionsJobs,
 ];

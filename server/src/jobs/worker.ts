@@ -1,14 +1,14 @@
-import { parseCronItems, run, type TaskList } from 'graphile-worker';
+import { parseCronItems, run, type Runner } from 'graphile-worker';
 import pTimeout from 'p-timeout';
 import type pg from 'pg';
 import type { ServerContext } from '../context';
 import { redactEmailAddresses } from '../logger';
-import { JOB_TIMEOUT_MS, type Job } from './job';
+import { JOB_TIMEOUT_MS, type Job, type ScheduledJob } from './job';
 import { unlockAbandonedJobs } from './lock-recovery';
-import { JOBS } from './registry';
+import { GENERAL_JOBS, PUSH_JOBS } from './registry';
 import { createWorkerLogger } from './worker-logger';
 
-const JOB_CONCURRENCY = 8;
+const JOB_CONCURRENCY = 4;
 const LOCK_CHECK_INTERVAL_MS = 5000;
 
 export interface Worker {
@@ -25,20 +25,21 @@ async function runJob(context: ServerContext, job: Job<unknown>, payload: unknow
   }
 }
 
-export async function startWorker(context: ServerContext, pool: pg.Pool): Promise<Worker> {
-  const taskList: TaskList = Object.fromEntries(
-    JOBS.map((job) => [job.name, (payload: unknown) => runJob(context, job, payload)]),
-  );
-  const cronItems = JOBS.filter((job) => 'schedule' in job).map((job) => ({ task: job.name, match: job.schedule }));
-
-  const runner = await run({
+function startRunner(context: ServerContext, pool: pg.Pool, jobs: (Job<unknown> | ScheduledJob)[]): Promise<Runner> {
+  const cronItems = jobs.filter((job) => 'schedule' in job).map((job) => ({ task: job.name, match: job.schedule }));
+  return run({
     pgPool: pool,
-    taskList,
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, (payload: unknown) => runJob(context, job, payload)])),
     parsedCronItems: parseCronItems(cronItems),
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     logger: createWorkerLogger(context.logger),
   });
+}
+
+export async function startWorker(context: ServerContext, pool: pg.Pool): Promise<Worker> {
+  // Pushes have their own runner, so that a fan-out delays no sign-in code and a hanging mail server delays no push.
+  const runners = [await startRunner(context, pool, PUSH_JOBS), await startRunner(context, pool, GENERAL_JOBS)];
   const lockCheck = setInterval(() => {
     unlockAbandonedJobs(context.database).catch((error: unknown) =>
       context.logger.warn({ err: error }, 'lock check failed'),
@@ -46,9 +47,9 @@ export async function startWorker(context: ServerContext, pool: pg.Pool): Promis
   }, LOCK_CHECK_INTERVAL_MS);
 
   return {
-    stop() {
+    async stop() {
       clearInterval(lockCheck);
-      return runner.stop();
+      await Promise.all(runners.map((runner) => runner.stop()));
     },
   };
 }

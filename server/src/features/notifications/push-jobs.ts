@@ -7,8 +7,6 @@ import { deleteDevices } from './queries';
 const BATCH_SIZE = 500;
 const MAX_SEND_ATTEMPT_COUNT = 8;
 const FIRST_RETRY_DELAY_MS = 5000;
-// Lower numbers run first, so a sign-in code does not wait behind a fan-out.
-const BATCH_PRIORITY = 1;
 
 /** One kind of push: who receives it and what it says. */
 export interface PushTopic<Event> {
@@ -40,7 +38,7 @@ export function definePushJobs<Event>(topic: PushTopic<Event>): PushJobs<Event> 
 
       const retry = { event, deviceIds: listFailedDeviceIds(transientFailures), attemptNumber: attemptNumber + 1 };
       const delayMs = getRetryDelayMs(attemptNumber, transientFailures);
-      await enqueueJob(context.database, sendBatch, retry, { delayMs, priority: BATCH_PRIORITY });
+      await enqueueJob(context.database, sendBatch, retry, { delayMs });
     },
   };
 
@@ -51,7 +49,7 @@ export function definePushJobs<Event>(topic: PushTopic<Event>): PushJobs<Event> 
       await database.transaction().execute(async (transaction) => {
         for (let startIndex = 0; startIndex < deviceIds.length; startIndex += BATCH_SIZE) {
           const batch = { event, deviceIds: deviceIds.slice(startIndex, startIndex + BATCH_SIZE), attemptNumber: 1 };
-          await enqueueJob(transaction, sendBatch, batch, { priority: BATCH_PRIORITY });
+          await enqueueJob(transaction, sendBatch, batch);
         }
       });
     },

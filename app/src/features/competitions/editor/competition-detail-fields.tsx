@@ -8,8 +8,13 @@ import { PrefectureListField } from '../../../ui/form/prefecture-fields';
 import { TextField } from '../../../ui/form/text-field';
 import { useCategoryOptions, useLevelOptions } from '../hooks';
 
+interface CompetitionFieldsProps {
+  /** For a form that asks for these once per division. */
+  omittedFields?: ('division' | 'date')[];
+}
+
 /** The fields that identify a competition. They need a FormProvider. */
-export function CompetitionBasicFields(): ReactNode {
+export function CompetitionBasicFields({ omittedFields = [] }: CompetitionFieldsProps): ReactNode {
   const { control } = useFormContext<CompetitionFields>();
   const { t } = useTranslation('competitionEditor');
   const categoryOptions = useCategoryOptions();
@@ -19,26 +24,28 @@ export function CompetitionBasicFields(): ReactNode {
   return (
     <>
       <TextField control={control} name="name" label={t('fields.name')} />
-      <TextField control={control} name="division" label={t('fields.division')} hint={t('divisionHint')} />
+      {!omittedFields.includes('division') && (
+        <TextField control={control} name="division" label={t('fields.division')} hint={t('divisionHint')} />
+      )}
       <ChoiceField control={control} name="category" label={t('fields.category')} options={categoryOptions} />
       <ChoiceField control={control} name="level" label={t('fields.level')} options={levelOptions} />
       {level !== 'national' && (
         <PrefectureListField control={control} name="prefectures" label={t('fields.prefectures')} />
       )}
-      <DateField control={control} name="date" label={t('fields.date')} />
+      {!omittedFields.includes('date') && <DateField control={control} name="date" label={t('fields.date')} />}
       <TextField control={control} name="venue" label={t('fields.venue')} />
     </>
   );
 }
 
 /** CompetitionBasicFields and the source. */
-export function CompetitionDetailFields(): ReactNode {
+export function CompetitionDetailFields(props: CompetitionFieldsProps): ReactNode {
   const { t } = useTranslation('competitionEditor');
   const { control } = useFormContext<CompetitionFields>();
 
   return (
     <>
-      <CompetitionBasicFields />
+      <CompetitionBasicFields {...props} />
       <TextField control={control} name="sourceNote" label={t('fields.sourceNote')} hint={t('sourceHint')} />
       <TextField
         control={control}

@@ -48,6 +48,11 @@ export function CompetitionEditScreen({ navigation, route }: ScreenProps<'Compet
       title={t('edit')}
       actions={[
         {
+          label: t('pasteSheet'),
+          icon: 'clipboard-outline',
+          onPress: () => navigation.replace('ResultImport', { competitionId }),
+        },
+        {
           label: t('history'),
           icon: 'time-outline',
           onPress: () => navigation.navigate('RevisionList', { competitionId }),
