@@ -90,7 +90,7 @@ function parseHeadingWords(text: string): Heading | null {
 
 /** Reads a line of title, date, venue, organizer, division and block in any combination. Returns null for any other. */
 export function parseHeading(lineText: string): Heading | null {
-  if (lineText.length > MAX_HEADING_LENGTH || /^\d+$/.test(compactText(lineText))) return null;
+  if (lineText.length > MAX_HEADING_LENGTH || /^\d+$|。|^※/.test(compactText(lineText))) return null;
   let text = lineText;
 
   function takeMatch(pattern: RegExp): string | undefined {

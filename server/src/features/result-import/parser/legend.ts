@@ -41,6 +41,14 @@ function isBareLegend(line: Line, sheetText: string): boolean {
   );
 }
 
+/** A legend often goes on to define abbreviations (金＝金管、木＝木管), and leaves empty brackets behind. */
+function removeLegendRemains(text: string): string {
+  return text
+    .replace(/(?<=^|[\s、。(（])\p{L}{1,2}[=＝]\p{L}{1,10}/gu, '')
+    .replace(/[（(][\s、。,※]*[)）]|凡例/g, '')
+    .trim();
+}
+
 /** Collects the marks that the sheet defines, wherever it does, and removes the definitions from their lines. */
 export function extractLegend(lines: Line[]): { legend: Legend; lines: Line[] } {
   const sheetText = lines.map((line) => line.text).join('\n');
@@ -59,7 +67,7 @@ export function extractLegend(lines: Line[]): { legend: Legend; lines: Line[] } 
   const remainingLines = lines.map((line) => {
     const pattern = isBareLegend(line, sheetText) ? BARE_DEFINITION_PATTERN : DEFINITION_PATTERN;
     const text = line.text.replace(pattern, takeDefinition);
-    return text === line.text ? line : { ...line, text: text.replace(/[（(][\s、。,※]*[)）]|凡例/g, '').trim() };
+    return text === line.text ? line : { ...line, text: removeLegendRemains(text) };
   });
   return { legend, lines: remainingLines };
 }

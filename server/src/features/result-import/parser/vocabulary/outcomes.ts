@@ -7,8 +7,8 @@ export const MARKS = '◎○◯〇●☆★◇◆□■△▲※*＊♪✓✔';
 /** Marks that typists use for one another. */
 export const MARK_VARIANTS: Record<string, string> = { '◯': '○', 〇: '○', '＊': '*' };
 
-const STAGE = `(?:${PLACE_NAMES}|全国|全日本|[東西]日本|南九州|中部日本|全道|支部|地区|上位|[都道府県本])(?:支部|学校|地区)?`;
-const EVENT = '(?:吹奏楽|アンサンブル|マーチング)?(?:大会|コンクール|コンテスト)';
+const STAGE = `(?:(?:${PLACE_NAMES}|全国|全日本|[東西]日本|南九州|中部日本|全道|支部|地区|上位|[都道府県本])(?:支部|学校|地区)?)`;
+const EVENT = '(?:(?:吹奏楽|アンサンブル|マーチング)?(?:大会|コンクール|コンテスト))';
 const ADVANCEMENT = '(?:代表|推薦|出場権?|進出|選出)';
 
 /** The first pattern that matches at the current position wins, so 代表辞退 precedes 代表. */
