@@ -1,5 +1,5 @@
 import { oc } from '@orpc/contract';
-import { Id, Text, Timestamp } from './fields';
+import { Id, NoContent, Text, Timestamp } from './fields';
 import { type } from './schema';
 
 export const MAX_DISPLAY_NAME_LENGTH = 30;
@@ -34,7 +34,13 @@ export type Account = typeof Account.infer;
 export const ProfileInput = type({ displayName: DisplayName });
 export type ProfileInput = typeof ProfileInput.infer;
 
+/** What a user should know before deleting their account. */
+const DeletionImpact = type({ organizedConcertCount: 'number' });
+export type DeletionImpact = typeof DeletionImpact.infer;
+
 export const accountContract = {
   get: oc.route({ method: 'GET', path: '/me' }).output(Account),
   updateProfile: oc.route({ method: 'PUT', path: '/me/profile' }).input(ProfileInput).output(Account),
+  getDeletionImpact: oc.route({ method: 'GET', path: '/me/deletion-impact' }).output(DeletionImpact),
+  remove: oc.route({ method: 'DELETE', path: '/me' }).output(NoContent),
 };

@@ -1,4 +1,8 @@
 import type { ScreenRegistry } from '../../navigation/types';
+import { BlockedUsersScreen } from './blocked-users-screen';
+import { ModeratedContentScreen } from './moderated-content-screen';
+import { ReportReviewScreen } from './report-review-screen';
+import { WordListsScreen } from './word-lists-screen';
 
 declare global {
   interface ScreenParameters {
@@ -10,8 +14,8 @@ declare global {
 }
 
 export const moderationScreens = {
-  ReportReview: { component: () => null },
-  ModeratedContent: { component: () => null },
-  WordLists: { component: () => null },
-  BlockedUsers: { component: () => null },
+  ReportReview: { component: ReportReviewScreen },
+  ModeratedContent: { component: ModeratedContentScreen },
+  WordLists: { component: WordListsScreen },
+  BlockedUsers: { component: BlockedUsersScreen },
 } satisfies Partial<ScreenRegistry>;

@@ -1,9 +1,13 @@
 import { forGuestOrUser, forUser } from '../../http/access';
-import { getAccount, updateProfile } from './queries';
+import { getDeletionImpact } from './deletion-queries';
+import { getAccount } from './queries';
+import { changeProfile, deleteAccount } from './service';
 
 export const accountRoutes = {
   get: forGuestOrUser.account.get.handler(({ context }) => getAccount(context.database, context.user.id)),
-  updateProfile: forUser.account.updateProfile.handler(({ context, input }) =>
-    updateProfile(context.database, context.user.id, input),
+  updateProfile: forUser.account.updateProfile.handler(({ context, input }) => changeProfile(context, input)),
+  getDeletionImpact: forGuestOrUser.account.getDeletionImpact.handler(({ context }) =>
+    getDeletionImpact(context.database, context.user.id),
   ),
+  remove: forGuestOrUser.account.remove.handler(({ context }) => deleteAccount(context, context.user.id)),
 };

@@ -1,5 +1,12 @@
 import type { WordList } from '@wind-band/contract/moderation';
-import { extractLetters, foldKana, parseLetterSequence, type LetterSequence } from './letters';
+import {
+  convertToHiragana,
+  extractLetters,
+  foldKana,
+  isInsideHiragana,
+  parseLetterSequence,
+  type LetterSequence,
+} from './letters';
 
 export type WordLists = Record<WordList, string[]>;
 
@@ -50,10 +57,16 @@ function isBlockedWordIntended(
   listedOccurrences: Occurrence[],
 ): boolean {
   const { word, start, end } = occurrence;
-  const startsWord = sequence.boundaryIndexes.has(start) || listedOccurrences.some((other) => other.end === start);
+  const followsListedWord = listedOccurrences.some((other) => other.end === start);
+  const startsWord = sequence.boundaryIndexes.has(start) || followsListedWord;
   const endsWord = sequence.boundaryIndexes.has(end) || listedOccurrences.some((other) => other.start === end);
 
-  if (LATIN_WORD_PATTERN.test(word) || SHORT_KANA_WORD_PATTERN.test(word)) return startsWord && endsWord;
+  if (LATIN_WORD_PATTERN.test(word)) return startsWord && endsWord;
+  if (SHORT_KANA_WORD_PATTERN.test(word)) {
+    const hasCertainBoundary =
+      followsListedWord || !isInsideHiragana(sequence, start) || !isInsideHiragana(sequence, end);
+    return startsWord && endsWord && hasCertainBoundary;
+  }
   return word.length >= MIN_UNAMBIGUOUS_LENGTH || startsWord || (endsWord && countGaps(sequence, occurrence) > 0);
 }
 
@@ -65,7 +78,7 @@ function listSpellings(words: string[]): string[] {
 export function createWordMatcher(lists: WordLists): (text: string) => boolean {
   const blockedWords = listSpellings(lists.blocked).map(foldKana);
   // An allowed word counts as listed or wholly in hiragana, so that だしね does not excuse 「下手だシネ」.
-  const allowedWords = listSpellings(lists.allowed).flatMap((word) => [word, foldKana(word)]);
+  const allowedWords = listSpellings(lists.allowed).flatMap((word) => [word, convertToHiragana(word)]);
 
   return (text) => {
     const sequence = parseLetterSequence(text);

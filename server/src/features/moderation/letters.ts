@@ -1,14 +1,14 @@
 /** The letters and digits of a text, with what the removed spacing told about them. Indexes refer to `letters`. */
 export interface LetterSequence {
   letters: string;
-  /** The indexes that follow a space, punctuation mark or symbol. */
+  /** The indexes of both ends of the text and of every removed space, punctuation mark or symbol. */
   gapIndexes: Set<number>;
   /** The indexes at which a word starts or ends. */
   boundaryIndexes: Set<number>;
 }
 
 const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
-const LETTER_RUN_PATTERN = /[\p{L}\p{Nd}]+/gu;
+const HIRAGANA_PAIR_PATTERN = /^[ぁ-ゖ]{2}$/;
 const KATAKANA_PAIR_PATTERN = /^[ァ-ヶー]{2}$/;
 
 const wordSegmenter = new Intl.Segmenter('ja', { granularity: 'word' });
@@ -34,15 +34,22 @@ function removeElongation(text: string): string {
     .replace(/(?<![ァ-ヶ])ー|ー(?![ァ-ヶ])/g, ' ');
 }
 
+export function convertToHiragana(letters: string): string {
+  return letters.replace(/[ァ-ヶ]/g, (katakana) => String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_OFFSET));
+}
+
 /** Converts katakana to hiragana and small vowels to full size. Every character keeps its index. */
 export function foldKana(letters: string): string {
-  return letters
-    .replace(/[ァ-ヶ]/g, (katakana) => String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_OFFSET))
-    .replace(/[ぁぃぅぇぉ]/g, (smallVowel) => String.fromCharCode(smallVowel.charCodeAt(0) + 1));
+  return convertToHiragana(letters).replace(/[ぁぃぅぇぉ]/g, (vowel) => String.fromCharCode(vowel.charCodeAt(0) + 1));
+}
+
+function listLetterRuns(text: string): string[] {
+  const normalizedText = removeElongation(normalizeCharacters(text)).replace(/['’]/g, '');
+  return normalizedText.match(/[\p{L}\p{Nd}]+/gu) ?? [];
 }
 
 export function extractLetters(text: string): string {
-  return removeElongation(normalizeCharacters(text)).match(LETTER_RUN_PATTERN)?.join('') ?? '';
+  return listLetterRuns(text).join('');
 }
 
 /** Returns a key that is equal for all width, kana and spacing variants of `word`. */
@@ -51,20 +58,25 @@ export function getWordKey(word: string): string {
 }
 
 export function parseLetterSequence(text: string): LetterSequence {
-  const normalizedText = removeElongation(normalizeCharacters(text));
-  const gapIndexes = new Set<number>();
+  const gapIndexes = new Set([0]);
+  const boundaryIndexes = new Set<number>();
   let letters = '';
-  for (const [letterRun] of normalizedText.matchAll(LETTER_RUN_PATTERN)) {
-    gapIndexes.add(letters.length);
-    letters += letterRun;
-  }
 
-  const boundaryIndexes = new Set([0, letters.length]);
-  let letterIndex = 0;
-  for (const { segment, index } of wordSegmenter.segment(normalizedText)) {
-    // The segmenter splits a katakana name that its dictionary lacks at arbitrary positions.
-    if (!KATAKANA_PAIR_PATTERN.test(normalizedText.slice(index - 1, index + 1))) boundaryIndexes.add(letterIndex);
-    letterIndex += segment.match(LETTER_RUN_PATTERN)?.join('').length ?? 0;
+  for (const letterRun of listLetterRuns(text)) {
+    for (const { index } of wordSegmenter.segment(letterRun)) {
+      // The segmenter splits a katakana name that its dictionary lacks at arbitrary positions.
+      if (!KATAKANA_PAIR_PATTERN.test(letterRun.substring(index - 1, index + 1))) {
+        boundaryIndexes.add(letters.length + index);
+      }
+    }
+    letters += letterRun;
+    gapIndexes.add(letters.length);
+    boundaryIndexes.add(letters.length);
   }
   return { letters, gapIndexes, boundaryIndexes };
+}
+
+/** True between two adjacent hiragana, where a word boundary is only the segmenter's guess. */
+export function isInsideHiragana({ letters, gapIndexes }: LetterSequence, index: number): boolean {
+  return !gapIndexes.has(index) && HIRAGANA_PAIR_PATTERN.test(letters.substring(index - 1, index + 1));
 }

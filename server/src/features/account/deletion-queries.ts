@@ -1,0 +1,25 @@
+import type { DeletionImpact } from '@wind-band/contract/account';
+import type { Database } from '../../database/connection';
+
+export function getDeletionImpact(database: Database, userId: string): Promise<DeletionImpact> {
+  return database
+    .selectFrom('concert')
+    .select((builder) => builder.fn.countAll<number>().as('organizedConcertCount'))
+    .where('organizerId', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Unlike lockUser, this also makes every insert that refers to the user wait, so that none escapes the deletion. */
+export async function lockUserForDeletion(transaction: Database, userId: string): Promise<void> {
+  await transaction.selectFrom('appUser').select('id').where('id', '=', userId).forUpdate().execute();
+}
+
+export async function deleteAuthoredArticles(transaction: Database, userId: string): Promise<void> {
+  await transaction.deleteFrom('article').where('authorId', '=', userId).execute();
+}
+
+/** Also deletes the challenges for the user's address, which no foreign key ties to the user. */
+export async function deleteUser(transaction: Database, userId: string): Promise<void> {
+  const user = await transaction.deleteFrom('appUser').where('id', '=', userId).returning('email').executeTakeFirst();
+  if (user?.email) await transaction.deleteFrom('emailChallenge').where('email', '=', user.email).execute();
+}

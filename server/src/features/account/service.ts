@@ -1,0 +1,35 @@
+import type { Account, ProfileInput } from '@wind-band/contract/account';
+import type { CodeVerificationInput } from '@wind-band/contract/auth';
+import type { ServerContext, UserContext } from '../../context';
+import { consumeChallenge } from '../auth/challenges';
+import { findCredentials } from '../auth/queries';
+import { deleteUnpublishedConcerts } from '../concerts/queries';
+import { anonymizeContributions } from '../contributions/queries';
+import { deletePrivateMedia } from '../media/deletion';
+import { requireAcceptableDisplayName } from '../moderation/display-name';
+import { deleteAuthoredArticles, deleteUser, lockUserForDeletion } from './deletion-queries';
+import { updateProfile } from './queries';
+
+export async function changeProfile({ database, user }: UserContext, profile: ProfileInput): Promise<Account> {
+  await requireAcceptableDisplayName(database, profile.displayName);
+  return updateProfile(database, user.id, profile);
+}
+
+/** Removes what a foreign-key action cannot; deleting the user's row then removes or anonymizes the rest. */
+export async function deleteAccount({ database }: ServerContext, userId: string): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await lockUserForDeletion(transaction, userId);
+    await anonymizeContributions(transaction, userId);
+    await deleteUnpublishedConcerts(transaction, userId);
+    // The articles go before the media, because their photos count as public while they exist.
+    await deleteAuthoredArticles(transaction, userId);
+    await deletePrivateMedia(transaction, userId);
+    await deleteUser(transaction, userId);
+  });
+}
+
+export async function deleteAccountWithCode(context: ServerContext, input: CodeVerificationInput): Promise<void> {
+  const { email } = await consumeChallenge(context, input, ['account_deletion']);
+  const user = await findCredentials(context.database, email);
+  if (user !== undefined) await deleteAccount(context, user.id);
+}
