@@ -1,3 +1,66 @@
+import type { Context } from 'hono';
+import { html } from 'hono/html';
+import type { HttpEnvironment } from '../../http/request-context';
+import { getPageLocale, renderPage } from '../../web/page';
 import { createPageRoutes } from '../../web/page-routes';
+import { COMMERCIAL_NOTICE } from './commercial-notice';
+import type { LocalizedDocument } from './legal-document';
+import { PRIVACY_POLICY } from './privacy-policy';
+import { TERMS } from './terms';
 
-export const legalPages = createPageRoutes();
+const OPERATOR_FIELDS = ['name', 'representative', 'address', 'phone', 'email'] as const;
+
+const TEXTS = {
+  ja: {
+    operator: '運営者',
+    name: '事業者名',
+    representative: '代表者',
+    address: '所在地',
+    phone: '電話番号',
+    email: 'メールアドレス',
+    accountDeletion: 'アカウント削除ページ',
+  },
+  en: {
+    operator: 'Operator',
+    name: 'Business name',
+    representative: 'Representative',
+    address: 'Address',
+    phone: 'Phone',
+    email: 'Email',
+    accountDeletion: 'Account deletion page',
+  },
+};
+
+function renderDocument(http: Context<HttpEnvironment>, document: LocalizedDocument): Promise<Response> {
+  const locale = getPageLocale(http);
+  const { title, sections } = document[locale];
+  const texts = TEXTS[locale];
+  const { operator } = http.var.context.config;
+
+  return renderPage(http, {
+    title,
+    isIndexed: true,
+    body: html`<header class="masthead"><h1>${title}</h1></header>
+      ${Object.entries(sections).map(
+        ([heading, paragraphs]) =>
+          html`<h2>${heading}</h2>
+            ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}`,
+      )}
+      <h2>${texts.operator}</h2>
+      <ul class="list">
+        ${OPERATOR_FIELDS.map(
+          (field) =>
+            html`<li>
+              <p class="caption">${texts[field]}</p>
+              <p>${operator[field]}</p>
+            </li>`,
+        )}
+      </ul>
+      <a class="button secondary" href="/account-deletion">${texts.accountDeletion}</a>`,
+  });
+}
+
+export const legalPages = createPageRoutes()
+  .get('/terms', (http) => renderDocument(http, TERMS))
+  .get('/privacy', (http) => renderDocument(http, PRIVACY_POLICY))
+  .get('/commercial-notice', (http) => renderDocument(http, COMMERCIAL_NOTICE));

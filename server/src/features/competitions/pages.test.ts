@@ -1,0 +1,43 @@
+import { buildPerformance, createCompetition } from '../../../../test/factories/competitions';
+import { createGroup } from '../../../../test/factories/groups';
+import { setUpTestServer } from '../../../../test/server/test-server';
+
+const server = setUpTestServer();
+
+async function fetchPageText(competition: { id: string }): Promise<string> {
+  return (await fetch(`${server.url}/competitions/${competition.id}`)).text();
+}
+
+test('lists the performances in order with their outcomes', async () => {
+  const performances = [
+    buildPerformance(await createGroup(server, { name: '北高校' }), { order: 2, award: 'silver' }),
+    buildPerformance(await createGroup(server, { name: '南高校' }), { order: 1, award: 'gold', representative: true }),
+  ];
+
+  const pageText = await fetchPageText(await createCompetition(server, { performances }));
+
+  expect(pageText).toMatch(/南高校.*金賞.*代表.*北高校.*銀賞/s);
+});
+
+test('has a link-preview title and an open-in-app link', async () => {
+  const competition = await createCompetition(server, { name: '関西大会', division: '高校A' });
+
+  const pageText = await fetchPageText(competition);
+
+  expect(pageText).toContain('<meta property="og:title" content="関西大会 高校A" />');
+  expect(pageText).toContain(`href="windband://competitions/${competition.id}"`);
+});
+
+test('shows markup in a field as text', async () => {
+  const performances = [buildPerformance(await createGroup(server), { freePiece: '<b>海</b>' })];
+
+  const pageText = await fetchPageText(await createCompetition(server, { performances }));
+
+  expect(pageText).toContain('&lt;b&gt;海&lt;/b&gt;');
+});
+
+test('answers 404 for a draft', async () => {
+  const draft = await createCompetition(server, { status: 'draft' });
+
+  expect((await fetch(`${server.url}/competitions/${draft.id}`)).status).toBe(404);
+});
