@@ -1,7 +1,6 @@
 import { PREFECTURES, type Prefecture } from '@wind-band/contract/prefectures';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
-import type { SchoolKind } from '../../database/schema';
 import { listLookupKeys } from './matching/match-keys';
 import type { ParsedQuery } from './matching/resolve-name';
 import type { DirectoryEntry } from './matching/types';
@@ -10,15 +9,18 @@ import { GROUP_TYPE_BY_KIND } from './school-kinds';
 interface DirectoryFilter {
   keys: string[];
   prefectures: Prefecture[];
-  /** The kinds of the schools without a group to include. */
-  kinds: SchoolKind[];
+  /** The keys of the names that can be elementary schools, which outnumber all other schools. */
+  elementaryKeys: string[];
 }
 
-/** Selects `column` of the rows with one of `keys`. One index lookup per key is faster than `&&` on a long array. */
+/**
+ * Selects `column` of the rows with one of `keys`. One index lookup per key is faster than `&&` on a long array.
+ * The subselect hides the key count from the planner, whose cost estimate would otherwise start JIT compilation.
+ */
 function selectByKeys(table: string, column: string, keys: string[], condition = sql`true`): RawBuilder<string> {
   return sql`
     select unnest(array(select ${sql.ref(column)} from ${sql.table(table)} where match_keys @> array[key] and ${condition}))
-    from unnest(${keys}::text[]) as key`;
+    from unnest((select ${keys}::text[])) as key`;
 }
 
 function listGroupEntries(database: Database, { keys, prefectures }: DirectoryFilter): Promise<DirectoryEntry[]> {
@@ -44,15 +46,15 @@ function listGroupEntries(database: Database, { keys, prefectures }: DirectoryFi
 
 async function listSchoolEntries(
   database: Database,
-  { keys, prefectures, kinds }: DirectoryFilter,
+  { keys, prefectures, elementaryKeys }: DirectoryFilter,
 ): Promise<DirectoryEntry[]> {
+  const condition = sql`group_id is null and (kind <> 'elementary' or key = any(${elementaryKeys}))`;
   const schools = await database
     .selectFrom('school')
     .select(['id', 'code as schoolCode', 'name', 'formerNames as aliases', 'prefecture', 'municipality'])
     .select(['kind', 'isPublic', 'isClosed', 'successorCode', 'matchKeys'])
-    .where('code', '=', sql<string>`any(array(${selectByKeys('school', 'code', keys, sql`group_id is null`)}))`)
+    .where('code', '=', sql<string>`any(array(${selectByKeys('school', 'code', keys, condition)}))`)
     .where('prefecture', '=', sql<Prefecture>`any(${prefectures})`)
-    .where('kind', '=', sql<SchoolKind>`any(${kinds})`)
     .orderBy('code')
     .execute();
   return schools.map((school) => ({ ...school, type: GROUP_TYPE_BY_KIND[school.kind], hasActivity: false }));
@@ -60,13 +62,18 @@ async function listSchoolEntries(
 
 /** Lists the groups, and the schools without a group, that share a match key with one of `queries`. */
 export async function listDirectoryEntries(database: Database, queries: ParsedQuery[]): Promise<DirectoryEntry[]> {
-  const names = queries.flatMap((query) => [query.wholeName, ...query.memberLists.flat(2)]);
+  const names = queries.flatMap((query) => [
+    query.wholeName,
+    ...query.memberLists.flat().flatMap((member) => member.names),
+  ]);
   const filter = {
     keys: [...new Set(names.flatMap(listLookupKeys))],
     prefectures: [
       ...new Set(queries.flatMap(({ prefectures }) => (prefectures.length > 0 ? prefectures : PREFECTURES))),
     ],
-    kinds: [...new Set(names.flatMap((name) => name.interpretations).flatMap(({ kinds }) => kinds))],
+    elementaryKeys: names
+      .filter((name) => name.interpretations.some(({ kinds }) => kinds.includes('elementary')))
+      .flatMap(listLookupKeys),
   };
   return [...(await listGroupEntries(database, filter)), ...(await listSchoolEntries(database, filter))];
 }

@@ -7,8 +7,8 @@ const IRREGULAR_MUNICIPALITIES = [
   '大和郡山市', '小郡市', '蒲郡市', '大町町', '玉村町', '上市町', '下市町', '余市町', '上郡町',
 ];
 
-/** A county, or an island that precedes a municipality of the same name (八丈島八丈町). */
-const DISTRICT_PATTERN = /^(?:[^市区]{1,4}?|[余高]市)郡|^(..)島(?=\1)/;
+/** A county, a subprefecture, or an island that precedes a municipality of the same name (八丈島八丈町). */
+const DISTRICT_PATTERN = /^(?:[^市区]{1,4}?|[余高]市)郡|^.+?支庁|^(..)島(?=\1)/;
 
 function findIrregularMunicipality(address: string): string | undefined {
   return IRREGULAR_MUNICIPALITIES.find((municipality) => address.startsWith(municipality));

@@ -1,4 +1,5 @@
 import { sql, type Selectable } from 'kysely';
+import { toJsonb } from '../../../database/column-types';
 import type { Database } from '../../../database/connection';
 import type { School } from '../../../database/schema';
 import { insertGroupAlias } from '../../groups/queries';
@@ -14,12 +15,18 @@ export async function lockSchools(transaction: Database): Promise<StoredSchool[]
 }
 
 export async function upsertSchools(transaction: Database, rows: SchoolRow[]): Promise<void> {
-  const updatedColumns = Object.keys(rows[0] ?? {}).map((column) => [column, sql.ref(`excluded.${column}`)] as const);
-  await transaction
-    .insertInto('school')
-    .values(rows)
-    .onConflict((conflict) => conflict.column('code').doUpdateSet(Object.fromEntries(updatedColumns)))
-    .execute();
+  await sql`
+    insert into school
+      (code, name, former_names, kind, is_public, prefecture, municipality, is_closed, successor_code, match_keys)
+    select * from jsonb_to_recordset(${toJsonb(rows)}) as listed (
+      code text, name text, "formerNames" text[], kind school_kind, "isPublic" boolean, prefecture prefecture,
+      municipality text, "isClosed" boolean, "successorCode" text, "matchKeys" text[]
+    )
+    on conflict (code) do update set
+      name = excluded.name, former_names = excluded.former_names, is_public = excluded.is_public,
+      prefecture = excluded.prefecture, municipality = excluded.municipality, is_closed = excluded.is_closed,
+      successor_code = excluded.successor_code, match_keys = excluded.match_keys
+  `.execute(transaction);
 }
 
 /** A group that an editor renamed, or merged the school into, keeps its name and gets the new one as an alias. */

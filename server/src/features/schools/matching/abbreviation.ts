@@ -1,3 +1,5 @@
+import { getPlaceName } from './founder';
+import { normalizeName } from './name-text';
 import { ABBREVIATIONS, UNIVERSITY_INITIALS } from './vocabulary';
 
 export function abbreviateName(properName: string): string {
@@ -20,7 +22,13 @@ export function removeCorporation(properName: string): string {
   return properName.replace(/^.{2,}?学園(?!大学|付属|女子|高等|短期)(?=..)/, '');
 }
 
-/** Returns 春日丘 for 中部大学春日丘, and any other name unchanged. */
-export function removeUniversity(properName: string): string {
-  return properName.replace(/^.{2,}大学(?:.*付属)?(?!付属)(?=..)/, '');
+/** Lists a name's forms without its corporation or university: 春日丘 for 中部大学春日丘, 付属池田, 八王子. */
+export function listPartialNames(properName: string, municipality: string | null): string[] {
+  const placeName = getPlaceName(normalizeName(municipality ?? ''));
+  const [, affiliation = '', ownName = ''] = /^.{2,}大学(?:.*(付属))?(.*)$/.exec(properName) ?? [];
+  // A place or an ordinal alone names a public school, not 近畿大学附属新宮 or 法政大学第二.
+  const isDistinctive = ownName !== placeName && !ownName.startsWith('第') && !properName.includes('教育');
+  return [removeCorporation(properName), isDistinctive ? ownName : '', affiliation && affiliation + ownName]
+    .filter((partialName) => partialName.length > 1 && partialName !== properName && partialName !== affiliation)
+    .map(abbreviateName);
 }

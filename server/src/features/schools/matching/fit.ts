@@ -1,5 +1,6 @@
 import type { GroupType } from '@wind-band/contract/groups';
 import type { SchoolKind } from '../../../database/schema';
+import { listAbbreviations, listPartialNames } from './abbreviation';
 import { getPlaceName, type Founder } from './founder';
 import type { ListedName } from './listed-name';
 import { normalizeName } from './name-text';
@@ -12,7 +13,7 @@ export const FIT = {
   none: 0,
   /** The proper name agrees, but the founder, kind or campus does not. Only offered as a candidate. */
   conflicting: 1,
-  /** The printed name lacks the school's corporation or university. Never a match, but prevents another. */
+  /** The printed name lacks the school's corporation or university. */
   partial: 2,
   abbreviated: 3,
   sameProperName: 4,
@@ -59,12 +60,17 @@ function compareProperNames(printed: Interpretation, listed: ListedName, entry: 
   const location = printed.founder.municipality || printed.founder.prefecture;
   const hasSameFounder = location !== '' && location === (listed.founder.municipality || listed.founder.prefecture);
   if (hasSameFounder && printed.properName === listed.properName) return FIT.sameFounderAndName;
+  // 川口市立川口 was one of the schools that merged into 川口市立高等学校; only 市立川口 abbreviates the latter.
+  if (hasSameFounder && (listed.properName === '' || printed.properName === '')) return FIT.conflicting;
   if (listed.spellings.includes(printed.properName)) return FIT.sameProperName;
-  if (printed.abbreviations.some((text) => listed.abbreviations.includes(text))) return FIT.abbreviated;
+
+  const abbreviations = listed.spellings.flatMap(listAbbreviations);
+  if (printed.abbreviations.some((text) => abbreviations.includes(text))) return FIT.abbreviated;
 
   if (entry.isPublic || listed.founder.authority !== '') return FIT.none;
-  if (listed.abbreviations.includes(printed.withoutCorporation)) return FIT.abbreviated;
-  return printed.abbreviations.some((text) => listed.partialNames.includes(text)) ? FIT.partial : FIT.none;
+  if (abbreviations.includes(printed.withoutCorporation)) return FIT.abbreviated;
+  const partialNames = listPartialNames(listed.properName, entry.municipality);
+  return printed.abbreviations.some((text) => partialNames.includes(text)) ? FIT.partial : FIT.none;
 }
 
 function compareInterpretation(printed: Interpretation, listed: ListedName, entry: DirectoryEntry): number {

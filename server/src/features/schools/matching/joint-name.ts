@@ -2,9 +2,15 @@ import { MAX_GROUPS_PER_PERFORMANCE } from '@wind-band/contract/performances';
 import { splitPublicFounder } from './founder';
 import { splitAtKindWord } from './kind-word';
 import { FINAL_KIND_WORD_PATTERN, KIND_WORD_SOURCE, SEPARATOR, splitAfterKindWords } from './name-text';
+import { KIND_WORDS, SHORT_KIND_WORDS } from './vocabulary';
 
-/** The complete names that one school of a joint name can have, the most likely first. */
-export type MemberNames = string[];
+/** One school of a joint name. */
+export interface JointMember {
+  /** The complete names that the school can have, the most likely first. */
+  names: string[];
+  /** True for the 中学校 of 活水高等学校・中学校, which must belong with the school before it. */
+  isAffiliate: boolean;
+}
 
 interface Segment {
   stem: string;
@@ -12,6 +18,7 @@ interface Segment {
   ending: string;
 }
 
+const AFFILIATE_PATTERN = /^(?:付属?)?$/;
 const JOINT_SUFFIX_PATTERN = /・?(?:[二三四五六]校)?合同(?:ばんど|ちーむ|吹奏楽[部団])?$/;
 
 /** The position between two schools that have no separator: 盈進中学|高等学校, 土佐女子中|高. */
@@ -23,8 +30,14 @@ const IMPLICIT_SEPARATOR_PATTERN = new RegExp(
 function parseSegment(text: string): Segment {
   const finalWordIndex = FINAL_KIND_WORD_PATTERN.exec(text)?.index;
   const kindSplit = splitAtKindWord(text);
-  const stemLength = finalWordIndex ?? (kindSplit?.kind === 'university' ? undefined : kindSplit?.stem.length) ?? text.length;
+  const stemLength =
+    finalWordIndex ?? (kindSplit?.kind === 'university' ? undefined : kindSplit?.stem.length) ?? text.length;
   return { stem: text.slice(0, stemLength), ending: text.slice(stemLength) };
+}
+
+/** A joint band can include schools of another kind than its division's, which only a full kind word can name. */
+function expandKindWord(ending: string): string {
+  return Object.keys(KIND_WORDS).find((word) => KIND_WORDS[word] === SHORT_KIND_WORDS[ending]) ?? ending;
 }
 
 function findEnding(segments: Segment[]): string {
@@ -40,32 +53,37 @@ function findPrecedingFounder(precedingSegments: Segment[]): string {
 }
 
 /** The first segment takes its kind word, or else its campus, from the segments that follow it. */
-function completeFirstSegment({ stem, ending }: Segment, following: Segment[]): MemberNames {
+function completeFirstSegment({ stem, ending }: Segment, following: Segment[]): string[] {
   const nextEnding = findEnding(following);
-  const sharedBranch = following[0]?.stem === '' ? (splitAtKindWord(nextEnding)?.branch ?? '') : '';
+  if (ending === '') return [stem + nextEnding];
+  if (following[0]?.stem === '') return [stem + expandKindWord(ending) + (splitAtKindWord(nextEnding)?.branch ?? '')];
   // In 府中・東中学校, the first 中 is not a kind word.
-  return ending === '' ? [stem + nextEnding] : [stem + ending + sharedBranch, stem + ending + nextEnding];
+  return [stem + expandKindWord(ending), stem + ending + nextEnding];
 }
 
 /** A later segment takes its founder, or its whole proper name, from the segments that precede it. */
-function completeSegment(segment: Segment, preceding: Segment[], following: Segment[]): MemberNames {
+function completeSegment(segment: Segment, preceding: Segment[], following: Segment[]): string[] {
   const previous = preceding.at(-1);
   if (previous === undefined) return completeFirstSegment(segment, following);
 
-  const name = segment.stem + findEnding([segment, ...following]);
+  const ending = findEnding([segment, ...following]);
+  const name = segment.stem + expandKindWord(ending);
   const siblingName = previous.stem + name;
   const affiliateName = previous.stem + previous.ending + name;
   if (segment.stem === '') return [siblingName, affiliateName, `${previous.stem}${previous.ending}付属${name}`];
-  if (/^付属?$/.test(segment.stem)) return [siblingName, affiliateName];
-  if (splitPublicFounder(segment.stem) !== null) return [name];
-  return [findPrecedingFounder(preceding) + name, name, siblingName];
+  if (AFFILIATE_PATTERN.test(segment.stem)) return [siblingName, affiliateName];
+
+  const ownNames = [...new Set([name, segment.stem + ending])];
+  if (splitPublicFounder(segment.stem) !== null) return ownNames;
+  const founder = findPrecedingFounder(preceding);
+  return founder === '' ? [...ownNames, siblingName] : [...ownNames.map((ownName) => founder + ownName), ...ownNames];
 }
 
 /**
  * Lists the ways to read a normalized name as several schools. A separator after a kind word always separates
  * schools; any other can be part of a name (ラ・サール中学校・高等学校) or not (中部・浜の宮中学校).
  */
-export function splitJointName(normalizedName: string): MemberNames[][] {
+export function splitJointName(normalizedName: string): JointMember[][] {
   const text = normalizedName.replace(JOINT_SUFFIX_PATTERN, '').replace(IMPLICIT_SEPARATOR_PATTERN, SEPARATOR);
   const coarseParts = splitAfterKindWords(text);
   const fineParts = text.split(SEPARATOR);
@@ -73,5 +91,10 @@ export function splitJointName(normalizedName: string): MemberNames[][] {
   return (coarseParts.length === fineParts.length ? [fineParts] : [coarseParts, fineParts])
     .filter((parts) => parts.length > 1 && parts.length <= MAX_GROUPS_PER_PERFORMANCE)
     .map((parts) => parts.map(parseSegment))
-    .map((segments) => segments.map((segment, index) => completeSegment(segment, segments.slice(0, index), segments.slice(index + 1))));
+    .map((segments) =>
+      segments.map((segment, index) => ({
+        names: completeSegment(segment, segments.slice(0, index), segments.slice(index + 1)),
+        isAffiliate: AFFILIATE_PATTERN.test(segment.stem),
+      })),
+    );
 }

@@ -1,5 +1,4 @@
 import type { SchoolKind } from '../../../database/schema';
-import { abbreviateName, listAbbreviations, removeCorporation, removeUniversity } from './abbreviation';
 import { getPlaceName, NO_FOUNDER, splitPublicFounder, type Founder, type FounderSplit } from './founder';
 import { removeLegalTerms, splitAtKindWord } from './kind-word';
 import { getFullText, normalizeName, SEPARATOR } from './name-text';
@@ -18,16 +17,15 @@ export interface ListedName {
   branch: string;
   /** The proper name, also with its municipality (水戸第四) or without a repeated corporation (茗渓学園). */
   spellings: string[];
-  abbreviations: string[];
-  /** Abbreviations without the corporation or university that runs the school. */
-  partialNames: string[];
 }
 
 /** The school's location tells whether a name without 立 starts with a founder: 福井市大東, 北海道札幌南. */
-function splitListedFounder(stem: string, prefecture: string, municipality: string): FounderSplit {
+function splitListedFounder(stem: string, location: Location): FounderSplit {
   const publicSplit = splitPublicFounder(stem);
   if (publicSplit !== null) return publicSplit;
 
+  const { prefecture } = location;
+  const municipality = normalizeName(location.municipality ?? '');
   if (stem.startsWith(prefecture) && !stem.includes('大学')) {
     return { founder: { ...NO_FOUNDER, prefecture }, properName: stem.slice(prefecture.length) };
   }
@@ -38,7 +36,7 @@ function splitListedFounder(stem: string, prefecture: string, municipality: stri
 }
 
 function listSpellings({ founder, properName }: FounderSplit): string[] {
-  const spellings = [properName];
+  const spellings = [properName, properName.replace(/^第/, '')];
   if (founder.municipality !== '') spellings.push(getPlaceName(founder.municipality) + properName);
   if (founder.authority === '') spellings.push(founder.prefecture + founder.municipality + properName);
 
@@ -59,12 +57,13 @@ export function parseListedName(name: string, location: Location): ListedName {
 
   // A university's founder is part of its proper name: 県立広島大学 is not 広島大学.
   const split =
-    kind === 'university'
-      ? { founder: NO_FOUNDER, properName: `${stem}大学` }
-      : splitListedFounder(stem, location.prefecture, normalizeName(location.municipality ?? ''));
-  const spellings = listSpellings(split);
-  const partialNames = [removeCorporation(split.properName), removeUniversity(split.properName)]
-    .filter((partialName) => partialName !== split.properName)
-    .map(abbreviateName);
-  return { ...split, fullText, kind, branch, spellings, abbreviations: spellings.flatMap(listAbbreviations), partialNames };
+    kind === 'university' ? { founder: NO_FOUNDER, properName: `${stem}大学` } : splitListedFounder(stem, location);
+  return {
+    founder: split.founder,
+    properName: split.properName,
+    fullText,
+    kind,
+    branch,
+    spellings: listSpellings(split),
+  };
 }

@@ -1,13 +1,19 @@
+import { listAbbreviations, listPartialNames } from './abbreviation';
 import { parseListedName, type Location } from './listed-name';
 import type { PrintedName } from './printed-name';
 
 /** Returns the keys to store with a name. A printed name can fit it only if one of its lookup keys is among them. */
 export function buildMatchKeys(name: string, location: Location): string[] {
-  const { fullText, abbreviations, partialNames } = parseListedName(name, location);
+  const { fullText, founder, properName, spellings } = parseListedName(name, location);
+  const abbreviations = spellings.flatMap(listAbbreviations);
+  const partialNames = founder.authority === '' ? listPartialNames(properName, location.municipality) : [];
   return [...new Set([fullText, ...abbreviations, ...partialNames])].filter((key) => key !== '');
 }
 
 export function listLookupKeys({ fullText, interpretations }: PrintedName): string[] {
-  const keys = interpretations.flatMap(({ abbreviations, withoutCorporation }) => [...abbreviations, withoutCorporation]);
+  const keys = interpretations.flatMap(({ abbreviations, withoutCorporation }) => [
+    ...abbreviations,
+    withoutCorporation,
+  ]);
   return [...new Set([fullText, ...keys])];
 }

@@ -57,7 +57,9 @@ export function parsePrintedName(normalizedName: string, groupType: GroupType | 
   const hasKindWord = kindSplit?.branch === '';
   const interpretations = kindSplit === null ? [] : interpretStem(kindSplit.stem, [kindSplit.kind], kindSplit.branch);
 
-  // The 大学 of 東海大学菅生 is part of a high school's proper name.
-  if (!hasKindWord) interpretations.push(...interpretWithoutKindWord(removeClubAndCourse(text), groupType));
+  // In a school division, 東海大学菅生 and 法政大学 are the proper names of high schools.
+  const mayBeProperName =
+    !hasKindWord || (kindSplit.kind === 'university' && groupType !== null && groupType !== 'university');
+  if (mayBeProperName) interpretations.push(...interpretWithoutKindWord(removeClubAndCourse(text), groupType));
   return { fullText, hasKindWord, interpretations };
 }

@@ -1,11 +1,11 @@
-import { splitJointName } from './joint-name';
+import { splitPublicFounder } from './founder';
+import { splitJointName, type JointMember } from './joint-name';
 import { normalizeName } from './name-text';
 import { parsePrintedName, type PrintedName } from './printed-name';
 import { resolveSchool, type DirectoryIndex, type SchoolResolution } from './resolve-school';
 import type { DirectoryEntry, NameQuery } from './types';
 
-/** The names that one school of a joint band can have, the most likely first. */
-type Member = PrintedName[];
+type Member = Omit<JointMember, 'names'> & { names: PrintedName[] };
 
 export interface ParsedQuery extends NameQuery {
   wholeName: PrintedName;
@@ -23,14 +23,22 @@ export interface NameResolution {
 export function parseQuery(query: NameQuery): ParsedQuery {
   const normalizedName = normalizeName(query.name);
   const parseName = (name: string): PrintedName => parsePrintedName(name, query.groupType);
-  const memberLists = splitJointName(normalizedName).map((members) => members.map((names) => names.map(parseName)));
+  const memberLists = splitJointName(normalizedName).map((members) =>
+    members.map((member) => ({ ...member, names: member.names.map(parseName) })),
+  );
   return { ...query, wholeName: parseName(normalizedName), memberLists };
 }
 
 function resolveMember(member: Member, query: NameQuery, index: DirectoryIndex): SchoolResolution {
-  const resolutions = member.map((name) => resolveSchool(name, query, index));
+  const resolutions = member.names.map((name) => resolveSchool(name, query, index));
   const candidates = resolutions.flatMap((resolution) => resolution.candidates);
-  return resolutions.find(({ fittingEntries }) => fittingEntries.length > 0) ?? { match: null, fittingEntries: [], candidates };
+  return (
+    resolutions.find(({ fittingEntries }) => fittingEntries.length > 0) ?? {
+      match: null,
+      fittingEntries: [],
+      candidates,
+    }
+  );
 }
 
 /** In 遠軽中学校・南中学校, the second school is the 南中学校 of the first school's municipality. */
@@ -47,12 +55,23 @@ function findNeighbor({ fittingEntries }: SchoolResolution, partners: DirectoryE
   return neighbors.length === 1 ? neighbors[0] : undefined;
 }
 
+function hasSameFounder(left: DirectoryEntry | undefined, right: DirectoryEntry | undefined): boolean {
+  if (left === undefined || right === undefined || left.prefecture !== right.prefecture) return false;
+  const [leftAuthority, rightAuthority] = [left, right].map(({ name }) => splitPublicFounder(name)?.founder.authority);
+  return leftAuthority === rightAuthority && Boolean(left.isPublic) === Boolean(right.isPublic);
+}
+
 function resolveMembers(members: Member[], query: NameQuery, index: DirectoryIndex): NameResolution {
   const resolutions = members.map((member) => resolveMember(member, query, index));
   const partners = resolutions.flatMap(({ match }) => match ?? []);
   const matches = resolutions.flatMap((resolution) => resolution.match ?? findNeighbor(resolution, partners) ?? []);
+  const isCertain =
+    matches.length === members.length &&
+    members.every(
+      ({ isAffiliate }, memberIndex) => !isAffiliate || hasSameFounder(matches[memberIndex - 1], matches[memberIndex]),
+    );
   return {
-    matches: matches.length === members.length ? [...new Set(matches)] : [],
+    matches: isCertain ? [...new Set(matches)] : [],
     fittingEntries: resolutions.flatMap(({ fittingEntries }) => fittingEntries),
     candidates: [...partners, ...resolutions.flatMap(({ candidates }) => candidates)],
   };

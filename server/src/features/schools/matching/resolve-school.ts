@@ -28,7 +28,10 @@ export interface SchoolResolution {
 export function indexDirectory(entries: DirectoryEntry[]): DirectoryIndex {
   const index: DirectoryIndex = new Map();
   for (const entry of entries) {
-    const indexedEntry = { entry, listedNames: [entry.name, ...entry.aliases].map((name) => parseListedName(name, entry)) };
+    const indexedEntry = {
+      entry,
+      listedNames: [entry.name, ...entry.aliases].map((name) => parseListedName(name, entry)),
+    };
     for (const key of entry.matchKeys) {
       const keyEntries = index.get(key) ?? [];
       keyEntries.push(indexedEntry);
@@ -46,7 +49,11 @@ function compareScoredEntries(left: ScoredEntry, right: ScoredEntry): number {
   );
 }
 
-function scoreEntries(printed: PrintedName, { prefectures, groupType }: NameQuery, index: DirectoryIndex): ScoredEntry[] {
+function scoreEntries(
+  printed: PrintedName,
+  { prefectures, groupType }: NameQuery,
+  index: DirectoryIndex,
+): ScoredEntry[] {
   return [...new Set(listLookupKeys(printed).flatMap((key) => index.get(key) ?? []))]
     .filter(({ entry }) => prefectures.length === 0 || prefectures.includes(entry.prefecture))
     .map(({ entry, listedNames }) => ({
@@ -68,7 +75,9 @@ function isReplacedBy(entry: DirectoryEntry, other: DirectoryEntry): boolean {
 function selectBestFits(sortedEntries: ScoredEntry[]): ScoredEntry[] {
   const minFit = sortedEntries[0]?.fit === FIT.sameFounderAndName ? FIT.sameFounderAndName : FIT.partial;
   const bestFitByPrefecture = new Map(sortedEntries.toReversed().map(({ entry, fit }) => [entry.prefecture, fit]));
-  const bestFits = sortedEntries.filter(({ entry, fit }) => fit >= minFit && fit === bestFitByPrefecture.get(entry.prefecture));
+  const bestFits = sortedEntries.filter(
+    ({ entry, fit }) => fit >= minFit && fit === bestFitByPrefecture.get(entry.prefecture),
+  );
   return bestFits.filter(({ entry }) => !bestFits.some((other) => isReplacedBy(entry, other.entry)));
 }
 
@@ -78,7 +87,7 @@ export function resolveSchool(printed: PrintedName, query: NameQuery, index: Dir
   const bestFits = selectBestFits(scoredEntries);
   const onlyFit = bestFits.length === 1 ? bestFits[0] : undefined;
   return {
-    match: onlyFit !== undefined && onlyFit.fit > FIT.partial ? onlyFit.entry : null,
+    match: onlyFit?.entry ?? null,
     fittingEntries: bestFits.map(({ entry }) => entry),
     candidates: [...new Set([...bestFits, ...scoredEntries])].map(({ entry }) => entry),
   };

@@ -20,7 +20,7 @@ export const KIND_WORDS: Record<string, SchoolKind> = {
 // prettier-ignore
 export const SHORT_KIND_WORDS: Record<string, SchoolKind> = {
   小: 'elementary', 中: 'junior_high', 義務: 'compulsory', 小中: 'compulsory', 高: 'high', 高等: 'high',
-  中等: 'secondary', 中等教育: 'secondary', 大: 'university',
+  中等: 'secondary', 中等教育: 'secondary', 短期大: 'junior_college', 大: 'university',
 };
 
 /** The kinds of school that play in the divisions of each group type. */
@@ -67,12 +67,13 @@ export const ABBREVIATIONS: [pattern: RegExp, replacement: string][] = [
   [/工科$/g, '工'],
   [/水産$/g, '水'],
   [/女子/g, '女'],
-  [/(?<=\p{Script=Han})[けの之](?=\p{Script=Han})/gu, ''],
+  [/(?<=[一-鿿々])け(?=[一-鿿])/g, ''],
+  [/之/g, 'の'],
 ];
 
 /** Shortens the university in an abbreviated name to its initials: 愛知工大 to 愛工大, 近畿大 to 近大. */
 export const UNIVERSITY_INITIALS: [pattern: RegExp, replacement: string][] = [
   [/日本大/, '日大'],
-  [/^(\p{Script=Han})\p{Script=Han}{1,2}?([商工農産女]?)大/u, '$1$2大'],
-  [/^(\p{Script=Han})\p{Script=Han}{1,2}(?=教育|学芸|経済|体育|音楽|芸術|理科|学院)(.).大/u, '$1$2大'],
+  [/^([一-鿿])[一-鿿]{1,2}?([商工農産女]?)大/, '$1$2大'],
+  [/^([一-鿿])[一-鿿]{1,2}(?=教育|学芸|経済|体育|音楽|芸術|理科|学院)(.).大/, '$1$2大'],
 ];
