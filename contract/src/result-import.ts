@@ -34,7 +34,7 @@ export const RESULT_IMPORT_ERRORS = {
 } as const;
 
 // Not trimmed, because leading blank lines count for line numbers and a leading tab is an empty cell.
-export const SheetText = type(`string <= ${MAX_SHEET_TEXT_LENGTH}`);
+const SheetText = type(`string <= ${MAX_SHEET_TEXT_LENGTH}`);
 
 /** Why a row that was read should be compared with the sheet. */
 export const RowWarning = type.enumerated(
@@ -96,9 +96,10 @@ export const ImportPreparationInput = type({ text: SheetText, 'competitionId?': 
 export type ImportPreparationInput = typeof ImportPreparationInput.infer;
 
 /** A sheet as the editor's form starts with it. `division` is empty where nothing names one. */
-export const PreparedImport = SheetPreview.omit('rows').merge({
+export const PreparedImport = SheetPreview.merge({
   event: EventFields,
-  divisions: type({ division: 'string', date: 'string', rows: SheetRow.array() }).array(),
+  /** Each row has the division and date of one of these. */
+  divisions: type({ division: 'string', date: 'string' }).array(),
 });
 export type PreparedImport = typeof PreparedImport.infer;
 

@@ -22,20 +22,20 @@ type Division = PreparedImport['divisions'][number];
 /** The share of a sheet's matched groups that an area must hold to be taken as the competition's area. */
 const MIN_AREA_SHARE = 0.8;
 
-/** A competition is one division on one date. */
-function splitDivisions(rows: MatchedRow[], defaults: Omit<Division, 'rows'>): Division[] {
+/** A competition is one division on one date. Spellings of one division (高校A, 高等学校Ａの部) become the first one. */
+function assignDivisions(sheetRows: MatchedRow[], defaults: Division): Pick<PreparedImport, 'rows' | 'divisions'> {
   const divisionsByKey = new Map<string, Division>();
-  for (const row of rows) {
+  const rows = sheetRows.map((row) => {
     const division = row.division ?? defaults.division;
     const date = row.date ?? defaults.date;
     const key = `${date} ${normalizeDivision(division)}`;
-    if (!divisionsByKey.has(key)) divisionsByKey.set(key, { division, date, rows: [] });
-    divisionsByKey.get(key)?.rows.push(row);
-  }
+    if (!divisionsByKey.has(key)) divisionsByKey.set(key, { division, date });
+    return { ...row, ...divisionsByKey.get(key) };
+  });
   if (divisionsByKey.size > MAX_SHEET_DIVISION_COUNT) {
     throw new ApiError('SHEET_TOO_LARGE', `the sheet exceeds ${MAX_SHEET_DIVISION_COUNT} divisions`);
   }
-  return [...divisionsByKey.values()];
+  return { rows, divisions: rows.length === 0 ? [defaults] : [...divisionsByKey.values()] };
 }
 
 /** For a sheet whose title names no area: the editor's last area, unless the sheet's groups are mostly in another. */
@@ -97,7 +97,7 @@ async function prepareNewImport(
   return {
     ...sheet,
     event: buildEventFields(sheet, prefectures, previous),
-    divisions: splitDivisions(rows, { division, date: sheet.date ?? today }),
+    ...assignDivisions(rows, { division, date: sheet.date ?? today }),
   };
 }
 
@@ -113,8 +113,8 @@ export async function prepareImport(
   const competition = await getCompetition(context, competitionId);
   const scope = { prefectures: competition.prefectures, groupType: findSingleGroupType(competition.division) };
   const rows = await matchRows(context.database, sheet.rows, scope);
-  const divisions = splitDivisions(rows, competition);
-  // The only division of a sheet is this competition, however the sheet spells it.
-  const onlyDivision = { division: competition.division, date: competition.date, rows };
-  return { ...sheet, event: competition, divisions: divisions.length === 1 ? [onlyDivision] : divisions };
+  // The only division of a sheet is this competition, however the sheet spells or dates it.
+  const hasOneDivision = assignDivisions(rows, competition).divisions.length === 1;
+  const sheetRows = hasOneDivision ? rows.map((row) => ({ ...row, division: null, date: null })) : rows;
+  return { ...sheet, event: competition, ...assignDivisions(sheetRows, competition) };
 }

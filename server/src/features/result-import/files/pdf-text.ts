@@ -1,3 +1,5 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
 import { MAX_SHEET_PAGE_COUNT } from '@wind-band/contract/result-import';
 import { getDocumentProxy } from 'unpdf';
 import { ApiError } from '../../../http/api-error';
@@ -5,6 +7,12 @@ import { requireBoundedPdf } from './expansion-limits';
 import { layOutPage, type TextBox } from './pdf-layout';
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
+
+/** Many Japanese PDFs refer to Adobe's character maps, which pdfjs-dist ships and unpdf does not. */
+function findCharacterMapDirectory(): string {
+  const entryPointRequire = createRequire(path.resolve(process.argv[1] ?? 'package.json'));
+  return `${path.dirname(entryPointRequire.resolve('pdfjs-dist/package.json'))}/cmaps/`;
+}
 
 async function readPageBoxes(document: PdfDocument, pageNumber: number): Promise<TextBox[]> {
   const page = await document.getPage(pageNumber);
@@ -21,7 +29,10 @@ async function readPageBoxes(document: PdfDocument, pageNumber: number): Promise
 }
 
 async function readPageTexts(content: Buffer): Promise<string[]> {
-  const document = await getDocumentProxy(new Uint8Array(content), { verbosity: 0 });
+  const document = await getDocumentProxy(new Uint8Array(content), {
+    verbosity: 0,
+    cMapUrl: findCharacterMapDirectory(),
+  });
   try {
     if (document.numPages > MAX_SHEET_PAGE_COUNT) {
       throw new ApiError(

@@ -1,0 +1,101 @@
+import type { GroupSummary } from '@wind-band/contract/groups';
+import type { SheetRow } from '@wind-band/contract/result-import';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/use-formatters';
+import { Column, Row } from '../../ui/layout';
+import { ListRow, RowContainer } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { OutcomeBadges } from '../competitions/outcome-badges';
+import { PieceLines } from '../competitions/piece-lines';
+import { useDescribeGroup } from '../groups/hooks';
+
+const INLINE_CANDIDATE_COUNT = 4;
+
+/** What will be published for a row, with the linked groups if their names differ from the printed one. */
+export function RowSummary({ row }: { row: SheetRow }): ReactNode {
+  const linkedNames = row.groups.map((group) => group.name).join('・');
+  return (
+    <>
+      <Row gap="sm" align="flex-start">
+        {row.order !== null && (
+          <Text color="textSecondary" style={{ flexShrink: 0 }}>
+            {row.order}
+          </Text>
+        )}
+        <Column flex={1}>
+          <Text variant="strong">{row.groupName}</Text>
+          {linkedNames !== '' && linkedNames !== row.groupName && <Text variant="caption">{`→ ${linkedNames}`}</Text>}
+        </Column>
+        <OutcomeBadges outcome={row} />
+      </Row>
+      <PieceLines performance={row} />
+    </>
+  );
+}
+
+interface AttentionRowProps {
+  row: SheetRow;
+  onEdit: () => void;
+  onChooseGroup: (group: GroupSummary) => void;
+  onShowCandidates: () => void;
+  onSearch: () => void;
+  onConfirm: () => void;
+}
+
+/** A row without a group, followed by its candidates, or a row with warnings. */
+export function AttentionRow({
+  row,
+  onEdit,
+  onChooseGroup,
+  onShowCandidates,
+  onSearch,
+  onConfirm,
+}: AttentionRowProps): ReactNode {
+  const { t } = useTranslation('resultImport');
+  const describeGroup = useDescribeGroup();
+  const candidateCount = row.candidates.length;
+
+  return (
+    <Column style={{ paddingBottom: SPACING.md }}>
+      <RowContainer background="accentSurface" onPress={onEdit}>
+        <Text variant="caption">
+          {joinDetails([t('line', { lineNumber: row.lineNumber }), row.division, row.blockLabel])}
+        </Text>
+        <RowSummary row={row} />
+        {row.warnings.map((warning) => (
+          <Text key={warning} variant="label" color="accent">
+            {t(`warnings.${warning}`)}
+          </Text>
+        ))}
+        {row.warnings.length > 0 && <Text variant="caption">{t('printedAs', { text: row.sourceText })}</Text>}
+        {row.groups.length === 0 && (
+          <Text variant="label" color="accent">
+            {candidateCount > 0 ? t('ambiguous') : t('unmatched')}
+          </Text>
+        )}
+      </RowContainer>
+      {row.groups.length > 0 ? (
+        <ListRow icon="checkmark" title={t('confirmRow')} trailing={false} onPress={onConfirm} />
+      ) : (
+        <>
+          {row.candidates.slice(0, INLINE_CANDIDATE_COUNT).map((group) => (
+            <ListRow
+              key={group.id}
+              icon="radio-button-off"
+              title={group.name}
+              subtitle={describeGroup(group)}
+              trailing={false}
+              onPress={() => onChooseGroup(group)}
+            />
+          ))}
+          {candidateCount > INLINE_CANDIDATE_COUNT && (
+            <ListRow icon="list-outline" title={t('moreCandidates', { candidateCount })} onPress={onShowCandidates} />
+          )}
+          <ListRow icon="search" title={t('search')} onPress={onSearch} />
+        </>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Prefecture } from '@wind-band/contract/prefectures';
+import type { SheetRow } from '@wind-band/contract/result-import';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/use-formatters';
+import { OptionSheet } from '../../ui/option-sheet';
+import { PerformanceSheet } from '../competitions/editor/performance-sheet';
+import { GroupPickerSheet } from '../groups/group-picker-sheet';
+import { assignGroup, saveRow } from './review-items';
+
+export interface RowTask {
+  kind: 'edit' | 'search' | 'candidates';
+  row: SheetRow;
+}
+
+interface RowTaskSheetProps {
+  task: RowTask;
+  initialRows: SheetRow[];
+  prefectures: Prefecture[];
+  onChange: (rows: SheetRow[]) => void;
+  onClose: () => void;
+}
+
+export function RowTaskSheet({
+  task: { kind, row },
+  initialRows,
+  prefectures,
+  onChange,
+  onClose,
+}: RowTaskSheetProps): ReactNode {
+  const { t } = useTranslation('resultImport');
+  // `row` is found by identity, and a form can clone its values while the sheet is open.
+  const [rows] = useState(initialRows);
+  const prefecture = row.prefecture ?? (prefectures.length === 1 ? prefectures[0] : undefined);
+
+  function finishEditing(changedRows: SheetRow[]): void {
+    onClose();
+    onChange(changedRows);
+  }
+
+  if (kind === 'search') {
+    return (
+      <GroupPickerSheet
+        initialText={row.groupName}
+        initialPrefecture={prefecture}
+        onSelect={(group) => onChange(assignGroup(rows, row, group))}
+        onClose={onClose}
+      />
+    );
+  }
+  if (kind === 'candidates') {
+    return (
+      <OptionSheet
+        title={row.groupName}
+        options={row.candidates.map((group) => ({
+          value: group,
+          label: joinDetails([group.name, group.municipality ?? group.prefecture]),
+        }))}
+        value={row.groups[0]}
+        onChange={(group) => group && onChange(assignGroup(rows, row, group))}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <PerformanceSheet
+      title={t('line', { lineNumber: row.lineNumber })}
+      performance={{ ...row, id: null }}
+      prefecture={prefecture}
+      onSave={(performance) => finishEditing(saveRow(rows, row, performance))}
+      onDelete={rows.includes(row) ? () => finishEditing(rows.filter((otherRow) => otherRow !== row)) : undefined}
+      onClose={onClose}
+    />
+  );
+}
