@@ -3,11 +3,11 @@ import { CalendarDate, Cursor, Id, NoContent, NullableText, Text, Timestamp } fr
 import { GroupSummary, SearchText } from './groups';
 import { Image } from './media';
 import { Prefecture } from './prefectures';
+import { RejectionReason } from './review';
 import { type } from './schema';
 
 export const MAX_CONCERT_TEXT_LENGTH = 200;
 export const MAX_ADMISSION_NOTE_LENGTH = 500;
-export const MAX_CONCERT_REJECTION_LENGTH = 500;
 export const MAX_DAILY_FLYER_COUNT = 30;
 
 export const CONCERTS_ERRORS = { CONCERT_ALREADY_REVIEWED: 409 } as const;
@@ -106,10 +106,18 @@ export const DuplicateSearchInput = type({
 });
 export type DuplicateSearchInput = typeof DuplicateSearchInput.infer;
 
-export const ConcertRejection = type({ reason: Text.to(`1 <= string <= ${MAX_CONCERT_REJECTION_LENGTH}`) });
+export const ConcertRejection = type({ reason: RejectionReason });
 
 const ConcertReference = type({ concertId: Id });
 const ConcertPage = type({ items: Concert.array(), nextCursor: 'string | null' });
+
+const CALENDAR_EVENT_DURATION_MS = 2 * 60 * 60 * 1000;
+
+/** Returns the period of a concert's calendar event. No end time is recorded, so the event lasts two hours. */
+export function getConcertPeriod(date: string, startTime: string): { start: Date; end: Date } {
+  const start = new Date(`${date}T${startTime}:00+09:00`);
+  return { start, end: new Date(start.getTime() + CALENDAR_EVENT_DURATION_MS) };
+}
 
 /** Returns the path of a published concert's iCalendar file. */
 export function getConcertCalendarPath(concertId: string): string {
@@ -124,4 +132,17 @@ export function getVenueMapUrl({ venue, prefecture }: Pick<Concert, 'venue' | 'p
 export const concertsContract = {
   list: oc.route({ method: 'GET', path: '/public/concerts' }).input(ConcertListInput).output(ConcertPage),
   get: oc.route({ method: 'GET', path: '/public/concerts/{concertId}' }).input(ConcertReference).output(Concert),
+  submitFlyer: oc.route({ method: 'PUT', path: '/me/flyers/{concertId}' }).input(FlyerInput).output(NoContent),
+  listForEditor: oc.route({ method: 'GET', path: '/editor/concerts' }).input(EditorConcertListInput).output(ConcertPage),
+  getForEditor: oc.route({ method: 'GET', path: '/editor/concerts/{concertId}' }).input(ConcertReference).output(ConcertSubmission),
+  /** Publishes a new concert. An existing one keeps its status. */
+  save: oc.route({ method: 'PUT', path: '/editor/concerts/{concertId}' }).input(ConcertSaveInput).output(NoContent),
+  withdraw: oc.route({ method: 'PUT', path: '/editor/concerts/{concertId}/withdrawal' }).input(ConcertReference).output(NoContent),
+  republish: oc.route({ method: 'DELETE', path: '/editor/concerts/{concertId}/withdrawal' }).input(ConcertReference).output(NoContent),
+  listDuplicates: oc.route({ method: 'GET', path: '/editor/concerts/{concertId}/duplicates' }).input(DuplicateSearchInput).output(Concert.array()),
+  /** Publishes a submitted concert with the transcribed fields. */
+  accept: oc.route({ method: 'POST', path: '/editor/concerts/{concertId}/acceptance' }).input(ConcertSaveInput).output(NoContent),
+  /** Accepts a photographed flyer for a concert that is already listed, and deletes the submitted concert. */
+  attach: oc.route({ method: 'POST', path: '/editor/concerts/{concertId}/attachment' }).input(ConcertReference.merge({ existingConcertId: Id })).output(NoContent),
+  reject: oc.route({ method: 'POST', path: '/editor/concerts/{concertId}/rejection' }).input(ConcertRejection.merge(ConcertReference)).output(NoContent),
 };

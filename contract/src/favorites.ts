@@ -1,5 +1,6 @@
 import { oc } from '@orpc/contract';
 import { GroupResult } from './competitions';
+import { Concert } from './concerts';
 import { Id, NoContent } from './fields';
 import { GroupSummary } from './groups';
 import { type } from './schema';
@@ -8,7 +9,7 @@ export const MAX_FAVORITE_COUNT = 300;
 
 export const FAVORITES_ERRORS = { FAVORITE_LIMIT_EXCEEDED: 409 } as const;
 
-export const Favorite = type({ group: GroupSummary, latestResult: GroupResult.or('null') });
+export const Favorite = type({ group: GroupSummary, latestResult: GroupResult.or('null'), nextConcert: Concert.or('null') });
 export type Favorite = typeof Favorite.infer;
 
 const FavoriteInput = type({ groupId: Id });

@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { CONCERT_TYPES, type Concert, type ConcertFilters, type ConcertType } from '@wind-band/contract/concerts';
+import { CONCERT_TYPES, type Concert, type ConcertFilters, type ConcertSubmission, type ConcertType } from '@wind-band/contract/concerts';
 import { useTranslation } from 'react-i18next';
 import { CURSOR_PAGING, type PageCursor, type PagedQuery } from '../../api/paging';
 import { useFormatters } from '../../i18n/use-formatters';
@@ -21,6 +21,12 @@ export function useConcerts(filters: ConcertFilters): PagedQuery<Concert> {
 export function useConcert(concertId: string): UseQueryResult<Concert> {
   const { api } = useServices();
   return useQuery(api.concerts.get.queryOptions({ input: { concertId }, meta: { isSavedOffline: true } }));
+}
+
+/** A concert of any status, always refetched, for FreshQueryContent. */
+export function useConcertForEditor(concertId: string): UseQueryResult<ConcertSubmission> {
+  const { api } = useServices();
+  return useQuery(api.concerts.getForEditor.queryOptions({ input: { concertId }, staleTime: 0 }));
 }
 
 export function useConcertTypeOptions(): Option<ConcertType>[] {

@@ -8,9 +8,10 @@ import { RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { GroupResultRow } from '../competitions/group-result-row';
+import { ConcertRow } from '../concerts/concert-row';
 import { useDescribeGroup } from '../groups/hooks';
 
-export function FavoriteEntry({ favorite: { group, latestResult } }: { favorite: Favorite }): ReactNode {
+export function FavoriteEntry({ favorite: { group, latestResult, nextConcert } }: { favorite: Favorite }): ReactNode {
   const { t } = useTranslation('favorites');
   const navigation = useStackNavigation();
   const describeGroup = useDescribeGroup();
@@ -33,6 +34,7 @@ export function FavoriteEntry({ favorite: { group, latestResult } }: { favorite:
       ) : (
         <GroupResultRow result={latestResult} />
       )}
+ {nextConcert !== null && <ConcertRow concert={nextConcert} onPress={() => navigation.navigate('ConcertDetail', { concertId: nextConcert.id })} />}
     </Column>
   );
 }

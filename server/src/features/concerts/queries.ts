@@ -94,17 +94,23 @@ export async function insertConcert(database: Database, concert: NewConcert): Pr
   return result.numInsertedOrUpdatedRows === 1n;
 }
 
-/** Like insertConcert, for a photographed flyer. */
-export async function insertFlyerConcert(
+/** Inserts a photographed flyer, or replaces it while it awaits review. Any other concert with that id is left as is. */
+export async function upsertFlyerConcert(
   database: Database,
   { concertId, ...flyer }: FlyerInput & { submittedBy: string; createdAt: Date },
-): Promise<boolean> {
-  const result = await database
+): Promise<void> {
+  await database
     .insertInto('concert')
     .values({ ...flyer, id: concertId })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows === 1n;
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(flyer)
+        .where('concert.status', '=', 'submitted')
+        .where('concert.submittedBy', '=', flyer.submittedBy)
+        .where('concert.organizerId', 'is', null),
+    )
+    .execute();
 }
 
 export async function updateConcertFields(database: Database, concertId: string, fields: ConcertFields): Promise<void> {
@@ -121,6 +127,10 @@ export async function updateConcertState(
   state: Pick<Updateable<DB['concert']>, 'status' | 'rejectionReason' | 'notifiedAt' | 'flyerMediaId' | 'organizerId'>,
 ): Promise<void> {
   await database.updateTable('concert').set(state).where('id', '=', concertId).execute();
+}
+
+export async function deleteConcert(database: Database, concertId: string): Promise<void> {
+  await database.deleteFrom('concert').where('id', '=', concertId).execute();
 }
 
 /** Deletes what `userId` sent for review and was never published. Call it before deleting the user. */

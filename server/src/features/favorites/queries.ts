@@ -2,9 +2,10 @@ import type { Favorite } from '@wind-band/contract/favorites';
 import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection';
 import { selectGroupResults } from '../competitions/group-result-queries';
+import { selectConcertSchedule } from '../concerts/list-queries';
 
 /** Lists the groups with the most recent result first, then those without a result in the order followed. */
-export async function listFavorites(database: Database, userId: string): Promise<Favorite[]> {
+export async function listFavorites(database: Database, userId: string, today: string): Promise<Favorite[]> {
   const favorites = await database
     .selectFrom('favorite')
     .innerJoin('bandGroup', 'bandGroup.id', 'favorite.groupId')
@@ -17,6 +18,7 @@ export async function listFavorites(database: Database, userId: string): Promise
         type: builder.ref('type'),
       }).as('group'),
       jsonObjectFrom(selectGroupResults(database, builder.ref('favorite.groupId')).limit(1)).as('latestResult'),
+ jsonObjectFrom(selectConcertSchedule(database, today).where('concert.groupId', '=', builder.ref('favorite.groupId')).limit(1)).as('nextConcert'),
     ])
     .where('userId', '=', userId)
     .orderBy('favorite.createdAt')

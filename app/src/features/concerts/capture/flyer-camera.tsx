@@ -1,0 +1,101 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ViewfinderHandle } from '../../../ports/camera';
+import { useServices } from '../../../services-context';
+import { Button } from '../../../ui/button';
+import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { Footer } from '../../../ui/screen';
+import { ScrollBody } from '../../../ui/scroll-body';
+import { EmptyState } from '../../../ui/states';
+import { Text } from '../../../ui/text';
+import { createDraftImage, type FormImage } from '../../media/form-image';
+import { useCameraPermission } from '../../media/use-camera-permission';
+
+function CameraUnavailable({ isDenied }: { isDenied: boolean }): ReactNode {
+  const { t } = useTranslation(['concerts', 'media']);
+  const { links } = useServices();
+
+  return (
+    <ScrollBody>
+      {isDenied ? (
+        <EmptyState
+          icon="camera-outline"
+          title={t('media:cameraDenied')}
+          message={t('media:cameraDeniedHint')}
+          action={{ label: t('media:openSettings'), onPress: () => links.openSettings() }}
+        />
+      ) : (
+        <EmptyState icon="camera-outline" title={t('capture.cameraUnavailable')} message={t('capture.cameraUnavailableHint')} />
+      )}
+    </ScrollBody>
+  );
+}
+
+/** Takes or picks a photo, then crops and compresses it. */
+export function FlyerCamera({ onCapture }: { onCapture: (photo: FormImage) => void }): ReactNode {
+  const { t } = useTranslation(['concerts', 'media', 'common']);
+  const { camera, images } = useServices();
+  const { permission, requestPermission } = useCameraPermission();
+  const isFocused = useIsFocused();
+  const viewfinderRef = useRef<ViewfinderHandle>(null);
+  const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const isAvailable = permission !== 'denied' && cameraState !== 'failed';
+
+  useEffect(() => {
+    if (permission === 'undetermined') void requestPermission();
+  }, [permission, requestPermission]);
+
+  const capture = useMutation({
+    meta: { hasInlineError: true, invalidates: 'none' },
+    async mutationFn(source: 'camera' | 'gallery') {
+      const photo = source === 'camera' ? await viewfinderRef.current?.takePhoto() : (await images.pickFromGallery(1))[0];
+      if (photo === undefined) return;
+
+      const labels = { title: t('capture.crop'), confirm: t('common:done'), cancel: t('common:cancel') };
+      const croppedUri = await images.cropPhoto(photo, labels);
+      if (croppedUri !== null) onCapture(await createDraftImage(images, croppedUri));
+    },
+  });
+
+  return (
+    <>
+      {isAvailable ? (
+        <Column flex={1} background="header">
+          {permission === 'granted' && isFocused && (
+            <camera.Viewfinder ref={viewfinderRef} onReady={() => setCameraState('ready')} onError={() => setCameraState('failed')} />
+          )}
+        </Column>
+      ) : (
+        <CameraUnavailable isDenied={permission === 'denied'} />
+      )}
+      <Footer>
+        {capture.isError && <Notice tone="danger" message={t('media:preparationFailed')} />}
+        {isAvailable && (
+          <>
+            <Text variant="caption" align="center">
+              {t('capture.hint')}
+            </Text>
+            <Button
+              icon="camera"
+              label={t('media:takePhoto')}
+              isDisabled={cameraState !== 'ready' || capture.isPending}
+              isPending={capture.isPending && capture.variables === 'camera'}
+              onPress={() => capture.mutate('camera')}
+            />
+          </>
+        )}
+        <Button
+          variant={isAvailable ? 'plain' : 'primary'}
+          icon="images-outline"
+          label={t('media:chooseFromGallery')}
+          isDisabled={capture.isPending}
+          isPending={capture.isPending && capture.variables === 'gallery'}
+          onPress={() => capture.mutate('gallery')}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { FlyerInput } from '@wind-band/contract/concerts';
+import { FormImage } from '../../media/form-image';
+
+export const FLYER_DRAFT_NAME = 'flyer';
+
+/** FlyerInput with the photo on the phone, which is null until it is taken, in place of its upload. */
+export const FlyerDraft = FlyerInput.omit('flyerMediaId').merge({ photo: FormImage.or('null') });
+export type FlyerDraft = typeof FlyerDraft.infer;

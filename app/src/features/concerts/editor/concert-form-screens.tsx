@@ -1,0 +1,28 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services-context';
+import { FreshQueryContent } from '../../../ui/query-content';
+import { Screen } from '../../../ui/screen';
+import { useConcertForEditor } from '../hooks';
+import { ConcertForm } from './concert-form';
+
+export function ConcertCreationScreen(): ReactNode {
+  const { t } = useTranslation('concerts');
+  const [concertId] = useState(useServices().generateId);
+  return (
+    <Screen title={t('editor.create')}>
+      <ConcertForm concertId={concertId} />
+    </Screen>
+  );
+}
+
+export function ConcertEditScreen({ route }: ScreenProps<'ConcertEdit'>): ReactNode {
+  const { t } = useTranslation('concerts');
+  const concertQuery = useConcertForEditor(route.params.concertId);
+  return (
+    <Screen title={t('editor.edit')}>
+      <FreshQueryContent query={concertQuery}>{(concert) => <ConcertForm concertId={concert.id} concert={concert} />}</FreshQueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ConcertSubmission } from '@wind-band/contract/concerts';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/use-formatters';
+import { useStackNavigation } from '../../../navigation/types';
+import { useServices } from '../../../services-context';
+import { FormBody } from '../../../ui/form/form-screen';
+import { SubmitButton } from '../../../ui/form/submit-button';
+import { useFormDraft } from '../../../ui/form/use-form-draft';
+import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { Notice } from '../../../ui/notice';
+import { ReasonSheet } from '../../../ui/reason-sheet';
+import { Text } from '../../../ui/text';
+import { useConfirm } from '../../../ui/use-confirm';
+import { UploadProgress } from '../../media/upload-progress';
+import { useImageUpload } from '../../media/use-image-upload';
+import { ConcertFormFields } from '../form/concert-form-fields';
+import { ConcertFormValues, toConcertFormValues, toConcertSaveInput } from '../form/form-values';
+import { DuplicateList } from './duplicate-list';
+import { useLikelyDuplicates } from './use-likely-duplicates';
+
+export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNode {
+  const { t } = useTranslation('concerts');
+  const { api, dialogs } = useServices();
+  const { formatTimestamp } = useFormatters();
+  const navigation = useStackNavigation();
+  const confirmAction = useConfirm();
+  const { uploadImages, progress } = useImageUpload();
+  const form = useSchemaForm(ConcertFormValues, toConcertFormValues(concert.id, concert));
+  const duplicates = useLikelyDuplicates(form.control);
+  const { discardDraft } = useFormDraft(`concert-review:${concert.id}`, form);
+  const [isRejecting, setIsRejecting] = useState(false);
+
+  function closeReview(message: string): void {
+    discardDraft();
+    dialogs.showToast(message);
+    navigation.goBack();
+  }
+
+  const acceptance = useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: async (values: ConcertFormValues) => api.concerts.accept.call(toConcertSaveInput(values, await uploadImages(values.flyers))),
+    onSuccess: () => closeReview(t('editor.published')),
+  });
+
+  async function publishConcert(values: ConcertFormValues): Promise<void> {
+    const [duplicate] = duplicates;
+    const isConfirmed =
+      duplicate === undefined ||
+      (await confirmAction({
+        title: t('review.duplicateTitle'),
+        message: t('review.duplicateMessage', { title: duplicate.title }),
+        confirmLabel: t('editor.publish'),
+        isDestructive: false,
+      }));
+    if (isConfirmed) acceptance.mutate(values);
+  }
+
+  const footer = (
+    <>
+      <UploadProgress progress={progress} />
+      <SubmitButton
+        label={t('editor.publish')}
+        error={acceptance.error}
+        hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+        isPending={acceptance.isPending}
+        onPress={form.handleSubmit(publishConcert)}
+        secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
+      />
+    </>
+  );
+
+  return (
+    <FormBody footer={footer}>
+      <Text variant="caption">{t('review.submittedBy', { name: concert.submitterName, time: formatTimestamp(concert.createdAt) })}</Text>
+      {concert.hasOrganizer && <Notice message={t('review.organizerNotice')} />}
+      <DuplicateList submission={concert} duplicates={duplicates} onAttached={() => closeReview(t('review.accepted'))} />
+      <ConcertFormFields control={form.control} />
+      {isRejecting && REJECTSHEET}
+    </FormBody>
+  );
+}
