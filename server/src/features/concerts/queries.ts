@@ -94,12 +94,12 @@ export async function insertConcert(database: Database, concert: NewConcert): Pr
   return result.numInsertedOrUpdatedRows === 1n;
 }
 
-/** Inserts a photographed flyer, or replaces it while it awaits review. Any other concert with that id is left as is. */
+/** Inserts a photographed flyer, or replaces it while it awaits review. Returns false if another concert has its id. */
 export async function upsertFlyerConcert(
   database: Database,
   { concertId, ...flyer }: FlyerInput & { submittedBy: string; createdAt: Date },
-): Promise<void> {
-  await database
+): Promise<boolean> {
+  const result = await database
     .insertInto('concert')
     .values({ ...flyer, id: concertId })
     .onConflict((conflict) =>
@@ -110,7 +110,20 @@ export async function upsertFlyerConcert(
         .where('concert.submittedBy', '=', flyer.submittedBy)
         .where('concert.organizerId', 'is', null),
     )
-    .execute();
+    .executeTakeFirst();
+  return result.numInsertedOrUpdatedRows === 1n;
+}
+
+/** A flyer's contribution has the id of the concert that it submitted. */
+export async function isFlyerReviewed(database: Database, userId: string, concertId: string): Promise<boolean> {
+  const contribution = await database
+    .selectFrom('contribution')
+    .select('id')
+    .where('id', '=', concertId)
+    .where('userId', '=', userId)
+    .where('status', '!=', 'pending')
+    .executeTakeFirst();
+  return contribution !== undefined;
 }
 
 export async function updateConcertFields(database: Database, concertId: string, fields: ConcertFields): Promise<void> {

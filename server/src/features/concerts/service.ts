@@ -5,7 +5,7 @@ import type { RateLimit } from '../../http/rate-limiter';
 import { recordFlyerContribution } from '../contributions/flyer-contributions';
 import { requireOwnImages } from '../media/service';
 import { publishConcert } from './publication';
-import { insertConcert, lockConcert, updateConcertFields, upsertFlyerConcert, type ConcertRow } from './queries';
+import { insertConcert, isFlyerReviewed, lockConcert, updateConcertFields, upsertFlyerConcert, type ConcertRow } from './queries';
 
 const FLYER_LIMIT: RateLimit = { name: 'flyer_submission', maxCount: MAX_DAILY_FLYER_COUNT, windowSeconds: 24 * 60 * 60 };
 
@@ -22,12 +22,12 @@ export async function submitFlyer({ database, clock, rateLimiter, user }: UserCo
   const submittedAt = clock.getCurrentTime();
 
   await database.transaction().execute(async (transaction) => {
+    // A retry can arrive after the review, which may have deleted the concert as a duplicate.
+    if (await isFlyerReviewed(transaction, user.id, concertId)) return;
+
     await requireOwnImages(transaction, user.id, [flyer.flyerMediaId]);
-    await upsertFlyerConcert(transaction, { ...flyer, submittedBy: user.id, createdAt: submittedAt });
-    const { submittedBy, organizerId } = await lockConcert(transaction, concertId);
-    if (submittedBy !== user.id || organizerId === user.id) {
-      throw new ApiError('CONFLICT', `concertId=${concertId} belongs to another concert`);
-    }
+    const isSaved = await upsertFlyerConcert(transaction, { ...flyer, submittedBy: user.id, createdAt: submittedAt });
+    if (!isSaved) throw new ApiError('CONFLICT', `concertId=${concertId} belongs to another concert`);
     await recordFlyerContribution(transaction, { userId: user.id, concertId, submittedAt });
   });
 }
