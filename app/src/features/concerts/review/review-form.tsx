@@ -10,7 +10,6 @@ import { SubmitButton } from '../../../ui/form/submit-button';
 import { useFormDraft } from '../../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Notice } from '../../../ui/notice';
-import { ReasonSheet } from '../../../ui/reason-sheet';
 import { Text } from '../../../ui/text';
 import { useConfirm } from '../../../ui/use-confirm';
 import { UploadProgress } from '../../media/upload-progress';
@@ -18,6 +17,7 @@ import { useImageUpload } from '../../media/use-image-upload';
 import { ConcertFormFields } from '../form/concert-form-fields';
 import { ConcertFormValues, toConcertFormValues, toConcertSaveInput } from '../form/form-values';
 import { DuplicateList } from './duplicate-list';
+import { RejectionSheet } from './rejection-sheet';
 import { useLikelyDuplicates } from './use-likely-duplicates';
 
 export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNode {
@@ -40,7 +40,8 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
 
   const acceptance = useMutation({
     meta: { hasInlineError: true },
-    mutationFn: async (values: ConcertFormValues) => api.concerts.accept.call(toConcertSaveInput(values, await uploadImages(values.flyers))),
+    mutationFn: async (values: ConcertFormValues) =>
+      api.concerts.accept.call(toConcertSaveInput(values, await uploadImages(values.flyers))),
     onSuccess: () => closeReview(t('editor.published')),
   });
 
@@ -73,11 +74,23 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
 
   return (
     <FormBody footer={footer}>
-      <Text variant="caption">{t('review.submittedBy', { name: concert.submitterName, time: formatTimestamp(concert.createdAt) })}</Text>
+      <Text variant="caption">
+        {t('review.submittedBy', { name: concert.submitterName, time: formatTimestamp(concert.createdAt) })}
+      </Text>
       {concert.hasOrganizer && <Notice message={t('review.organizerNotice')} />}
-      <DuplicateList submission={concert} duplicates={duplicates} onAttached={() => closeReview(t('review.accepted'))} />
+      <DuplicateList
+        submission={concert}
+        duplicates={duplicates}
+        onAttached={() => closeReview(t('review.accepted'))}
+      />
       <ConcertFormFields control={form.control} />
-      {isRejecting && REJECTSHEET}
+      {isRejecting && (
+        <RejectionSheet
+          concertId={concert.id}
+          onRejected={() => closeReview(t('review.rejected'))}
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
     </FormBody>
   );
 }
