@@ -1,3 +1,94 @@
-export const ORGANIZERS_ERRORS = {} as const;
+import { oc } from '@orpc/contract';
+import { Concert, ConcertSaveInput } from './concerts';
+import { Cursor, Id, NoContent, Text, Timestamp } from './fields';
+import { API_PREFIX } from './route';
+import { type } from './schema';
 
-export const organizersContract = {};
+export const MAX_CLAIM_NOTE_LENGTH = 1000;
+export const MAX_CLAIM_REJECTION_LENGTH = 500;
+export const MAX_DAILY_CLAIM_COUNT = 20;
+export const MAX_DAILY_CONCERT_SAVE_COUNT = 100;
+
+export const ORGANIZERS_ERRORS = {
+  CONCERT_HAS_ORGANIZER: 409,
+  CLAIM_ALREADY_REVIEWED: 409,
+  GROUP_CHANGE_FORBIDDEN: 403,
+} as const;
+
+export const OrganizedConcert = Concert.merge({ rejectionReason: 'string | null' });
+export type OrganizedConcert = typeof OrganizedConcert.infer;
+
+/**
+ * How the caller stands to a concert. `taken`: someone else organizes it. `representative`: a claim succeeds at once.
+ * `reviewRequired`: a claim goes to an editor. `pending`: it is waiting there.
+ */
+export const ClaimState = type({
+  status: "'organizer' | 'taken' | 'representative' | 'reviewRequired' | 'pending'",
+  /** Why an editor rejected the caller's last claim. */
+  rejectionReason: 'string | null',
+});
+export type ClaimState = typeof ClaimState.infer;
+
+export const ClaimNote = type({ note: Text.to(`1 <= string <= ${MAX_CLAIM_NOTE_LENGTH}`) });
+export const ClaimRejection = type({ reason: Text.to(`1 <= string <= ${MAX_CLAIM_REJECTION_LENGTH}`) });
+
+export const Claim = type({
+  id: Id,
+  concert: Concert,
+  claimantName: 'string',
+  claimantEmail: 'string | null',
+  note: 'string',
+  status: "'pending' | 'approved' | 'rejected'",
+  createdAt: Timestamp,
+});
+export type Claim = typeof Claim.infer;
+
+/** Returns the path of an A4 PDF with the QR code of the concert's web page. */
+export function getConcertPosterPath(concertId: string): string {
+  return `${API_PREFIX}/me/organized-concerts/${concertId}/poster.pdf`;
+}
+
+const ConcertReference = type({ concertId: Id });
+const ClaimReference = type({ claimId: Id });
+
+export const organizersContract = {
+  listConcerts: oc
+    .route({ method: 'GET', path: '/me/organized-concerts' })
+    .input(type({ 'cursor?': Cursor }))
+    .output(type({ items: Concert.array(), nextCursor: 'string | null' })),
+  getConcert: oc
+    .route({ method: 'GET', path: '/me/organized-concerts/{concertId}' })
+    .input(ConcertReference)
+    .output(OrganizedConcert),
+  saveConcert: oc
+    .route({ method: 'PUT', path: '/me/organized-concerts/{concertId}' })
+    .input(ConcertSaveInput)
+    .output(OrganizedConcert),
+  withdrawConcert: oc
+    .route({ method: 'POST', path: '/me/organized-concerts/{concertId}/withdrawal' })
+    .input(ConcertReference)
+    .output(NoContent),
+
+  getClaimState: oc
+    .route({ method: 'GET', path: '/me/concert-claims/{concertId}' })
+    .input(ConcertReference)
+    .output(ClaimState),
+  claimAsRepresentative: oc
+    .route({ method: 'POST', path: '/me/concert-claims/{concertId}/as-representative' })
+    .input(ConcertReference)
+    .output(NoContent),
+  submitClaim: oc
+    .route({ method: 'PUT', path: '/me/concert-claims/{concertId}' })
+    .input(ConcertReference.merge(ClaimNote))
+    .output(NoContent),
+
+  getClaim: oc.route({ method: 'GET', path: '/editor/concert-claims/{claimId}' }).input(ClaimReference).output(Claim),
+  approveClaim: oc
+    .route({ method: 'POST', path: '/editor/concert-claims/{claimId}/approval' })
+    .input(ClaimReference)
+    .output(NoContent),
+  rejectClaim: oc
+    .route({ method: 'POST', path: '/editor/concert-claims/{claimId}/rejection' })
+    .input(ClaimReference.merge(ClaimRejection))
+    .output(NoContent),
+};

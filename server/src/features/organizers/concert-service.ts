@@ -1,0 +1,75 @@
+import type { ConcertFields, ConcertSaveInput } from '@wind-band/contract/concerts';
+import { MAX_DAILY_CONCERT_SAVE_COUNT, type OrganizedConcert } from '@wind-band/contract/organizers';
+import type { UserContext } from '../../context';
+import { ApiError } from '../../http/api-error';
+import type { RateLimit } from '../../http/rate-limiter';
+import { publishConcert, withdrawConcert } from '../concerts/publication';
+import { insertConcert, lockConcert, updateConcertFields } from '../concerts/queries';
+import { isGroupRepresentative } from '../group-representatives/access';
+import { requireOwnImages } from '../media/service';
+import { requirePlan } from '../plans/access';
+import { requireOrganizer } from './access';
+import { getOrganizedConcert, resubmitConcert } from './concert-queries';
+
+const CONCERT_SAVES_PER_USER: RateLimit = {
+  name: 'concert_saves_per_user',
+  maxCount: MAX_DAILY_CONCERT_SAVE_COUNT,
+  windowSeconds: 24 * 60 * 60,
+};
+
+/** `database` is an open transaction. */
+type TransactionContext = Pick<UserContext, 'database' | 'user' | 'clock'>;
+
+/** Returns false, and changes nothing, if `concertId` exists. Only the group's representative skips the review. */
+async function createConcert(context: TransactionContext, concertId: string, fields: ConcertFields): Promise<boolean> {
+  const { database, user, clock } = context;
+  const createdAt = clock.getCurrentTime();
+  const concert = { ...fields, id: concertId, submittedBy: user.id, organizerId: user.id, createdAt };
+  if (!(await insertConcert(database, concert))) return false;
+
+  await requireOwnImages(database, user.id, [fields.flyerMediaId]);
+  if (fields.groupId !== null && (await isGroupRepresentative(database, user.id, fields.groupId))) {
+    await publishConcert(database, concertId, createdAt);
+  }
+  return true;
+}
+
+/** A rejected or withdrawn concert goes back to review, so that no organizer can reverse an editor's decision. */
+async function updateConcert(context: TransactionContext, concertId: string, fields: ConcertFields): Promise<void> {
+  await requireOrganizer(context, concertId);
+
+  const { database, user, clock } = context;
+  const { status, groupId, flyerMediaId } = await lockConcert(database, concertId);
+  await requireOwnImages(database, user.id, [fields.flyerMediaId], [flyerMediaId]);
+  const newGroupId = fields.groupId === groupId ? null : fields.groupId;
+  if (status === 'published' && newGroupId !== null && !(await isGroupRepresentative(database, user.id, newGroupId))) {
+    throw new ApiError('GROUP_CHANGE_FORBIDDEN', `the user does not represent groupId=${newGroupId}`);
+  }
+
+  await updateConcertFields(database, concertId, fields);
+  if (status === 'published') await publishConcert(database, concertId, clock.getCurrentTime());
+  else await resubmitConcert(database, concertId, user.id);
+}
+
+export async function saveOwnConcert(context: UserContext, input: ConcertSaveInput): Promise<OrganizedConcert> {
+  requirePlan(context, 'concertmaster');
+  await context.rateLimiter.consume(CONCERT_SAVES_PER_USER, context.user.id);
+
+  const { concertId, ...fields } = input;
+  return context.database.transaction().execute(async (transaction) => {
+    const transactionContext = { ...context, database: transaction };
+    const isCreated = await createConcert(transactionContext, concertId, fields);
+    if (!isCreated) await updateConcert(transactionContext, concertId, fields);
+    return getOrganizedConcert(transaction, concertId);
+  });
+}
+
+export async function getOwnConcert(context: UserContext, concertId: string): Promise<OrganizedConcert> {
+  await requireOrganizer(context, concertId);
+  return getOrganizedConcert(context.database, concertId);
+}
+
+export async function withdrawOwnConcert(context: UserContext, concertId: string): Promise<void> {
+  await requireOrganizer(context, concertId);
+  await context.database.transaction().execute((transaction) => withdrawConcert(transaction, concertId));
+}

@@ -1,0 +1,19 @@
+import type { ProgramItem, ProgramSaveInput } from '@wind-band/contract/programs';
+import type { TestOrganizer } from './organizers';
+
+export function buildProgramItem(values: Partial<ProgramItem> = {}): ProgramItem {
+  return { kind: 'piece', title: '吹奏楽のための第1組曲', composer: 'ホルスト', arranger: '', notes: '', ...values };
+}
+
+/** Saves the program of the organizer's concert, published by default. */
+export function saveProgram(organizer: TestOrganizer, values: Partial<ProgramSaveInput> = {}): Promise<void> {
+  return organizer.client.programs.save({
+    concertId: organizer.concertId,
+    greeting: '',
+    items: [buildProgramItem()],
+    members: [{ instrument: 'フルート', names: ['山田 花子'] }],
+    showsMembersOnWeb: false,
+    published: true,
+    ...values,
+  });
+}
