@@ -1,7 +1,30 @@
 import { insertConcert, updateConcertState } from '@wind-band/server/features/concerts/queries';
+import { upsertPendingClaim } from '@wind-band/server/features/organizers/claim-queries';
+import { upsertProgram } from '@wind-band/server/features/programs/queries';
+import { SAMPLE_PROGRAM } from './program';
 import type { Sample } from './sample';
 
 export const SAMPLE_ORGANIZER_CONCERT_ID = '5a3b1e00-0000-4000-8000-000000000042';
+
+/** The organizer asks for the latest concert of a group that they do not represent. */
+async function insertPendingClaim({ database, clock, userIds, featuredGroup }: Sample): Promise<void> {
+  const concert = await database
+    .selectFrom('concert')
+    .select('id')
+    .where('status', '=', 'published')
+    .where('organizerId', 'is', null)
+    .where('groupId', '!=', featuredGroup.id)
+    .orderBy('date', 'desc')
+    .executeTakeFirst();
+  if (concert === undefined) return;
+
+  await upsertPendingClaim(database, {
+    concertId: concert.id,
+    userId: userIds.organizer,
+    note: 'この演奏会の実行委員で、受付を担当します。団体の事務局（office@example.com）にご確認ください。',
+    createdAt: clock.getCurrentTime(),
+  });
+}
 
 export async function insertOrganizerConcert(sample: Sample): Promise<void> {
   const { database, clock, userIds, featuredGroup, getDateFromToday } = sample;
@@ -22,4 +45,6 @@ export async function insertOrganizerConcert(sample: Sample): Promise<void> {
     createdAt,
   });
   await updateConcertState(database, SAMPLE_ORGANIZER_CONCERT_ID, { status: 'published', notifiedAt: createdAt });
+  await upsertProgram(database, { ...SAMPLE_PROGRAM, concertId: SAMPLE_ORGANIZER_CONCERT_ID, published: true });
+  await insertPendingClaim(sample);
 }

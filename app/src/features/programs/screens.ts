@@ -1,3 +1,15 @@
 import type { ScreenRegistry } from '../../navigation/types';
+import { ProgramBuilderScreen } from './builder/program-builder-screen';
+import { ProgramScreen } from './program-screen';
 
-export const programsScreens = {} satisfies Partial<ScreenRegistry>;
+declare global {
+  interface ScreenParameters {
+    Program: { concertId: string };
+    ProgramBuilder: { concertId: string };
+  }
+}
+
+export const programsScreens = {
+  Program: { component: ProgramScreen },
+  ProgramBuilder: { component: ProgramBuilderScreen },
+} satisfies Partial<ScreenRegistry>;

@@ -1,0 +1,73 @@
+import { useMutation } from '@tanstack/react-query';
+import { getConcertPosterPath } from '@wind-band/contract/organizers';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useShareFile } from '../../api/use-file-download';
+import { useServices } from '../../services-context';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { SectionHeader } from '../../ui/section-header';
+import { useColors } from '../../ui/theme';
+import { useConfirm } from '../../ui/use-confirm';
+import { getConcertPageUrl } from '../concerts/concert-links';
+
+/** What an organizer can do with a published concert, with or without a plan. */
+export function ListingRows({ concertId }: { concertId: string }): ReactNode {
+  const { t } = useTranslation('organizerTools');
+  const { api, links, serverUrl } = useServices();
+  const colors = useColors();
+  const confirmAction = useConfirm();
+  const shareFile = useShareFile();
+  const withdrawConcert = useMutation(api.organizers.withdrawConcert.mutationOptions());
+  const pageUrl = getConcertPageUrl(serverUrl, concertId);
+
+  function sharePoster(): void {
+    if (shareFile.isPending) return;
+    shareFile.mutate({
+      path: getConcertPosterPath(concertId),
+      name: 'concert-qr-code.pdf',
+      mimeType: 'application/pdf',
+    });
+  }
+
+  async function confirmWithdrawal(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('withdrawal.title'),
+      message: t('withdrawal.message'),
+      confirmLabel: t('withdrawal.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) withdrawConcert.mutate({ concertId });
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('sharing.title')} />
+      <ListRow
+        icon="share-outline"
+        title={t('sharing.share')}
+        subtitle={t('sharing.shareHint')}
+        onPress={() => links.shareText(pageUrl)}
+      />
+      <ListRow
+        icon="qr-code-outline"
+        title={t('sharing.poster')}
+        subtitle={t('sharing.posterHint')}
+        trailing={shareFile.isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
+        onPress={sharePoster}
+      />
+      <ListRow icon="globe-outline" title={t('sharing.openPage')} onPress={() => links.openUrl(pageUrl)} />
+      <Column padding="lg">
+        <Button
+          variant="destructive"
+          icon="eye-off-outline"
+          label={t('withdrawal.confirm')}
+          isPending={withdrawConcert.isPending}
+          onPress={confirmWithdrawal}
+        />
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { Claim } from '@wind-band/contract/organizers';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails, useFormatters } from '../../i18n/use-formatters';
+import { useStackNavigation, type ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services-context';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { ListRow, RowContainer } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { QueryContent } from '../../ui/query-content';
+import { ReasonSheet } from '../../ui/reason-sheet';
+import { Footer, Screen } from '../../ui/screen';
+import { ScrollBody } from '../../ui/scroll-body';
+import { SectionHeader } from '../../ui/section-header';
+import { Text } from '../../ui/text';
+import { useConfirm } from '../../ui/use-confirm';
+import { ConcertRow } from '../concerts/concert-row';
+
+function DecisionButtons({ claim }: { claim: Claim }): ReactNode {
+  const { t } = useTranslation('organizers');
+  const { api, dialogs } = useServices();
+  const navigation = useStackNavigation();
+  const confirmAction = useConfirm();
+  const [isRejecting, setIsRejecting] = useState(false);
+
+  function finishReview(message: string): void {
+    setIsRejecting(false);
+    dialogs.showToast(message);
+    navigation.goBack();
+  }
+
+  const approveClaim = useMutation(
+    api.organizers.approveClaim.mutationOptions({
+      meta: { hasInlineError: true },
+      onSuccess: () => finishReview(t('review.approved')),
+    }),
+  );
+  const rejectClaim = useMutation(
+    api.organizers.rejectClaim.mutationOptions({
+      meta: { hasInlineError: true },
+      onSuccess: () => finishReview(t('review.rejected')),
+    }),
+  );
+
+  async function confirmApproval(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('review.approveTitle', { name: claim.claimantName }),
+      message: t('review.approveMessage'),
+      confirmLabel: t('review.approve'),
+      isDestructive: false,
+    });
+    if (isConfirmed) approveClaim.mutate({ claimId: claim.id });
+  }
+
+  return (
+    <>
+      <SubmitButton
+        label={t('review.approve')}
+        error={approveClaim.error}
+        isPending={approveClaim.isPending}
+        onPress={confirmApproval}
+        secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
+      />
+      {isRejecting && (
+        <ReasonSheet
+          title={t('review.reject')}
+          hint={t('review.reasonHint')}
+          submitLabel={t('review.reject')}
+          error={rejectClaim.error}
+          isPending={rejectClaim.isPending}
+          onSubmit={(reason) => rejectClaim.mutate({ claimId: claim.id, reason })}
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ClaimReviewScreen({ navigation, route }: ScreenProps<'ClaimReview'>): ReactNode {
+  const { t } = useTranslation('organizers');
+  const { api } = useServices();
+  const { formatTimestamp } = useFormatters();
+  const claimQuery = useQuery(api.organizers.getClaim.queryOptions({ input: route.params }));
+
+  return (
+    <Screen title={t('review.title')}>
+      <QueryContent query={claimQuery}>
+        {(claim) => (
+          <>
+            <ScrollBody>
+              <ConcertRow
+                concert={claim.concert}
+                onPress={() => navigation.navigate('ConcertDetail', { concertId: claim.concert.id })}
+              />
+              <SectionHeader title={t('review.claimant')} />
+              <ListRow
+                icon="person-outline"
+                title={claim.claimantName}
+                subtitle={joinDetails([claim.claimantEmail, formatTimestamp(claim.createdAt)])}
+              />
+              <SectionHeader title={t('claim.note')} />
+              <RowContainer>
+                <Text selectable>{claim.note}</Text>
+              </RowContainer>
+            </ScrollBody>
+            <Footer>
+              {claim.status === 'pending' ? (
+                <DecisionButtons claim={claim} />
+              ) : (
+                <Notice message={t('errors.CLAIM_ALREADY_REVIEWED')} />
+              )}
+            </Footer>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

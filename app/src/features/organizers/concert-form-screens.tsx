@@ -1,0 +1,95 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { Concert } from '@wind-band/contract/concerts';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services-context';
+import { FormBody } from '../../ui/form/form-screen';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { useFormDraft } from '../../ui/form/use-form-draft';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Notice } from '../../ui/notice';
+import { FreshQueryContent } from '../../ui/query-content';
+import { Screen } from '../../ui/screen';
+import { ConcertFormFields } from '../concerts/form/concert-form-fields';
+import { ConcertFormValues, toConcertFormValues, toConcertSaveInput } from '../concerts/form/form-values';
+import { UploadProgress } from '../media/upload-progress';
+import { useImageUpload } from '../media/use-image-upload';
+
+interface OrganizerConcertFormProps {
+  /** Undefined for a new concert. */
+  concert?: Concert;
+  submitLabel: string;
+  onSaved: (concert: Concert) => void;
+}
+
+function OrganizerConcertForm({ concert, submitLabel, onSaved }: OrganizerConcertFormProps): ReactNode {
+  const { t } = useTranslation(['organizers', 'common']);
+  const { api, dialogs, generateId } = useServices();
+  const { uploadImages, progress } = useImageUpload();
+  const [concertId] = useState(() => concert?.id ?? generateId());
+  const form = useSchemaForm(ConcertFormValues, toConcertFormValues(concertId, concert));
+  const { discardDraft } = useFormDraft(`organized-concert:${concert?.id ?? 'new'}`, form);
+  const saveConcert = useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: async (values: ConcertFormValues) =>
+      api.organizers.saveConcert.call(toConcertSaveInput(values, await uploadImages(values.flyers))),
+    onSuccess(savedConcert) {
+      discardDraft();
+      dialogs.showToast(t('common:saved'));
+      onSaved(savedConcert);
+    },
+  });
+
+  return (
+    <FormBody
+      footer={
+        <>
+          <UploadProgress progress={progress} />
+          <SubmitButton
+            label={submitLabel}
+            error={saveConcert.error}
+            hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+            isPending={saveConcert.isPending}
+            onPress={form.handleSubmit((values) => saveConcert.mutate(values))}
+          />
+        </>
+      }
+    >
+      {concert === undefined && <Notice message={t('form.reviewNotice')} />}
+      <ConcertFormFields control={form.control} />
+    </FormBody>
+  );
+}
+
+export function OrganizerConcertCreationScreen({ navigation }: ScreenProps<'OrganizerConcertCreation'>): ReactNode {
+  const { t } = useTranslation('organizers');
+  return (
+    <Screen title={t('form.createTitle')}>
+      <OrganizerConcertForm
+        submitLabel={t('form.create')}
+        onSaved={({ id }) => navigation.replace('OrganizerConcert', { concertId: id })}
+      />
+    </Screen>
+  );
+}
+
+export function OrganizerConcertEditScreen({ navigation, route }: ScreenProps<'OrganizerConcertEdit'>): ReactNode {
+  const { t } = useTranslation(['organizers', 'common']);
+  const { api } = useServices();
+  const concertQuery = useQuery(api.organizers.getConcert.queryOptions({ input: route.params, staleTime: 0 }));
+
+  return (
+    <Screen title={t('form.editTitle')}>
+      <FreshQueryContent query={concertQuery}>
+        {(concert) => (
+          <OrganizerConcertForm
+            concert={concert}
+            submitLabel={t(['rejected', 'withdrawn'].includes(concert.status) ? 'form.resubmit' : 'common:save')}
+            onSaved={() => navigation.goBack()}
+          />
+        )}
+      </FreshQueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FieldError } from '../../../ui/form/field';
+import { TextField } from '../../../ui/form/text-field';
+import { RowContainer } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import { EntrySheet } from './entry-sheet';
+import type { ProgramForm } from './form-values';
+
+export function GreetingEditor({ form: { control, trigger } }: { form: ProgramForm }): ReactNode {
+  const { t } = useTranslation('programs');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const greeting = useWatch({ control, name: 'greeting' });
+  const { errors } = useFormState({ control });
+
+  async function closeSheetIfValid(): Promise<void> {
+    if (await trigger('greeting')) setIsSheetOpen(false);
+  }
+
+  return (
+    <>
+      <RowContainer onPress={() => setIsSheetOpen(true)}>
+        <Text variant="subtitle">{t('greeting')}</Text>
+        <Text variant="caption" numberOfLines={2}>
+          {greeting || t('builder.greetingHint')}
+        </Text>
+        <FieldError message={errors.greeting?.message} />
+      </RowContainer>
+      {isSheetOpen && (
+        <EntrySheet title={t('greeting')} onDone={closeSheetIfValid} onClose={() => setIsSheetOpen(false)}>
+          <TextField
+            control={control}
+            name="greeting"
+            label={t('fields.greeting')}
+            hint={t('fields.notesHint')}
+            multiline
+          />
+        </EntrySheet>
+      )}
+    </>
+  );
+}

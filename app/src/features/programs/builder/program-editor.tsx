@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Program } from '@wind-band/contract/programs';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStackNavigation } from '../../../navigation/types';
+import { useServices } from '../../../services-context';
+import type { ButtonProps } from '../../../ui/button';
+import { SubmitButton } from '../../../ui/form/submit-button';
+import { useFormDraft } from '../../../ui/form/use-form-draft';
+import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { Notice } from '../../../ui/notice';
+import { Footer } from '../../../ui/screen';
+import { ScrollBody } from '../../../ui/scroll-body';
+import { SegmentedTabs } from '../../../ui/segmented-tabs';
+import { ProgramFormValues, toInstrumentSection, toProgramFormInput } from './form-values';
+import { ItemListEditor } from './item-list-editor';
+import { MemberListEditor } from './member-list-editor';
+import { ProgramPreview } from './program-preview';
+import { useUnpublishAction } from './use-unpublish-action';
+
+const TABS = ['pieces', 'members', 'preview'] as const;
+
+export function ProgramEditor({ concertId, program }: { concertId: string; program: Program }): ReactNode {
+  const { t } = useTranslation(['programs', 'common']);
+  const { api, dialogs } = useServices();
+  const navigation = useStackNavigation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('pieces');
+  const form = useSchemaForm(ProgramFormValues, toProgramFormInput(program));
+  const { discardDraft } = useFormDraft(`program:${concertId}`, form);
+  const unpublishAction = useUnpublishAction(concertId);
+  const saveProgram = useMutation(
+    api.programs.save.mutationOptions({
+      meta: { hasInlineError: true },
+      onSuccess(_result, { published }) {
+        discardDraft();
+        dialogs.showToast(t(published ? 'builder.published' : 'common:saved'));
+        navigation.goBack();
+      },
+    }),
+  );
+
+  function submitProgram({ published }: { published: boolean }): Promise<void> {
+    return form.handleSubmit(
+      (fields) => saveProgram.mutate({ ...fields, concertId, published }),
+      (errors) => setTab(errors.members === undefined ? 'pieces' : 'members'),
+    )();
+  }
+
+  function getSubmitActions(): ButtonProps & { secondaryAction?: ButtonProps } {
+    const draftAction = { label: t('builder.saveDraft'), onPress: () => submitProgram({ published: false }) };
+    if (program.takedownReason !== null) return draftAction;
+    return {
+      label: t(program.published ? 'builder.publishChanges' : 'builder.publish'),
+      onPress: () => submitProgram({ published: true }),
+      secondaryAction: program.published ? unpublishAction : draftAction,
+    };
+  }
+
+  return (
+    <>
+      <SegmentedTabs value={tab} onChange={setTab} options={TABS.map((value) => ({ value, label: t(value) }))} />
+      {tab === 'pieces' && <ItemListEditor form={form} />}
+      {tab === 'members' && <MemberListEditor form={form} />}
+      {tab === 'preview' && (
+        <ScrollBody>
+          <ProgramPreview
+            program={{ ...form.getValues(), members: form.getValues('members').map(toInstrumentSection) }}
+          />
+        </ScrollBody>
+      )}
+      <Footer>
+        {program.takedownReason !== null && (
+          <Notice tone="danger" message={t('takedown.notice', { reason: program.takedownReason })} />
+        )}
+        <SubmitButton
+          {...getSubmitActions()}
+          error={saveProgram.error}
+          hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+          isPending={saveProgram.isPending}
+        />
+      </Footer>
+    </>
+  );
+}
