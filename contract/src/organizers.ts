@@ -30,7 +30,7 @@ export const ClaimState = type({
 export type ClaimState = typeof ClaimState.infer;
 
 export const ClaimNote = type({ note: Text.to(`1 <= string <= ${MAX_CLAIM_NOTE_LENGTH}`) });
-export const ClaimRejection = type({ reason: Text.to(`1 <= string <= ${MAX_CLAIM_REJECTION_LENGTH}`) });
+const ClaimRejection = type({ reason: Text.to(`1 <= string <= ${MAX_CLAIM_REJECTION_LENGTH}`) });
 
 export const Claim = type({
   id: Id,

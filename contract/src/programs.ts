@@ -51,7 +51,7 @@ export type Program = typeof Program.infer;
 export const PublicProgram = ProgramFields.pick('greeting', 'items').merge({ hasMembers: 'boolean' });
 export type PublicProgram = typeof PublicProgram.infer;
 
-export const ProgramTakedown = type({ reason: Text.to(`1 <= string <= ${MAX_TAKEDOWN_REASON_LENGTH}`) });
+const ProgramTakedown = type({ reason: Text.to(`1 <= string <= ${MAX_TAKEDOWN_REASON_LENGTH}`) });
 
 /** Formats a piece's composer and arranger as one line, which is empty if it has neither. */
 export function formatCredits({ composer, arranger }: ProgramItem, locale: Locale): string {

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { Claim } from '@wind-band/contract/organizers';
+import { MAX_CLAIM_REJECTION_LENGTH, type Claim } from '@wind-band/contract/organizers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
@@ -65,7 +65,9 @@ function DecisionButtons({ claim }: { claim: Claim }): ReactNode {
       {isRejecting && (
         <ReasonSheet
           title={t('review.reject')}
+          label={t('review.reason')}
           hint={t('review.reasonHint')}
+          maxLength={MAX_CLAIM_REJECTION_LENGTH}
           submitLabel={t('review.reject')}
           error={rejectClaim.error}
           isPending={rejectClaim.isPending}

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { MAX_TAKEDOWN_REASON_LENGTH } from '@wind-band/contract/programs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services-context';
@@ -22,7 +23,9 @@ export function TakedownRow({ concertId }: { concertId: string }): ReactNode {
       {isSheetOpen && (
         <ReasonSheet
           title={t('takedown.title')}
+          label={t('takedown.reason')}
           hint={t('takedown.reasonHint')}
+          maxLength={MAX_TAKEDOWN_REASON_LENGTH}
           submitLabel={t('takedown.confirm')}
           error={takeDown.error}
           isPending={takeDown.isPending}

@@ -67,6 +67,7 @@ export const en = {
   },
   takedown: {
     title: 'Take down the program',
+    reason: 'Reason',
     reasonHint: 'The organizer reads this, and cannot publish again until an editor allows it.',
     confirm: 'Take down',
     notice: 'An editor took this program down, so it cannot be published. Reason: {{reason}}',
@@ -142,6 +143,7 @@ export const ja: typeof en = {
   },
   takedown: {
     title: 'プログラムの公開を停止',
+    reason: '理由',
     reasonHint: '主催者に伝えられます。編集部が許可するまで再公開できません。',
     confirm: '公開を停止する',
     notice: '編集部が公開を停止したため、再公開できません。理由：{{reason}}',

@@ -1,0 +1,62 @@
+import { Text } from '@wind-band/contract/fields';
+import { type } from '@wind-band/contract/schema';
+import { useMemo, type ReactNode } from 'react';
+import { SubmitButton } from './form/submit-button';
+import { TextField } from './form/text-field';
+import { useSchemaForm } from './form/use-schema-form';
+import { Sheet, SheetBody } from './sheet';
+import { useConfirmDiscard } from './use-confirm';
+
+interface ReasonSheetProps {
+  title: string;
+  label: string;
+  hint: string;
+  maxLength: number;
+  submitLabel: string;
+  /** The error of the mutation that `onSubmit` starts. */
+  error: Error | null;
+  isPending: boolean;
+  onSubmit: (reason: string) => void;
+  onClose: () => void;
+}
+
+/** Asks an editor why they reject or remove something. */
+export function ReasonSheet({
+  title,
+  label,
+  hint,
+  maxLength,
+  submitLabel,
+  error,
+  isPending,
+  onSubmit,
+  onClose,
+}: ReasonSheetProps): ReactNode {
+  const confirmDiscard = useConfirmDiscard();
+  const schema = useMemo(() => type({ reason: Text.to(type('string > 0').atMostLength(maxLength)) }), [maxLength]);
+  const form = useSchemaForm(schema, { reason: '' });
+  const { isDirty } = form.formState;
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={requestClose}
+      footer={
+        <SubmitButton
+          label={submitLabel}
+          error={error}
+          isPending={isPending}
+          onPress={form.handleSubmit(({ reason }) => onSubmit(reason))}
+        />
+      }
+    >
+      <SheetBody>
+        <TextField control={form.control} name="reason" label={label} hint={hint} multiline />
+      </SheetBody>
+    </Sheet>
+  );
+}
