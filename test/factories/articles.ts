@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import type { ArticleSaveInput } from '@wind-band/contract/articles';
 import { buildRichText } from '@wind-band/contract/rich-text';
 import { toJsonb } from '@wind-band/server/database/column-types';
 import type { Article } from '@wind-band/server/database/schema';
@@ -5,6 +7,18 @@ import type { Insertable } from 'kysely';
 import type { TestServer } from '../server/test-server';
 
 type ArticleValues = Partial<Insertable<Article>> & { groupId: string; authorId: string; text?: string };
+
+export function buildArticleInput(values: Partial<ArticleSaveInput> & { groupId: string }): ArticleSaveInput {
+  return {
+    articleId: randomUUID(),
+    kind: 'activity',
+    title: '夏合宿の報告',
+    body: buildRichText('三日間の合宿を行いました。'),
+    photoIds: [],
+    status: 'published',
+    ...values,
+  };
+}
 
 /** Stores a published activity article whose body is `text`. */
 export function createArticle(server: TestServer, { text = '三日間の合宿を行いました。', ...values }: ArticleValues) {

@@ -92,7 +92,7 @@ export const ja: typeof en = {
     listTitle: '代表者',
     search: '団体名',
     empty: '代表者が見つかりません',
-    emptyHint: '新しい申請は、審査待ちの一覧に届きます。',
+    emptyHint: '新しい申請は、「確認待ち」に届きます。',
   },
   errors: {
     DUPLICATE_APPLICATION: 'この団体への申請は、すでに審査中または承認済みです。',

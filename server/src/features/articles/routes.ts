@@ -2,7 +2,7 @@ import { forAnyone, forEditor, forUser } from '../../http/access';
 import { listVisibleArticles } from './queries';
 import {
   deleteRepresentedArticle,
-  getPublishedArticle,
+  getArticleForEditor,
   getRepresentedArticle,
   getVisibleArticle,
   listRepresentedArticles,
@@ -21,6 +21,6 @@ export const articlesRoutes = {
   save: forUser.articles.save.handler(({ context, input }) => saveArticle(context, input)),
   delete: forUser.articles.delete.handler(({ context, input }) => deleteRepresentedArticle(context, input.articleId)),
   getForEditor: forEditor.articles.getForEditor.handler(({ context, input }) =>
-    getPublishedArticle(context, input.articleId),
+    getArticleForEditor(context, input.articleId),
   ),
 };

@@ -6,16 +6,18 @@ import { requireGroupRepresentative } from '../group-representatives/access';
 import { requireOwnImages } from '../media/service';
 import { deleteArticle, findArticle, listAllArticles, replaceArticlePhotos, upsertArticle } from './queries';
 
-/** Includes a hidden article, so it is for editors only. */
-export async function getPublishedArticle({ database }: ServerContext, articleId: string): Promise<Article> {
+export async function getVisibleArticle({ database }: ServerContext, articleId: string): Promise<Article> {
   const article = await findArticle(database, articleId);
-  if (article?.status !== 'published') throw new ApiError('NOT_FOUND', `articleId=${articleId} is not published`);
+  if (article?.status !== 'published' || article.isHidden) {
+    throw new ApiError('NOT_FOUND', `articleId=${articleId} is not published`);
+  }
   return article;
 }
 
-export async function getVisibleArticle(context: ServerContext, articleId: string): Promise<Article> {
-  const article = await getPublishedArticle(context, articleId);
-  if (article.isHidden) throw new ApiError('NOT_FOUND', `articleId=${articleId} is not published`);
+/** Includes a hidden or unpublished article, so that unpublishing does not keep a report from being reviewed. */
+export async function getArticleForEditor({ database }: ServerContext, articleId: string): Promise<Article> {
+  const article = await findArticle(database, articleId);
+  if (!article?.publishedAt) throw new ApiError('NOT_FOUND', `articleId=${articleId} has never been published`);
   return article;
 }
 

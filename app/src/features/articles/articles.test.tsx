@@ -1,0 +1,169 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
+import { renderApp, startApp } from '../../../../test/app/render-app';
+import { typeRichText } from '../../../../test/app/rich-text-actions';
+import { buildArticleInput, createArticle } from '../../../../test/factories/articles';
+import { createRepresentative } from '../../../../test/factories/group-representatives';
+import { createGroup } from '../../../../test/factories/groups';
+import { createUser } from '../../../../test/factories/users';
+import { setUpTestServer } from '../../../../test/server/test-server';
+
+const server = setUpTestServer();
+
+async function createAuthor() {
+  const group = await createGroup(server, { name: '桜川高等学校' });
+  return { ...(await createRepresentative(server, group)), groupId: group.id };
+}
+
+async function openManagement() {
+  await openTab('myPage');
+  await pressButton('桜川高等学校');
+}
+
+async function renderManagement(author) {
+  const device = await renderApp(server, { user: author });
+  await openManagement();
+  return device;
+}
+
+function waitForToast(device, title) {
+  return waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith(title));
+}
+
+function buildLinkedBody(href) {
+  const content = [{ type: 'text', text: '見学の案内', marks: [{ type: 'bold' }, { type: 'link', attrs: { href } }] }];
+  const item = { type: 'listItem', content: [{ type: 'paragraph', content }] };
+  return { type: 'doc', content: [{ type: 'orderedList', attrs: { start: 3 }, content: [item] }] };
+}
+
+async function openRecruitment(body) {
+  const { client, groupId } = await createAuthor();
+  await client.articles.save(buildArticleInput({ groupId, kind: 'recruitment', body }));
+  const device = await renderApp(server, { linkPath: `groups/${groupId}` });
+  await pressButton('Recruiting members');
+  return device;
+}
+
+test('a representative publishes an article with a photo', async () => {
+  const author = await createAuthor();
+  const device = await renderManagement(author);
+
+  await pressButton('New article');
+  await chooseOption('Recruitment');
+  await typeText('Title', 'ホルン募集');
+  await typeRichText('Text', '初心者歓迎');
+  await pressButton('Choose from gallery');
+  await screen.findByLabelText('Photo 1');
+  await pressButton('Publish');
+
+  await waitForToast(device, 'Published');
+  const { items } = await server.client.articles.list({ groupId: author.groupId });
+  expect(items).toMatchObject([{ kind: 'recruitment', title: 'ホルン募集', excerpt: '初心者歓迎', photos: [{}] }]);
+});
+
+test('text in the open editor survives a killed app', async () => {
+  const device = await renderManagement(await createAuthor());
+  await pressButton('New article');
+  await pressButton('Text');
+  await typeText('Text', '書きかけの本文');
+
+  await startApp(device);
+  await openManagement();
+  await pressButton('New article');
+
+  expect(await screen.findByText('書きかけの本文')).toBeOnTheScreen();
+});
+
+test.each([
+  ['This is required.', ''],
+  ['Use at most 20000 characters.', 'あ'.repeat(20_001)],
+])('an invalid text is refused with "%s"', async (expectedMessage, text) => {
+  await renderManagement(await createAuthor());
+  await pressButton('New article');
+  await typeText('Title', '合宿');
+  await typeRichText('Text', text);
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a pasted link with an unsupported scheme does not prevent publishing', async () => {
+  const device = await renderManagement(await createAuthor());
+  await pressButton('New article');
+  await typeText('Title', '見学');
+  await pressButton('Text');
+  fireEvent(screen.getAllByLabelText('Text').at(-1), 'change', buildLinkedBody('tel:0120000000'));
+  await pressButton('Done');
+
+  await pressButton('Publish');
+
+  await waitForToast(device, 'Published');
+});
+
+test('an unpublished article is listed as a draft', async () => {
+  const author = await createAuthor();
+  await createArticle(server, { groupId: author.groupId, authorId: author.id, title: '夏合宿' });
+  await renderManagement(author);
+
+  await pressButton('夏合宿');
+  await pressButton('Unpublish');
+
+  expect(await screen.findByText('Draft')).toBeOnTheScreen();
+});
+
+test('a deleted article leaves the list', async () => {
+  const author = await createAuthor();
+  await createArticle(server, { groupId: author.groupId, authorId: author.id, title: '夏合宿' });
+  await renderManagement(author);
+
+  await pressButton('夏合宿');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No articles yet')).toBeOnTheScreen();
+});
+
+test('a saved profile appears on the group page', async () => {
+  await renderManagement(await createAuthor());
+
+  await pressButton('Edit group profile');
+  await typeText('Profile', '部員72名です');
+  await pressButton('Save');
+  await pressButton('Open the group page');
+  await selectSegment('About');
+
+  expect(await screen.findByText('部員72名です')).toBeOnTheScreen();
+});
+
+test('a reader sees lists and marks as native text', async () => {
+  await openRecruitment(buildLinkedBody('https://example.com/visit'));
+
+  expect(await screen.findByText('3.')).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: '見学の案内' })).toBeOnTheScreen();
+});
+
+test('a link opens after the reader has seen its address', async () => {
+  const device = await openRecruitment(buildLinkedBody('https://example.com/visit'));
+
+  fireEvent.press(await screen.findByRole('link'));
+
+  await waitFor(() => expect(device.links.openUrl).toHaveBeenCalledWith('https://example.com/visit'));
+  expect(device.dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ message: 'https://example.com/visit' }),
+  );
+});
+
+test("the group page leaves out a blocked author's articles", async () => {
+  const { id: blockedId, groupId } = await createAuthor();
+  const otherAuthor = await createRepresentative(server, { id: groupId });
+  await createArticle(server, { groupId, authorId: blockedId, title: 'ブロックした人の記事', kind: 'recruitment' });
+  await createArticle(server, { groupId, authorId: otherAuthor.id, title: 'ほかの人の記事' });
+  const reader = await createUser(server);
+  await reader.client.moderation.blockUser({ userId: blockedId });
+
+  await renderApp(server, { user: reader, linkPath: `groups/${groupId}` });
+  await selectSegment('About');
+
+  await screen.findByText('ほかの人の記事');
+  await waitFor(() => expect(screen.queryAllByText('ブロックした人の記事')).toHaveLength(0));
+});
