@@ -14,6 +14,8 @@ export const resultsAccess: AccessTable = {
   'POST /api/v1/auth/verify-code': ANYONE,
   'POST /api/v1/auth/sign-out': GUEST_OR_USER,
 
+  'GET /competitions/{competitionId}': ANYONE,
+  'GET /groups/{groupId}': ANYONE,
   'GET /api/v1/public/competitions': ANYONE,
   'GET /api/v1/public/competition-filters': ANYONE,
   'GET /api/v1/public/competitions/{competitionId}': ANYONE,

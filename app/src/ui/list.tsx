@@ -64,12 +64,15 @@ interface PagedListProps<Item> extends ListContentProps<Item> {
   query: PagedQuery<Item>;
   /** Omits the items of a public list that this user should not see, such as those of a blocked author. */
   filterItem?: (item: Item) => boolean;
+  /** Refreshes related data along with the list. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A list that loads a cursor-paginated query, with its skeleton, error and empty states. */
 export function PagedList<Item>({
   query,
   filterItem = () => true,
+  onRefresh,
   emptyState,
   ...props
 }: PagedListProps<Item>): ReactNode {
@@ -90,7 +93,7 @@ export function PagedList<Item>({
       items={query.data?.pages.flatMap((page) => page.items).filter(filterItem) ?? []}
       emptyState={<QueryContent query={query}>{() => emptyState}</QueryContent>}
       footer={renderFooter()}
-      onRefresh={() => query.refetch()}
+      onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])}
       onEndReached={loadNextPage}
     />
   );

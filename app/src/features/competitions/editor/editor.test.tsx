@@ -54,7 +54,7 @@ test('creates a missing group from inside the entry sheet', async () => {
 
   await pressButton('Create group');
 
-  expect(await screen.findByLabelText('Name as printed')).toHaveDisplayValue('北摂ウインズ');
+  await waitFor(() => expect(screen.getByLabelText('Name as printed')).toHaveDisplayValue('北摂ウインズ'));
 });
 
 test('a corrected award is shown with the time of the correction', async () => {

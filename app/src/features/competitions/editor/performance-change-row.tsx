@@ -11,13 +11,19 @@ import { OutcomeBadges } from '../outcome-badges';
 
 const KIND_COLORS = { added: 'success', changed: 'accent', removed: 'danger' } as const;
 
-function getChangeKind({ before, after }: PerformanceChange): keyof typeof KIND_COLORS {
+interface PerformanceChangeRowProps {
+  change: Pick<PerformanceChange, 'before' | 'after'>;
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+function getChangeKind({ before, after }: PerformanceChangeRowProps['change']): keyof typeof KIND_COLORS {
   if (before === null) return 'added';
   return after === null ? 'removed' : 'changed';
 }
 
 /** One added, changed or removed row. A changed row lists each field as "old → new". */
-export function PerformanceChangeRow({ change }: { change: PerformanceChange }): ReactNode {
+export function PerformanceChangeRow({ change, onPress, children }: PerformanceChangeRowProps): ReactNode {
   const { t } = useTranslation('competitionEditor');
   const outcomeLabels = OUTCOME_LABELS[useLocale()];
   const { before, after } = change;
@@ -31,7 +37,7 @@ export function PerformanceChangeRow({ change }: { change: PerformanceChange }):
   }
 
   return (
-    <RowContainer>
+    <RowContainer onPress={onPress}>
       <Row gap="sm">
         <Column flex={1}>
           <Text variant="label" color={KIND_COLORS[kind]}>
@@ -49,6 +55,7 @@ export function PerformanceChangeRow({ change }: { change: PerformanceChange }):
             {`${t(`rowFields.${field}`)}: ${formatValue(before, field)} → ${formatValue(after, field)}`}
           </Text>
         ))}
+      {children}
     </RowContainer>
   );
 }
