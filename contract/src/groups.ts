@@ -1,14 +1,15 @@
 import { oc } from '@orpc/contract';
-import { Cursor, Id, NullableText, Text } from './fields';
+import { Cursor, Id, NoContent, NullableText, Text } from './fields';
 import { Prefecture } from './prefectures';
 import { type } from './schema';
 
 export const MAX_GROUP_NAME_LENGTH = 200;
 export const MAX_MUNICIPALITY_LENGTH = 50;
 export const MAX_SEARCH_TEXT_LENGTH = 200;
+export const MAX_ALIAS_COUNT = 100;
 export const MAX_CANDIDATE_COUNT = 20;
 
-export const GROUPS_ERRORS = { DUPLICATE_GROUP: 409 } as const;
+export const GROUPS_ERRORS = { DUPLICATE_GROUP: 409, SAME_GROUP: 409, ALIAS_LIMIT_EXCEEDED: 409 } as const;
 
 export const GROUP_TYPES = ['junior_high', 'high', 'university', 'workplace', 'community', 'other'] as const;
 export const GroupType = type.enumerated(...GROUP_TYPES);
@@ -38,6 +39,17 @@ export const GroupInput = type({
 });
 export type GroupInput = typeof GroupInput.infer;
 
+export const GroupUpdateInput = GroupInput.merge({ groupId: Id });
+export type GroupUpdateInput = typeof GroupUpdateInput.infer;
+
+export const GroupAliasInput = type({
+  groupId: Id,
+  name: GroupName.narrow(
+    (name, context) => /[\p{L}\p{N}]/u.test(name) || context.mustBe('a name with a letter or digit'),
+  ),
+});
+export type GroupAliasInput = typeof GroupAliasInput.infer;
+
 /** What a printed name can stand for: a group, or a listed school that becomes a group with this id when a row names it. */
 export const MatchTarget = GroupSummary.merge({ schoolCode: 'string | null' });
 export type MatchTarget = typeof MatchTarget.infer;
@@ -55,6 +67,8 @@ export const GroupSearchInput = type({
   'text?': SearchText,
   'prefecture?': Prefecture,
   'type?': GroupType,
+  /** `open` keeps only the groups that have a visible recruitment article. */
+  'recruitment?': "'open'",
   'cursor?': Cursor,
 });
 export type GroupSearchInput = typeof GroupSearchInput.infer;
@@ -69,4 +83,21 @@ export const groupsContract = {
     .input(type({ groupId: Id }))
     .output(Group),
   create: oc.route({ method: 'POST', path: '/editor/groups' }).input(GroupInput).output(Group),
+  update: oc.route({ method: 'PUT', path: '/editor/groups/{groupId}' }).input(GroupUpdateInput).output(Group),
+  merge: oc
+    .route({ method: 'POST', path: '/editor/groups/{groupId}/merge' })
+    .input(type({ groupId: Id, duplicateGroupId: Id }))
+    .output(Group),
+  listAliases: oc
+    .route({ method: 'GET', path: '/editor/groups/{groupId}/aliases' })
+    .input(type({ groupId: Id }))
+    .output(type('string[]')),
+  addAlias: oc
+    .route({ method: 'POST', path: '/editor/groups/{groupId}/aliases' })
+    .input(GroupAliasInput)
+    .output(NoContent),
+  removeAlias: oc
+    .route({ method: 'DELETE', path: '/editor/groups/{groupId}/aliases' })
+    .input(GroupAliasInput)
+    .output(NoContent),
 };

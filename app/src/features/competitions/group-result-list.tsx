@@ -1,3 +1,4 @@
+import type { GroupResult } from '@wind-band/contract/competitions';
 import type { Group } from '@wind-band/contract/groups';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +7,26 @@ import { SectionHeader } from '../../ui/section-header';
 import { EmptyState } from '../../ui/states';
 import { GroupResultRow } from './group-result-row';
 import { useGroupResults } from './hooks';
+import { LevelPathChart } from './level-path-chart';
+import { buildLevelPaths } from './level-paths';
 
-/** A group's results, newest first, in one section per school year. */
+function YearSummary({ year, results }: { year: number; results: GroupResult[] }): ReactNode {
+  const { t } = useTranslation('competitions');
+  return (
+    <>
+      <SectionHeader title={t('schoolYear', { year })} />
+      {buildLevelPaths(results.filter((result) => result.competition.year === year)).map((path) => (
+        <LevelPathChart key={path[0].id} path={path} />
+      ))}
+    </>
+  );
+}
+
+/** A group's results, newest first. Each school year opens with its paths through the levels. */
 export function GroupResultList({ group, header }: { group: Group; header: ReactElement }): ReactNode {
   const { t } = useTranslation('competitions');
   const resultsQuery = useGroupResults(group.id);
+  const results = resultsQuery.data?.pages.flatMap((page) => page.items) ?? [];
 
   return (
     <PagedList
@@ -20,7 +36,7 @@ export function GroupResultList({ group, header }: { group: Group; header: React
       renderItem={(result, { previousItem }) => (
         <>
           {result.competition.year !== previousItem?.competition.year && (
-            <SectionHeader title={t('schoolYear', { year: result.competition.year })} />
+            <YearSummary year={result.competition.year} results={results} />
           )}
           <GroupResultRow result={result} />
         </>

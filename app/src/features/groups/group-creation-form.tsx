@@ -3,14 +3,11 @@ import { GroupInput, type Group } from '@wind-band/contract/groups';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services-context';
-import { ChoiceField } from '../../ui/form/choice-fields';
-import { PrefectureField } from '../../ui/form/prefecture-fields';
 import { SubmitButton } from '../../ui/form/submit-button';
-import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Footer } from '../../ui/screen';
 import { SheetBody } from '../../ui/sheet';
-import { useGroupTypeOptions } from './hooks';
+import { GroupFields } from './group-fields';
 
 interface GroupCreationFormProps {
   initialValues?: Partial<GroupInput>;
@@ -19,9 +16,8 @@ interface GroupCreationFormProps {
 
 /** The content of a sheet in which an editor creates a group. */
 export function GroupCreationForm({ initialValues, onCreated }: GroupCreationFormProps): ReactNode {
-  const { t } = useTranslation(['groups', 'places']);
+  const { t } = useTranslation('groups');
   const { api, dialogs } = useServices();
-  const typeOptions = useGroupTypeOptions();
   const form = useSchemaForm(GroupInput, { name: '', kana: '', municipality: '', ...initialValues });
   const createGroup = useMutation(
     api.groups.create.mutationOptions({
@@ -36,11 +32,7 @@ export function GroupCreationForm({ initialValues, onCreated }: GroupCreationFor
   return (
     <>
       <SheetBody>
-        <TextField control={form.control} name="name" label={t('name')} />
-        <TextField control={form.control} name="kana" label={t('kana')} />
-        <ChoiceField control={form.control} name="type" label={t('division')} options={typeOptions} />
-        <PrefectureField control={form.control} name="prefecture" label={t('places:prefecture')} />
-        <TextField control={form.control} name="municipality" label={t('municipality')} />
+        <GroupFields control={form.control} />
       </SheetBody>
       <Footer>
         <SubmitButton

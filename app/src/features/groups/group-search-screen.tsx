@@ -3,7 +3,7 @@ import { atom, useAtom } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/types';
-import { ChipBar } from '../../ui/chip';
+import { Chip, ChipBar } from '../../ui/chip';
 import { FilterChip, hasActiveFilter, PrefectureFilterChip } from '../../ui/filter-chip';
 import { PagedList } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
@@ -38,6 +38,12 @@ export function GroupSearchScreen({ navigation }: ScreenProps<'GroupSearch'>): R
           options={typeOptions}
           value={filters.type}
           onChange={(type) => setFilters({ ...filters, type })}
+        />
+        <Chip
+          role="checkbox"
+          label={t('recruiting')}
+          isSelected={filters.recruitment === 'open'}
+          onPress={() => setFilters({ ...filters, recruitment: filters.recruitment === 'open' ? undefined : 'open' })}
         />
       </ChipBar>
       <PagedList

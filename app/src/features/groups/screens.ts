@@ -1,4 +1,5 @@
 import type { ScreenRegistry } from '../../navigation/types';
+import { GroupEditScreen } from './group-edit-screen';
 import { GroupSearchScreen } from './group-search-screen';
 
 declare global {
@@ -10,5 +11,5 @@ declare global {
 
 export const groupsScreens = {
   GroupSearch: { component: GroupSearchScreen },
-  GroupEdit: { component: () => null },
+  GroupEdit: { component: GroupEditScreen },
 } satisfies Partial<ScreenRegistry>;

@@ -12,6 +12,29 @@ export const en = {
   name: 'Group name',
   kana: 'Reading (optional)',
   municipality: 'City or town (optional)',
+  recruiting: 'Recruiting',
+  edit: 'Edit group',
+  schoolCode: 'School code {{code}}',
+  aliases: {
+    title: 'Aliases',
+    name: 'New alias',
+    hint: 'A nickname or former name. Search and sheet import find the group by it.',
+    add: 'Add alias',
+    empty: 'This group has no aliases yet.',
+    remove: 'Remove',
+    removeName: 'Remove {{name}}',
+    confirmRemoval: 'Remove the alias {{name}}?',
+  },
+  merge: {
+    choose: 'Merge a duplicate',
+    duplicate: 'Duplicate to merge into this group',
+    submit: 'Merge',
+    confirmTitle: 'Merge {{duplicate}} into {{name}}?',
+    confirmMessage:
+      'Its results, concerts, articles, representatives and followers move to this group. This cannot be undone.',
+    done: 'Groups merged',
+  },
+  shortLevels: { district: 'District', prefectural: 'Prefecture', regional: 'Region', national: 'Nation' },
   types: {
     junior_high: 'Junior high',
     high: 'High school',
@@ -23,6 +46,8 @@ export const en = {
   errors: {
     DUPLICATE_GROUP:
       'A group with this name already exists in this prefecture. If it is a different one, enter its city or town.',
+    SAME_GROUP: 'A group cannot be merged into itself. Choose the other group.',
+    ALIAS_LIMIT_EXCEEDED: 'This group has too many aliases. Remove one first.',
   },
 };
 
@@ -40,6 +65,28 @@ export const ja: typeof en = {
   name: '団体名',
   kana: 'よみがな（任意）',
   municipality: '市区町村（任意）',
+  recruiting: '団員募集中',
+  edit: '団体を編集',
+  schoolCode: '学校コード {{code}}',
+  aliases: {
+    title: '別名（略称・旧名）',
+    name: '追加する別名',
+    hint: '登録した略称や旧名は、検索と結果の取り込みで使われます。',
+    add: '別名を追加',
+    empty: '別名はまだありません。',
+    remove: '削除する',
+    removeName: '{{name}}を削除',
+    confirmRemoval: '別名「{{name}}」を削除しますか？',
+  },
+  merge: {
+    choose: '重複している団体を統合',
+    duplicate: 'この団体に統合する団体',
+    submit: '統合する',
+    confirmTitle: '「{{duplicate}}」を「{{name}}」に統合しますか？',
+    confirmMessage: '結果・演奏会・記事・代表者・お気に入り登録をこの団体に移します。元には戻せません。',
+    done: '団体を統合しました',
+  },
+  shortLevels: { district: '地区', prefectural: '都道府県', regional: '支部', national: '全国' },
   types: {
     junior_high: '中学',
     high: '高校',
@@ -50,5 +97,7 @@ export const ja: typeof en = {
   },
   errors: {
     DUPLICATE_GROUP: 'この都道府県には同じ名前の団体がすでにあります。別の団体の場合は、市区町村を入力してください。',
+    SAME_GROUP: '同じ団体どうしは統合できません。もう一方の団体を選んでください。',
+    ALIAS_LIMIT_EXCEEDED: '別名の数が上限に達しています。不要な別名を削除してください。',
   },
 };

@@ -3,7 +3,7 @@ import type { Database } from '../../database/connection';
 import { buildMatchKeys } from '../schools/matching/match-keys';
 import { normalizeSearchText } from './search-text';
 
-export interface NewAlias {
+interface NewAlias {
   group: Pick<GroupSummary, 'id' | 'prefecture' | 'municipality'>;
   name: string;
 }
@@ -24,5 +24,23 @@ export async function insertAliases(database: Database, aliases: NewAlias[]): Pr
     .insertInto('groupAlias')
     .values(rows)
     .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function listAliases(database: Database, groupId: string): Promise<string[]> {
+  const aliases = await database
+    .selectFrom('groupAlias')
+    .select('name')
+    .where('groupId', '=', groupId)
+    .orderBy('searchText')
+    .execute();
+  return aliases.map((alias) => alias.name);
+}
+
+export async function deleteAlias(database: Database, groupId: string, name: string): Promise<void> {
+  await database
+    .deleteFrom('groupAlias')
+    .where('groupId', '=', groupId)
+    .where('searchText', '=', normalizeSearchText(name))
     .execute();
 }

@@ -1,7 +1,8 @@
 import type { Group, GroupInput } from '@wind-band/contract/groups';
-import { sql } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
+import type { BandGroup } from '../../database/schema';
 import { buildMatchKeys } from '../schools/matching/match-keys';
 import { insertAliases } from './alias-queries';
 import { buildGroupSearchText } from './search-text';
@@ -26,17 +27,19 @@ export function findGroup(database: Database, groupId: string): Promise<Group | 
 }
 
 /** Groups of one name, type and prefecture count as different only if both name a municipality and these differ. */
-export async function hasIdenticalGroup(database: Database, group: GroupInput): Promise<boolean> {
+export async function hasIdenticalGroup(database: Database, group: GroupInput, excludedId?: string): Promise<boolean> {
   const namesakes = await database
     .selectFrom('bandGroup')
-    .select('municipality')
+    .select(['id', 'municipality'])
     .where('prefecture', '=', group.prefecture)
     .where('type', '=', group.type)
     .where('name', '=', group.name)
     .execute();
-  return namesakes.some(
-    ({ municipality }) => municipality === null || group.municipality === null || municipality === group.municipality,
-  );
+  return namesakes
+    .filter(({ id }) => id !== excludedId)
+    .some(
+      ({ municipality }) => municipality === null || group.municipality === null || municipality === group.municipality,
+    );
 }
 
 /** Returns the columns by which search and name matching find a group. Write them whenever the name changes. */
@@ -48,6 +51,32 @@ export function insertGroup(database: Database, group: GroupInput): Promise<Grou
   return database
     .insertInto('bandGroup')
     .values({ ...group, ...buildGroupIndexColumns(group) })
+    .returning(GROUP_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export type LockedGroup = Group & { hasActivity: boolean };
+
+/** Locks in id order, so that two transactions cannot deadlock. The lock also blocks new references to the groups. */
+export function lockGroups(transaction: Database, groupIds: string[]): Promise<LockedGroup[]> {
+  return transaction
+    .selectFrom('bandGroup')
+    .select([...GROUP_COLUMNS, 'hasActivity'])
+    .where('id', '=', matchAnyId(groupIds))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+export function updateGroupColumns(
+  database: Database,
+  groupId: string,
+  columns: Updateable<BandGroup>,
+): Promise<Group> {
+  return database
+    .updateTable('bandGroup')
+    .set(columns)
+    .where('id', '=', groupId)
     .returning(GROUP_COLUMNS)
     .executeTakeFirstOrThrow();
 }

@@ -10,6 +10,9 @@ import { normalizeSearchText } from './search-text';
 type GroupQuery = SelectQueryBuilder<DB, 'bandGroup', GroupSummary & { isInactive: boolean }>;
 
 const IS_INACTIVE = sql<boolean>`(not has_activity)`;
+const IS_RECRUITING = sql<boolean>`id in (
+  select group_id from article where kind = 'recruitment' and status = 'published' and not is_hidden
+)`;
 
 export async function searchGroups(database: Database, input: GroupSearchInput): Promise<Page<GroupSummary>> {
   let query = database
@@ -18,6 +21,7 @@ export async function searchGroups(database: Database, input: GroupSearchInput):
     .limit(PAGE_QUERY_LIMIT);
   if (input.prefecture !== undefined) query = query.where('prefecture', '=', input.prefecture);
   if (input.type !== undefined) query = query.where('type', '=', input.type);
+  if (input.recruitment === 'open') query = query.where(IS_RECRUITING);
 
   if (!input.text) return listByName(query, input.cursor);
   const searchText = normalizeSearchText(input.text);

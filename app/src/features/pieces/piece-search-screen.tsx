@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStackNavigation } from '../../navigation/types';
+import { PagedList } from '../../ui/list';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { ScrollBody } from '../../ui/scroll-body';
+import { SearchField } from '../../ui/search-field';
+import { EmptyState } from '../../ui/states';
+import { useDescribePiece, usePieceSearch } from './hooks';
+import { toPiece } from './piece';
+
+function PieceSearchResults({ text }: { text: string }): ReactNode {
+  const { t } = useTranslation('pieces');
+  const navigation = useStackNavigation();
+  const describePiece = useDescribePiece();
+  const piecesQuery = usePieceSearch(text);
+
+  return (
+    <PagedList
+      key={text}
+      query={piecesQuery}
+      getKey={({ title, composer }) => JSON.stringify([title, composer])}
+      renderItem={(summary) => {
+        const piece = toPiece(summary);
+        return (
+          <ListRow
+            title={summary.title}
+            subtitle={describePiece(piece)}
+            onPress={() => navigation.navigate('Piece', piece)}
+          />
+        );
+      }}
+      emptyState={<EmptyState icon="search-outline" title={t('noMatch')} message={t('noMatchHint')} />}
+    />
+  );
+}
+
+export function PieceSearchScreen(): ReactNode {
+  const { t } = useTranslation('pieces');
+  const [text, setText] = useState('');
+
+  return (
+    <Screen title={t('searchTitle')}>
+      <SearchField label={t('search')} onSearch={setText} autoFocus />
+      {text === '' ? (
+        <ScrollBody>
+          <EmptyState icon="musical-notes-outline" title={t('prompt')} message={t('promptHint')} />
+        </ScrollBody>
+      ) : (
+        <PieceSearchResults text={text} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import type { FieldChange, PerformanceChange } from '@wind-band/contract/competitions';
+import { getTokyoDayStart } from '@wind-band/contract/tokyo-time';
+import type { Database } from '../../../database/connection';
+import type { PerformanceRow } from '../../competitions/changes';
+import { findDivisionGroupType, normalizeDivision } from '../../competitions/division';
+import { findMostCommonGroupType, replacePerformances } from '../../competitions/performance-queries';
+import { upsertCompetition, type StoredCompetition } from '../../competitions/queries';
+import { insertRevision } from '../../competitions/revision-queries';
+import { markGroupsActive } from '../../groups/queries';
+import { ensureSchoolGroups } from '../school-groups';
+import type { ArchiveCompetition } from './archive-competitions';
+import { upsertArchiveImport } from './archive-queries';
+
+interface ArchiveRevision {
+  competition: ArchiveCompetition;
+  stored: StoredCompetition | undefined;
+  rows: PerformanceRow[];
+  fieldChanges: FieldChange[];
+  performanceChanges: PerformanceChange[];
+  createdAt: Date;
+}
+
+/** Publishes an archive competition without a push and without marking it as corrected. */
+export async function writeArchiveRevision(
+  transaction: Database,
+  { competition: { key, year, hasDate, fields }, stored, rows, ...changes }: ArchiveRevision,
+): Promise<void> {
+  const competitionId = stored?.id ?? randomUUID();
+  const revision = (stored?.revision ?? 0) + 1;
+  const groupIds = rows.flatMap((row) => row.groupIds);
+  // The time of the import would list the competition under today, and first in the editor console.
+  const heldAt = getTokyoDayStart(fields.date);
+
+  await ensureSchoolGroups(transaction, groupIds);
+  await upsertCompetition(transaction, {
+    ...fields,
+    id: competitionId,
+    year,
+    hasDate,
+    normalizedDivision: normalizeDivision(fields.division),
+    groupType:
+      findDivisionGroupType(fields.division) ?? (await findMostCommonGroupType(transaction, groupIds)) ?? 'other',
+    status: 'published',
+    revision,
+    performanceCount: rows.length,
+    isAwaitingResults: false,
+    publishedAt: heldAt,
+    updatedAt: heldAt,
+  });
+  await replacePerformances(transaction, competitionId, rows);
+  await insertRevision(transaction, { ...changes, competitionId, revision, status: 'published', editorId: null });
+  await markGroupsActive(transaction, groupIds);
+  await upsertArchiveImport(transaction, { competitionKey: key, competitionId, revision });
+}
