@@ -47,6 +47,11 @@ function isAllowedWordIntended(sequence: LetterSequence, occurrence: Occurrence)
   return gapCount === 0 || isSpelledOut || LATIN_WORD_PATTERN.test(occurrence.word);
 }
 
+/** The segmenter often cuts an inflection or a long run of hiragana into short words that the writer never meant. */
+function hasDoubtfulBoundaries(sequence: LetterSequence, { start, end }: Occurrence): boolean {
+  return sequence.okuriganaIndexes.has(start) || (isInsideHiragana(sequence, start) && isInsideHiragana(sequence, end));
+}
+
 /**
  * False if the blocked word is an accident of other words, as かす is in 「なんかすごい」.
  * An adjacent occurrence in `listedOccurrences` marks a word boundary too, which splits compounds such as クソバンド.
@@ -63,9 +68,7 @@ function isBlockedWordIntended(
 
   if (LATIN_WORD_PATTERN.test(word)) return startsWord && endsWord;
   if (SHORT_KANA_WORD_PATTERN.test(word)) {
-    const hasCertainBoundary =
-      followsListedWord || !isInsideHiragana(sequence, start) || !isInsideHiragana(sequence, end);
-    return startsWord && endsWord && hasCertainBoundary;
+    return startsWord && endsWord && (followsListedWord || !hasDoubtfulBoundaries(sequence, occurrence));
   }
   return word.length >= MIN_UNAMBIGUOUS_LENGTH || startsWord || (endsWord && countGaps(sequence, occurrence) > 0);
 }

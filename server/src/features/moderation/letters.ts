@@ -5,11 +5,14 @@ export interface LetterSequence {
   gapIndexes: Set<number>;
   /** The indexes at which a word starts or ends. */
   boundaryIndexes: Set<number>;
+  /** The indexes of hiragana after a lone kanji, which usually inflects it, as in 燃えろ. */
+  okuriganaIndexes: Set<number>;
 }
 
 const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
 const HIRAGANA_PAIR_PATTERN = /^[ぁ-ゖ]{2}$/;
 const KATAKANA_PAIR_PATTERN = /^[ァ-ヶー]{2}$/;
+const INFLECTED_KANJI_PATTERN = /^\p{Script=Han}[ぁ-ゖ]$/u;
 
 const wordSegmenter = new Intl.Segmenter('ja', { granularity: 'word' });
 
@@ -60,20 +63,24 @@ export function getWordKey(word: string): string {
 export function parseLetterSequence(text: string): LetterSequence {
   const gapIndexes = new Set([0]);
   const boundaryIndexes = new Set<number>();
+  const okuriganaIndexes = new Set<number>();
   let letters = '';
 
   for (const letterRun of listLetterRuns(text)) {
-    for (const { index } of wordSegmenter.segment(letterRun)) {
+    for (const { segment, index } of wordSegmenter.segment(letterRun)) {
       // The segmenter splits a katakana name that its dictionary lacks at arbitrary positions.
       if (!KATAKANA_PAIR_PATTERN.test(letterRun.substring(index - 1, index + 1))) {
         boundaryIndexes.add(letters.length + index);
+      }
+      if (segment.length === 1 && INFLECTED_KANJI_PATTERN.test(letterRun.substring(index, index + 2))) {
+        okuriganaIndexes.add(letters.length + index + 1);
       }
     }
     letters += letterRun;
     gapIndexes.add(letters.length);
     boundaryIndexes.add(letters.length);
   }
-  return { letters, gapIndexes, boundaryIndexes };
+  return { letters, gapIndexes, boundaryIndexes, okuriganaIndexes };
 }
 
 /** True between two adjacent hiragana, where a word boundary is only the segmenter's guess. */

@@ -31,6 +31,7 @@ test.each([
   ['a katakana word with a long vowel', '物販ブース'],
   ['two words of different scripts', 'チューバかっこいい'],
   ['two hiragana words', 'なんかすごい'],
+  ['an inflected verb', '個性を活かす'],
   ['a kanji compound', '必死ねばった'],
   ['a longer English word', 'Classy brass and bassoons'],
 ])('shows a blocked word that arises inside %s', (_context, text) => {
