@@ -11,7 +11,7 @@ export const MIN_POINTS_BY_MEDAL: Record<Medal, number> = {
 };
 
 export function getMedalForPoints(points: number): Medal {
-  return MEDALS.findLast((medal) => points >= MIN_POINTS_BY_MEDAL[medal]) ?? 'none';
+  return MEDALS.filter((medal) => points >= MIN_POINTS_BY_MEDAL[medal]).at(-1) ?? 'none';
 }
 
 /** Returns null for the highest medal. */

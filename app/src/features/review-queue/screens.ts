@@ -1,4 +1,5 @@
 import type { ScreenRegistry } from '../../navigation/types';
+import { ReviewQueueScreen } from './review-queue-screen';
 
 declare global {
   interface ScreenParameters {
@@ -7,5 +8,5 @@ declare global {
 }
 
 export const reviewQueueScreens = {
-  ReviewQueue: { component: () => null },
+  ReviewQueue: { component: ReviewQueueScreen },
 } satisfies Partial<ScreenRegistry>;

@@ -1,0 +1,180 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { chooseOption, openTab, pressButton, typeText } from '../../../../test/app/actions';
+import { renderApp } from '../../../../test/app/render-app';
+import { buildPerformance } from '../../../../test/factories/competitions';
+import {
+  createPendingCompetition,
+  reportCompetition,
+  SOURCE_URL,
+  submitContribution,
+  submitRowValues,
+} from '../../../../test/factories/contributions';
+import { createImage } from '../../../../test/factories/media';
+import { createEditor, createUser, readMailedCode } from '../../../../test/factories/users';
+import { setUpTestServer } from '../../../../test/server/test-server';
+
+const server = setUpTestServer();
+
+let user;
+let editor;
+let competition;
+
+beforeEach(async () => {
+  user = await createUser(server);
+  editor = await createEditor(server);
+  competition = await createPendingCompetition(server);
+});
+
+function waitForToast(device, message: RegExp) {
+  return waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith(expect.stringMatching(message)));
+}
+
+describe('a contributor', () => {
+  async function openForm(deviceOptions) {
+    const device = await renderApp(server, { ...deviceOptions, linkPath: `competitions/${competition.id}` });
+    await pressButton('Submit correction/result');
+    return device;
+  }
+
+  async function signInWithCode() {
+    await typeText('Email address', user.email);
+    await pressButton('Sign in with a code');
+    await pressButton('Send code');
+    await screen.findByLabelText('Six-digit code');
+    await typeText('Six-digit code', await readMailedCode(server));
+    await pressButton('Confirm');
+  }
+
+  async function submitAndGetReview(device) {
+    await pressButton('Submit');
+    await waitForToast(device, /^Sent/);
+    const [contribution] = (await user.client.contributions.list({})).items;
+    return editor.client.contributions.getReview({ contributionId: contribution.id });
+  }
+
+  test('submits one division of a pasted sheet', async () => {
+    const device = await openForm({ user });
+
+    await pressButton('Paste a sheet or program');
+    await typeText('Sheet text', '中学校の部\n1 白樺中学校 銅賞\n高等学校の部\n1 青葉高校 金賞 代表\n2 若草高校 銀賞');
+    await pressButton('Read sheet');
+    await chooseOption('高等学校の部');
+    await pressButton('Use 2 entries');
+
+    expect((await submitAndGetReview(device)).proposedRows).toMatchObject([
+      { id: competition.performances[0].id, award: 'gold', representative: true },
+      { id: competition.performances[1].id, award: 'silver' },
+    ]);
+  });
+
+  test('returns from sign-in with the photo kept', async () => {
+    const device = await openForm({});
+    await pressButton('Choose from gallery');
+    await screen.findByLabelText('Photo 1');
+
+    await pressButton('Sign in to submit');
+    await signInWithCode();
+
+    expect((await submitAndGetReview(device)).sourceImage).not.toBeNull();
+  });
+
+  test('is asked for a source', async () => {
+    await openForm({ user });
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText('Add a photo or a link, so that an editor can check it.')).toBeOnTheScreen();
+  });
+
+  test('reports an unlisted competition', async () => {
+    const device = await renderApp(server, { user });
+
+    await pressButton(/^Report/);
+    await typeText('Competition name', '北摂地区大会');
+    await typeText('Division', '中学生の部');
+    await typeText('Link to the announcement', SOURCE_URL);
+
+    expect((await submitAndGetReview(device)).reportedCompetition).toMatchObject({ name: '北摂地区大会' });
+  });
+});
+
+describe('an editor', () => {
+  async function openReview() {
+    const device = await renderApp(server, { user: editor });
+    await openTab('myPage');
+    await pressButton('Editor console');
+    await pressButton('Review queue');
+    await pressButton(/^Result ·/);
+    return device;
+  }
+
+  async function acceptAndListAwards(device) {
+    await waitFor(() => expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen());
+    await pressButton('Accept');
+    await waitForToast(device, /^Accepted/);
+    const { performances } = await server.client.competitions.get({ competitionId: competition.id });
+    return performances.map((row) => row.award);
+  }
+
+  test('amends a change before accepting it', async () => {
+    await submitRowValues(user, competition, [{ award: 'gold' }]);
+    const device = await openReview();
+
+    await pressButton('青葉高等学校');
+    await chooseOption('Silver');
+    await pressButton('Done');
+
+    expect(await acceptAndListAwards(device)).toEqual(['silver', 'pending']);
+  });
+
+  test('transcribes a photo', async () => {
+    const photo = await createImage(server, user);
+    await submitContribution(user, { competitionId: competition.id, sourceImageId: photo.id, sourceUrl: null });
+    const device = await openReview();
+
+    await pressButton('Transcribe from the source');
+    await typeText('Sheet text', '1 青葉高校 金賞\n2 若草高校 銅賞');
+    await pressButton('Read sheet');
+    await pressButton('Use 2 entries');
+
+    expect(await acceptAndListAwards(device)).toEqual(['gold', 'bronze']);
+  });
+
+  test('links an unmatched name to the group of an existing row without adding a row', async () => {
+    const after = buildPerformance({ id: '', name: 'わかくさ' }, { groupIds: [], order: 2, award: 'gold' });
+    const changes = { baseRowIds: competition.performances.map((row) => row.id), edits: [{ before: null, after }] };
+    await submitContribution(user, { competitionId: competition.id, changes });
+    const device = await openReview();
+
+    await pressButton('Not linked to a group yet');
+    await pressButton('Choose a group');
+    await pressButton('若草高等学校');
+    await pressButton('Done');
+
+    expect(await acceptAndListAwards(device)).toEqual(['pending', 'gold']);
+  });
+
+  test('applies a reported competition to the listed one that it duplicates', async () => {
+    await reportCompetition(user, competition.performances[0].groups, { name: '府大会' });
+    const device = await openReview();
+
+    await pressButton('Apply to');
+    await chooseOption('大阪府吹奏楽コンクール 高等学校A');
+
+    expect(await acceptAndListAwards(device)).toEqual(['gold', 'pending']);
+  });
+
+  test("rejects with a reason that appears on the contributor's My Page", async () => {
+    await submitRowValues(user, competition, [{ award: 'gold' }]);
+    const device = await openReview();
+
+    await pressButton('Reject');
+    await typeText('Reason', '出典と一致しません');
+    await pressButton('Reject and notify');
+    await waitForToast(device, /^Rejected/);
+    await renderApp(server, { user });
+    await openTab('myPage');
+
+    expect(await screen.findByText('Reason: 出典と一致しません')).toBeOnTheScreen();
+  });
+});

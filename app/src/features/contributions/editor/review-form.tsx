@@ -1,0 +1,125 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ContributionReview } from '@wind-band/contract/contributions';
+import { MAX_REJECTION_REASON_LENGTH } from '@wind-band/contract/review';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStackNavigation } from '../../../navigation/types';
+import { useServices } from '../../../services-context';
+import { FormBody } from '../../../ui/form/form-screen';
+import { SubmitButton } from '../../../ui/form/submit-button';
+import { useFormDraft } from '../../../ui/form/use-form-draft';
+import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { ReasonSheet } from '../../../ui/reason-sheet';
+import { Footer } from '../../../ui/screen';
+import { SegmentedTabs } from '../../../ui/segmented-tabs';
+import { useConfirm } from '../../../ui/use-confirm';
+import { CompetitionDetailFields } from '../../competitions/editor/competition-detail-fields';
+import { PerformanceListEditor } from '../../competitions/editor/performance-list-editor';
+import { ChangeList } from './change-list';
+import { createInitialValues, ReviewFormValues, toAcceptanceInput } from './form-values';
+import { ReviewHeader } from './review-header';
+import { SourcePanel } from './source-panel';
+
+type Tab = 'changes' | 'rows' | 'details';
+
+interface ReviewFormProps {
+  review: ContributionReview;
+  onChangeTarget: (competitionId: string | undefined) => void;
+}
+
+export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNode {
+  const { t } = useTranslation('contributions');
+  const { api, dialogs } = useServices();
+  const navigation = useStackNavigation();
+  const confirmAction = useConfirm();
+  const [tab, setTab] = useState<Tab>('changes');
+  const [isRejecting, setIsRejecting] = useState(false);
+  const form = useSchemaForm(ReviewFormValues, createInitialValues(review, t('review.photoSourceNote')));
+  const rowsField = useController({ control: form.control, name: 'rows' }).field;
+  const { discardDraft } = useFormDraft(`contribution-review:${review.id}:${review.competition?.id ?? 'new'}`, form);
+  const tabs: Tab[] = review.competition === null ? ['changes', 'rows', 'details'] : ['changes', 'rows'];
+
+  function closeForm(message: string): void {
+    dialogs.showToast(message);
+    discardDraft();
+    navigation.goBack();
+  }
+
+  const acceptContribution = useMutation(
+    api.contributions.accept.mutationOptions({
+      meta: { hasInlineError: true },
+      onSuccess: ({ pointsAwarded }) => closeForm(t('review.accepted', { count: pointsAwarded })),
+    }),
+  );
+  const rejectContribution = useMutation(
+    api.contributions.reject.mutationOptions({
+      meta: { hasInlineError: true },
+      onSuccess: () => closeForm(t('review.rejected')),
+    }),
+  );
+
+  async function confirmAcceptance(values: ReviewFormValues): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('review.confirmAccept'),
+      message: review.competition?.status === 'draft' ? t('review.staysDraft') : t('review.confirmAcceptMessage'),
+      confirmLabel: t('review.accept'),
+      isDestructive: false,
+    });
+    if (isConfirmed) acceptContribution.mutate(toAcceptanceInput(review, values));
+  }
+
+  const footer = (
+    <SubmitButton
+      label={t('review.accept')}
+      error={acceptContribution.error}
+      hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+      isPending={acceptContribution.isPending}
+      onPress={form.handleSubmit(confirmAcceptance, () => setTab('details'))}
+      secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
+    />
+  );
+
+  return (
+    <FormProvider {...form}>
+      <SegmentedTabs
+        value={tab}
+        onChange={setTab}
+        options={tabs.map((value) => ({ value, label: t(`review.tabs.${value}`) }))}
+      />
+      {tab === 'details' ? (
+        <FormBody footer={footer}>
+          <SourcePanel review={review} />
+          <CompetitionDetailFields />
+        </FormBody>
+      ) : (
+        <>
+          <SourcePanel review={review} />
+          {tab === 'changes' ? (
+            <ChangeList review={review} header={<ReviewHeader review={review} onChangeTarget={onChangeTarget} />} />
+          ) : (
+            <PerformanceListEditor
+              performances={rowsField.value}
+              prefectures={form.getValues('prefectures')}
+              onChange={rowsField.onChange}
+            />
+          )}
+          <Footer>{footer}</Footer>
+        </>
+      )}
+      {isRejecting && (
+        <ReasonSheet
+          title={t('review.reject')}
+          label={t('review.reason')}
+          hint={t('review.reasonHint')}
+          maxLength={MAX_REJECTION_REASON_LENGTH}
+          submitLabel={t('review.sendRejection')}
+          error={rejectContribution.error}
+          isPending={rejectContribution.isPending}
+          onSubmit={(reason) => rejectContribution.mutate({ contributionId: review.id, reason })}
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
+    </FormProvider>
+  );
+}

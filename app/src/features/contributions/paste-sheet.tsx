@@ -1,0 +1,79 @@
+import { useMutation } from '@tanstack/react-query';
+import { mergePerformances } from '@wind-band/contract/merge-performances';
+import { PerformanceFields, sortPerformances } from '@wind-band/contract/performances';
+import { SheetPreviewInput, type SheetRow } from '@wind-band/contract/result-import';
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services-context';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Footer } from '../../ui/screen';
+import { Sheet, SheetBody } from '../../ui/sheet';
+import { useConfirmDiscard } from '../../ui/use-confirm';
+import { SheetInput } from '../result-import/sheet-input';
+import { PastePreview } from './paste-preview';
+import type { RowFormValues } from './row-form-values';
+
+interface PasteSheetProps {
+  title: string;
+  /** Stays in view above the text, for transcription. */
+  source?: ReactNode;
+  onClose: () => void;
+}
+
+/** Reads a pasted or typed sheet and merges its rows into those of the enclosing form. */
+export function PasteSheet({ title, source, onClose }: PasteSheetProps): ReactNode {
+  const { t } = useTranslation('resultImport');
+  const { api } = useServices();
+  const confirmDiscard = useConfirmDiscard();
+  const { getValues, setValue } = useFormContext<RowFormValues>();
+  const { prefectures, division } = getValues();
+  const textForm = useSchemaForm(SheetPreviewInput, { text: '', prefectures, division });
+  const { isDirty } = textForm.formState;
+  const previewSheet = useMutation(
+    api.resultImport.preview.mutationOptions({ meta: { hasInlineError: true, invalidates: 'none' } }),
+  );
+  const submitText = textForm.handleSubmit((input) => previewSheet.mutate(input));
+
+  function applyRows(sheetRows: SheetRow[]): void {
+    const rows = sheetRows.map((row) => ({ ...PerformanceFields.assert(row), id: null, groups: row.groups }));
+    const hasOutcome = rows.some((row) => row.award !== 'pending' || row.representative);
+    setValue('kind', hasOutcome ? 'result' : 'program');
+    setValue('rows', sortPerformances(mergePerformances(getValues('rows'), rows)), { shouldDirty: true });
+    onClose();
+  }
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet title={title} height="full" onClose={requestClose}>
+      {source}
+      {previewSheet.isSuccess ? (
+        <PastePreview
+          preview={previewSheet.data}
+          prefectures={prefectures}
+          onApply={applyRows}
+          onEditText={previewSheet.reset}
+        />
+      ) : (
+        <>
+          <SheetBody>
+            <SheetInput control={textForm.control} name="text" onLoad={() => submitText()} />
+          </SheetBody>
+          <Footer>
+            <SubmitButton
+              label={t('read')}
+              error={previewSheet.error}
+              isDisabled={!isDirty}
+              isPending={previewSheet.isPending}
+              onPress={submitText}
+            />
+          </Footer>
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import { useQuery } from '@tanstack/react-query';
+import { FlyerContent, MAX_FLYER_LINE_COUNT, MAX_FLYER_PIECE_COUNT } from '@wind-band/contract/flyer-generator';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStackNavigation, type ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services-context';
+import { DateField } from '../../ui/form/date-field';
+import { FormBody } from '../../ui/form/form-screen';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { TextField } from '../../ui/form/text-field';
+import { TimeField } from '../../ui/form/time-field';
+import { useFormDraft } from '../../ui/form/use-form-draft';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { FreshQueryContent } from '../../ui/query-content';
+import { Screen } from '../../ui/screen';
+import { useHasPlan } from '../plans/hooks';
+import { ReadOnlyNotice } from '../plans/read-only-notice';
+
+function FlyerContentForm({
+  concertId,
+  initialContent,
+}: {
+  concertId: string;
+  initialContent: FlyerContent;
+}): ReactNode {
+  const { t } = useTranslation('flyerGenerator');
+  const navigation = useStackNavigation();
+  const isPlanActive = useHasPlan('concertmaster');
+  const form = useSchemaForm(FlyerContent, initialContent);
+  const { control } = form;
+  useFormDraft(`flyer-generator:${concertId}`, form);
+
+  return (
+    <FormBody
+      footer={
+        <SubmitButton
+          label={t('chooseDesign')}
+          error={null}
+          hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+          isDisabled={!isPlanActive}
+          onPress={form.handleSubmit((content) => navigation.navigate('FlyerDesign', { concertId, content }))}
+        />
+      }
+    >
+      <TextField control={control} name="groupName" label={t('fields.groupName')} />
+      <TextField control={control} name="title" label={t('fields.title')} />
+      <TextField control={control} name="subtitle" label={t('fields.subtitle')} />
+      <DateField control={control} name="date" label={t('fields.date')} />
+      <TimeField control={control} name="doorsTime" label={t('fields.doorsTime')} />
+      <TimeField control={control} name="startTime" label={t('fields.startTime')} />
+      <TextField control={control} name="venue" label={t('fields.venue')} />
+      <TextField control={control} name="admissionNote" label={t('fields.admissionNote')} />
+      <TextField
+        control={control}
+        name="pieces"
+        label={t('fields.pieces')}
+        hint={t('piecesHint', { limit: MAX_FLYER_PIECE_COUNT })}
+        multiline
+      />
+      <TextField
+        control={control}
+        name="note"
+        label={t('fields.note')}
+        hint={t('noteHint', { limit: MAX_FLYER_LINE_COUNT })}
+        multiline
+      />
+    </FormBody>
+  );
+}
+
+export function FlyerContentScreen({ route }: ScreenProps<'FlyerGenerator'>): ReactNode {
+  const { concertId } = route.params;
+  const { t } = useTranslation('flyerGenerator');
+  const { api } = useServices();
+  const setupQuery = useQuery(api.flyerGenerator.getSetup.queryOptions({ input: { concertId }, staleTime: 0 }));
+
+  return (
+    <Screen title={t('title')}>
+      <ReadOnlyNotice />
+      <FreshQueryContent query={setupQuery}>
+        {({ content }) => <FlyerContentForm concertId={concertId} initialContent={content} />}
+      </FreshQueryContent>
+    </Screen>
+  );
+}

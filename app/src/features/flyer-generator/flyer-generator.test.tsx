@@ -1,0 +1,46 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { openTab, pressButton, typeText } from '../../../../test/app/actions';
+import { renderApp } from '../../../../test/app/render-app';
+import { createOrganizer } from '../../../../test/factories/organizers';
+import { setUpTestServer } from '../../../../test/server/test-server';
+
+const RENDER_WAIT = { timeout: 60_000 };
+
+const server = setUpTestServer();
+
+async function openDesignScreen() {
+  const device = await renderApp(server, { user: await createOrganizer(server, { title: '春の演奏会' }) });
+  await openTab('myPage');
+  await pressButton('Organizer tools');
+  await pressButton('春の演奏会');
+  await pressButton('Flyer generator');
+  await pressButton('Choose a design');
+  return device;
+}
+
+async function requestBackground() {
+  await pressButton('AI background');
+  await typeText('Describe the picture', '星空');
+  await pressButton('Send and generate');
+}
+
+test('shares a flyer with a generated background', async () => {
+  const device = await openDesignScreen();
+
+  await requestBackground();
+  await screen.findByRole('radio', { name: 'Background 1', checked: true });
+  await pressButton('Share');
+
+  await waitFor(() => expect(device.fileSharing.sharedFiles).toHaveLength(1), RENDER_WAIT);
+});
+
+test('shows the template while the image service is down', async () => {
+  server.imageGenerator.setFailure(new Error('unreachable'));
+  await openDesignScreen();
+
+  await requestBackground();
+  await screen.findByText(/Backgrounds cannot be generated right now/);
+  await pressButton('Close');
+
+  expect(await screen.findByLabelText('Preview of the flyer', {}, RENDER_WAIT)).toBeOnTheScreen();
+});

@@ -1,0 +1,63 @@
+import {
+  findContributionError,
+  MAX_DAILY_CONTRIBUTION_COUNT,
+  type ContributionInput,
+} from '@wind-band/contract/contributions';
+import type { UserContext } from '../../context';
+import { ApiError } from '../../http/api-error';
+import type { RateLimit } from '../../http/rate-limiter';
+import { getPublishedCompetition } from '../competitions/service';
+import { requireOwnImages } from '../media/service';
+import { formatCompetitionTitle, type ContributionPayload } from './payload';
+import { insertContribution } from './queries';
+
+const CONTRIBUTIONS_PER_USER: RateLimit = {
+  name: 'contributions_per_user',
+  maxCount: MAX_DAILY_CONTRIBUTION_COUNT,
+  windowSeconds: 24 * 60 * 60,
+};
+
+async function getTarget(
+  context: UserContext,
+  { competitionId, reportedCompetition }: ContributionInput,
+): Promise<{ title: string; rowIds: (string | null)[] }> {
+  if (competitionId === null && reportedCompetition !== null) {
+    return { title: formatCompetitionTitle(reportedCompetition), rowIds: [] };
+  }
+  if (competitionId !== null && reportedCompetition === null) {
+    const competition = await getPublishedCompetition(context, competitionId);
+    return { title: formatCompetitionTitle(competition), rowIds: competition.performances.map((row) => row.id) };
+  }
+  throw new ApiError('INVALID_INPUT', 'exactly one of competitionId and reportedCompetition must be null');
+}
+
+export async function submitContribution(context: UserContext, input: ContributionInput): Promise<void> {
+  const { database, user, clock, rateLimiter } = context;
+  const { contributionId, reportedCompetition, changes, ...columns } = input;
+  const errorCode = findContributionError({
+    hasPhoto: input.sourceImageId !== null,
+    hasLink: input.sourceUrl !== null,
+    hasContent: changes.edits.length > 0 || reportedCompetition !== null,
+  });
+  if (errorCode !== null) {
+    throw new ApiError(errorCode, 'expected sourceImageId, or sourceUrl with changes.edits or reportedCompetition');
+  }
+
+  const { title, rowIds } = await getTarget(context, input);
+  // The id of a row that the competition does not have must not count towards points.
+  const edits = changes.edits.filter(({ before }) => before === null || rowIds.includes(before.id));
+  const payload: ContributionPayload = { reportedCompetition, changes: { ...changes, edits } };
+
+  await rateLimiter.consume(CONTRIBUTIONS_PER_USER, user.id);
+  await database.transaction().execute(async (transaction) => {
+    await requireOwnImages(transaction, user.id, [input.sourceImageId]);
+    await insertContribution(transaction, {
+      ...columns,
+      id: contributionId,
+      userId: user.id,
+      title,
+      payload,
+      createdAt: clock.getCurrentTime(),
+    });
+  });
+}

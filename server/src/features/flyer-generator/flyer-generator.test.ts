@@ -1,0 +1,105 @@
+import { FLYER_FILE_PATH } from '@wind-band/contract/flyer-generator';
+import jsQR from 'jsqr';
+import sharp from 'sharp';
+import { createGroup } from '../../../../test/factories/groups';
+import { createImage, fetchImageStatus } from '../../../../test/factories/media';
+import { createOrganizer } from '../../../../test/factories/organizers';
+import { expirePlan } from '../../../../test/factories/plans';
+import { buildProgramItem, saveProgram } from '../../../../test/factories/programs';
+import { setUpTestServer } from '../../../../test/server/test-server';
+
+const server = setUpTestServer({ dependencies: { imageGenerator: null } });
+
+async function buildFlyerInput({ client, concertId }, values = {}) {
+  const { content } = await client.flyerGenerator.getSetup({ concertId });
+  return { concertId, content, template: 'classic', backgroundId: null, locale: 'ja', ...values };
+}
+
+function requestPrintFile({ token }, body: string) {
+  return fetch(server.url + FLYER_FILE_PATH, { method: 'POST', headers: { authorization: `Bearer ${token}` }, body });
+}
+
+test('fills the content from the concert', async () => {
+  const group = await createGroup(server, { name: '青葉高等学校' });
+  const fields = { title: '春の演奏会', date: '2027-03-21', startTime: '14:00', venue: '市民会館' };
+  const organizer = await createOrganizer(server, { ...fields, groupId: group.id });
+
+  expect((await buildFlyerInput(organizer)).content).toMatchObject({ ...fields, groupName: '青葉高等学校' });
+});
+
+test('fills the pieces from the program', async () => {
+  const organizer = await createOrganizer(server);
+  const items = [
+    buildProgramItem({ kind: 'part', title: '第1部' }),
+    buildProgramItem({ title: '宝島', composer: '和泉宏隆' }),
+  ];
+  await saveProgram(organizer, { items });
+
+  expect((await buildFlyerInput(organizer)).content.pieces).toBe('宝島／和泉宏隆');
+});
+
+test('renders the print file as A4 at 300 dpi', async () => {
+  const organizer = await createOrganizer(server);
+
+  const response = await requestPrintFile(organizer, JSON.stringify(await buildFlyerInput(organizer)));
+
+  const metadata = await sharp(Buffer.from(await response.arrayBuffer())).metadata();
+  expect(metadata).toMatchObject({ format: 'jpeg', width: 2480, height: 3508, density: 300 });
+});
+
+test("prints a QR code of the concert's page", async () => {
+  const organizer = await createOrganizer(server);
+
+  const { jpegBase64 } = await organizer.client.flyerGenerator.preview(await buildFlyerInput(organizer));
+
+  const { data, info } = await sharp(Buffer.from(jpegBase64, 'base64'))
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  expect(jsQR(new Uint8ClampedArray(data), info.width, info.height).data).toBe(
+    `https://windband.example/concerts/${organizer.concertId}`,
+  );
+});
+
+test("sets the flyer as the concert's public image", async () => {
+  const organizer = await createOrganizer(server);
+
+  await organizer.client.flyerGenerator.setConcertFlyer(await buildFlyerInput(organizer));
+
+  const { flyer } = await server.client.concerts.get({ concertId: organizer.concertId });
+  expect(await fetchImageStatus(server, flyer)).toBe(200);
+});
+
+test.each(['{', '{}'])('rejects the print request %s', async (body) => {
+  expect((await requestPrintFile(await createOrganizer(server), body)).status).toBe(400);
+});
+
+test("rejects an image that is not one of the concert's backgrounds", async () => {
+  const organizer = await createOrganizer(server);
+  const image = await createImage(server, await createOrganizer(server));
+
+  const response = organizer.client.flyerGenerator.preview(
+    await buildFlyerInput(organizer, { backgroundId: image.id }),
+  );
+
+  await expect(response).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
+test.each(['getSetup', 'generateBackground', 'preview', 'setConcertFlyer'])(
+  "%s refuses another organizer's concert",
+  async (routeName) => {
+    const input = await buildFlyerInput(await createOrganizer(server), { prompt: '星空' });
+    const { client } = await createOrganizer(server);
+
+    await expect(client.flyerGenerator[routeName](input)).rejects.toMatchObject({ code: 'FORBIDDEN' });
+  },
+);
+
+test.each(['generateBackground', 'preview', 'setConcertFlyer'])('%s needs an unexpired plan', async (routeName) => {
+  const organizer = await createOrganizer(server);
+  await expirePlan(server, organizer);
+
+  const response = organizer.client.flyerGenerator[routeName](await buildFlyerInput(organizer, { prompt: '星空' }));
+
+  await expect(response).rejects.toMatchObject({ code: 'PLAN_REQUIRED' });
+});

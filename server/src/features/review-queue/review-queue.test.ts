@@ -1,0 +1,90 @@
+import { PAGE_SIZE } from '@wind-band/contract/fields';
+import { buildPerformance, createCompetition } from '../../../../test/factories/competitions';
+import { createConcert } from '../../../../test/factories/concerts';
+import { acceptContribution, reportCompetition, submitRowValues } from '../../../../test/factories/contributions';
+import { createApplication } from '../../../../test/factories/group-representatives';
+import { createGroup } from '../../../../test/factories/groups';
+import { createReport } from '../../../../test/factories/moderation';
+import { sendSupportMessage } from '../../../../test/factories/support-messages';
+import { createEditor, createUser } from '../../../../test/factories/users';
+import { setUpTestServer } from '../../../../test/server/test-server';
+import { recordFlyerContribution } from '../contributions/flyer-contributions';
+
+const server = setUpTestServer();
+
+let user;
+let editor;
+
+beforeEach(async () => {
+  user = await createUser(server);
+  editor = await createEditor(server);
+});
+
+async function createOneItemPerQueue() {
+  const group = await createGroup(server, { name: '青葉高等学校' });
+  const flyer = await createConcert(server, { status: 'submitted', title: '秋の演奏会' });
+  const claimedConcert = await createConcert(server, { title: '春の演奏会' });
+  const message = await sendSupportMessage(user, group, { body: 'がんばって' });
+  await reportCompetition(user, []);
+  await recordFlyerContribution(server.database, { userId: user.id, concertId: flyer.id, submittedAt: new Date() });
+  await createApplication(server, { userId: user.id, groupId: group.id });
+  await createReport(server, { kind: 'supportMessage', id: message.id });
+  await server.database
+    .insertInto('concertClaim')
+    .values({ concertId: claimedConcert.id, userId: user.id, note: '顧問です' })
+    .execute();
+}
+
+test('counts each pending item in one queue', async () => {
+  await createOneItemPerQueue();
+
+  expect(await editor.client.reviewQueue.getCounts()).toEqual({
+    contributions: 1,
+    concerts: 1,
+    applications: 1,
+    reports: 1,
+    claims: 1,
+  });
+});
+
+test.each([
+  ['concerts', '秋の演奏会'],
+  ['applications', '青葉高等学校'],
+  ['reports', 'がんばって'],
+  ['claims', '春の演奏会'],
+])('lists pending %s by title', async (queue, title) => {
+  await createOneItemPerQueue();
+
+  expect((await editor.client.reviewQueue.listItems({ queue })).items).toMatchObject([{ title }]);
+});
+
+test('omits a reviewed contribution', async () => {
+  await acceptContribution(editor, await reportCompetition(user, []));
+
+  expect((await editor.client.reviewQueue.listContributions({})).items).toEqual([]);
+});
+
+test("lists today's competitions first, then the others by their oldest contribution", async () => {
+  server.clock.setTime('2026-08-01T12:00:00+09:00');
+  const performances = [buildPerformance(await createGroup(server))];
+  const [first, second, today] = await Promise.all(
+    ['2026-08-02', '2026-08-01', '2026-08-10'].map((date) => createCompetition(server, { date, performances })),
+  );
+  for (const [minute, competition] of [first, second, today, first].entries()) {
+    server.clock.setTime(`2026-08-10T00:0${minute}:00+09:00`);
+    await submitRowValues(user, competition, [{ award: 'silver' }]);
+  }
+
+  const { items } = await editor.client.reviewQueue.listContributions({});
+
+  expect(items.map((item) => item.competitionId)).toEqual([today.id, first.id, first.id, second.id]);
+});
+
+test('pages through contributions without repeating one', async () => {
+  const ids = await Promise.all(Array.from({ length: PAGE_SIZE + 2 }, () => reportCompetition(user, [])));
+
+  const firstPage = await editor.client.reviewQueue.listContributions({});
+  const secondPage = await editor.client.reviewQueue.listContributions({ cursor: firstPage.nextCursor });
+
+  expect([...firstPage.items, ...secondPage.items].map((item) => item.id).sort()).toEqual(ids.sort());
+});
