@@ -8,7 +8,7 @@ export const MAX_OPTION_COUNT = 30;
 export const MAX_ANSWER_TEXT_LENGTH = 1000;
 export const MAX_ANSWER_COUNT = 5000;
 const MAX_QUESTION_LENGTH = 200;
-const MAX_OPTION_LENGTH = 100;
+export const MAX_OPTION_LENGTH = 100;
 
 export const SURVEYS_ERRORS = {
   SURVEY_ANSWER_EMPTY: 400,
@@ -24,13 +24,15 @@ export function isChoiceKind(kind: QuestionKind): boolean {
   return kind === 'singleChoice' || kind === 'multipleChoice';
 }
 
-/** `options` is empty unless the question is a single or multiple choice. */
-export const SurveyQuestion = type({
+export const QuestionFields = type({
   kind: type.enumerated(...QUESTION_KINDS),
   text: Text.to(`1 <= string <= ${MAX_QUESTION_LENGTH}`),
   options: Text.to(`1 <= string <= ${MAX_OPTION_LENGTH}`).array().atMostLength(MAX_OPTION_COUNT),
   isRequired: 'boolean',
-}).narrow(
+});
+
+/** `options` is empty unless the question is a single or multiple choice. */
+export const SurveyQuestion = QuestionFields.narrow(
   ({ kind, options }, context) =>
     (isChoiceKind(kind) ? options.length >= MIN_OPTION_COUNT : options.length === 0) ||
     context.mustBe(`a choice with at least ${MIN_OPTION_COUNT} options, or another kind with none`),
@@ -115,7 +117,7 @@ const TextAnswerQuery = type({
 export type TextAnswerQuery = typeof TextAnswerQuery.infer;
 
 const ConcertKey = type({ concertId: Id });
-const ORGANIZER_PATH = '/organizer/concerts/{concertId}/survey';
+const ORGANIZER_PATH = '/me/organized-concerts/{concertId}/survey';
 
 export const surveysContract = {
   getOpen: oc

@@ -132,7 +132,7 @@ export type TicketKey = typeof TicketKey.infer;
 const TicketCodeKey = type({ code: SecretCode });
 const InvitationCodeKey = type({ invitationCode: SecretCode });
 
-const ORGANIZER_PATH = '/organizer/concerts/{concertId}';
+const ORGANIZER_PATH = '/me/organized-concerts/{concertId}';
 
 const audienceContract = {
   getAvailability: oc

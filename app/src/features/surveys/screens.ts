@@ -1,11 +1,21 @@
 import type { ScreenRegistry } from '../../navigation/types';
+import { SurveyBuilderScreen } from './organizer/survey-builder-screen';
+import { SurveyManagementScreen } from './organizer/survey-management-screen';
+import { SurveyTextAnswersScreen } from './organizer/survey-text-answers-screen';
+import { SurveyAnswerScreen } from './survey-answer-screen';
 
 declare global {
   interface ScreenParameters {
+    SurveyAnswer: { concertId: string };
     SurveyManagement: { concertId: string };
+    SurveyBuilder: { concertId: string };
+    SurveyTextAnswers: { concertId: string; questionIndex: number; questionText: string };
   }
 }
 
 export const surveysScreens = {
-  SurveyManagement: { component: () => null },
+  SurveyAnswer: { component: SurveyAnswerScreen, linkPath: 'concerts/:concertId/survey' },
+  SurveyManagement: { component: SurveyManagementScreen, linkPath: 'organized-concerts/:concertId/survey' },
+  SurveyBuilder: { component: SurveyBuilderScreen },
+  SurveyTextAnswers: { component: SurveyTextAnswersScreen },
 } satisfies Partial<ScreenRegistry>;

@@ -7,7 +7,7 @@ import { parsePathParameter } from '../../web/page-routes';
 import { exportTicketPdf } from './organizer-service';
 
 export const ticketsPlainRoutes = new Hono<HttpEnvironment>().get(
-  `${API_PREFIX}/organizer/concerts/:concertId/tickets.pdf`,
+  `${API_PREFIX}/me/organized-concerts/:concertId/tickets.pdf`,
   async (http) => {
     const context = { ...http.var.context, user: await requireUser(http.var.context) };
     const pdf = await exportTicketPdf(context, parsePathParameter(Id, http.req.param('concertId')));

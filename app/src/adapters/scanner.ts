@@ -1,5 +1,0 @@
-import type { Scanner } from '../ports/scanner';
-
-export function createNativeScanner(): Scanner {
-  return {};
-}

@@ -1,0 +1,96 @@
+import { useMutation } from '@tanstack/react-query';
+import { API_PREFIX } from '@wind-band/contract/route';
+import type { SurveyOverview } from '@wind-band/contract/surveys';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStackNavigation } from '../../../navigation/types';
+import { useServices } from '../../../services-context';
+import { Button } from '../../../ui/button';
+import { FileShareRow } from '../../../ui/file-share-row';
+import { Column } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
+import { SavingToggle } from '../../../ui/saving-toggle';
+import { useConfirm } from '../../../ui/use-confirm';
+import { useHasPlan } from '../../plans/hooks';
+
+export function SurveyActions({ concertId, overview }: { concertId: string; overview: SurveyOverview }): ReactNode {
+  const { t } = useTranslation('surveys');
+  const { api, links, serverUrl } = useServices();
+  const navigation = useStackNavigation();
+  const canEdit = useHasPlan('concertmaster');
+  const hasAnswers = overview.answerCount > 0;
+
+  return (
+    <>
+      <ListRow
+        icon="clipboard-outline"
+        title={t('management.isOpen')}
+        subtitle={overview.isConcertPublished ? undefined : t('management.notPublished')}
+        trailing={
+          <SavingToggle
+            label={t('management.isOpen')}
+            value={overview.isOpen}
+            queryKey={api.surveys.getOverview.key()}
+            isDisabled={!canEdit && !overview.isOpen}
+            saveValue={(isOpen) => (isOpen ? api.surveys.open : api.surveys.close).call({ concertId })}
+          />
+        }
+      />
+      {canEdit && (
+        <ListRow
+          icon={hasAnswers ? 'lock-closed-outline' : 'create-outline'}
+          title={t('builder.title')}
+          subtitle={hasAnswers ? t('management.locked') : undefined}
+          onPress={hasAnswers ? undefined : () => navigation.navigate('SurveyBuilder', { concertId })}
+        />
+      )}
+      {overview.isConcertPublished && (
+        <ListRow
+          icon="share-outline"
+          title={t('management.sharePage')}
+          onPress={() => links.shareText(`${serverUrl}/concerts/${concertId}/survey`)}
+        />
+      )}
+      {hasAnswers && (
+        <FileShareRow
+          icon="download-outline"
+          title={t('management.exportCsv')}
+          file={{
+            path: `${API_PREFIX}/me/organized-concerts/${concertId}/survey/answers.csv`,
+            name: 'survey-answers.csv',
+            mimeType: 'text/csv',
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function DeleteAnswersButton({ concertId }: { concertId: string }): ReactNode {
+  const { t } = useTranslation(['surveys', 'common']);
+  const { api } = useServices();
+  const confirmAction = useConfirm();
+  const deleteAnswers = useMutation(api.surveys.deleteAnswers.mutationOptions());
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('management.deleteAnswersTitle'),
+      message: t('management.deleteAnswersMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteAnswers.mutate({ concertId });
+  }
+
+  return (
+    <Column padding="lg">
+      <Button
+        variant="destructive"
+        icon="trash-outline"
+        label={t('management.deleteAnswers')}
+        isPending={deleteAnswers.isPending}
+        onPress={confirmDeletion}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { chooseOption, pressButton, setSwitch, typeText } from '../../../../test/app/actions';
+import { renderApp } from '../../../../test/app/render-app';
+import { createOrganizer, type TestOrganizer } from '../../../../test/factories/organizers';
+import { answerSurvey, buildQuestion, createSurvey, getSurveyOverview } from '../../../../test/factories/surveys';
+import { setUpTestServer } from '../../../../test/server/test-server';
+import { waitUntil } from '../../../../test/server/wait-until';
+
+const server = setUpTestServer();
+
+function openManagement(organizer: TestOrganizer) {
+  return renderApp(server, { user: organizer, linkPath: `organized-concerts/${organizer.concertId}/survey` });
+}
+
+test('the organizer builds, reorders and opens a survey', async () => {
+  const organizer = await createOrganizer(server);
+  await openManagement(organizer);
+  await pressButton('Create survey');
+
+  await pressButton('Add question');
+  await typeText('Question', '好きな曲');
+  await typeText('Options', '宝島\n組曲\n');
+  await pressButton('Done');
+  await screen.findByText('1. 好きな曲');
+  await pressButton('Add question');
+  await typeText('Question', '満足度');
+  await chooseOption('Rating');
+  await pressButton('Done');
+  await pressButton('Move up');
+  await pressButton('Save');
+  await setSwitch('Accept answers', true);
+
+  await waitUntil(async () => (await getSurveyOverview(organizer)).isOpen);
+  const { survey } = await server.client.surveys.getOpen({ concertId: organizer.concertId });
+  expect(survey.questions).toMatchObject([
+    { kind: 'rating', text: '満足度' },
+    { kind: 'singleChoice', text: '好きな曲', options: ['宝島', '組曲'] },
+  ]);
+});
+
+test('a signed-out fan answers from the concert screen', async () => {
+  const organizer = await createOrganizer(server);
+  await createSurvey(organizer, [buildQuestion('rating'), buildQuestion('multipleChoice'), buildQuestion('text')]);
+  const device = await renderApp(server, { linkPath: `concerts/${organizer.concertId}` });
+  await pressButton('Answer the survey');
+
+  await chooseOption('4');
+  fireEvent.press(screen.getByRole('checkbox', { name: '宝島' }));
+  await typeText('ご感想', '最高でした');
+  await pressButton('Send answers');
+
+  await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Thank you'));
+  expect((await getSurveyOverview(organizer)).results).toMatchObject([
+    { optionCounts: [0, 0, 0, 1, 0] },
+    { optionCounts: [1, 0, 0] },
+    { answerCount: 1 },
+  ]);
+});
+
+test('a skipped required question is marked', async () => {
+  const organizer = await createOrganizer(server);
+  await createSurvey(organizer, [buildQuestion('rating', { isRequired: true })]);
+  await renderApp(server, { linkPath: `concerts/${organizer.concertId}/survey` });
+
+  await pressButton('Send answers');
+
+  expect(await screen.findByText('Please answer this question.')).toBeOnTheScreen();
+});
+
+test('the chart of a rating shows its average and the share of each value', async () => {
+  const organizer = await createOrganizer(server);
+  await createSurvey(organizer, [buildQuestion('rating')]);
+  for (const rating of [5, 5, 5, 3]) await answerSurvey(server, organizer.concertId, [[rating - 1]]);
+
+  await openManagement(organizer);
+
+  expect(await screen.findByText('Average 4.5')).toBeOnTheScreen();
+  expect(screen.getByText('3 (75%)')).toBeOnTheScreen();
+});

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isConnectivityError } from '../../../api/errors';
+import { joinDetails, useFormatters } from '../../../i18n/use-formatters';
+import { Button, type ButtonProps } from '../../../ui/button';
+import { Icon } from '../../../ui/icon';
+import { Column } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { SCAN_SEVERITIES, useFormatScanResult, type CheckInMutation } from './use-check-in';
+
+const TONES = {
+  neutral: { background: 'surface', content: 'text', icon: 'scan-outline' },
+  success: { background: 'success', content: 'surface', icon: 'checkmark-circle' },
+  warning: { background: 'accent', content: 'surface', icon: 'warning' },
+  error: { background: 'danger', content: 'surface', icon: 'close-circle' },
+} as const;
+
+// The title is already large, and the camera needs the rest of the screen.
+const MAX_TITLE_SCALE = 1.3;
+
+interface StatusPanelProps {
+  tone: keyof typeof TONES;
+  title: string;
+  detail?: string;
+  action?: ButtonProps;
+}
+
+function StatusPanel({ tone, title, detail, action }: StatusPanelProps): ReactNode {
+  const { background, content, icon } = TONES[tone];
+  return (
+    <Column gap="sm" padding="lg" align="center" justify="center" background={background} style={styles.panel}>
+      <Icon name={icon} color={content} size={56} />
+      <Text
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={tone !== 'neutral' && styles.title}
+      >
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="strong" color={content} align="center">
+          {detail}
+        </Text>
+      )}
+      {action && <Button variant="secondary" {...action} />}
+    </Column>
+  );
+}
+
+interface ScanStatusProps {
+  checkIn: CheckInMutation;
+  /** Offered after a successful check-in. */
+  undoAction?: ButtonProps;
+}
+
+export function ScanStatus({ checkIn, undoAction }: ScanStatusProps): ReactNode {
+  const { t } = useTranslation('tickets');
+  const { formatError } = useFormatters();
+  const formatScanResult = useFormatScanResult();
+
+  if (checkIn.isIdle) return <StatusPanel tone="neutral" title={t('checkIn.ready')} />;
+  if (checkIn.isPending) return <StatusPanel tone="neutral" title={t('checkIn.pending')} />;
+  if (checkIn.isError) {
+    const retryAction = { label: t('checkIn.retry'), onPress: () => checkIn.mutate(checkIn.variables) };
+    return (
+      <StatusPanel
+        tone="error"
+        title={t('checkIn.failed')}
+        detail={formatError(checkIn.error)}
+        action={isConnectivityError(checkIn.error) ? retryAction : undefined}
+      />
+    );
+  }
+
+  const { status, ticket } = checkIn.data;
+  return (
+    <StatusPanel
+      tone={SCAN_SEVERITIES[status]}
+      title={formatScanResult(checkIn.data)}
+      detail={
+        ticket ? joinDetails([t('serialNumber', { serialNumber: ticket.serialNumber }), ticket.holderName]) : undefined
+      }
+      action={status === 'checkedIn' ? undoAction : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { minHeight: 232 },
+  title: { fontSize: 26, lineHeight: 34, fontWeight: '700' },
+});

@@ -1,0 +1,93 @@
+import { useMutation } from '@tanstack/react-query';
+import { isTicketUnused, type HeldTicket, type TicketConcert } from '@wind-band/contract/tickets';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStackNavigation } from '../../navigation/types';
+import { useServices } from '../../services-context';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { Masthead } from '../../ui/masthead';
+import { Notice } from '../../ui/notice';
+import { Footer } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useEnsureSession } from '../auth/hooks';
+import { useFormatSchedule } from '../concerts/hooks';
+import { NoTicketsState } from './no-tickets-state';
+import { TicketCard } from './ticket-card';
+
+function ConcertMasthead({ concert }: { concert: TicketConcert }): ReactNode {
+  const { t } = useTranslation('tickets');
+  const navigation = useStackNavigation();
+  const formatSchedule = useFormatSchedule();
+
+  return (
+    <Masthead overline={formatSchedule(concert)} title={concert.title}>
+      <Text variant="caption" align="center">
+        {concert.venue}
+      </Text>
+      {concert.isWithdrawn ? (
+        <Notice tone="danger" message={t('withdrawn')} />
+      ) : (
+        <Button
+          variant="plain"
+          label={t('openConcert')}
+          onPress={() => navigation.navigate('ConcertDetail', { concertId: concert.id })}
+        />
+      )}
+    </Masthead>
+  );
+}
+
+function AddTicketsButton({ codes }: { codes: string[] }): ReactNode {
+  const { t } = useTranslation(['tickets', 'common']);
+  const { api, dialogs } = useServices();
+  const ensureSession = useEnsureSession();
+  const addTickets = useMutation({
+    async mutationFn() {
+      await ensureSession();
+      await api.tickets.addMine.call({ codes });
+    },
+    onSuccess: () => dialogs.showToast(t('common:saved')),
+  });
+  return (
+    <Button icon="add" label={t('addMine')} isPending={addTickets.isPending} onPress={() => addTickets.mutate()} />
+  );
+}
+
+interface HeldTicketListProps {
+  /** Tickets of one concert. */
+  tickets: HeldTicket[];
+  onRefresh: () => Promise<unknown>;
+}
+
+export function HeldTicketList({ tickets, onRefresh }: HeldTicketListProps): ReactNode {
+  const { t } = useTranslation('tickets');
+  const concert = tickets[0]?.concert;
+  if (concert === undefined) return <NoTicketsState />;
+
+  const unownedCodes = tickets.filter((ticket) => !ticket.hasOwner && isTicketUnused(ticket)).map(({ code }) => code);
+  return (
+    <>
+      <List
+        items={tickets}
+        getKey={(ticket) => ticket.id}
+        renderItem={(ticket) => <TicketCard key={ticket.id} ticket={ticket} />}
+        header={<ConcertMasthead concert={concert} />}
+        footer={
+          <Column padding="lg">
+            <Text variant="caption" align="center">
+              {t('showAtDoor')}
+            </Text>
+          </Column>
+        }
+        onRefresh={onRefresh}
+      />
+      {unownedCodes.length > 0 && (
+        <Footer>
+          <AddTicketsButton codes={unownedCodes} />
+        </Footer>
+      )}
+    </>
+  );
+}

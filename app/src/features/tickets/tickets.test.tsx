@@ -1,0 +1,73 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { chooseOption, openTab, pressButton, setSwitch, typeText } from '../../../../test/app/actions';
+import { renderApp, startApp, waitForOfflineCache } from '../../../../test/app/render-app';
+import { expirePlan } from '../../../../test/factories/plans';
+import { createTicketOrganizer, getTicketOverview, issueTicket } from '../../../../test/factories/tickets';
+import { setUpTestServer } from '../../../../test/server/test-server';
+import { waitUntil } from '../../../../test/server/wait-until';
+
+const server = setUpTestServer();
+
+test('a signed-out fan books for a party and sees the tickets after an offline cold start', async () => {
+  const { concertId } = await createTicketOrganizer(server, { title: '第30回定期演奏会' });
+  const device = await renderApp(server, { linkPath: `concerts/${concertId}` });
+  await pressButton('Book tickets');
+  await typeText('Your name', '佐藤 太郎');
+  await chooseOption('2');
+  await pressButton('Book');
+  await waitForOfflineCache(device, '佐藤 太郎');
+
+  device.network.setConnected(false);
+  await startApp(device);
+  await openTab('myPage');
+  await pressButton(/tickets/i);
+  await pressButton('第30回定期演奏会');
+
+  await waitFor(() => expect(screen.getAllByRole('img', { name: 'QR code' })).toHaveLength(2));
+});
+
+test("a ticket from a link can be added to the user's tickets", async () => {
+  const { code } = await issueTicket(await createTicketOrganizer(server));
+  await renderApp(server, { linkPath: `tickets/${code}` });
+
+  await pressButton('Add to my tickets');
+  await openTab('myPage');
+  await pressButton(/tickets/i);
+
+  expect(await screen.findByText('Tickets: 1')).toBeOnTheScreen();
+});
+
+test('a cancelled ticket loses its QR code', async () => {
+  const { code } = await issueTicket(await createTicketOrganizer(server));
+  await renderApp(server, { linkPath: `tickets/${code}` });
+
+  await pressButton('Cancel ticket');
+
+  await screen.findByText('Cancelled');
+  expect(screen.queryByRole('img', { name: 'QR code' })).not.toBeOnTheScreen();
+});
+
+test('the organizer shares the QR list as a PDF', async () => {
+  const organizer = await createTicketOrganizer(server);
+  await issueTicket(organizer);
+  const device = await renderApp(server, {
+    user: organizer,
+    linkPath: `organized-concerts/${organizer.concertId}/tickets`,
+  });
+
+  await pressButton('Print the QR list (PDF)');
+
+  await waitUntil(() => device.fileSharing.sharedFiles.length === 1);
+  expect(Buffer.from(device.fileSharing.sharedFiles[0].bytes).toString('latin1', 0, 5)).toBe('%PDF-');
+});
+
+test('after the plan expires, the organizer can close booking but not issue tickets', async () => {
+  const organizer = await createTicketOrganizer(server);
+  await expirePlan(server, organizer);
+  await renderApp(server, { user: organizer, linkPath: `organized-concerts/${organizer.concertId}/tickets` });
+
+  await setSwitch('Accept bookings', false);
+
+  await waitUntil(async () => !(await getTicketOverview(organizer)).settings.isBookingOpen);
+  expect(screen.queryByText('Issue named tickets')).not.toBeOnTheScreen();
+});

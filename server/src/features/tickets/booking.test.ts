@@ -1,0 +1,166 @@
+import { randomUUID } from 'node:crypto';
+import { createOrganizer } from '../../../../test/factories/organizers';
+import {
+  bookTickets,
+  createTicketOrganizer,
+  getTicketOverview,
+  issueTicket,
+  scanTicket,
+} from '../../../../test/factories/tickets';
+import { createGuest } from '../../../../test/factories/users';
+import { setUpTestServer } from '../../../../test/server/test-server';
+import { BOOKINGS_PER_ADDRESS } from './booking-service';
+
+const server = setUpTestServer({ config: { trustedProxyCount: 1 } });
+
+async function postBookingForm(concertId: string, clientAddress: string): Promise<number> {
+  const response = await fetch(`${server.url}/concerts/${concertId}/book`, {
+    method: 'POST',
+    headers: { 'x-forwarded-for': clientAddress },
+    body: new URLSearchParams({ requestId: randomUUID(), holderName: '佐藤', partySize: '1' }),
+    redirect: 'manual',
+  });
+  await response.text();
+  return response.status;
+}
+
+test('a booking issues one ticket per person, each with its own 128-bit code', async () => {
+  const { concertId } = await createTicketOrganizer(server);
+
+  const tickets = await bookTickets(await createGuest(server), concertId, { holderName: '佐藤', partySize: 3 });
+
+  const code = expect.stringMatching(/^[0-9a-f]{32}$/);
+  expect(tickets).toMatchObject([1, 2, 3].map((serialNumber) => ({ serialNumber, holderName: '佐藤', code })));
+  expect(new Set(tickets.map((ticket) => ticket.code)).size).toBe(3);
+});
+
+test('200 simultaneous requests for 50 seats issue exactly 50 tickets', async () => {
+  const organizer = await createTicketOrganizer(server, { capacity: 50 });
+
+  const statuses = await Promise.all(
+    Array.from({ length: 200 }, (_value, index) => postBookingForm(organizer.concertId, `192.0.2.${index}`)),
+  );
+
+  expect(statuses.sort()).toEqual([...Array(50).fill(303), ...Array(150).fill(409)]);
+  expect(await getTicketOverview(organizer)).toMatchObject({ issuedCount: 50 });
+});
+
+test('limits the bookings of one concert from one address', async () => {
+  const { concertId } = await createTicketOrganizer(server);
+  await Promise.all(
+    Array.from({ length: BOOKINGS_PER_ADDRESS.maxCount }, () => postBookingForm(concertId, '192.0.2.1')),
+  );
+
+  expect(await postBookingForm(concertId, '192.0.2.1')).toBe(429);
+  expect(await postBookingForm(concertId, '192.0.2.2')).toBe(303);
+});
+
+test('a party larger than the remaining seats gets no ticket', async () => {
+  const organizer = await createTicketOrganizer(server, { capacity: 2 });
+
+  const response = bookTickets(await createGuest(server), organizer.concertId, { partySize: 3 });
+
+  await expect(response).rejects.toMatchObject({ code: 'NOT_ENOUGH_SEATS' });
+  expect(await getTicketOverview(organizer)).toMatchObject({ issuedCount: 0 });
+});
+
+test("rejects a party above the organizer's maximum", async () => {
+  const { concertId } = await createTicketOrganizer(server, { maxPartySize: 2 });
+
+  const response = bookTickets(await createGuest(server), concertId, { partySize: 3 });
+
+  await expect(response).rejects.toMatchObject({ code: 'PARTY_TOO_LARGE' });
+});
+
+test('a retried booking returns the same tickets, even if it took the last seats', async () => {
+  const { concertId } = await createTicketOrganizer(server, { capacity: 2 });
+  const guest = await createGuest(server);
+  const request = { partySize: 2, requestId: randomUUID() };
+
+  const [firstTickets, secondTickets] = await Promise.all([1, 2].map(() => bookTickets(guest, concertId, request)));
+
+  expect(secondTickets).toEqual(firstTickets);
+});
+
+test('a form submitted again with another name is a new booking', async () => {
+  const { concertId } = await createTicketOrganizer(server);
+  const [guest, requestId] = [await createGuest(server), randomUUID()];
+  await bookTickets(guest, concertId, { holderName: '佐藤', requestId });
+
+  const tickets = await bookTickets(guest, concertId, { holderName: '鈴木', requestId });
+
+  expect(tickets).toMatchObject([{ holderName: '鈴木' }]);
+});
+
+test('rejects a booking after the organizer closes booking', async () => {
+  const { client, concertId } = await createTicketOrganizer(server);
+  await client.tickets.closeBooking({ concertId });
+
+  await expect(bookTickets(await createGuest(server), concertId)).rejects.toMatchObject({ code: 'BOOKING_CLOSED' });
+});
+
+test.each(['submitted', 'withdrawn'])('rejects a booking for a %s concert', async (status) => {
+  const { concertId } = await createTicketOrganizer(server, { status });
+
+  await expect(bookTickets(await createGuest(server), concertId)).rejects.toMatchObject({ code: 'BOOKING_CLOSED' });
+});
+
+test.each([
+  ['2030-03-20T23:59:00+09:00', 'open'],
+  ['2030-03-21T00:00:00+09:00', 'closed'],
+])('at %s, booking for a concert on 2030-03-20 is %s', async (time, status) => {
+  const { concertId } = await createTicketOrganizer(server, { date: '2030-03-20' });
+  server.clock.setTime(time);
+
+  expect(await server.client.tickets.getAvailability({ concertId })).toMatchObject({ status });
+});
+
+test('a concert without a capacity offers no booking', async () => {
+  const { concertId } = await createOrganizer(server);
+
+  expect(await server.client.tickets.getAvailability({ concertId })).toMatchObject({ status: 'notOffered' });
+});
+
+test('cancelling with the code alone frees the seat', async () => {
+  const { concertId } = await createTicketOrganizer(server, { capacity: 1 });
+  const [{ code }] = await bookTickets(await createGuest(server), concertId);
+
+  await server.client.tickets.cancel({ code });
+
+  expect(await server.client.tickets.getAvailability({ concertId })).toMatchObject({
+    status: 'open',
+    remainingCount: 1,
+  });
+});
+
+test('a checked-in ticket cannot be cancelled', async () => {
+  const organizer = await createTicketOrganizer(server);
+  const { code } = await issueTicket(organizer);
+  await scanTicket(organizer, code);
+
+  await expect(server.client.tickets.cancel({ code })).rejects.toMatchObject({ code: 'TICKET_ALREADY_USED' });
+});
+
+test("a user's list starts with the next concert and ends with past ones", async () => {
+  const guest = await createGuest(server);
+  server.clock.setTime('2030-01-01T12:00:00+09:00');
+  for (const date of ['2030-03-01', '2030-05-01', '2030-04-01']) {
+    await bookTickets(guest, (await createTicketOrganizer(server, { date })).concertId);
+  }
+  server.clock.setTime('2030-03-02T12:00:00+09:00');
+
+  const tickets = await guest.client.tickets.listMine();
+
+  expect(tickets.map((ticket) => ticket.concert.date)).toEqual(['2030-04-01', '2030-05-01', '2030-03-01']);
+});
+
+test("adding a ticket to one's list never takes it from another user", async () => {
+  const { concertId } = await createTicketOrganizer(server);
+  const [owner, companion] = [await createGuest(server), await createGuest(server)];
+  const [{ code }] = await bookTickets(owner, concertId);
+
+  await companion.client.tickets.addMine({ codes: [code] });
+
+  expect(await owner.client.tickets.listMine()).toMatchObject([{ code }]);
+  expect(await companion.client.tickets.listMine()).toEqual([]);
+});

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { buildTicketUrl } from '@wind-band/contract/tickets';
+import fc from 'fast-check';
+import { expirePlan } from '../../../../test/factories/plans';
+import {
+  createDoorInvitation,
+  createTicketOrganizer,
+  issueTicket,
+  scanTicket,
+} from '../../../../test/factories/tickets';
+import { setUpTestServer } from '../../../../test/server/test-server';
+import { parseTicketCode } from './codes';
+
+const server = setUpTestServer();
+
+async function createConcertWithTicket(concertValues = {}) {
+  const organizer = await createTicketOrganizer(server, concertValues);
+  return { organizer, ticket: await issueTicket(organizer), invitation: await createDoorInvitation(organizer) };
+}
+
+function scanAtDoor(invitation: { code: string }, scannedText: string) {
+  return server.client.tickets.checkInAtDoor({ invitationCode: invitation.code, scanId: randomUUID(), scannedText });
+}
+
+test('a second scan reports the time of the first', async () => {
+  const { organizer, ticket } = await createConcertWithTicket();
+  server.clock.setTime('2030-03-20T04:35:00.000Z');
+  await scanTicket(organizer, ticket.code);
+  server.clock.setTime('2030-03-20T04:50:00.000Z');
+
+  const result = await scanTicket(organizer, ticket.code);
+
+  expect(result).toMatchObject({ status: 'alreadyCheckedIn', ticket: { checkedInAt: '2030-03-20T04:35:00.000Z' } });
+});
+
+test('50 simultaneous scans of one code give exactly one success', async () => {
+  const { organizer, ticket } = await createConcertWithTicket();
+
+  const results = await Promise.all(Array.from({ length: 50 }, () => scanTicket(organizer, ticket.code)));
+
+  expect(results.map((result) => result.status).sort()).toEqual([...Array(49).fill('alreadyCheckedIn'), 'checkedIn']);
+});
+
+test('a first, a repeated and an unknown scan each take at most 5 SQL statements', async () => {
+  const { organizer, ticket, invitation } = await createConcertWithTicket();
+
+  for (const code of [ticket.code, ticket.code, '0'.repeat(32)]) {
+    expect((await server.recordStatements(() => scanTicket(organizer, code))).length).toBeLessThanOrEqual(5);
+    expect((await server.recordStatements(() => scanAtDoor(invitation, code))).length).toBeLessThanOrEqual(5);
+  }
+});
+
+test('a retry with the same scanId succeeds again', async () => {
+  const { organizer, ticket } = await createConcertWithTicket();
+  const scanId = randomUUID();
+  const firstResult = await scanTicket(organizer, ticket.code, scanId);
+
+  expect(await scanTicket(organizer, ticket.code, scanId)).toEqual({ ...firstResult, status: 'checkedIn' });
+});
+
+test("another concert's ticket is reported without its holder and stays unused", async () => {
+  const { ticket } = await createConcertWithTicket();
+
+  const result = await scanTicket(await createTicketOrganizer(server), ticket.code);
+
+  expect(result).toEqual({ status: 'otherConcert', ticket: null });
+  expect(await server.client.tickets.get({ code: ticket.code })).toMatchObject({ checkedInAt: null });
+});
+
+test('a cancelled ticket is reported as cancelled', async () => {
+  const { organizer, ticket } = await createConcertWithTicket();
+  await server.client.tickets.cancel({ code: ticket.code });
+
+  expect(await scanTicket(organizer, ticket.code)).toMatchObject({ status: 'cancelled' });
+});
+
+test.each(['', 'f'.repeat(32), 'https://example.com/menu', '\0'])('%j is an unknown code', async (scannedText) => {
+  const { organizer } = await createConcertWithTicket();
+
+  expect(await scanTicket(organizer, scannedText)).toEqual({ status: 'unknown', ticket: null });
+});
+
+test('parseTicketCode returns the code of every ticket URL', () => {
+  fc.assert(
+    fc.property(fc.domain(), fc.stringMatching(/^[0-9a-f]{32}$/), (domain, code) => {
+      expect(parseTicketCode(buildTicketUrl(`https://${domain}`, code))).toBe(code);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('after an undo the ticket checks in again', async () => {
+  const { organizer, ticket } = await createConcertWithTicket();
+  await scanTicket(organizer, ticket.code);
+
+  await organizer.client.tickets.undoCheckIn({ concertId: organizer.concertId, ticketId: ticket.id });
+
+  expect(await scanTicket(organizer, ticket.code)).toMatchObject({ status: 'checkedIn' });
+});
+
+test("an invitation checks in without a token, even after the organizer's plan expires", async () => {
+  const { organizer, ticket, invitation } = await createConcertWithTicket();
+  await expirePlan(server, organizer);
+
+  expect(await scanAtDoor(invitation, ticket.code)).toMatchObject({ status: 'checkedIn' });
+});
+
+test("an invitation does not check in another concert's ticket", async () => {
+  const [{ invitation }, { ticket }] = [await createConcertWithTicket(), await createConcertWithTicket()];
+
+  expect(await scanAtDoor(invitation, ticket.code)).toEqual({ status: 'otherConcert', ticket: null });
+});
+
+test("an invitation expires at the end of the concert's date in Asia/Tokyo", async () => {
+  server.clock.setTime('2030-03-01T12:00:00+09:00');
+  const { ticket, invitation } = await createConcertWithTicket({ date: '2030-03-20' });
+
+  server.clock.setTime('2030-03-20T23:59:59+09:00');
+  expect(await scanAtDoor(invitation, ticket.code)).toMatchObject({ status: 'checkedIn' });
+  server.clock.setTime('2030-03-21T00:00:00+09:00');
+  await expect(scanAtDoor(invitation, ticket.code)).rejects.toMatchObject({ code: 'DOOR_INVITATION_INVALID' });
+});
+
+test('a revoked invitation no longer scans', async () => {
+  const { organizer, ticket, invitation } = await createConcertWithTicket();
+
+  await organizer.client.tickets.revokeInvitation({ concertId: organizer.concertId, invitationId: invitation.id });
+
+  await expect(scanAtDoor(invitation, ticket.code)).rejects.toMatchObject({ code: 'DOOR_INVITATION_INVALID' });
+});
+
+test("an organizer cannot revoke another's invitation through their own concert", async () => {
+  const { ticket, invitation } = await createConcertWithTicket();
+  const { client, concertId } = await createTicketOrganizer(server);
+
+  await client.tickets.revokeInvitation({ concertId, invitationId: invitation.id });
+
+  expect(await scanAtDoor(invitation, ticket.code)).toMatchObject({ status: 'checkedIn' });
+});
