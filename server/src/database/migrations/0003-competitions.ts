@@ -5,6 +5,7 @@ create type publication_status as enum ('draft', 'published');
 create type award as enum ('gold', 'silver', 'bronze', 'none', 'pending');
 
 -- has_date is false for an archived competition whose day is unknown; its date is then only a sort key.
+-- published_at is null for an archived competition.
 -- withdrawn_performances holds the rows as last published, from a withdrawal until the next publication.
 create table competition (
   id uuid primary key default gen_random_uuid(),
@@ -28,8 +29,7 @@ create table competition (
   withdrawn_performances jsonb,
   published_at timestamptz(3),
   corrected_at timestamptz(3),
-  updated_at timestamptz(3) not null,
-  check (status = 'draft' or published_at is not null)
+  updated_at timestamptz(3) not null
 );
 create index on competition (date, level, name, id) where status = 'published';
 create index on competition (year, date, level, name, id) where status = 'published';

@@ -37,7 +37,7 @@ export async function listPublishedCompetitions(
   input: CompetitionListInput,
   today: string,
 ): Promise<CompetitionList> {
-  const matchesToday = sql`((has_date and date = ${today}) or published_at >= ${getTokyoDayStart(today)})`;
+  const matchesToday = sql`((has_date and date = ${today}) or (published_at is not null and published_at >= ${getTokyoDayStart(today)}))`;
 
   // Each part is limited separately, so that PostgreSQL reads it from an index instead of sorting the table.
   const selectPart = (isToday: boolean): CompetitionQuery<CompetitionList['items'][number]> =>
