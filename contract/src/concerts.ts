@@ -10,6 +10,9 @@ export const MAX_CONCERT_TEXT_LENGTH = 200;
 export const MAX_ADMISSION_NOTE_LENGTH = 500;
 export const MAX_DAILY_FLYER_COUNT = 30;
 
+/** A search ignores the words after these. */
+export const MAX_CONCERT_SEARCH_WORD_COUNT = 8;
+
 export const CONCERTS_ERRORS = { CONCERT_ALREADY_REVIEWED: 409 } as const;
 
 export const CONCERT_TYPES = ['regular', 'festival', 'parade', 'other'] as const;
@@ -133,16 +136,40 @@ export const concertsContract = {
   list: oc.route({ method: 'GET', path: '/public/concerts' }).input(ConcertListInput).output(ConcertPage),
   get: oc.route({ method: 'GET', path: '/public/concerts/{concertId}' }).input(ConcertReference).output(Concert),
   submitFlyer: oc.route({ method: 'PUT', path: '/me/flyers/{concertId}' }).input(FlyerInput).output(NoContent),
-  listForEditor: oc.route({ method: 'GET', path: '/editor/concerts' }).input(EditorConcertListInput).output(ConcertPage),
-  getForEditor: oc.route({ method: 'GET', path: '/editor/concerts/{concertId}' }).input(ConcertReference).output(ConcertSubmission),
+  listForEditor: oc
+    .route({ method: 'GET', path: '/editor/concerts' })
+    .input(EditorConcertListInput)
+    .output(ConcertPage),
+  getForEditor: oc
+    .route({ method: 'GET', path: '/editor/concerts/{concertId}' })
+    .input(ConcertReference)
+    .output(ConcertSubmission),
   /** Publishes a new concert. An existing one keeps its status. */
   save: oc.route({ method: 'PUT', path: '/editor/concerts/{concertId}' }).input(ConcertSaveInput).output(NoContent),
-  withdraw: oc.route({ method: 'PUT', path: '/editor/concerts/{concertId}/withdrawal' }).input(ConcertReference).output(NoContent),
-  republish: oc.route({ method: 'DELETE', path: '/editor/concerts/{concertId}/withdrawal' }).input(ConcertReference).output(NoContent),
-  listDuplicates: oc.route({ method: 'GET', path: '/editor/concerts/{concertId}/duplicates' }).input(DuplicateSearchInput).output(Concert.array()),
+  withdraw: oc
+    .route({ method: 'PUT', path: '/editor/concerts/{concertId}/withdrawal' })
+    .input(ConcertReference)
+    .output(NoContent),
+  republish: oc
+    .route({ method: 'DELETE', path: '/editor/concerts/{concertId}/withdrawal' })
+    .input(ConcertReference)
+    .output(NoContent),
+  listDuplicates: oc
+    .route({ method: 'GET', path: '/editor/concerts/{concertId}/duplicates' })
+    .input(DuplicateSearchInput)
+    .output(Concert.array()),
   /** Publishes a submitted concert with the transcribed fields. */
-  accept: oc.route({ method: 'POST', path: '/editor/concerts/{concertId}/acceptance' }).input(ConcertSaveInput).output(NoContent),
+  accept: oc
+    .route({ method: 'POST', path: '/editor/concerts/{concertId}/acceptance' })
+    .input(ConcertSaveInput)
+    .output(NoContent),
   /** Accepts a photographed flyer for a concert that is already listed, and deletes the submitted concert. */
-  attach: oc.route({ method: 'POST', path: '/editor/concerts/{concertId}/attachment' }).input(ConcertReference.merge({ existingConcertId: Id })).output(NoContent),
-  reject: oc.route({ method: 'POST', path: '/editor/concerts/{concertId}/rejection' }).input(ConcertRejection.merge(ConcertReference)).output(NoContent),
+  attach: oc
+    .route({ method: 'POST', path: '/editor/concerts/{concertId}/attachment' })
+    .input(ConcertReference.merge({ existingConcertId: Id }))
+    .output(NoContent),
+  reject: oc
+    .route({ method: 'POST', path: '/editor/concerts/{concertId}/rejection' })
+    .input(ConcertRejection.merge(ConcertReference))
+    .output(NoContent),
 };

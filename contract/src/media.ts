@@ -8,6 +8,7 @@ export const MAX_IMAGE_BYTES = 1_000_000;
 
 /** What the server accepts and scales down, for clients that do not compress. */
 export const MAX_UPLOAD_BYTES = 10_000_000;
+export const MAX_UPLOAD_SIDE = 16_000;
 export const MAX_UPLOAD_PIXEL_COUNT = 25_000_000;
 
 export const MEDIA_ERRORS = { UNSUPPORTED_IMAGE: 415, DAMAGED_IMAGE: 400, IMAGE_TOO_LARGE: 413 } as const;

@@ -127,7 +127,9 @@ describe('an editor', () => {
     await waitForToast(device, 'Published');
 
     const { items } = await server.client.concerts.list({ groupId: group.id });
-    expect(items).toMatchObject([{ title: '春の演奏会', startTime: '18:30', prefecture: '静岡県', flyer: { width: 60 } }]);
+    expect(items).toMatchObject([
+      { title: '春の演奏会', startTime: '18:30', prefecture: '静岡県', flyer: { width: 60 } },
+    ]);
   });
 
   test('accepts a flyer for the concert that is pointed out as a duplicate', async () => {
@@ -139,6 +141,23 @@ describe('an editor', () => {
     await waitForToast(device, 'Accepted');
 
     expect((await server.client.concerts.list({})).items).toMatchObject([{ id: concert.id, flyer: { width: 60 } }]);
+  });
+
+  test('is asked before publishing a likely duplicate', async () => {
+    const values = { date: '2099-03-20', venue: '白波ホール' };
+    await createConcert(server, values);
+    const concert = await createConcert(server, { ...values, status: 'submitted' });
+    const device = await renderApp(server, {
+      user: await createEditor(server),
+      linkPath: `concerts/${concert.id}/review`,
+    });
+
+    await pressButton('Publish');
+    await waitForToast(device, 'Published');
+
+    expect(device.dialogs.confirm).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Publish as a separate concert?' }),
+    );
   });
 
   test('rejects a flyer with a reason', async () => {

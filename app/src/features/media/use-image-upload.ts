@@ -1,3 +1,4 @@
+import { ERROR_STATUSES } from '@wind-band/contract/errors';
 import { Image, MEDIA_PATH } from '@wind-band/contract/media';
 import { useState } from 'react';
 import { RequestError, toRequestError } from '../../api/errors';
@@ -31,6 +32,7 @@ async function uploadFile(
       signal: controller.signal,
       onProgress,
     });
+    if (status === ERROR_STATUSES.UNAUTHORIZED) services.store.set(sessionAtom, null);
     if (status !== 200) throw toRequestError(status, JSON.parse(body));
     return Image.assert(JSON.parse(body)).id;
   } catch (error) {

@@ -1,4 +1,9 @@
-import type { Concert, ConcertListInput, EditorConcertListInput } from '@wind-band/contract/concerts';
+import {
+  MAX_CONCERT_SEARCH_WORD_COUNT,
+  type Concert,
+  type ConcertListInput,
+  type EditorConcertListInput,
+} from '@wind-band/contract/concerts';
 import type { Page } from '@wind-band/contract/fields';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
@@ -20,13 +25,19 @@ function matchesEveryWord(text = ''): RawBuilder<boolean> {
   const words = text
     .split(/\s+/)
     .map(normalizeSearchText)
-    .filter((word) => word !== '');
+    .filter((word) => word !== '')
+    .slice(0, MAX_CONCERT_SEARCH_WORD_COUNT);
   if (words.length === 0) return sql`true`;
 
-  // A normalized word has only letters and digits, so it contains no wildcard.
-  const patterns = words.map((word) => `%${word}%`);
-  return sql`concat_ws(' ', concert.search_text, (select search_text from band_group where id = concert.group_id))
-    like all(${patterns}::text[])`;
+  const conditions = words.map((word) => {
+    // A normalized word has only letters and digits, so it contains no wildcard.
+    const pattern = `%${word}%`;
+    return sql`(
+      concert.search_text like ${pattern}
+      or concert.group_id in (select id from band_group where band_group.search_text like ${pattern})
+    )`;
+  });
+  return sql`${sql.join(conditions, sql` and `)}`;
 }
 
 /** Selects the published concerts on or after `startDate`, soonest first. */

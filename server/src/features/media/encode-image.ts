@@ -1,4 +1,4 @@
-import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE, MAX_UPLOAD_PIXEL_COUNT } from '@wind-band/contract/media';
+import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE, MAX_UPLOAD_PIXEL_COUNT, MAX_UPLOAD_SIDE } from '@wind-band/contract/media';
 import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../../http/api-error';
 
@@ -26,8 +26,11 @@ async function validateHeader(content: Buffer): Promise<void> {
     throw new ApiError('UNSUPPORTED_IMAGE', 'the content is not a JPEG, PNG or WebP image');
   }
   const { width, height } = await sharp(content, { limitInputPixels: false }).metadata().catch(throwDamagedImageError);
-  if (width * height > MAX_UPLOAD_PIXEL_COUNT) {
-    throw new ApiError('IMAGE_TOO_LARGE', `width=${width} height=${height} exceeds ${MAX_UPLOAD_PIXEL_COUNT} pixels`);
+  if (width * height > MAX_UPLOAD_PIXEL_COUNT || Math.max(width, height) > MAX_UPLOAD_SIDE) {
+    throw new ApiError(
+      'IMAGE_TOO_LARGE',
+      `width=${width} height=${height} exceeds ${MAX_UPLOAD_PIXEL_COUNT} pixels, or ${MAX_UPLOAD_SIDE} on one side`,
+    );
   }
 }
 

@@ -27,11 +27,11 @@ function createNoise(width: number, height: number) {
   return sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } });
 }
 
-/** Returns a PNG file whose header declares a square of `side` pixels. */
-async function buildOversizedPng(side: number): Promise<Buffer> {
+/** Returns a PNG file whose header declares `width` and `height`. */
+async function buildOversizedPng(width: number, height: number): Promise<Buffer> {
   const png = await createNoise(8, 8).png().toBuffer();
-  png.writeUInt32BE(side, 16);
-  png.writeUInt32BE(side, 20);
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
   return png;
 }
@@ -103,8 +103,14 @@ test.each([
   ['a text file sent as image/jpeg', 'UNSUPPORTED_IMAGE', async () => Buffer.from('第30回定期演奏会')],
   ['an empty file', 'UNSUPPORTED_IMAGE', async () => Buffer.alloc(0)],
   ['an SVG file', 'UNSUPPORTED_IMAGE', async () => Buffer.from('<svg width="9" height="9"></svg>')],
-  ['a truncated JPEG', 'DAMAGED_IMAGE', async () => (await createNoise(400, 300).jpeg().toBuffer()).subarray(0, 20_000)],
-  ['a 30,000 × 30,000 PNG', 'IMAGE_TOO_LARGE', () => buildOversizedPng(30_000)],
+  [
+    'a truncated JPEG',
+    'DAMAGED_IMAGE',
+    async () => (await createNoise(400, 300).jpeg().toBuffer()).subarray(0, 20_000),
+  ],
+  ['a 30,000 × 30,000 PNG', 'IMAGE_TOO_LARGE', () => buildOversizedPng(30_000, 30_000)],
+  ['a 5,000 × 5,001 PNG', 'IMAGE_TOO_LARGE', () => buildOversizedPng(5000, 5001)],
+  ['a 1 × 16,001 PNG', 'IMAGE_TOO_LARGE', () => buildOversizedPng(1, 16_001)],
   ['a file over MAX_UPLOAD_BYTES', 'PAYLOAD_TOO_LARGE', async () => Buffer.alloc(MAX_UPLOAD_BYTES + 1)],
 ])('refuses %s with %s', async (_description, expectedCode, buildContent) => {
   const { body } = await uploadFile(await buildContent());

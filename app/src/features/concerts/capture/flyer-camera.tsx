@@ -28,7 +28,11 @@ function CameraUnavailable({ isDenied }: { isDenied: boolean }): ReactNode {
           action={{ label: t('media:openSettings'), onPress: () => links.openSettings() }}
         />
       ) : (
-        <EmptyState icon="camera-outline" title={t('capture.cameraUnavailable')} message={t('capture.cameraUnavailableHint')} />
+        <EmptyState
+          icon="camera-outline"
+          title={t('capture.cameraUnavailable')}
+          message={t('capture.cameraUnavailableHint')}
+        />
       )}
     </ScrollBody>
   );
@@ -44,14 +48,17 @@ export function FlyerCamera({ onCapture }: { onCapture: (photo: FormImage) => vo
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const isAvailable = permission !== 'denied' && cameraState !== 'failed';
 
+  // Android reports an expired one-time permission as denied, but still shows its prompt.
+  const needsPermission = permission === 'undetermined' || permission === 'denied';
   useEffect(() => {
-    if (permission === 'undetermined') void requestPermission();
-  }, [permission, requestPermission]);
+    if (needsPermission) void requestPermission();
+  }, [needsPermission, requestPermission]);
 
   const capture = useMutation({
     meta: { hasInlineError: true, invalidates: 'none' },
     async mutationFn(source: 'camera' | 'gallery') {
-      const photo = source === 'camera' ? await viewfinderRef.current?.takePhoto() : (await images.pickFromGallery(1))[0];
+      const photo =
+        source === 'camera' ? await viewfinderRef.current?.takePhoto() : (await images.pickFromGallery(1))[0];
       if (photo === undefined) return;
 
       const labels = { title: t('capture.crop'), confirm: t('common:done'), cancel: t('common:cancel') };
@@ -65,7 +72,11 @@ export function FlyerCamera({ onCapture }: { onCapture: (photo: FormImage) => vo
       {isAvailable ? (
         <Column flex={1} background="header">
           {permission === 'granted' && isFocused && (
-            <camera.Viewfinder ref={viewfinderRef} onReady={() => setCameraState('ready')} onError={() => setCameraState('failed')} />
+            <camera.Viewfinder
+              ref={viewfinderRef}
+              onReady={() => setCameraState('ready')}
+              onError={() => setCameraState('failed')}
+            />
           )}
         </Column>
       ) : (

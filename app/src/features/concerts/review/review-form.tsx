@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ConcertSubmission } from '@wind-band/contract/concerts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
@@ -38,25 +39,28 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
     navigation.goBack();
   }
 
+  // Asks the server again, because the list on the screen does not follow the text that is being typed.
+  async function confirmSeparateConcert({ concertId, date, title, venue, group }: ConcertFormValues): Promise<boolean> {
+    const [duplicate] = await api.concerts.listDuplicates.call({ concertId, date, title, venue, groupId: group?.id });
+    if (duplicate === undefined) return true;
+
+    Keyboard.dismiss();
+    return confirmAction({
+      title: t('review.duplicateTitle'),
+      message: t('review.duplicateMessage', { title: duplicate.title }),
+      confirmLabel: t('editor.publish'),
+      isDestructive: false,
+    });
+  }
+
   const acceptance = useMutation({
     meta: { hasInlineError: true },
-    mutationFn: async (values: ConcertFormValues) =>
-      api.concerts.accept.call(toConcertSaveInput(values, await uploadImages(values.flyers))),
-    onSuccess: () => closeReview(t('editor.published')),
+    async mutationFn(values: ConcertFormValues) {
+      if (!(await confirmSeparateConcert(values))) return;
+      await api.concerts.accept.call(toConcertSaveInput(values, await uploadImages(values.flyers)));
+      closeReview(t('editor.published'));
+    },
   });
-
-  async function publishConcert(values: ConcertFormValues): Promise<void> {
-    const [duplicate] = duplicates;
-    const isConfirmed =
-      duplicate === undefined ||
-      (await confirmAction({
-        title: t('review.duplicateTitle'),
-        message: t('review.duplicateMessage', { title: duplicate.title }),
-        confirmLabel: t('editor.publish'),
-        isDestructive: false,
-      }));
-    if (isConfirmed) acceptance.mutate(values);
-  }
 
   const footer = (
     <>
@@ -66,24 +70,26 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
         error={acceptance.error}
         hasFieldErrors={Object.keys(form.formState.errors).length > 0}
         isPending={acceptance.isPending}
-        onPress={form.handleSubmit(publishConcert)}
+        onPress={form.handleSubmit((values) => acceptance.mutate(values))}
         secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
       />
     </>
   );
 
   return (
-    <FormBody footer={footer}>
-      <Text variant="caption">
-        {t('review.submittedBy', { name: concert.submitterName, time: formatTimestamp(concert.createdAt) })}
-      </Text>
-      {concert.hasOrganizer && <Notice message={t('review.organizerNotice')} />}
-      <DuplicateList
-        submission={concert}
-        duplicates={duplicates}
-        onAttached={() => closeReview(t('review.accepted'))}
-      />
-      <ConcertFormFields control={form.control} />
+    <>
+      <FormBody footer={footer}>
+        <Text variant="caption">
+          {t('review.submittedBy', { name: concert.submitterName, time: formatTimestamp(concert.createdAt) })}
+        </Text>
+        {concert.hasOrganizer && <Notice message={t('review.organizerNotice')} />}
+        <DuplicateList
+          submission={concert}
+          duplicates={duplicates}
+          onAttached={() => closeReview(t('review.accepted'))}
+        />
+        <ConcertFormFields control={form.control} />
+      </FormBody>
       {isRejecting && (
         <RejectionSheet
           concertId={concert.id}
@@ -91,6 +97,6 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
           onClose={() => setIsRejecting(false)}
         />
       )}
-    </FormBody>
+    </>
   );
 }
