@@ -13,7 +13,7 @@ const MAX_MARK_COUNT = RICH_TEXT_STYLES.length + 1;
 
 // Rich text is the JSON of the editor (Tiptap), restricted to the following nodes and marks.
 
-export type Mark = { type: (typeof RICH_TEXT_STYLES)[number] } | { type: 'link'; attrs: { href: string } };
+type Mark = { type: (typeof RICH_TEXT_STYLES)[number] } | { type: 'link'; attrs: { href: string } };
 
 export type InlineNode = { type: 'text'; text: string; marks?: Mark[] } | { type: 'hardBreak' };
 
@@ -27,7 +27,7 @@ export type BlockNode =
   | { type: 'heading'; attrs: { level: (typeof HEADING_LEVELS)[number] }; content?: InlineNode[] }
   | { type: 'blockquote'; content: BlockNode[] }
   | { type: 'bulletList'; content: ListItemNode[] }
-  | { type: 'orderedList'; attrs: { start: number }; content: ListItemNode[] };
+  | { type: 'orderedList'; attrs: { start: number | null }; content: ListItemNode[] };
 
 export interface RichText {
   type: 'doc';
@@ -50,7 +50,7 @@ const { doc: RichTextStructure } = type.module({
   blockquote: { type: "'blockquote'", content: 'block[] > 0' },
   listItem: { type: "'listItem'", content: 'block[] > 0' },
   bulletList: { type: "'bulletList'", content: 'listItem[] > 0' },
-  orderedList: { type: "'orderedList'", attrs: { start: 'number.integer' }, content: 'listItem[] > 0' },
+  orderedList: { type: "'orderedList'", attrs: { start: 'number.integer | null' }, content: 'listItem[] > 0' },
   block: 'paragraph | heading | blockquote | bulletList | orderedList',
   doc: { type: "'doc'", content: 'block[] > 0' },
 });
@@ -64,7 +64,7 @@ function getArrayProperty(value: unknown, key: string): unknown[] {
   return Array.isArray(property) ? property : [];
 }
 
-export type RichTextLimit = 'depth' | 'nodeCount' | 'markCount' | 'linkCount' | 'length';
+type RichTextLimit = 'depth' | 'nodeCount' | 'markCount' | 'linkCount' | 'length';
 
 /** Returns the first limit that an unvalidated document exceeds. It does not recurse, and stops at that limit. */
 export function findExceededLimit(document: unknown): RichTextLimit | null {

@@ -21,7 +21,7 @@ import { RichTextView } from '../rich-text/rich-text-view';
 import { useFormatPostDate } from './hooks';
 
 function ArticleContent({ article }: { article: Article }): ReactNode {
-  const { id, group, author, kind, title, body, photos, isHidden } = article;
+  const { id, group, author, kind, title, body, photos, status, isHidden } = article;
   const { t } = useTranslation('articles');
   const formatPostDate = useFormatPostDate();
   const blockedUserIds = useBlockedUserIds();
@@ -45,7 +45,12 @@ function ArticleContent({ article }: { article: Article }): ReactNode {
         {isHidden && <Notice tone="danger" message={t('hiddenNotice')} />}
         <RichTextView document={body} />
         {photos.map((photo, index) => (
-          <ZoomableImage key={photo.id} image={photo} label={t('photo', { number: index + 1 })} isPrivate={isHidden} />
+          <ZoomableImage
+            key={photo.id}
+            image={photo}
+            label={t('photo', { number: index + 1 })}
+            isPrivate={isHidden || status === 'draft'}
+          />
         ))}
       </Column>
     </ScrollBody>

@@ -4,7 +4,7 @@ import type { EditorControls, TextFormat } from '../../ports/rich-text-editor';
 import { useServices } from '../../services-context';
 import { IconButton } from '../../ui/button';
 import { Chip, ChipBar } from '../../ui/chip';
-import { Column, Divider, Row } from '../../ui/layout';
+import { Column, Divider } from '../../ui/layout';
 import { LinkSheet } from './link-sheet';
 
 const COMMON_FORMATS: TextFormat[] = ['heading', 'bold', 'bulletList'];
@@ -29,16 +29,12 @@ export function EditorToolbar({ controls }: { controls: EditorControls }): React
   return (
     <Column background="background">
       <Divider />
-      <Row>
-        <Column flex={1}>
-          <ChipBar>
-            {COMMON_FORMATS.map(renderFormatChip)}
-            <Chip label={t('link')} isSelected={linkUrl !== undefined} onPress={editLink} />
-            {OTHER_FORMATS.map(renderFormatChip)}
-          </ChipBar>
-        </Column>
+      <ChipBar>
         <IconButton label={t('undo')} icon="arrow-undo-outline" isDisabled={!canUndo} onPress={undo} />
-      </Row>
+        {COMMON_FORMATS.map(renderFormatChip)}
+        <Chip label={t('link')} isSelected={linkUrl !== undefined} onPress={editLink} />
+        {OTHER_FORMATS.map(renderFormatChip)}
+      </ChipBar>
       {isEditingLink && <LinkSheet url={linkUrl} onChange={setLink} onClose={() => setIsEditingLink(false)} />}
     </Column>
   );

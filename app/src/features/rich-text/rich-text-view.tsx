@@ -81,7 +81,7 @@ function Block({ block }: { block: BlockNode }): ReactNode {
     case 'bulletList':
       return <ItemList items={block.content} getMarker={() => '•'} />;
     case 'orderedList':
-      return <ItemList items={block.content} getMarker={(index) => `${block.attrs.start + index}.`} />;
+      return <ItemList items={block.content} getMarker={(index) => `${(block.attrs.start ?? 1) + index}.`} />;
   }
 }
 
