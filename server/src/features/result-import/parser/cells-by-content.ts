@@ -16,13 +16,16 @@ const ROLE_BY_KIND: Partial<Record<TokenKind, ColumnRole>> = {
   pieceNumber: 'requiredPiece',
 };
 
+/** The columns that can hold any word. */
+const WORD_ROLES: ColumnRole[] = [...TEXT_ROLES, 'unknown'];
+
 /** Before the name, 関西代表 says where the band comes from. */
 const ORIGIN_PATTERN = new RegExp(`^(?:${PLACE_NAMES})(?:支部)?代表$`);
 
 function assignCellsBeforeName(tokens: Token[], roles: ColumnRole[]): Cell[] {
   const numberRoles = roles.filter((role) => ['order', 'serial', 'score', 'requiredPiece'].includes(role));
   if (numberRoles.length === 0) numberRoles.push('order');
-  const textRole = roles.find((role) => [...TEXT_ROLES, 'ignored', 'unknown'].includes(role)) ?? 'note';
+  const textRole = roles.find((role) => [...WORD_ROLES, 'ignored'].includes(role)) ?? 'note';
 
   return tokens.map(({ kind, text }): Cell => {
     if (kind === 'number') return { role: numberRoles.shift() ?? 'note', text };
@@ -93,20 +96,23 @@ function assignFlagColumn(cells: Cell[], columns: Column[]): Cell[] {
 
 /** Finds the role of each word from what it says and where it stands. Returns null if no word can be a name. */
 export function assignCellsByContent(tokens: Token[], columns: Column[] | null): RowCells | null {
-  const nameSpan = findNameSpan(tokens);
+  const roles = columns?.map((column) => column.role);
+  const nameColumnIndex = roles?.indexOf(roles.includes('groupName') ? 'groupName' : 'unknown') ?? -1;
+  const rolesBefore = roles?.slice(0, nameColumnIndex);
+  const rolesAfter = roles?.slice(nameColumnIndex + 1);
+
+  const nameSpan = findNameSpan(tokens, {
+    takesWordsBefore: rolesBefore?.every((role) => ![...WORD_ROLES, 'ignored'].includes(role)) ?? false,
+    takesWordsAfter: rolesAfter?.every((role) => !WORD_ROLES.includes(role)) ?? false,
+  });
   if (nameSpan === null) return null;
   const name = tokens
     .slice(nameSpan.startIndex, nameSpan.endIndex)
     .map((token) => token.text)
     .join(' ');
 
-  const roles = columns?.map((column) => column.role);
-  const nameColumnIndex = roles?.indexOf(roles.includes('groupName') ? 'groupName' : 'unknown') ?? -1;
-  const cellsBefore = assignCellsBeforeName(
-    tokens.slice(0, nameSpan.startIndex),
-    roles?.slice(0, nameColumnIndex) ?? [],
-  );
-  const after = assignCellsAfterName(tokens.slice(nameSpan.endIndex), roles?.slice(nameColumnIndex + 1) ?? null);
+  const cellsBefore = assignCellsBeforeName(tokens.slice(0, nameSpan.startIndex), rolesBefore ?? []);
+  const after = assignCellsAfterName(tokens.slice(nameSpan.endIndex), rolesAfter ?? null);
   const cells: Cell[] = [...cellsBefore, { role: 'groupName', text: name }, ...after.cells];
   return { cells: assignFlagColumn(cells, columns ?? []), warnings: after.warnings };
 }

@@ -3,7 +3,9 @@ import { buildWholePattern, compactText, splitWords } from './text';
 import type { Column, ColumnRole, Line } from './types';
 import { isGroupName, parseOrder } from './values';
 import { COLUMN_WORDS } from './vocabulary/columns';
+import { DIVISION_PATTERN } from './vocabulary/headings';
 
+const MAX_HEADER_LENGTH = 400;
 const MAX_TITLE_LENGTH = 40;
 const MAX_SPACED_TITLE_LENGTH = 6;
 const ROLE_PATTERNS = COLUMN_WORDS.map(([role, pattern]) => ({ role, pattern: buildWholePattern(pattern) }));
@@ -45,8 +47,10 @@ function splitTitles(text: string): string[] {
 
 /** Returns the columns that `line` names, or null if it is not a header. */
 export function parseHeader(line: Pick<Line, 'text' | 'cells'>): Column[] | null {
+  if (line.text.length > MAX_HEADER_LENGTH) return null;
   const titles = line.cells ?? splitTitles(line.text);
-  if (parseOrder(titles[0] ?? '') !== null) return null;
+  const isDivision = DIVISION_PATTERN.test(compactText(line.text).replace(/^\P{L}|\P{L}$/gu, ''));
+  if (isDivision || parseOrder(titles[0] ?? '') !== null) return null;
 
   const columns = titles.map((title): Column => ({ title, role: findColumnRole(title) ?? 'unknown' }));
   const knownColumns = columns.filter(({ role }) => role !== 'unknown');

@@ -23,6 +23,7 @@ export interface Heading {
 }
 
 const MAX_HEADING_LENGTH = 200;
+const NON_HEADING_PATTERN = /^\d+$|^※|。|[金銀銅]賞|(?:大会|コンクール)(?:へ|出場(?!団体|校)|推薦|代表(?!選考))/;
 const NUMBER = '\\s?[0-9０-９元]{1,4}\\s?';
 const WEEKDAY = '(?:\\s?[(（][日月火水木金土][^()（）]{0,4}[)）])?';
 const DATE_PATTERN = new RegExp(
@@ -55,7 +56,11 @@ function isDivisionWord(word: string): boolean {
 export function isFiller(text: string): boolean {
   const compactedText = compactText(text);
   if (!/[\p{L}\p{N}]/u.test(compactedText) || PAGE_NUMBER_PATTERN.test(compactedText)) return true;
-  return BREAK_PATTERN.test(compactedText.replace(/\d+分間?|[^\p{L}]/gu, '')) && !splitWords(text).some(isGroupName);
+  return (
+    BREAK_PATTERN.test(compactedText.replace(/\d+分間?|[^\p{L}]/gu, '')) &&
+    !/[金銀銅]賞|辞退|棄権/.test(text) &&
+    !splitWords(text).some(isGroupName)
+  );
 }
 
 function closeSpacedLetters(text: string): string {
@@ -90,7 +95,7 @@ function parseHeadingWords(text: string): Heading | null {
 
 /** Reads a line of title, date, venue, organizer, division and block in any combination. Returns null for any other. */
 export function parseHeading(lineText: string): Heading | null {
-  if (lineText.length > MAX_HEADING_LENGTH || /^\d+$|。|^※/.test(compactText(lineText))) return null;
+  if (lineText.length > MAX_HEADING_LENGTH || NON_HEADING_PATTERN.test(compactText(lineText))) return null;
   let text = lineText;
 
   function takeMatch(pattern: RegExp): string | undefined {
@@ -108,7 +113,9 @@ export function parseHeading(lineText: string): Heading | null {
   const blockLabel = takeMatch(BLOCK_PATTERN);
 
   const heading = parseHeadingWords(text);
-  if (heading === null) return null;
+  // A numbered line is a row, whatever words it holds, unless it is an item such as "1 日時" or "2 中学校の部".
+  const isRow = /^[0-9０-９]{1,3}[\s.．]/.test(lineText) && (dateText ?? venue ?? heading?.division) === undefined;
+  if (heading === null || (isRow && !/主\s*催/.test(lineText))) return null;
   return {
     ...heading,
     blockLabel,

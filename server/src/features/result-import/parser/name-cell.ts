@@ -5,10 +5,12 @@ import type { Cell } from './types';
 import { parsePrefecture } from './values';
 import { MARKS } from './vocabulary/outcomes';
 
+const CONDUCTOR_OR_READING_PATTERN = /^指揮|^[\p{Script=Hiragana}ー\s]+$/u;
 const EDGE_MARKS_PATTERN = new RegExp(`^[${MARKS}]{1,3}|[${MARKS}]{1,3}$`, 'g');
 
 /** Reads the content of brackets such as （打八、長野）. Returns null if it is part of the name, as （後期課程） is. */
 function parseAttributes(text: string): Cell[] | null {
+  if (CONDUCTOR_OR_READING_PATTERN.test(text)) return [];
   const cells: Cell[] = [];
   for (const word of splitWords(text.replace(/[、,，・/／=＝]/g, ' '))) {
     const kind = classifyWord(word);

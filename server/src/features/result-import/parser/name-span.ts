@@ -22,8 +22,17 @@ export function isNamePart(previousToken: Token | undefined, token: Token | unde
   return !token.startsCell || (LATIN_WORD_PATTERN.test(previousWord) && LATIN_WORD_PATTERN.test(word));
 }
 
+/** Each is true if the header has no other column for words on that side of the name. */
+interface NameSpanOptions {
+  takesWordsBefore: boolean;
+  takesWordsAfter: boolean;
+}
+
 /** Returns the range of the tokens that make up the group's name, or null if no token can be a name. */
-export function findNameSpan(tokens: Token[]): { startIndex: number; endIndex: number } | null {
+export function findNameSpan(
+  tokens: Token[],
+  { takesWordsBefore, takesWordsAfter }: NameSpanOptions,
+): { startIndex: number; endIndex: number } | null {
   // A school can be called after its prefecture or area: 山口, 中央.
   const index = ['name', 'text', 'area', 'prefecture']
     .map((kind) => tokens.findIndex((token) => token.kind === kind))
@@ -34,5 +43,9 @@ export function findNameSpan(tokens: Token[]): { startIndex: number; endIndex: n
   let endIndex = index + 1;
   while (isNamePart(tokens[startIndex - 1], tokens[startIndex])) startIndex -= 1;
   while (isNamePart(tokens[endIndex - 1], tokens[endIndex])) endIndex += 1;
+  while (takesWordsBefore && tokens[startIndex - 1]?.kind === 'text') startIndex -= 1;
+  const isComplete =
+    tokens[endIndex - 1]?.kind === 'name' && COMPLETE_NAME_PATTERN.test(tokens[endIndex - 1]?.text ?? '');
+  while (takesWordsAfter && !isComplete && tokens[endIndex]?.kind === 'text') endIndex += 1;
   return { startIndex, endIndex };
 }

@@ -12,6 +12,7 @@ import { fillDittoCells } from './repeated-cells';
 import { finishRows } from './row-checks';
 import { createSheetState } from './sheet-state';
 import { stackSideBySideTables } from './side-by-side';
+import { joinTwoLineHeaders } from './two-line-headers';
 import type { Line, ParsedRow } from './types';
 import { joinWrappedLines } from './wrapped-lines';
 
@@ -48,7 +49,7 @@ export function parseResultSheet(text: string, today: string): ParsedSheet | nul
   const { legend, lines: linesWithoutLegend } = extractLegend(
     fillDittoCells(allLines.filter((line) => !isTooLong(line))),
   );
-  const lines = joinWrappedLines(stackSideBySideTables(linesWithoutLegend));
+  const lines = joinWrappedLines(stackSideBySideTables(joinTwoLineHeaders(linesWithoutLegend)));
 
   const state = createSheetState(legend, today);
   for (const line of lines) {

@@ -4,7 +4,7 @@ import type { SheetLineError } from '@wind-band/contract/result-import';
 import { assignCellsByContent } from './cells-by-content';
 import { assignCellsByHeader } from './cells-by-header';
 import { buildEntry } from './entry';
-import { parseHeader } from './header';
+import { findColumnRole, parseHeader } from './header';
 import { isFiller, parseHeading } from './heading';
 import { splitLeadingLabel, splitListItems, splitParagraph, splitRows } from './lists';
 import { hasMainAward, parseOutcomeHeading, parseOutcomeWords } from './outcome';
@@ -23,6 +23,10 @@ function isTooLong({ role, text }: Cell): boolean {
   if (role === 'groupName') return text.length > MAX_GROUP_NAME_LENGTH;
   const isLabel = ['outcome', 'division', 'block', 'instrumentation'].includes(role);
   return text.length > (isLabel ? MAX_LABEL_LENGTH : MAX_PIECE_TEXT_LENGTH);
+}
+
+function hasAwardWord(text: string): boolean {
+  return splitWords(text).some((word) => hasMainAward(parseOutcomeWords(word) ?? []));
 }
 
 /** Adds the rows of one line, or none of them if one is not credible. */
@@ -48,6 +52,14 @@ function addRows(state: SheetState, line: Line, rows: (RowCells | null)[]): Erro
   return null;
 }
 
+/** In a table sorted by award, the award comes before the name and its cell is merged across the rows that share it. */
+function addTableRow(state: SheetState, line: Line, row: RowCells): ErrorCode | null {
+  const firstCell = row.cells.find(({ role }) => ['outcome', 'groupName', 'order', 'serial'].includes(role));
+  const words = firstCell?.role === 'outcome' ? parseOutcomeHeading(firstCell.text) : null;
+  if (words !== null) applyOutcomeHeading(state, { line, words, isRowAward: true });
+  return addRows(state, line, [row]);
+}
+
 /** A list can name its bands by their numbers alone: 代表 3番、7番. */
 function assignListCells(tokens: Token[], state: SheetState): (RowCells | null)[] {
   if (!tokens.every((token) => token.kind === 'number')) return [assignCellsByContent(tokens, state.columns)];
@@ -55,9 +67,8 @@ function assignListCells(tokens: Token[], state: SheetState): (RowCells | null)[
 }
 
 function readRows(state: SheetState, line: Line, text: string): ErrorCode | null {
-  const hasOwnAward = splitWords(text).some((word) => hasMainAward(parseOutcomeWords(word) ?? []));
   const rows =
-    state.outcomeHeading === null || hasOwnAward
+    state.outcomeHeading === null || hasAwardWord(text)
       ? splitRows(text).map((tokens) => assignCellsByContent(tokens, state.columns))
       : splitListItems(text).flatMap((tokens) => assignListCells(tokens, state));
   return addRows(state, line, rows);
@@ -70,14 +81,14 @@ function readLabelledText(state: SheetState, line: Line, label: string, rest: st
     return readSegment(state, line, rest);
   }
   if (BLANK_CELL_PATTERN.test(compactText(rest))) return null;
-  const isRowAward = line.text.startsWith(label) && splitListItems(rest).length === 1;
+  const isRowAward = !/[【〈《▽◆:：=＝、]/.test(line.text) && splitListItems(rest).length === 1;
   applyOutcomeHeading(state, { line, words, isRowAward });
   return readRows(state, line, rest);
 }
 
 function readSegment(state: SheetState, line: Line, text: string): ErrorCode | null {
-  if (isFiller(text)) return null;
-  const words = splitWords(text);
+  if (isFiller(text) || findColumnRole(text) === 'groupName') return null;
+  const [firstWord = ''] = splitWords(text);
 
   const outcomeWords = parseOutcomeHeading(text);
   if (outcomeWords !== null) {
@@ -89,7 +100,7 @@ function readSegment(state: SheetState, line: Line, text: string): ErrorCode | n
     return null;
   }
 
-  const hasAward = words.some((word) => hasMainAward(parseOutcomeWords(word) ?? []));
+  const hasAward = hasAwardWord(text);
   const heading = hasAward ? null : parseHeading(text);
   if (heading !== null) {
     applyHeading(state, heading, text);
@@ -99,7 +110,7 @@ function readSegment(state: SheetState, line: Line, text: string): ErrorCode | n
   const labelledText = splitLeadingLabel(text);
   if (labelledText !== null) return readLabelledText(state, line, labelledText.label, labelledText.rest);
 
-  const isRow = hasAward || parseOrder(words[0] ?? '') !== null;
+  const isRow = hasAward || parseOrder(firstWord) !== null || (isGroupName(firstWord) && !/[はがを。]/.test(firstWord));
   const isListEnd = state.outcomeHeading !== null && /^[^※*]*[^\p{sc=Hira}]。$/u.test(text) && !/[はがを]/.test(text);
   if (!isRow && !isListEnd && NOTE_PATTERN.test(compactText(text))) {
     return RESULT_NOTE_PATTERN.test(compactText(text)) ? 'UNREADABLE_LINE' : null;
@@ -120,7 +131,7 @@ export function readLine(state: SheetState, line: Line): ErrorCode | null {
   const isNumbered = row?.cells.some(
     ({ role, text }) => ['order', 'serial'].includes(role) && parseOrder(text) !== null,
   );
-  if (row !== null && (isNumbered || parseHeading(line.text) === null)) return addRows(state, line, [row]);
+  if (row !== null && (isNumbered || parseHeading(line.text) === null)) return addTableRow(state, line, row);
 
   const errorCodes = splitParagraph(line.text).map((segment) => readSegment(state, line, segment));
   return errorCodes.find((code) => code !== null) ?? null;

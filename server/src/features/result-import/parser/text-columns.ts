@@ -43,7 +43,7 @@ function distributeTexts(cellTexts: string[], roles: ColumnRole[]): Cell[] {
   const pieceIndex = Math.max(0, roles.findIndex(isPieceRole));
   const cells: Cell[] = roles.slice(0, pieceIndex).map((role) => ({
     role,
-    text: texts.splice(0, isSpacedPersonName(texts) ? 2 : 1).join(' '),
+    text: texts.splice(0, texts.length > roles.length && isSpacedPersonName(texts) ? 2 : 1).join(' '),
   }));
 
   const openRoles = roles.slice(pieceIndex);
@@ -67,6 +67,9 @@ export function assignTextColumns(tokens: Token[], headerRoles: ColumnRole[] | n
   if (texts.length === 0) return { cells: [], warnings: [] };
 
   const roles = headerRoles?.filter((role) => TEXT_ROLES.includes(role)) ?? guessRoles(texts);
-  const isCertain = headerRoles !== null && (roles.length <= 1 || roles.length === texts.length);
+  const isCertain =
+    headerRoles === null
+      ? texts.every((text) => splitPieceCell(text).composer !== undefined)
+      : roles.length <= 1 || roles.length === texts.length;
   return { cells: distributeTexts(texts, roles), warnings: isCertain ? [] : ['GUESSED_COLUMNS'] };
 }

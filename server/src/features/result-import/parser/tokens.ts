@@ -41,6 +41,9 @@ const ATTACHED_ORDER_PATTERN =
   /^([①-⑳㉑-㉟]|[0-9０-９]{1,3}(?:[.．)）]|番)|[(（][0-9０-９]{1,3}[)）]|[0-9０-９]{1,3}(?=\S{0,8}[都道府県市区町村]立))(?=[^\s0-9０-９])/;
 const ATTACHED_AWARD_PATTERN =
   /(?<=学校|高校|楽団)(?=[金銀銅]賞?(?:\s|$|[・(（]|代表))|(?:[…‥]{1,20}|[・.]{3,40}|[:：→])(?=\s?(?:[金銀銅]|優[秀良]))/g;
+const SPACED_ENSEMBLE_PATTERN = /(?<=[\p{sc=Kana}ー管器打弦合成])\s([2-9２-９二三四五六七八九])\s?重奏/gu;
+/** Spaces that no round bracket encloses. */
+const GAP_PATTERN = /(?<![(（][^()（）]{0,40})\s+/g;
 
 export function classifyWord(word: string): TokenKind {
   const compactedWord = compactText(word);
@@ -57,18 +60,23 @@ export function closeSpacedLetters(text: string): string {
   );
 }
 
+/** Puts a space after the number in 1.青葉中学校 or ①青葉中学校. */
+export function detachOrder(text: string): string {
+  return text.replace(ATTACHED_ORDER_PATTERN, '$1 ');
+}
+
 /** Splits a line into its words and finds what each one is. */
 export function splitTokens(lineText: string): Token[] {
-  const text = closeSpacedLetters(lineText)
-    .replace(ATTACHED_ORDER_PATTERN, '$1 ')
+  const text = detachOrder(closeSpacedLetters(lineText))
     .replace(ATTACHED_AWARD_PATTERN, ' ')
+    .replace(SPACED_ENSEMBLE_PATTERN, '$1重奏')
     .trim();
-  const gaps = text.match(/\s+/g) ?? [];
+  const gaps = text.match(GAP_PATTERN) ?? [];
   const hasWideGaps = gaps.filter((gap) => gap.length > 1).length > 1;
   const isCellGap = (gap: string): boolean =>
     gap.length > 1 || (!hasWideGaps && (gap === gaps[0] || gap === gaps.at(-1)));
 
-  return text.split(/\s+/).map((word, index) => {
+  return text.split(GAP_PATTERN).map((word, index) => {
     const gap = gaps[index - 1];
     return { text: word, kind: classifyWord(word), startsCell: gap === undefined || isCellGap(gap) };
   });

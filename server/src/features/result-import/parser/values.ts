@@ -15,9 +15,9 @@ const MARKS_PATTERN = new RegExp(`[${MARKS}]`, 'g');
 const MAX_DAYS_AHEAD = 120;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Reads 12, １２, ⑫, No.12, 12番 and (12). */
+/** Reads 12, １２, ⑫, No.12, 12番, (12) and A-12. */
 export function parseOrder(text: string): number | null {
-  const digits = /^(?:no\.?|\()?(\d{1,4})(?:番|\.0*|[):])?$/i.exec(compactText(text))?.[1];
+  const digits = /^(?:no\.?|\(|[A-Z小中高大職般]{1,2}-)?(\d{1,4})(?:番|\.0*|[):])?$/i.exec(compactText(text))?.[1];
   return Number(digits) || null;
 }
 

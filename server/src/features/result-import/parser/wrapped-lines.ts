@@ -3,6 +3,7 @@ import { isFiller, parseHeading } from './heading';
 import { splitLeadingLabel } from './lists';
 import { parseOutcomeHeading, parseOutcomeWords } from './outcome';
 import { CELL_GAP, compactText, splitWords } from './text';
+import { detachOrder } from './tokens';
 import type { Line } from './types';
 import { isGroupName, parseOrder } from './values';
 import { NOTE_PATTERN } from './vocabulary/headings';
@@ -11,7 +12,7 @@ const MAX_LINES_PER_ROW = 12;
 const MAX_LINES_PER_PARAGRAPH = 100;
 
 function findLeadingOrder(line: Line | undefined): number | null {
-  return parseOrder(splitWords(line?.text ?? '')[0] ?? '');
+  return parseOrder(splitWords(detachOrder(line?.text ?? ''))[0] ?? '');
 }
 
 function isOutcome(text: string): boolean {

@@ -42,4 +42,4 @@ export const NOTE_PATTERN =
 
 /** A remark about a particular band's outcome, which the editor must read: ※5番は辞退. */
 export const RESULT_NOTE_PATTERN =
-  /(?:学校|高校|楽団|[中高]|\d番)[はがをにも、].{0,40}(?:賞|代表|推薦|辞退|棄権|失格|欠場)/;
+  /(?:学校|高校|楽団|[中高]|\d番)[はがをにも、].{0,40}(?:賞|代表|推薦|辞退|棄権|失格|欠場)|(?:賞|代表|推薦)(?:団体|校)?(?:は|には|:)(?![次下以])/;
