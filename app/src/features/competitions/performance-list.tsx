@@ -12,7 +12,7 @@ import { EmptyState } from '../../ui/states';
 import { useFollowedGroupIds } from '../favorites/hooks';
 import { CompetitionHeader } from './competition-header';
 import { CompetitionSource } from './competition-source';
-import { PerformanceRow } from './performance-row';
+import { PublishedPerformanceRow } from './performance-row';
 
 /** Puts a title, as a string, before the first row of each block. */
 function insertBlockTitles(performances: Performance[], defaultTitle: string): (Performance | string)[] {
@@ -61,7 +61,8 @@ export function PerformanceList({ competition, onRefresh }: PerformanceListProps
           typeof item === 'string' ? (
             <SectionHeader title={item} />
           ) : (
-            <PerformanceRow
+            <PublishedPerformanceRow
+              year={competition.year}
               performance={item}
               caption={formatPrefectures(item)}
               isFollowed={isFollowed(item)}

@@ -5,43 +5,73 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { OutcomeBadges } from './outcome-badges';
-import { PieceLines } from './piece-lines';
+import { PieceLines, usePieceLines } from './piece-lines';
+import { ResultRow } from './result-row';
 
-interface PerformanceRowProps {
+const ORDER_WIDTH = 22;
+const PIECE_INDENT = ORDER_WIDTH + SPACING.sm;
+
+interface PerformanceSummaryProps {
   performance: PerformanceFields;
   /** A line under the group's name, such as its prefecture. */
   caption?: string;
   isFollowed?: boolean;
-  onPress?: () => void;
 }
 
-export function PerformanceRow({ performance, caption, isFollowed = false, onPress }: PerformanceRowProps): ReactNode {
+function PerformanceSummary({ performance, caption, isFollowed = false }: PerformanceSummaryProps): ReactNode {
   const { t } = useTranslation('competitions');
   return (
-    <RowContainer background={isFollowed ? 'accentSurface' : 'surface'} onPress={onPress}>
-      <Row testID="performance-row" gap="sm" align="flex-start">
-        <Column align="center" style={{ minWidth: 22 }}>
-          <Text variant="subtitle" color="textSecondary">
-            {performance.order ?? '–'}
-          </Text>
-          {isFollowed && (
-            <Column role="img" aria-label={t('followed')}>
-              <Icon name="star" color="accent" size={14} />
-            </Column>
-          )}
-        </Column>
-        <Column flex={1} gap="xs">
-          <Row gap="sm" align="flex-start">
-            <Column flex={1}>
-              <Text variant="strong">{performance.groupName}</Text>
-              {caption ? <Text variant="caption">{caption}</Text> : null}
-            </Column>
-            <OutcomeBadges outcome={performance} />
-          </Row>
-          <PieceLines performance={performance} />
-        </Column>
-      </Row>
+    <Row testID="performance-row" gap="sm" align="flex-start">
+      <Column align="center" style={{ minWidth: ORDER_WIDTH }}>
+        <Text variant="subtitle" color="textSecondary">
+          {performance.order ?? '–'}
+        </Text>
+        {isFollowed && (
+          <Column role="img" aria-label={t('followed')}>
+            <Icon name="star" color="accent" size={14} />
+          </Column>
+        )}
+      </Column>
+      <Column flex={1}>
+        <Text variant="strong">{performance.groupName}</Text>
+        {caption ? <Text variant="caption">{caption}</Text> : null}
+      </Column>
+      <OutcomeBadges outcome={performance} />
+    </Row>
+  );
+}
+
+/** A row of a form or a review, whose pieces are plain text. */
+export function PerformanceRow({ onPress, ...summary }: PerformanceSummaryProps & { onPress?: () => void }): ReactNode {
+  return (
+    <RowContainer onPress={onPress}>
+      <PerformanceSummary {...summary} />
+      <Column gap="xs" style={{ marginLeft: PIECE_INDENT }}>
+        <PieceLines performance={summary.performance} />
+      </Column>
     </RowContainer>
+  );
+}
+
+interface PublishedPerformanceRowProps extends PerformanceSummaryProps {
+  /** The competition's school year, which identifies the required piece. */
+  year: number;
+  onPress: () => void;
+}
+
+/** A row of a published competition, whose pieces are links. */
+export function PublishedPerformanceRow({ year, onPress, ...summary }: PublishedPerformanceRowProps): ReactNode {
+  const pieceLines = usePieceLines(summary.performance, year);
+  return (
+    <ResultRow
+      pieceLines={pieceLines}
+      pieceIndent={PIECE_INDENT}
+      background={summary.isFollowed ? 'accentSurface' : 'surface'}
+      onPress={onPress}
+    >
+      <PerformanceSummary {...summary} />
+    </ResultRow>
   );
 }

@@ -39,7 +39,7 @@ function listGroupEntries(database: Database, { keys, prefectures }: DirectoryFi
       ),
     ])
     .where('bandGroup.id', '=', sql<string>`any(array(${groupIds}))`)
-    .where('bandGroup.prefecture', '=', sql<Prefecture>`any(${prefectures})`)
+    .where(sql<boolean>`(band_group.prefecture = any(${prefectures}) or type = 'university')`)
     .orderBy('bandGroup.name')
     .execute();
 }

@@ -29,8 +29,6 @@ export async function writeArchiveRevision(
   const competitionId = stored?.id ?? randomUUID();
   const revision = (stored?.revision ?? 0) + 1;
   const groupIds = rows.flatMap((row) => row.groupIds);
-  // The time of the import would list the competition under today, and first in the editor console.
-  const heldAt = getTokyoDayStart(fields.date);
 
   await ensureSchoolGroups(transaction, groupIds);
   await upsertCompetition(transaction, {
@@ -45,8 +43,9 @@ export async function writeArchiveRevision(
     revision,
     performanceCount: rows.length,
     isAwaitingResults: false,
-    publishedAt: heldAt,
-    updatedAt: heldAt,
+    // The time of the import would list the competition under today, and first in the editor console.
+    publishedAt: null,
+    updatedAt: getTokyoDayStart(fields.date),
   });
   await replacePerformances(transaction, competitionId, rows);
   await insertRevision(transaction, { ...changes, competitionId, revision, status: 'published', editorId: null });

@@ -70,7 +70,7 @@ function completeSegment(segment: Segment, preceding: Segment[], following: Segm
   const name = segment.stem + expandKindWord(ending);
   const siblingName = previous.stem + name;
   const affiliateName = previous.stem + previous.ending + name;
-  if (segment.stem === '') return [siblingName, affiliateName, `${previous.stem}${previous.ending}付属${name}`];
+  if (segment.stem === '') return [affiliateName, siblingName, `${previous.stem}${previous.ending}付属${name}`];
   if (AFFILIATE_PATTERN.test(segment.stem)) return [siblingName, affiliateName];
 
   const ownNames = [...new Set([name, segment.stem + ending])];

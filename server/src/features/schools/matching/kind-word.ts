@@ -14,9 +14,9 @@ const KIND_WORD_PATTERN = new RegExp(KIND_WORD_SOURCE, 'g');
 const ALUMNI_PATTERN = new RegExp(buildAlternation(ALUMNI_WORDS));
 const COURSE_PATTERN = new RegExp(`${buildAlternation(COURSE_WORDS)}{1,2}$`);
 
-/** A club's name can end with a nickname or a team letter: 吹奏楽部ujb, bちーむ. */
+/** A club's name can include a nickname or be a team letter: 吹奏楽部ujb, bちーむ. */
 const CLUB_PATTERN = new RegExp(
-  `(?:${buildAlternation(ASSOCIATION_WORDS)}{0,2}${buildAlternation(CLUB_WORDS)}部?[a-zぁ-ゖー]*|^[a-z](?:ちーむ|組)?)$`,
+  `(?:${buildAlternation(ASSOCIATION_WORDS)}{0,3}[ぁ-ゖー]*${buildAlternation(CLUB_WORDS)}部?[a-zぁ-ゖー]*|^[a-z](?:ちーむ|組)?)$`,
 );
 
 /** Removes the words that say nothing about which school is meant, where a name has no kind word. */

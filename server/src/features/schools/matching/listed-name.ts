@@ -41,7 +41,7 @@ function listSpellings({ founder, properName }: FounderSplit): string[] {
   if (founder.authority === '') spellings.push(founder.prefecture + founder.municipality + properName);
 
   // Where a name repeats its owner's, as in 江戸川学園江戸川取手, either occurrence can be left out.
-  const repetition = /^(.{2,})(.*(?:学園|大学|付属))\1(.*)$/.exec(properName);
+  const repetition = /^(.{2,})(.*(?:学園|大学|付属)|(?<=学園))\1(.*)$/.exec(properName);
   if (repetition !== null) {
     const [, ownerName = '', ownerSuffix = '', remainder = ''] = repetition;
     spellings.push(ownerName + remainder, ownerName + ownerSuffix + remainder);

@@ -1,6 +1,7 @@
 import { splitPublicFounder } from './founder';
 import { splitJointName, type JointMember } from './joint-name';
-import { normalizeName } from './name-text';
+import { splitAtKindWord } from './kind-word';
+import { normalizeName, SEPARATOR } from './name-text';
 import { parsePrintedName, type PrintedName } from './printed-name';
 import { resolveSchool, type DirectoryIndex, type SchoolResolution } from './resolve-school';
 import type { DirectoryEntry, NameQuery } from './types';
@@ -77,17 +78,25 @@ function resolveMembers(members: Member[], query: NameQuery, index: DirectoryInd
   };
 }
 
+/** 遠軽・南中学校 fits 遠軽町立南中学校 only if its separator is ignored, and can equally be two schools. */
+function ignoresSeparator(query: ParsedQuery, entry: DirectoryEntry): boolean {
+  const hasSeparator = (name: string): boolean => normalizeName(name).includes(SEPARATOR);
+  const hasKindWord = splitAtKindWord(entry.name) !== null;
+  return hasKindWord && hasSeparator(query.name) && ![entry.name, ...entry.aliases].some(hasSeparator);
+}
+
 /** Reads a name as one school or group and, if none fits, as a joint band. */
 export function resolveName(query: ParsedQuery, index: DirectoryIndex): NameResolution {
   const whole = resolveSchool(query.wholeName, query, index);
-  if (whole.fittingEntries.length > 0) return { ...whole, matches: whole.match === null ? [] : [whole.match] };
+  if (whole.match !== null && !ignoresSeparator(query, whole.match)) return { ...whole, matches: [whole.match] };
 
   const joints = query.memberLists.map((members) => resolveMembers(members, query, index));
-  return (
-    joints.find(({ matches }) => matches.length > 0) ?? {
-      matches: [],
-      fittingEntries: joints.flatMap(({ fittingEntries }) => fittingEntries),
-      candidates: [...joints, whole].flatMap(({ candidates }) => candidates),
-    }
-  );
+  const matchedJoint = joints.find(({ matches }) => matches.length > 0);
+  if (matchedJoint !== undefined && whole.fittingEntries.length === 0) return matchedJoint;
+
+  return {
+    matches: [],
+    fittingEntries: [whole, ...joints].flatMap(({ fittingEntries }) => fittingEntries),
+    candidates: [...whole.fittingEntries, ...[...joints, whole].flatMap(({ candidates }) => candidates)],
+  };
 }

@@ -49,17 +49,22 @@ function compareScoredEntries(left: ScoredEntry, right: ScoredEntry): number {
   );
 }
 
-function scoreEntries(
+function scoreEntry(
   printed: PrintedName,
   { prefectures, groupType }: NameQuery,
-  index: DirectoryIndex,
-): ScoredEntry[] {
+  { entry, listedNames }: IndexedEntry,
+): number {
+  const isInArea = prefectures.length === 0 || prefectures.includes(entry.prefecture);
+  // A university's band can enter where one of its campuses is, but the list gives only the head office.
+  if (!isInArea && entry.type !== 'university') return FIT.none;
+
+  const fit = Math.max(...listedNames.map((listed) => calculateFit({ printed, groupType, listed, entry })));
+  return isInArea ? fit : Math.min(fit, FIT.conflicting);
+}
+
+function scoreEntries(printed: PrintedName, query: NameQuery, index: DirectoryIndex): ScoredEntry[] {
   return [...new Set(listLookupKeys(printed).flatMap((key) => index.get(key) ?? []))]
-    .filter(({ entry }) => prefectures.length === 0 || prefectures.includes(entry.prefecture))
-    .map(({ entry, listedNames }) => ({
-      entry,
-      fit: Math.max(...listedNames.map((listed) => calculateFit({ printed, groupType, listed, entry }))),
-    }))
+    .map((indexedEntry) => ({ entry: indexedEntry.entry, fit: scoreEntry(printed, query, indexedEntry) }))
     .filter(({ fit }) => fit > FIT.none)
     .sort(compareScoredEntries);
 }

@@ -43,6 +43,7 @@ export const COURSE_WORDS = [
 // prettier-ignore
 export const ASSOCIATION_WORDS = [
   '応援団', '応援部', '応援指導部', '文化会', '学友会', '体育会', '文化総部', '文化部', '学術文化局', '文化団体連合会',
+  '文化連盟', '音楽研究会', '学生会',
 ];
 
 // prettier-ignore
@@ -53,7 +54,7 @@ export const CLUB_WORDS = [
 ];
 
 /** A name with one of these words belongs to a band of adults, even if it starts with a school's name. */
-export const ALUMNI_WORDS = ['ob', 'og', 'pta', 'alumni', '卒業', '同窓', '保護者', '職員'];
+export const ALUMNI_WORDS = ['ob', 'og', 'pta', 'alumni', 'まま', '卒業', '同窓', '保護者', '職員'];
 
 /** Applied in order to both sides of a comparison, so that a name and its abbreviation become equal. */
 export const ABBREVIATIONS: [pattern: RegExp, replacement: string][] = [
@@ -74,6 +75,7 @@ export const ABBREVIATIONS: [pattern: RegExp, replacement: string][] = [
 /** Shortens the university in an abbreviated name to its initials: 愛知工大 to 愛工大, 近畿大 to 近大. */
 export const UNIVERSITY_INITIALS: [pattern: RegExp, replacement: string][] = [
   [/日本大/, '日大'],
+  [/(?=商科|音楽|国立|教育|経済|体育|芸術)(.).大/, '$1大'],
   [/^([一-鿿])[一-鿿]{1,2}?([商工農産女]?)大/, '$1$2大'],
   [/^([一-鿿])[一-鿿]{1,2}(?=教育|学芸|経済|体育|音楽|芸術|理科|学院)(.).大/, '$1$2大'],
 ];

@@ -1,0 +1,117 @@
+import { createGroup } from '../../../../../test/factories/groups';
+import { createSchools } from '../../../../../test/factories/schools';
+import { createEditor } from '../../../../../test/factories/users';
+import { setUpTestServer } from '../../../../../test/server/test-server';
+import { listAliases } from '../../groups/alias-queries';
+import { matchGroupNames } from '../name-matcher';
+
+const server = setUpTestServer();
+
+function listGroups() {
+  return server.database.selectFrom('bandGroup').selectAll().orderBy('schoolCode').execute();
+}
+
+test('creates groups for open schools above elementary level only', async () => {
+  await createSchools(server, [
+    { name: '桜川市立東中学校' },
+    { name: '埼玉県立汐見中等教育学校' },
+    { name: '霧森工業高等専門学校' },
+    { name: '桜川市立北中学校', isClosed: true },
+    { name: '桜川市立東小学校' },
+    { name: '桜川市立東幼稚園' },
+  ]);
+
+  expect(await listGroups()).toMatchObject([
+    { name: '桜川市立東中学校', type: 'junior_high', municipality: '桜川市' },
+    { name: '埼玉県立汐見中等教育学校', type: 'high' },
+    { name: '霧森工業高等専門学校', type: 'university' },
+  ]);
+});
+
+test('a rerun changes nothing', async () => {
+  await createSchools(server, [{ name: '桜川市立東中学校' }]);
+  const expectedGroups = await listGroups();
+
+  await createSchools(server, [{ name: '桜川市立東中学校' }]);
+
+  expect(await listGroups()).toEqual(expectedGroups);
+});
+
+test('a new name replaces the old one, which becomes an alias', async () => {
+  await createSchools(server, [{ name: '埼玉県立桜川高等学校' }]);
+  const [{ id }] = await listGroups();
+
+  await createSchools(server, [{ name: '埼玉県立青嶺高等学校' }]);
+
+  expect(await server.client.groups.search({ text: '青嶺' })).toMatchObject({
+    items: [{ id, name: '埼玉県立青嶺高等学校' }],
+  });
+  expect(await listAliases(server.database, id)).toEqual(['埼玉県立桜川高等学校']);
+});
+
+test('a renamed school without a group still matches its old name', async () => {
+  await createSchools(server, [{ name: '桜川市立東小学校' }]);
+  await createSchools(server, [{ name: '桜川市立青嶺小学校' }]);
+
+  const matches = await matchGroupNames(server.database, [{ name: '桜川市立東小', prefectures: [], groupType: null }]);
+
+  expect(matches).toMatchObject([{ targets: [{ name: '桜川市立青嶺小学校' }] }]);
+});
+
+test('a school that gets a new code keeps its group', async () => {
+  const name = '桜川市立東中学校';
+  await createSchools(server, [{ name }]);
+  const [{ id }] = await listGroups();
+
+  await createSchools(server, [
+    { name, isClosed: true, successorCode: 'C100000000009' },
+    { name, code: 'C100000000009' },
+  ]);
+
+  expect(await listGroups()).toMatchObject([{ id, schoolCode: 'C100000000009' }]);
+});
+
+test.each([
+  ['an abbreviated name', { name: '桜川市立東中' }],
+  ['a common name and its municipality', { name: '東中学校', municipality: '桜川市' }],
+])('links the group that an editor created with %s', async (_description, values) => {
+  const group = await createGroup(server, { prefecture: '埼玉県', type: 'junior_high', ...values });
+
+  await createSchools(server, [{ name: '桜川市立東中学校' }, { name: '若鮎市立東中学校' }]);
+
+  expect(await listGroups()).toMatchObject([
+    { id: group.id, schoolCode: 'C100000000000' },
+    { name: '若鮎市立東中学校' },
+  ]);
+});
+
+test("does not link an editor's group whose name fits two schools", async () => {
+  await createGroup(server, { name: '東中学校', prefecture: '埼玉県', type: 'junior_high' });
+
+  const summary = await createSchools(server, [{ name: '桜川市立東中学校' }, { name: '若鮎市立東中学校' }]);
+
+  expect(summary).toMatchObject({ linkedGroupCount: 0, createdGroupCount: 2 });
+});
+
+test("an editor's rename survives the ministry's rename", async () => {
+  await createSchools(server, [{ name: '埼玉県立桜川高等学校' }]);
+  const [group] = await listGroups();
+  const editor = await createEditor(server);
+  await editor.client.groups.update({ ...group, groupId: group.id, name: '桜川高校ウインズ' });
+
+  await createSchools(server, [{ name: '埼玉県立青嶺高等学校' }]);
+
+  expect(await listGroups()).toMatchObject([{ name: '桜川高校ウインズ' }]);
+});
+
+test("an editor's merge survives a rerun", async () => {
+  const schools = [{ name: '桜川市立東中学校' }, { name: '桜川市立西中学校' }];
+  await createSchools(server, schools);
+  const [group, duplicate] = await listGroups();
+  const editor = await createEditor(server);
+  await editor.client.groups.merge({ groupId: group.id, duplicateGroupId: duplicate.id });
+
+  await createSchools(server, schools);
+
+  expect(await listGroups()).toMatchObject([{ id: group.id, name: '桜川市立東中学校' }]);
+});
