@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { parseCronItems, run, type Runner } from 'graphile-worker';
 import pTimeout from 'p-timeout';
 import type pg from 'pg';
@@ -50,6 +51,8 @@ export async function startWorker(context: ServerContext, pool: pg.Pool): Promis
     async stop() {
       clearInterval(lockCheck);
       await Promise.all(runners.map((runner) => runner.stop()));
+      // A runner does not await the statement that completes its last job, and closing the pool would drop it.
+      while (pool.waitingCount > 0) await setTimeout(10);
     },
   };
 }
