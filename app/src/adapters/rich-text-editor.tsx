@@ -37,7 +37,8 @@ const FORMAT_BRIDGES = [
 ];
 
 // With lang="en", the WebView draws kanji with Chinese glyph shapes. This can go when tentap has a language option.
-const JAPANESE_EDITOR_HTML = editorHtml.replace('<html lang="en">', '<html lang="ja">');
+// tentap 1.0.1 omits the type declaration of editorHtml.
+const JAPANESE_EDITOR_HTML = (editorHtml as string).replace('<html lang="en">', '<html lang="ja">');
 
 function Toolbar({
   editor,

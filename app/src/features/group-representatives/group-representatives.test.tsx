@@ -91,6 +91,7 @@ test("the applicant reads an editor's reason for rejecting", async () => {
   const user = await createUser(server);
   await createApplication(server, { userId: user.id, newGroup: buildGroupInput({ name: '港ブラス' }) });
   const device = await openEditorScreen('Review queue');
+  await chooseOption(/Applications/);
   await pressButton(/港ブラス/);
   await pressButton('Reject');
   await typeText('Reason', '写真が不鮮明です');
@@ -109,6 +110,7 @@ test('an editor approves an unlisted band as the group that is already listed', 
   await createApplication(server, { userId: user.id, newGroup: buildGroupInput({ name: '港ブラス' }) });
   const device = await openEditorScreen('Review queue');
 
+  await chooseOption(/Applications/);
   await pressButton(/港ブラス/);
   await pressButton('Look for it among listed groups');
   await pressButton('港ブラス吹奏楽団');

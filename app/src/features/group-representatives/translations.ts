@@ -74,7 +74,7 @@ export const ja: typeof en = {
   intro: 'プロフィール',
   introHint: '人数、練習日、よく演奏する曲など。どなたでも閲覧できます。',
   review: {
-    unlisted: '未登録の団体です。承認すると団体が作成されます。',
+    unlisted: '未掲載の団体です。承認すると団体が作成されます。',
     assign: '登録済みの団体からさがす',
     assigned: '承認すると、登録済みの「{{group}}」の代表者になります。',
     unassign: '新しい団体として作成する',

@@ -20,7 +20,7 @@ export async function getApplication(database: Database, applicationId: string):
   return application;
 }
 
-async function lockInStatus(
+async function lockApplicationInStatus(
   transaction: Database,
   applicationId: string,
   expectedStatus: ApplicationStatus,
@@ -53,7 +53,7 @@ function buildReview({ user, clock }: UserContext): { reviewerId: string; review
 
 export async function approveApplication(context: UserContext, input: ApprovalInput): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
-    const application = await lockInStatus(transaction, input.applicationId, 'pending');
+    const application = await lockApplicationInStatus(transaction, input.applicationId, 'pending');
     const groupId = await resolveGroupId({ ...context, database: transaction }, application, input.groupId);
     await updateApplication(transaction, application.id, {
       ...buildReview(context),
@@ -69,7 +69,7 @@ export async function approveApplication(context: UserContext, input: ApprovalIn
 
 export async function rejectApplication(context: UserContext, { applicationId, reason }: DecisionInput): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
-    const { userId, group } = await lockInStatus(transaction, applicationId, 'pending');
+    const { userId, group } = await lockApplicationInStatus(transaction, applicationId, 'pending');
     await updateApplication(transaction, applicationId, { ...buildReview(context), status: 'rejected', reason });
     await enqueueUserMail(transaction, userId, buildRejectionMail(group.name, reason));
   });
@@ -77,7 +77,7 @@ export async function rejectApplication(context: UserContext, { applicationId, r
 
 export async function revokeApplication(context: UserContext, { applicationId, reason }: DecisionInput): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
-    const { userId, group } = await lockInStatus(transaction, applicationId, 'approved');
+    const { userId, group } = await lockApplicationInStatus(transaction, applicationId, 'approved');
     await updateApplication(transaction, applicationId, { ...buildReview(context), status: 'revoked', reason });
     await enqueueUserMail(transaction, userId, buildRevocationMail(group.name, reason));
   });
