@@ -67,14 +67,14 @@ export type ConcertFields = typeof ConcertFields.infer;
 export const ConcertSaveInput = ConcertFields.merge({ concertId: Id });
 export type ConcertSaveInput = typeof ConcertSaveInput.infer;
 
-/** What the photographer of a flyer may add. Every field can be empty. */
-export const FlyerFields = type({
+/** A photographed flyer. Its title, date and venue can be empty. */
+export const FlyerInput = type({
+  concertId: Id,
+  flyerMediaId: Id,
   title: Text.to(`string <= ${MAX_CONCERT_TEXT_LENGTH}`),
   date: NullableText.to(CalendarDate.or('null')),
   venue: Text.to(`string <= ${MAX_CONCERT_TEXT_LENGTH}`),
 });
-
-export const FlyerInput = FlyerFields.merge({ concertId: Id, flyerMediaId: Id });
 export type FlyerInput = typeof FlyerInput.infer;
 
 export const ConcertFilters = type({
@@ -108,8 +108,6 @@ export const DuplicateSearchInput = type({
   'groupId?': Id,
 });
 export type DuplicateSearchInput = typeof DuplicateSearchInput.infer;
-
-export const ConcertRejection = type({ reason: RejectionReason });
 
 const ConcertReference = type({ concertId: Id });
 const ConcertPage = type({ items: Concert.array(), nextCursor: 'string | null' });
@@ -170,6 +168,6 @@ export const concertsContract = {
     .output(NoContent),
   reject: oc
     .route({ method: 'POST', path: '/editor/concerts/{concertId}/rejection' })
-    .input(ConcertRejection.merge(ConcertReference))
+    .input(ConcertReference.merge({ reason: RejectionReason }))
     .output(NoContent),
 };

@@ -25,7 +25,8 @@ test('acceptance 6: a date range excludes the concerts outside it', async () => 
   await pressButton(formatDate(`${nextMonth}-20`, 'en'));
   await pressButton('Show concerts');
 
-  const listTitles = () => screen.getAllByText(/^(Before|First day|Last day|After)$/).map((text) => text.props.children);
+  const listTitles = () =>
+    screen.getAllByText(/^(Before|First day|Last day|After)$/).map((text) => text.props.children);
   await waitFor(() => expect(listTitles()).toEqual(['First day', 'Last day']));
 });
 
@@ -42,6 +43,7 @@ test('acceptance 7: with the camera denied, a gallery photo becomes a submitted 
   await pressButton('Done');
   await openTab('myPage');
 
-  expect(await screen.findByRole('button', { name: /春の演奏会/ })).toHaveTextContent(/In review/);
+  expect(await screen.findByText('春の演奏会')).toBeOnTheScreen();
+  expect(screen.getByText('In review')).toBeOnTheScreen();
   expect(await server.database.selectFrom('concert').select('status').execute()).toEqual([{ status: 'submitted' }]);
 });

@@ -90,8 +90,14 @@ describe('an editor', () => {
   }
 
   async function openReview(): Promise<TestDevice> {
-    const { concertId } = await submitFlyer(server, await createUser(server), { date: '2099-03-20' });
-    return renderApp(server, { user: await createEditor(server), linkPath: `concerts/${concertId}/review` });
+    await submitFlyer(server, await createUser(server), { date: '2099-03-20' });
+    const device = await renderApp(server, { user: await createEditor(server) });
+    await openTab('myPage');
+    await pressButton('Editor console');
+    await pressButton('Review queue');
+    await chooseOption(/^Flyers/);
+    await pressButton('Untitled flyer');
+    return device;
   }
 
   test('sees an edit on the detail screen', async () => {
@@ -144,13 +150,10 @@ describe('an editor', () => {
   });
 
   test('is asked before publishing a likely duplicate', async () => {
-    const values = { date: '2099-03-20', venue: '白波ホール' };
-    await createConcert(server, values);
-    const concert = await createConcert(server, { ...values, status: 'submitted' });
-    const device = await renderApp(server, {
-      user: await createEditor(server),
-      linkPath: `concerts/${concert.id}/review`,
-    });
+    await createConcert(server, { date: '2099-03-20', venue: '白波ホール' });
+    const device = await openReview();
+    await typeText('Title', '春の演奏会');
+    await typeText('Venue', '白波ホール');
 
     await pressButton('Publish');
     await waitForToast(device, 'Published');

@@ -25,5 +25,5 @@ export const concertsScreens = {
   EditorConcertList: { component: EditorConcertListScreen },
   ConcertCreation: { component: ConcertCreationScreen },
   ConcertEdit: { component: ConcertEditScreen },
-  ConcertReview: { component: ConcertReviewScreen, linkPath: 'concerts/:concertId/review' },
+  ConcertReview: { component: ConcertReviewScreen },
 } satisfies Partial<ScreenRegistry>;

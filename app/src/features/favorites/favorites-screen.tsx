@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 import type { ScreenProps } from '../../navigation/types';
 import { List } from '../../ui/list';
 import { QueryContent } from '../../ui/query-content';
@@ -13,6 +14,7 @@ export function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>): React
   const { t } = useTranslation('favorites');
   const hasSession = useHasSession();
   const favoritesQuery = useFavorites();
+  useRefetchOnFocus();
   const emptyState = (
     <EmptyState
       icon="star-outline"

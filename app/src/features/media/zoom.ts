@@ -1,12 +1,12 @@
 export const MAX_SCALE = 6;
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
 
 /** A scale around the centre of the viewport, then a translation in points. */
-export interface Zoom {
+interface Zoom {
   scale: number;
   x: number;
   y: number;

@@ -4,7 +4,7 @@ import type { ServerConfig } from '../../context';
 import type { EncodedImage } from './encode-image';
 
 export const IMAGE_VARIANTS = ['full', 'thumbnail'] as const;
-export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
+type ImageVariant = (typeof IMAGE_VARIANTS)[number];
 
 export type MediaConfig = Pick<ServerConfig, 'mediaDirectory'>;
 

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ConcertSubmission } from '@wind-band/contract/concerts';
+import { MAX_REJECTION_REASON_LENGTH } from '@wind-band/contract/review';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -11,6 +12,7 @@ import { SubmitButton } from '../../../ui/form/submit-button';
 import { useFormDraft } from '../../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Notice } from '../../../ui/notice';
+import { ReasonSheet } from '../../../ui/reason-sheet';
 import { Text } from '../../../ui/text';
 import { useConfirm } from '../../../ui/use-confirm';
 import { UploadProgress } from '../../media/upload-progress';
@@ -18,7 +20,6 @@ import { useImageUpload } from '../../media/use-image-upload';
 import { ConcertFormFields } from '../form/concert-form-fields';
 import { ConcertFormValues, toConcertFormValues, toConcertSaveInput } from '../form/form-values';
 import { DuplicateList } from './duplicate-list';
-import { RejectionSheet } from './rejection-sheet';
 import { useLikelyDuplicates } from './use-likely-duplicates';
 
 export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNode {
@@ -62,6 +63,13 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
     },
   });
 
+  const rejection = useMutation(
+    api.concerts.reject.mutationOptions({
+      meta: { hasInlineError: true },
+      onSuccess: () => closeReview(t('review.rejected')),
+    }),
+  );
+
   const footer = (
     <>
       <UploadProgress progress={progress} />
@@ -91,9 +99,15 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
         <ConcertFormFields control={form.control} />
       </FormBody>
       {isRejecting && (
-        <RejectionSheet
-          concertId={concert.id}
-          onRejected={() => closeReview(t('review.rejected'))}
+        <ReasonSheet
+          title={t('review.reject')}
+          label={t('review.reason')}
+          hint={t('review.reasonHint')}
+          maxLength={MAX_REJECTION_REASON_LENGTH}
+          submitLabel={t('review.reject')}
+          error={rejection.error}
+          isPending={rejection.isPending}
+          onSubmit={(reason) => rejection.mutate({ concertId: concert.id, reason })}
           onClose={() => setIsRejecting(false)}
         />
       )}
