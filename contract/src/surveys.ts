@@ -90,11 +90,11 @@ export const SurveyAnswerInput = type({
 });
 export type SurveyAnswerInput = typeof SurveyAnswerInput.infer;
 
-const OpenSurvey = type({ concertTitle: 'string', revision: 'number', questions: SurveyQuestion.array() });
+const OpenSurvey = type({ concertTitle: 'string', revision: 'number', questions: QuestionFields.array() });
 export type OpenSurvey = typeof OpenSurvey.infer;
 
 /** `answerCount` leaves out those who skipped the question. `optionCounts` follows the question's option labels. */
-const QuestionResult = type({ question: SurveyQuestion, answerCount: 'number', optionCounts: 'number[]' });
+const QuestionResult = type({ question: QuestionFields, answerCount: 'number', optionCounts: 'number[]' });
 export type QuestionResult = typeof QuestionResult.infer;
 
 /** `results` is empty until the organizer saves questions. */

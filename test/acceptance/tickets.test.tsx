@@ -1,17 +1,22 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, typeText } from '../app/actions';
+import { openTab, pressButton, typeText } from '../app/actions';
 import { renderApp, startApp } from '../app/render-app';
 import { createOrganizer } from '../factories/organizers';
 import { setUpTestServer } from '../server/test-server';
 
 const server = setUpTestServer();
 
+async function openTicketTools() {
+  await openTab('myPage');
+  await pressButton('Organizer tools');
+  await pressButton('第30回定期演奏会');
+  await pressButton('Tickets and check-in');
+}
+
 test('acceptance 11: the second scan of a ticket shows that it is already checked in', async () => {
-  const organizer = await createOrganizer(server);
-  const device = await renderApp(server, {
-    user: organizer,
-    linkPath: `organized-concerts/${organizer.concertId}/tickets`,
-  });
+  const organizer = await createOrganizer(server, { title: '第30回定期演奏会' });
+  const device = await renderApp(server, { user: organizer });
+  await openTicketTools();
   await pressButton('Set capacity');
   await typeText('Capacity', '３００');
   await pressButton('Save');
@@ -24,6 +29,7 @@ test('acceptance 11: the second scan of a ticket shows that it is already checke
 
   server.clock.setTime('2030-03-20T13:35:00+09:00');
   await startApp(device);
+  await openTicketTools();
   await pressButton('Start check-in');
   await pressButton('Continue');
   await device.scanner.presentCode(ticketUrl);

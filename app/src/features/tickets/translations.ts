@@ -68,7 +68,7 @@ export const ja: typeof en = {
   addMine: 'マイチケットに追加',
   shareLink: 'リンクを送る',
   cancel: {
-    action: 'キャンセルする',
+    action: '予約をキャンセル',
     title: 'このチケットをキャンセルしますか？',
     message: 'QRコードは使えなくなります。この操作は元に戻せません。',
     keep: '戻る',

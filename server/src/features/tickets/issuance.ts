@@ -16,7 +16,7 @@ interface TicketBatch extends RequestKey {
   userId: string | null;
 }
 
-/** Lists the tickets that earlier submissions of the same form issued. */
+/** Lists the uncancelled tickets that earlier submissions of the same form issued. */
 export function listRequestTickets(
   transaction: Database,
   { concertId, requestId }: RequestKey,
@@ -26,6 +26,7 @@ export function listRequestTickets(
     .select(['holderName', 'bookingCode'])
     .where('concertId', '=', concertId)
     .where('requestId', '=', requestId)
+    .where('cancelledAt', 'is', null)
     .execute();
 }
 

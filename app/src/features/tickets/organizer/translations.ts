@@ -56,7 +56,7 @@ export const ja: typeof en = {
   settings: '定員と予約人数',
   settingsSummary: '定員{{capacity}}名・1回の予約につき{{maxPartySize}}名まで',
   capacity: '定員',
-  capacityHint: '予約と記名チケットの合計です。{{limit}}名まで設定できます。',
+  capacityHint: '予約と記名チケットの合計（{{limit}}名まで）',
   maxPartySize: '1回に予約できる人数',
   maxPartySizeHint: '{{limit}}名まで設定できます。',
   issuedCount: '発行済み',
