@@ -9,14 +9,14 @@ import RevenueCat, {
 } from 'react-native-purchases';
 import type { Purchases } from '../ports/purchases';
 
-/** Runs on first use, so that a user who never looks at the plans sends nothing to RevenueCat. */
+/**
+ * Runs at launch, so that the SDK completes a purchase that was approved or paid while the app was closed.
+ * In a build without a key the SDK stays unconfigured, and its methods reject.
+ */
 function configureSdk(): void {
   const apiKey: unknown =
     Platform.OS === 'ios' ? process.env.EXPO_PUBLIC_REVENUECAT_IOS_KEY : process.env.EXPO_PUBLIC_REVENUECAT_ANDROID_KEY;
-  if (typeof apiKey !== 'string' || apiKey === '') {
-    throw new Error(`EXPO_PUBLIC_REVENUECAT_${Platform.OS.toUpperCase()}_KEY was not set when the app was built`);
-  }
-  RevenueCat.configure({ apiKey });
+  if (typeof apiKey === 'string' && apiKey !== '') RevenueCat.configure({ apiKey });
 }
 
 async function fetchProduct(productId: string): Promise<PurchasesStoreProduct> {
@@ -36,20 +36,13 @@ function getProductChange({ entitlements }: CustomerInfo): StoreProductChangeInf
 }
 
 export function createNativePurchases(): Purchases {
-  let isConfigured = false;
-
-  function ensureConfigured(): void {
-    if (!isConfigured) configureSdk();
-    isConfigured = true;
-  }
+  configureSdk();
 
   return {
     async getPrice(productId) {
-      ensureConfigured();
       return (await fetchProduct(productId)).priceString;
     },
     async purchaseProduct({ billingId, productId }) {
-      ensureConfigured();
       const { customerInfo } = await RevenueCat.logIn(billingId);
       const product = await fetchProduct(productId);
       try {
@@ -63,7 +56,6 @@ export function createNativePurchases(): Purchases {
       }
     },
     async restorePurchases(billingId) {
-      ensureConfigured();
       await RevenueCat.logIn(billingId);
       await RevenueCat.restorePurchases();
     },

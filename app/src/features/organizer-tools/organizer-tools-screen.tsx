@@ -14,6 +14,7 @@ import { Masthead } from '../../ui/masthead';
 import { QueryContent } from '../../ui/query-content';
 import { Footer, Screen } from '../../ui/screen';
 import { ScrollBody } from '../../ui/scroll-body';
+import { SectionHeader } from '../../ui/section-header';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useAccount } from '../account/hooks';
@@ -27,7 +28,7 @@ import { SubscriptionActions } from '../plans/subscription-actions';
 import { ConcertStatusBadge } from './status-badges';
 
 function UpgradeOffer(): ReactNode {
-  const { t } = useTranslation('organizerTools');
+  const { t } = useTranslation(['organizerTools', 'plans']);
   return (
     <ScrollBody>
       <Masthead overline={t('upgrade.overline')} title={t('upgrade.title')}>
@@ -35,6 +36,7 @@ function UpgradeOffer(): ReactNode {
           {t('upgrade.message')}
         </Text>
       </Masthead>
+      <SectionHeader title={t('plans:title')} />
       <PlanOffer plan="concertmaster" />
       <SubscriptionActions />
       <PurchaseTerms />

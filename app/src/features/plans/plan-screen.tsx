@@ -8,6 +8,7 @@ import { useServices } from '../../services-context';
 import { Masthead } from '../../ui/masthead';
 import { Screen } from '../../ui/screen';
 import { ScrollBody } from '../../ui/scroll-body';
+import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { useActivePlan } from './hooks';
 import { PlanOffer } from './plan-offer';
@@ -39,6 +40,7 @@ export function PlanScreen(): ReactNode {
         <Masthead overline={t('yourPlan')} title={t(`names.${activePlan}`)}>
           {activePlan !== 'free' && <RenewalDate />}
         </Masthead>
+        <SectionHeader title={t('comparison')} />
         {PLANS.map((plan) => (
           <PlanOffer key={plan} plan={plan} />
         ))}

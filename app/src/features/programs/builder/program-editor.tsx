@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Program } from '@wind-band/contract/programs';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
@@ -37,6 +37,14 @@ export function ProgramEditor({ concertId, program }: { concertId: string; progr
         navigation.goBack();
       },
     }),
+  );
+
+  // An error such as PROGRAM_EMPTY describes the submitted values, so it goes when they change.
+  const { subscribe } = form;
+  const { isError, reset: clearError } = saveProgram;
+  useEffect(
+    () => (isError ? subscribe({ formState: { values: true }, callback: clearError }) : undefined),
+    [isError, subscribe, clearError],
   );
 
   function submitProgram({ published }: { published: boolean }): Promise<void> {
