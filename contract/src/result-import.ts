@@ -95,9 +95,9 @@ export type EventFields = typeof EventFields.infer;
 export const ImportPreparationInput = type({ text: SheetText, 'competitionId?': Id });
 export type ImportPreparationInput = typeof ImportPreparationInput.infer;
 
-/** A sheet as the editor's form starts with it. `division` is empty where nothing names one. */
+/** A sheet as the editor's form starts with it. A text is empty where nothing supplies it. */
 export const PreparedImport = SheetPreview.merge({
-  event: EventFields,
+  event: Competition.pick('name', 'category', 'level', 'venue', 'prefectures', 'sourceNote', 'sourceUrl'),
   /** Each row has the division and date of one of these. */
   divisions: type({ division: 'string', date: 'string' }).array(),
 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { MAX_SHEET_PAGE_COUNT } from '@wind-band/contract/result-import';
 import { getDocumentProxy } from 'unpdf';
 import { ApiError } from '../../../http/api-error';
+import { REPLACEMENT_CHARACTER } from '../parser/text';
 import { requireBoundedPdf } from './expansion-limits';
 import { layOutPage, type TextBox } from './pdf-layout';
 
@@ -63,5 +64,5 @@ export async function readPdfText(content: Buffer): Promise<string> {
       'the PDF has no text layer, as in a scan; run OCR on it or paste its text',
     );
   }
-  return pageTexts.map((text, pageIndex) => text || `[page-${pageIndex + 1}-has-no-text]`).join('\n');
+  return pageTexts.map((text, pageIndex) => text || `${REPLACEMENT_CHARACTER} PDF page ${pageIndex + 1}`).join('\n');
 }

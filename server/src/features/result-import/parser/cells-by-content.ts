@@ -31,7 +31,8 @@ function assignCellsBeforeName(tokens: Token[], roles: ColumnRole[]): Cell[] {
     if (kind === 'number') return { role: numberRoles.shift() ?? 'note', text };
     if (kind === 'text') return { role: textRole, text };
     if (kind === 'letter') return { role: 'division', text };
-    return { role: ORIGIN_PATTERN.test(text) ? 'ignored' : (ROLE_BY_KIND[kind] ?? 'ignored'), text };
+    if (ORIGIN_PATTERN.test(text)) return { role: 'prefecture', text: text.replace('代表', '') };
+    return { role: ROLE_BY_KIND[kind] ?? 'ignored', text };
   });
 }
 

@@ -1,7 +1,7 @@
 import type { RowWarning } from '@wind-band/contract/result-import';
 import { splitNameCell } from './name-cell';
 import { parseOutcomeWords } from './outcome';
-import { splitComposerCell, splitPieceCell, splitPieceNumber } from './piece-cells';
+import { splitBothPiecesCell, splitComposerCell, splitPieceCell, splitPieceNumber } from './piece-cells';
 import { compactText, splitWords } from './text';
 import type { Cell, ColumnRole, Entry, Legend, OutcomeWord, RowCells } from './types';
 import { findDate, parseOrder, parsePrefecture, type DateContext } from './values';
@@ -45,17 +45,17 @@ function findText(cells: Cell[], role: ColumnRole): string | undefined {
 }
 
 function readPieceFields(cells: Cell[]): PieceFields {
-  const required = splitPieceNumber(findText(cells, 'requiredPiece') ?? '');
-  const both = splitPieceNumber(findText(cells, 'bothPieces') ?? '');
-  const pieceText = findText(cells, 'freePiece') ?? both.rest;
+  const { requiredText, freeText } = splitBothPiecesCell(findText(cells, 'bothPieces') ?? '');
+  const required = splitPieceNumber(findText(cells, 'requiredPiece') ?? requiredText);
+  const pieceText = findText(cells, 'freePiece') ?? freeText;
   const composerText = findText(cells, 'composer');
   const piece =
     composerText === undefined
       ? splitPieceCell(pieceText)
       : { freePiece: pieceText, ...splitComposerCell(composerText) };
   return {
-    requiredPieceNumber: required.pieceNumber ?? both.pieceNumber,
-    requiredPiece: required.rest || null,
+    requiredPieceNumber: required.pieceNumber,
+    requiredPiece: splitPieceCell(required.rest).freePiece || null,
     freePiece: piece.freePiece || null,
     composer: piece.composer ?? null,
     arranger: findText(cells, 'arranger') ?? piece.arranger ?? null,

@@ -8,6 +8,7 @@ import {
   DOCUMENT_WORDS_PATTERN,
   OTHER_DIVISION_PATTERN,
   PAGE_NUMBER_PATTERN,
+  SIZE_REMARK_PATTERN,
   TITLE_PATTERN,
 } from './vocabulary/headings';
 import { AREA_PATTERN } from './vocabulary/places';
@@ -106,10 +107,13 @@ export function parseHeading(lineText: string): Heading | null {
   }
 
   const dateText = takeMatch(DATE_PATTERN);
+  text = text.split(DATE_PATTERN).join(' ');
   const isUpdateTime = takeMatch(/(?:最終)?更新日?|現在|掲載日?|投稿日?/) !== undefined;
-  text = text.replace(TIME_PATTERN, ' ').trim();
+  text = text.replace(TIME_PATTERN, ' ').replace(SIZE_REMARK_PATTERN, ' ').trim();
   const venue = takeMatch(VENUE_PATTERN);
   const organizer = takeMatch(ORGANIZER_PATTERN);
+  // Beside a date, 第2日 adds nothing.
+  if (dateText !== undefined) text = text.replace(/第?.日目|第.日/g, ' ');
   const blockLabel = takeMatch(BLOCK_PATTERN);
 
   const heading = parseHeadingWords(text);

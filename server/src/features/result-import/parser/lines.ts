@@ -7,7 +7,7 @@ import type { Line } from './types';
 import { parseOrder } from './values';
 
 /** In order of preference. */
-const DELIMITERS = ['\t', ',', ';', '|', '，', '｜', '│'];
+const DELIMITERS = ['\t', ',', ';', '|', '，', '｜', '│', '／'];
 const SAMPLE_LINE_COUNT = 100;
 
 function isTableRow(cells: string[]): boolean {

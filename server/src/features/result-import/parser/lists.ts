@@ -56,13 +56,21 @@ export function splitRows(text: string): Token[][] {
   return splitRepeatedRows(splitTokens(text));
 }
 
+/** Within one item of a list, a space does not end the name. */
+function splitItemTokens(item: string): Token[] {
+  return splitTokens(item).map((token, index) => ({ ...token, startsCell: index === 0 }));
+}
+
 /** Returns the tokens of each item listed under an outcome heading. Newspapers omit 中学校, so any word is a name. */
 export function splitListItems(text: string): Token[][] {
   const items = splitOutsideBrackets(text.replace(/。$/, ''), '、，,▽／');
   const [firstItem = ''] = items;
   const tokens = splitTokens(firstItem);
-  const hasPiece = tokens.some(({ kind }) => kind === 'name') && tokens.some(({ kind }) => kind === 'text');
-  if (items.length > 1 && !hasPiece) return items.map(splitTokens);
+  // A piece after the name can contain 、 itself.
+  const hasPiece = tokens.some(
+    ({ kind }, index) => kind === 'text' && tokens.slice(0, index).some((token) => token.kind === 'name'),
+  );
+  if (items.length > 1 && !hasPiece) return items.map(splitItemTokens);
 
   const words = splitOutsideBrackets(text, ' \u3000');
   const isBareName = (token: Token): boolean =>

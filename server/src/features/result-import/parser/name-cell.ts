@@ -12,17 +12,17 @@ const EDGE_MARKS_PATTERN = new RegExp(`^[${MARKS}]{1,3}|[${MARKS}]{1,3}$`, 'g');
 function parseAttributes(text: string): Cell[] | null {
   if (CONDUCTOR_OR_READING_PATTERN.test(text)) return [];
   const cells: Cell[] = [];
-  for (const word of splitWords(text.replace(/[、,，・/／=＝]/g, ' '))) {
+  for (const word of splitWords(text.replace(/[、,，・/／=＝:：]/g, ' '))) {
     const kind = classifyWord(word);
     // （関西代表） says where the band comes from.
     const originKind = classifyWord(word.replace(/(?<=..)代表$/, ''));
     if (originKind === 'prefecture') cells.push({ role: 'prefecture', text: word.replace(/代表$/, '') });
     else if (originKind === 'area' || kind === 'ignored') cells.push({ role: 'ignored', text: word });
     else if (kind === 'instrumentation' || kind === 'outcome') cells.push({ role: kind, text: word });
-    else return null;
+    else cells.push({ role: 'note', text: word });
   }
   // A municipality tells schools of the same name apart, so it stays for the matcher.
-  return /^[^、,，・]+市$/.test(text) ? null : cells;
+  return /^[^、,，・]+市$/.test(text) || cells.every((cell) => cell.role === 'note') ? null : cells;
 }
 
 /** Separates a name from what is printed around it: ◎朝日大（木三、岐阜）＝朝日新聞社賞, 石川・小松市立丸内中. */
@@ -54,7 +54,7 @@ export function splitNameCell(text: string): Cell[] {
     .replace(/[(（【[［]([^()（）【】[\]［］]+)[)）】\]］]/g, takeAttributes)
     .trim()
     .replace(EDGE_MARKS_PATTERN, takeOutcome)
-    .replace(/^・/, '')
+    .replace(/^[・•]/, '')
     .replace(/^(.{2,4})・(.+)/, takePrefecture)
     .replace(/(?<![A-Za-z.])\s|\s(?![A-Za-z])/g, '');
   return [{ role: 'groupName', text: name }, ...cells];

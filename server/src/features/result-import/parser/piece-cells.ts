@@ -6,7 +6,7 @@ interface Credits {
 }
 
 /** Brackets at the end of a title that hold no composer: (1947年版), (抜粋). */
-const TITLE_REMARK_PATTERN = /[0-9０-９Ⅰ-Ⅻ]|版|抜粋|より|から|楽章|ため|初演/;
+const TITLE_REMARK_PATTERN = /[0-9０-９Ⅰ-Ⅻ]|版|抜粋|より|から|楽章|ため|による|初演|不明/;
 const LEADING_NUMBER_PATTERN =
   /^(?:課題曲)?\s?([[(（]?(?:[Ⅰ-Ⅴ①-⑤]|(?:IV|V|I{1,3}|[1-5１-５])(?![A-Za-z0-9０-９つ]))[\])）]?)[\s.．:：/／・,、]*(.*)$/;
 
@@ -27,7 +27,8 @@ export function splitComposerCell(text: string): Credits {
 
 /** Reads 曲名(作曲者/編曲者) and 曲名／作曲者. */
 export function splitPieceCell(text: string): Credits & { freePiece: string } {
-  const [, title, credits] = /^([^/／(（]+)[/／](.+)$/.exec(text) ?? /^(.+)[(（]([^()（）]+)[)）]$/.exec(text) ?? [];
+  const [, title, credits] =
+    /^((?:(?!より[^/／])[^/／(（])+)[/／](.+)$/.exec(text) ?? /^(.+)[(（]([^()（）]+)[)）]$/.exec(text) ?? [];
   if (title === undefined || credits === undefined || TITLE_REMARK_PATTERN.test(credits)) return { freePiece: text };
   return { freePiece: title.trim(), ...splitComposerCell(credits) };
 }
@@ -37,4 +38,14 @@ export function splitPieceNumber(text: string): { pieceNumber: number | null; re
   if (parsePieceNumber(text) !== null) return { pieceNumber: parsePieceNumber(text), rest: '' };
   const [, numeral = '', rest = text] = LEADING_NUMBER_PATTERN.exec(text) ?? [];
   return { pieceNumber: parsePieceNumber(numeral), rest };
+}
+
+/** Splits a cell of both pieces: Ⅲ／風紋, or [課] Ⅲ 行進曲「春」 [自] 風紋. */
+export function splitBothPiecesCell(text: string): { requiredText: string; freeText: string } {
+  const [beforeLabel = '', afterLabel] = text
+    .replace(/^[[【(（]課(?:題曲)?[\]】)）]\s?/, '')
+    .split(/[[【(（]自(?:由曲)?[\]】)）]|自由曲[:：]?/);
+  if (afterLabel !== undefined) return { requiredText: beforeLabel.trim(), freeText: afterLabel.trim() };
+  const { pieceNumber, rest } = splitPieceNumber(beforeLabel);
+  return { requiredText: String(pieceNumber ?? ''), freeText: rest };
 }

@@ -9,11 +9,11 @@ import { isFiller, parseHeading } from './heading';
 import { splitLeadingLabel, splitListItems, splitParagraph, splitRows } from './lists';
 import { hasMainAward, parseOutcomeHeading, parseOutcomeWords } from './outcome';
 import { addEntry, applyHeader, applyHeading, applyOutcomeHeading, type SheetState } from './sheet-state';
-import { compactText, splitWords } from './text';
+import { compactText, REPLACEMENT_CHARACTER, splitWords } from './text';
 import type { Token } from './tokens';
 import type { Cell, Line, RowCells } from './types';
 import { isGroupName, parseOrder } from './values';
-import { NOTE_PATTERN, RESULT_NOTE_PATTERN } from './vocabulary/headings';
+import { NOTE_PATTERN, OUTCOME_SENTENCE_PATTERN, RESULT_NOTE_PATTERN } from './vocabulary/headings';
 import { BLANK_CELL_PATTERN } from './vocabulary/outcomes';
 
 type ErrorCode = SheetLineError['code'];
@@ -86,13 +86,19 @@ function readLabelledText(state: SheetState, line: Line, label: string, rest: st
   return readRows(state, line, rest);
 }
 
+function readNote(state: SheetState, line: Line, note: string): ErrorCode | null {
+  const words = parseOutcomeHeading(OUTCOME_SENTENCE_PATTERN.exec(note)?.[1] ?? '');
+  if (words !== null) applyOutcomeHeading(state, { line, words, spansDivisions: true });
+  return RESULT_NOTE_PATTERN.test(note) ? 'UNREADABLE_LINE' : null;
+}
+
 function readSegment(state: SheetState, line: Line, text: string): ErrorCode | null {
   if (isFiller(text) || findColumnRole(text) === 'groupName') return null;
   const [firstWord = ''] = splitWords(text);
 
   const outcomeWords = parseOutcomeHeading(text);
   if (outcomeWords !== null) {
-    applyOutcomeHeading(state, { line, words: outcomeWords, isRowAward: false });
+    applyOutcomeHeading(state, { line, words: outcomeWords });
     return null;
   }
   if (state.outcomeHeading !== null && BLANK_CELL_PATTERN.test(compactText(text))) {
@@ -113,13 +119,14 @@ function readSegment(state: SheetState, line: Line, text: string): ErrorCode | n
   const isRow = hasAward || parseOrder(firstWord) !== null || (isGroupName(firstWord) && !/[はがを。]/.test(firstWord));
   const isListEnd = state.outcomeHeading !== null && /^[^※*]*[^\p{sc=Hira}]。$/u.test(text) && !/[はがを]/.test(text);
   if (!isRow && !isListEnd && NOTE_PATTERN.test(compactText(text))) {
-    return RESULT_NOTE_PATTERN.test(compactText(text)) ? 'UNREADABLE_LINE' : null;
+    return readNote(state, line, compactText(text));
   }
   return readRows(state, line, text);
 }
 
 /** Applies one line to `state`. Returns an error code if the line, or a part of it, cannot be read. */
 export function readLine(state: SheetState, line: Line): ErrorCode | null {
+  if (line.text.includes(REPLACEMENT_CHARACTER)) return 'UNREADABLE_LINE';
   if (isFiller(line.text)) return null;
   const columns = parseHeader(line);
   if (columns !== null) {

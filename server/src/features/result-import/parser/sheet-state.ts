@@ -22,6 +22,7 @@ export interface SheetState extends DateContext {
   venue: string | null;
   organizer: string | null;
   date: string | null;
+  parentDivision: string | null;
   division: string | null;
   blockLabel: string | null;
   columns: Column[] | null;
@@ -39,6 +40,7 @@ export function createSheetState(legend: Legend, today: string): SheetState {
     venue: null,
     organizer: null,
     date: null,
+    parentDivision: null,
     division: null,
     blockLabel: null,
     columns: null,
@@ -48,15 +50,17 @@ export function createSheetState(legend: Legend, today: string): SheetState {
   };
 }
 
-/** A class alone (B部門) stays within the group type of the division before it (中学校の部 A部門). */
-function qualifyDivision(division: string, previousDivision: string | null): string {
-  const groupType = /^(?:[小中]学[校生]?|高等学校|高校生?|大学|職場・?一般)(?:の部)?/.exec(previousDivision ?? '')?.[0];
-  const isClassOnly = /^(?:[A-DJS]|[大中小]編成)[^学校般]*$/.test(compactText(division));
-  return groupType !== undefined && isClassOnly ? `${groupType} ${division}` : division;
+/** A class (A組) directly under a group type (中学校の部) belongs to it, and so do the classes that follow. */
+function qualifyDivision(state: SheetState, division: string): string {
+  const isClassOnly = (text: string): boolean => /^(?:[A-DJS]|[大中小]編成)[^学校般]*$/.test(compactText(text));
+  const isUnused = state.division !== state.entries.at(-1)?.division;
+  if (!isClassOnly(division)) state.parentDivision = null;
+  else if (isUnused && state.division !== null && !isClassOnly(state.division)) state.parentDivision ??= state.division;
+  return state.parentDivision === null ? division : `${state.parentDivision} ${division}`;
 }
 
 function applyDivision(state: SheetState, printedDivision: string): void {
-  const division = qualifyDivision(printedDivision, state.division);
+  const division = qualifyDivision(state, printedDivision);
   const isBlockUsed = state.entries.at(-1)?.blockLabel === state.blockLabel;
   if (division !== state.division && isBlockUsed) state.blockLabel = null;
   state.division = division;
@@ -79,9 +83,9 @@ export function applyHeading(state: SheetState, heading: Heading, text: string):
 
 export function applyOutcomeHeading(
   state: SheetState,
-  heading: Pick<OutcomeHeading, 'line' | 'words' | 'isRowAward'>,
+  heading: Pick<OutcomeHeading, 'line' | 'words'> & Partial<OutcomeHeading>,
 ): void {
-  state.outcomeHeading = { ...heading, spansDivisions: false, entryCount: 0 };
+  state.outcomeHeading = { isRowAward: false, spansDivisions: false, entryCount: 0, ...heading };
   state.outcomeHeadings.push(state.outcomeHeading);
 }
 

@@ -1,6 +1,9 @@
 /** Separates the cells of a delimited line in its `text`. No cell contains two spaces in a row. */
 export const CELL_GAP = '  ';
 
+/** Stands for content that could not be decoded. A line that holds it is unreadable. */
+export const REPLACEMENT_CHARACTER = '\ufffd';
+
 const OPENING_BRACKETS = '(（「『【〈《[［';
 const CLOSING_BRACKETS = ')）」』】〉》]］';
 

@@ -3,7 +3,7 @@ import { buildWholePattern } from '../text';
 const GROUP_TYPE = '(?:[小中]学[校生]?|高等学校|高校生?|中高|高専|大学|職場|一般|大?職一)';
 const CLASS =
   '(?:[大中小]編成|フリー|合同|(?:マーチング|パレード|フェスティバル|ビギナー)(?=の部|部門)|[A-DJS](?:I{1,3}|\\d)?(?![A-Za-z])|第?[1-3一二三](?=部))';
-const DIVISION_SUFFIX = '(?:の部門?|部門|部|編成|パート|組|クラス|グループ)';
+const DIVISION_SUFFIX = '(?:の部門?|部門|部|編成|パート|組|クラス|グループ|以上)';
 
 /** Matches a whole compacted text such as 中学校の部A部門, 職場・一般 or 高校(小編成). */
 export const DIVISION_PATTERN = new RegExp(
@@ -17,7 +17,7 @@ export const BLOCK_WORDS =
   '(?:前半|後半|午前|午後)(?:の部)?|第?[0-9０-９一二三四五A-FＡ-Ｆ]ブロック|第?[1-9１-９一二三四五]日目|第[1-9１-９一二三四五]日';
 export const BLOCK_PATTERN = buildWholePattern(BLOCK_WORDS);
 
-export const BULLETS = '◆◇■□●○◎▽▼△▲★☆・#';
+export const BULLETS = '◆◇■□●○◎▽▼△▲★☆・•#';
 
 /** Words that say what kind of document a heading belongs to. */
 export const DOCUMENT_WORDS_PATTERN =
@@ -38,8 +38,14 @@ export const PAGE_NUMBER_PATTERN =
 
 /** Remarks and credits. */
 export const NOTE_PATTERN =
-  /^(?:[※*#]|\(?注|審査員|審査委員|共催|後援|協賛|主管|お?問い?合わ?せ|copyright|©|https?:)|(?:。|敬称略|順不同|[次下]記?の(?:通|とお)り)\)?$/i;
+  /^(?:[※*#]|\(?注|審査員|審査委員|共催|後援|協賛|主管|お?問い?合わ?せ|copyright|©|https?:)|[ぁ-ん]。|[次下]記?の(?:通|とお)り|(?:。|敬称略|順不同|演奏順|出演順|ま(?:す|した))\)?$/i;
 
 /** A remark about a particular band's outcome, which the editor must read: ※5番は辞退. */
 export const RESULT_NOTE_PATTERN =
-  /(?:学校|高校|楽団|[中高]|\d番)[はがをにも、].{0,40}(?:賞|代表|推薦|辞退|棄権|失格|欠場)|(?:賞|代表|推薦)(?:団体|校)?(?:は|には|:)(?![次下以])/;
+  /(?:学校|高校|楽団|[中高]|\d番)[はがをにもと、(].{0,120}(?:賞|代表|全国|推薦|辞退|棄権|失格|欠場)|(?:賞|代表|推薦)(?:団体|校)?(?:は|には|:)(?![次下以])/;
+
+/** A sentence that gives the outcome of all the names after it: 各部門の金賞は次の通り. */
+export const OUTCOME_SENTENCE_PATTERN = /([金銀銅]賞|代表)(?:受賞)?(?:団体|校)?は、?(?:次|以下|下記)の/;
+
+/** Remarks on a division's size: （50名以内）, 12団体. */
+export const SIZE_REMARK_PATTERN = /[(（]?[全計]?[0-9０-９]{1,3}(?:[名人](?:以[内下]|まで)|団体|校|チーム)[)）]?/g;

@@ -15,11 +15,17 @@ export const NAME_SUFFIX_PATTERN =
 /** A name that is complete, so that a following name is another one. */
 export const COMPLETE_NAME_PATTERN = /(?:学校|高校|楽団|[中高])$/;
 
+const INSTRUMENTS = [
+  '[金木打管弦混](?:楽器?|[合成])?',
+  'フ(?:ルート)?|ク(?:ラ|ラリネット)?|サ(?:ックス|[クキ]ソ(?:フォー?|ホ)ン)?|ホ(?:ルン)?|ユ(?:ーフォ|ーフォニ[アウ]ム)?',
+  'ト(?:[ラロ]|ランペット|ロンボーン)?|[チテ]ューバ|オーボエ|ファゴット|ダブルリード|バリ・?チュー',
+  'fl|cl|sax|sx|tr?p|hr|tr?b|euph|tuba?|perc?|br(?:ass)?|ww|mix',
+].join('|');
 const PLAYER_COUNT = '(?:[2-9二三四五六七八九十]|1\\d)';
 
 /** 金管八重奏, 金八, Cl.4. */
 export const INSTRUMENTATION_PATTERN = new RegExp(
-  `^(?:.{0,20}${PLAYER_COUNT}重奏|(?:[金木打管弦混フサクホユ]|管打|管弦|[金木]管|打楽器|混[合成]|フルート|クラ(?:リネット)?|サックス|(?:fl|cl|sax|sx|tp|trp|hr|tb|trb|perc|per|br|brass|ww)\\.?)${PLAYER_COUNT})$`,
+  `^(?:.{0,20}${PLAYER_COUNT}重奏|(?:(?:${INSTRUMENTS})[・.]?){1,3}${PLAYER_COUNT})$`,
   'i',
 );
 

@@ -1,0 +1,59 @@
+import { MAX_SHEET_LINE_LENGTH } from '@wind-band/contract/result-import';
+import { parseResultSheet } from './parse-result-sheet';
+
+function parseLines(...lines: string[]) {
+  return parseResultSheet(lines.join('\n'), '2026-08-10');
+}
+
+test.each([
+  ['UNKNOWN_MARK', ['1 ◎青葉中学校 金賞']],
+  ['UNKNOWN_MARK', ['◎は代表', '◎は朝日賞', '1 ◎青葉中学校 金賞']],
+  ['UNKNOWN_AWARD', ['順\t団体名\t賞', '1\t青葉中学校\t佳作']],
+  ['UNKNOWN_AWARD', ['1 青葉中学校 金賞 銀賞']],
+  ['UNREAD_TEXT', ['順\t団体名\t賞\t備考', '1\t青葉中学校\t金\t順番変更']],
+  ['MISSING_AWARD', ['1 若松中学校 金賞', '2 青葉中学校']],
+  ['INHERITED_AWARD', ['金賞 若松中学校', '青葉中学校']],
+  ['DUPLICATE_ORDER', ['1 若松中学校 金賞', '1 青葉中学校 金賞']],
+  ['JOINED_LINES', ['1 青葉中学校', '金賞']],
+  ['GUESSED_COLUMNS', ['1 青葉中学校 風紋 保科洋 金賞']],
+])('flags %s on the last row of %j', (warning, lines) => {
+  expect(parseLines(...lines).rows.at(-1).warnings).toEqual([warning]);
+});
+
+test.each([
+  ['UNREADABLE_LINE', '打楽器搬入'],
+  ['UNREADABLE_LINE', '3 金賞'],
+  ['UNREADABLE_LINE', '【銅賞】'],
+  ['UNREADABLE_LINE', '※青葉市立東中学校は代表を辞退しました。'],
+  ['UNRESOLVED_REFERENCE', '代表：東中'],
+  ['UNRESOLVED_REFERENCE', '代表：白鳥中学校'],
+  ['TEXT_TOO_LONG', `3 ${'青'.repeat(200)}中学校 金賞`],
+  ['TEXT_TOO_LONG', '青'.repeat(MAX_SHEET_LINE_LENGTH + 1)],
+])('reports %s with the line number (case %#)', (code, line) => {
+  const { errors } = parseLines('1 青葉市立東中学校 金賞', '2 若松市立東中学校 金賞', '', line);
+
+  expect(errors).toMatchObject([{ lineNumber: 4, code }]);
+});
+
+test('does not take a mark without a legend for advancement', () => {
+  expect(parseLines('1 ◎青葉中学校 金賞').rows).toMatchObject([{ groupName: '青葉中学校', representative: false }]);
+});
+
+test('does not take a first appearance (初出場) for advancement', () => {
+  expect(parseLines('☆は初出場', '1 ☆青葉中学校 金賞').rows).toMatchObject([{ representative: false, warnings: [] }]);
+});
+
+test('reads the radicals that PDF text has in place of kanji', () => {
+  expect(parseLines('1 \u2ed8葉\u2fbc校 \u2fa6賞').rows).toMatchObject([{ groupName: '青葉高校', award: 'gold' }]);
+});
+
+test.each([
+  ['令和元年８月３日（土）', '2019-08-03'],
+  ['2025年（令和7年）7月30日', '2025-07-30'],
+  ['8月11日(火)', '2026-08-11'],
+  ['12月20日', '2025-12-20'],
+  ['令和7年度 アンサンブルコンテスト\n1月24日', '2026-01-24'],
+  ['2026年2月30日', null],
+])('reads the date in %j as %s on 2026-08-10', (text, date) => {
+  expect(parseLines(text).date).toBe(date);
+});
