@@ -3,7 +3,6 @@ import { createWordMatcher, type WordLists } from './blocked-words';
 import { hasContactDetails } from './contact-details';
 
 export interface TextFilter {
-  hasBlockedWord: (text: string) => boolean;
   /** Returns `hidden` for a blocked word or contact details. */
   getStatus: (text: string) => ModerationStatus;
 }
@@ -11,7 +10,6 @@ export interface TextFilter {
 export function createTextFilter(lists: WordLists): TextFilter {
   const hasBlockedWord = createWordMatcher(lists);
   return {
-    hasBlockedWord,
     getStatus: (text) => (hasBlockedWord(text) || hasContactDetails(text) ? 'hidden' : 'visible'),
   };
 }
