@@ -154,6 +154,8 @@ describe('an editor', () => {
     const device = await openReview();
     await typeText('Title', '春の演奏会');
     await typeText('Venue', '白波ホール');
+    await pressButton('Prefecture of the venue');
+    await chooseOption('Osaka');
 
     await pressButton('Publish');
     await waitForToast(device, 'Published');
