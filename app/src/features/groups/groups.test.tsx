@@ -11,7 +11,7 @@ const server = setUpTestServer();
 
 async function openGroupEditor(group) {
   const device = await renderApp(server, { user: await createEditor(server), linkPath: `groups/${group.id}` });
-  await pressButton('Edit group');
+  await pressButton('Edit');
   await screen.findByLabelText('Group name');
   return device;
 }
@@ -42,7 +42,6 @@ test('an editor merges a duplicate', async () => {
 
   await pressButton('Merge a duplicate');
   await pressButton('青葉ウインズ');
-  await pressButton('Merge');
 
   await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Groups merged'));
   expect(await server.client.groups.get({ groupId: duplicate.id })).toMatchObject({ id: group.id });

@@ -27,14 +27,13 @@ export const en = {
   },
   merge: {
     choose: 'Merge a duplicate',
-    duplicate: 'Duplicate to merge into this group',
     submit: 'Merge',
     confirmTitle: 'Merge {{duplicate}} into {{name}}?',
     confirmMessage:
       'Its results, concerts, articles, representatives and followers move to this group. This cannot be undone.',
     done: 'Groups merged',
   },
-  shortLevels: { district: 'District', prefectural: 'Prefecture', regional: 'Region', national: 'Nation' },
+  shortLevels: { district: 'District', prefectural: 'Prefectural', regional: 'Regional', national: 'National' },
   types: {
     junior_high: 'Junior high',
     high: 'High school',
@@ -80,7 +79,6 @@ export const ja: typeof en = {
   },
   merge: {
     choose: '重複している団体を統合',
-    duplicate: 'この団体に統合する団体',
     submit: '統合する',
     confirmTitle: '「{{duplicate}}」を「{{name}}」に統合しますか？',
     confirmMessage: '結果・演奏会・記事・代表者・お気に入り登録をこの団体に移します。元には戻せません。',

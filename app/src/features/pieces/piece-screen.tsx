@@ -51,7 +51,10 @@ function PiecePerformanceRow({ result }: { result: GroupResult }): ReactNode {
         <Text variant="strong">{result.groupName}</Text>
         <OutcomeBadges outcome={result} />
       </Row>
-      <Text variant="caption">{joinDetails([t(`levels.${level}`), name, result.instrumentation ?? division])}</Text>
+      <Text variant="caption" color="text">
+        {name}
+      </Text>
+      <Text variant="caption">{joinDetails([t(`levels.${level}`), result.instrumentation ?? division])}</Text>
     </RowContainer>
   );
 }

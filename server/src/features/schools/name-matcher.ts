@@ -2,14 +2,17 @@ import { MAX_CANDIDATE_COUNT, type MatchTarget, type NameMatch } from '@wind-ban
 import type { Database } from '../../database/connection';
 import { insertGroupAlias } from '../groups/queries';
 import { listDirectoryEntries } from './directory-queries';
-import { parseQuery, resolveName, type NameResolution, type ParsedQuery } from './matching/resolve-name';
+import { parseQueries, resolveName, type NameResolution, type ParsedQuery } from './matching/resolve-name';
 import { indexDirectory } from './matching/resolve-school';
 import type { DirectoryEntry, NameQuery } from './matching/types';
 import { ensureSchoolGroups } from './school-groups';
 
-async function resolveNames(database: Database, queries: ParsedQuery[]): Promise<NameResolution[]> {
+type ResolvedQuery = ParsedQuery & NameResolution;
+
+async function resolveNames(database: Database, nameQueries: NameQuery[]): Promise<ResolvedQuery[]> {
+  const queries = parseQueries(nameQueries);
   const index = indexDirectory(await listDirectoryEntries(database, queries));
-  return queries.map((query) => resolveName(query, index));
+  return queries.map((query) => ({ ...query, ...resolveName(query, index) }));
 }
 
 function toTarget({ id, schoolCode, name, prefecture, municipality, type }: DirectoryEntry): MatchTarget {
@@ -27,20 +30,19 @@ function toNameMatch({ matches, candidates }: NameResolution): NameMatch {
 
 /** Matches printed names against groups, aliases and listed schools. Returns one result per query and writes nothing. */
 export async function matchGroupNames(database: Database, queries: NameQuery[]): Promise<NameMatch[]> {
-  const resolutions = await resolveNames(database, queries.map(parseQuery));
+  const resolutions = await resolveNames(database, queries);
   return resolutions.map(toNameMatch);
 }
 
-function isNewAlias({ matches, fittingEntries }: NameResolution, query: ParsedQuery, groupId: string): boolean {
-  const isJointName = query.memberLists.length > 0 && fittingEntries.length > 0;
+function isNewAlias({ matches, fittingEntries, memberLists }: ResolvedQuery, groupId: string): boolean {
+  const isJointName = memberLists.length > 0 && fittingEntries.length > 0;
   return matches.length === 0 && !isJointName && fittingEntries.every((entry) => entry.id === groupId);
 }
 
 /** Stores `query.name` as an alias of the group that an editor chose, unless the name also stands for another school. */
 export async function rememberAlias(transaction: Database, query: NameQuery, groupId: string): Promise<void> {
-  const parsedQuery = parseQuery(query);
-  const resolutions = await resolveNames(transaction, [parsedQuery]);
-  if (!resolutions.every((resolution) => isNewAlias(resolution, parsedQuery, groupId))) return;
+  const resolutions = await resolveNames(transaction, [query]);
+  if (!resolutions.every((resolution) => isNewAlias(resolution, groupId))) return;
 
   await ensureSchoolGroups(transaction, [groupId]);
   await insertGroupAlias(transaction, groupId, query.name);

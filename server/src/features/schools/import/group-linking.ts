@@ -3,7 +3,7 @@ import type { Database } from '../../../database/connection';
 import { GROUP_SUMMARY_COLUMNS } from '../../groups/queries';
 import { normalizeSearchText } from '../../groups/search-text';
 import { listDirectoryEntries } from '../directory-queries';
-import { parseQuery, type ParsedQuery } from '../matching/resolve-name';
+import { parseQueries, type ParsedQuery } from '../matching/resolve-name';
 import { indexDirectory, resolveSchool, type DirectoryIndex } from '../matching/resolve-school';
 
 function findSchoolCode(group: GroupSummary, query: ParsedQuery, index: DirectoryIndex): string | null {
@@ -27,10 +27,9 @@ export async function matchEditorCreatedGroups(database: Database): Promise<{ co
     .where('type', 'not in', ['workplace', 'community'])
     .orderBy('createdAt')
     .execute();
-  const queries = groups.map((group) => ({
-    group,
-    ...parseQuery({ name: group.name, prefectures: [group.prefecture], groupType: group.type }),
-  }));
+  const queries = parseQueries(
+    groups.map((group) => ({ group, name: group.name, prefectures: [group.prefecture], groupType: group.type })),
+  );
   const entries = await listDirectoryEntries(database, queries);
   const index = indexDirectory(entries.filter((entry) => entry.schoolCode !== null));
 

@@ -1,3 +1,4 @@
+import { MAX_GROUP_NAME_LENGTH } from '@wind-band/contract/groups';
 import { splitPublicFounder } from './founder';
 import { splitJointName, type JointMember } from './joint-name';
 import { splitAtKindWord } from './kind-word';
@@ -5,6 +6,9 @@ import { normalizeName, SEPARATOR } from './name-text';
 import { parsePrintedName, type PrintedName } from './printed-name';
 import { resolveSchool, type DirectoryIndex, type SchoolResolution } from './resolve-school';
 import type { DirectoryEntry, NameQuery } from './types';
+
+/** Bounds the work of one call: the number of schools in all of its joint names. */
+const MAX_MEMBER_COUNT = 1000;
 
 type Member = Omit<JointMember, 'names'> & { names: PrintedName[] };
 
@@ -21,13 +25,22 @@ export interface NameResolution {
   candidates: DirectoryEntry[];
 }
 
-export function parseQuery(query: NameQuery): ParsedQuery {
-  const normalizedName = normalizeName(query.name);
-  const parseName = (name: string): PrintedName => parsePrintedName(name, query.groupType);
-  const memberLists = splitJointName(normalizedName).map((members) =>
-    members.map((member) => ({ ...member, names: member.names.map(parseName) })),
-  );
-  return { ...query, wholeName: parseName(normalizedName), memberLists };
+/** A name above MAX_GROUP_NAME_LENGTH is read as empty, and a joint name beyond MAX_MEMBER_COUNT as a whole only. */
+export function parseQueries<Query extends NameQuery>(queries: Query[]): (Query & ParsedQuery)[] {
+  let memberCount = 0;
+  return queries.map((query) => {
+    const normalizedName = query.name.length > MAX_GROUP_NAME_LENGTH ? '' : normalizeName(query.name);
+    const parseName = (name: string): PrintedName => parsePrintedName(name, query.groupType);
+    const parseMember = (member: JointMember): Member => ({ ...member, names: member.names.map(parseName) });
+
+    const memberLists = memberCount < MAX_MEMBER_COUNT ? splitJointName(normalizedName) : [];
+    memberCount += memberLists.flat().length;
+    return {
+      ...query,
+      wholeName: parseName(normalizedName),
+      memberLists: memberLists.map((members) => members.map(parseMember)),
+    };
+  });
 }
 
 function resolveMember(member: Member, query: NameQuery, index: DirectoryIndex): SchoolResolution {

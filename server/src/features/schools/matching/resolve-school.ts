@@ -71,7 +71,7 @@ function scoreEntries(printed: PrintedName, query: NameQuery, index: DirectoryIn
 
 /** A school that reopens under its name gets a new code, and the list keeps the old code as a closed school. */
 function isReplacedBy(entry: DirectoryEntry, other: DirectoryEntry): boolean {
-  if (!entry.isClosed || other.isClosed !== false) return false;
+  if (other.isClosed !== false) return false;
   const isNamesake = entry.name === other.name && entry.municipality === other.municipality;
   return entry.successorCode === other.schoolCode || (isNamesake && entry.prefecture === other.prefecture);
 }
@@ -83,7 +83,7 @@ function selectBestFits(sortedEntries: ScoredEntry[]): ScoredEntry[] {
   const bestFits = sortedEntries.filter(
     ({ entry, fit }) => fit >= minFit && fit === bestFitByPrefecture.get(entry.prefecture),
   );
-  return bestFits.filter(({ entry }) => !bestFits.some((other) => isReplacedBy(entry, other.entry)));
+  return bestFits.filter(({ entry }) => !entry.isClosed || !bestFits.some((other) => isReplacedBy(entry, other.entry)));
 }
 
 /** Resolves the name of one school or group. */
