@@ -7,7 +7,7 @@ import { joinDetails } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Button } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
 import { RowContainer } from '../../ui/list-row';
 import { Masthead } from '../../ui/masthead';

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openTab, pressButton, typeText } from '../../../../test/app/actions';
+import { chooseOption, openTab, pressButton, typeText } from '../../../../test/app/actions';
 import { renderApp } from '../../../../test/app/render-app';
 import { createConcert } from '../../../../test/factories/concerts';
 import { createApplication } from '../../../../test/factories/group-representatives';
@@ -98,6 +98,7 @@ describe('claim', () => {
     await openTab('myPage');
     await pressButton('Editor console');
     await pressButton('Review queue');
+    await chooseOption(/^Organizer claims/);
     await pressButton(/春の演奏会/);
     await pressButton('Approve');
 

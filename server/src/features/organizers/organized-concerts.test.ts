@@ -10,6 +10,7 @@ import { createOrganizer } from '../../../../test/factories/organizers';
 import { createSubscriber, expirePlan } from '../../../../test/factories/plans';
 import { createFollower, createUser, type TestUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
+import { decodeQrCode, renderPdfPage } from '../../../../test/web/qr-codes';
 
 const server = setUpTestServer();
 
@@ -143,12 +144,13 @@ test("pages through the caller's concerts only", async () => {
 });
 
 describe('the poster', () => {
-  test('is a PDF', async () => {
+  test('has the QR code of the concert page', async () => {
     const organizer = await createOrganizer(server);
 
     const response = await fetchPoster(organizer, organizer.concertId);
 
-    expect(await response.text()).toMatch(/^%PDF-/);
+    const pageImage = await renderPdfPage(Buffer.from(await response.arrayBuffer()));
+    expect(await decodeQrCode(pageImage)).toBe(`https://windband.example/concerts/${organizer.concertId}`);
   });
 
   test('is refused to another organizer', async () => {
