@@ -93,6 +93,20 @@ test('resolves an ambiguous name with one tap on a candidate', async () => {
   expect(await listStoredRows()).toMatchObject([{ groupId: citySchool.id }]);
 });
 
+test('remembers the group that the editor finds for an unknown name', async () => {
+  const group = await createGroup(server, { name: '青葉高等学校' });
+  await pasteSheet(HEADING, '1 アオスイ 金賞');
+
+  await pressButton('Search groups');
+  fireEvent.changeText(await screen.findByDisplayValue('アオスイ'), '青葉');
+  await pressButton('青葉高等学校');
+  await publishSheet();
+
+  const { client } = await createEditor(server);
+  const { rows } = await client.resultImport.preview({ text: '1 アオスイ 金賞', prefectures: ['大阪府'] });
+  expect(rows).toMatchObject([{ groups: [{ id: group.id }] }]);
+});
+
 test('disables publishing while a row has no group', async () => {
   await pasteSheet(HEADING, '1 青葉高等学校 金賞');
 

@@ -2,10 +2,12 @@ import type { Prefecture } from '@wind-band/contract/prefectures';
 import type { SheetRow } from '@wind-band/contract/result-import';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../i18n/use-formatters';
-import { OptionSheet } from '../../ui/option-sheet';
+import { List } from '../../ui/list';
+import { ListRow } from '../../ui/list-row';
+import { Sheet } from '../../ui/sheet';
 import { PerformanceSheet } from '../competitions/editor/performance-sheet';
 import { GroupPickerSheet } from '../groups/group-picker-sheet';
+import { useDescribeGroup } from '../groups/hooks';
 import { assignGroup, saveRow } from './review-items';
 
 export interface RowTask {
@@ -29,6 +31,7 @@ export function RowTaskSheet({
   onClose,
 }: RowTaskSheetProps): ReactNode {
   const { t } = useTranslation('resultImport');
+  const describeGroup = useDescribeGroup();
   // `row` is found by identity, and a form can clone its values while the sheet is open.
   const [rows] = useState(initialRows);
   const prefecture = row.prefecture ?? (prefectures.length === 1 ? prefectures[0] : undefined);
@@ -50,16 +53,19 @@ export function RowTaskSheet({
   }
   if (kind === 'candidates') {
     return (
-      <OptionSheet
-        title={row.groupName}
-        options={row.candidates.map((group) => ({
-          value: group,
-          label: joinDetails([group.name, group.municipality ?? group.prefecture]),
-        }))}
-        value={row.groups[0]}
-        onChange={(group) => group && onChange(assignGroup(rows, row, group))}
-        onClose={onClose}
-      />
+      <Sheet title={row.groupName} height="full" onClose={onClose}>
+        <List
+          items={row.candidates}
+          getKey={(group) => group.id}
+          renderItem={(group) => (
+            <ListRow
+              title={group.name}
+              subtitle={describeGroup(group)}
+              onPress={() => finishEditing(assignGroup(rows, row, group))}
+            />
+          )}
+        />
+      </Sheet>
     );
   }
   return (

@@ -1,4 +1,5 @@
-import { CELL_GAP, collapseSpaces } from '../parser/text';
+import { CELL_GAP, cleanText, collapseSpaces } from '../parser/text';
+import { parseOrder } from '../parser/values';
 
 /** A run of text and its bounds, with y growing downwards. */
 export interface TextBox {
@@ -10,7 +11,9 @@ export interface TextBox {
 }
 
 // Distances as a share of the font size.
-const MIN_ROW_OVERLAP = 0.25;
+const MIN_ROW_OVERLAP = 0.05;
+const MAX_WRAPPED_LINE_GAP = 0.7;
+const MIN_CELL_PADDING = 0.15;
 const MIN_CELL_GAP = 0.6;
 const MIN_WORD_GAP = 0.2;
 
@@ -38,7 +41,7 @@ function groupRows(boxes: TextBox[]): TextBox[][] {
 function formatCell(boxes: TextBox[]): string {
   const lineTexts = groupRows(boxes).map((lineBoxes) =>
     groupBoxes(lineBoxes, 'left', 'right', MIN_WORD_GAP)
-      .map((wordBoxes) => wordBoxes.map((box) => box.text).join(''))
+      .map((wordBoxes) => wordBoxes.map((box) => cleanText(box.text)).join(''))
       .join(' '),
   );
   return collapseSpaces(lineTexts.join('\n').replace(/(?<![A-Za-z,.])\n|\n(?![A-Za-z])/g, ''));
@@ -52,7 +55,31 @@ function formatRow(boxes: TextBox[]): string {
     .replace(/(?<=(?:^| )[\p{Lo}\p{Lm}]) (?= [\p{Lo}\p{Lm}](?: |$))/gu, '');
 }
 
-/** Rebuilds a page's rows from positions, whatever the drawing order. A wrapped cell stays in the row it is centred on. */
+function isNumbered(row: TextBox[]): boolean {
+  return parseOrder(formatRow(row).split(CELL_GAP)[0] ?? '') !== null;
+}
+
+/** Returns the vertical distance between two rows in font sizes. */
+function measureGap(upperRow: TextBox[] | undefined, [topBox]: TextBox[]): number {
+  if (upperRow === undefined || topBox === undefined) return Infinity;
+  return (topBox.top - Math.max(...upperRow.map((box) => box.bottom))) / getFontSize(topBox);
+}
+
+/** In top-aligned cells, a wrapped line is closer to its row than the numbered rows are to one another. */
+function joinWrappedRows(rows: TextBox[][]): TextBox[][] {
+  const rowGaps = rows.flatMap((row, index) => (isNumbered(row) ? measureGap(rows[index - 1], row) : []));
+  const maxGap = Math.min(MAX_WRAPPED_LINE_GAP, Math.min(...rowGaps) - MIN_CELL_PADDING);
+
+  const joinedRows: TextBox[][] = [];
+  for (const row of rows) {
+    const upperRow = joinedRows.at(-1);
+    if (upperRow && measureGap(upperRow, row) < maxGap && isNumbered(upperRow)) upperRow.push(...row);
+    else joinedRows.push([...row]);
+  }
+  return joinedRows;
+}
+
+/** Rebuilds a page's rows from positions, whatever the drawing order. A wrapped cell stays in its row. */
 export function layOutPage(boxes: TextBox[]): string {
-  return groupRows(boxes).map(formatRow).join('\n');
+  return joinWrappedRows(groupRows(boxes)).map(formatRow).join('\n');
 }

@@ -1,10 +1,19 @@
-import { classifyWord } from './tokens';
+import { classifyWord, type TokenKind } from './tokens';
 import type { Cell, Column, RowCells } from './types';
 import { isGroupName } from './values';
 
+/** If no title says which column holds the name, it is the first unknown one whose cell can be a name. */
+function findNameIndex(texts: string[], columns: Column[]): number {
+  const findUnknownColumn = (kind: TokenKind): number =>
+    columns.findIndex(({ role }, index) => role === 'unknown' && classifyWord(texts[index] ?? '') === kind);
+  const titledIndex = columns.findIndex(({ role }) => role === 'groupName');
+  if (titledIndex >= 0) return titledIndex;
+  return findUnknownColumn('name') >= 0 ? findUnknownColumn('name') : findUnknownColumn('text');
+}
+
 /** Gives each cell the role of its column. Returns null if merged cells shifted them, or if one cell lists several names. */
 export function assignCellsByHeader(texts: string[], columns: Column[]): RowCells | null {
-  const nameIndex = columns.findIndex((column) => column.role === 'groupName');
+  const nameIndex = findNameIndex(texts, columns);
   const nameKind = classifyWord(texts[nameIndex] ?? '');
   const canBeName = ['text', 'prefecture', 'area'].includes(nameKind);
   const hasNameNearby = (): boolean => texts.slice(Math.max(0, nameIndex - 2), nameIndex).some(isGroupName);
@@ -15,6 +24,7 @@ export function assignCellsByHeader(texts: string[], columns: Column[]): RowCell
   if (!isNumbered && texts[nameIndex]?.includes('、')) return null;
 
   const cells = texts.map((text, index): Cell => {
+    if (index === nameIndex) return { role: 'groupName', text };
     const { role, title } = columns[index] ?? { role: 'note' };
     // An award under another title means that cells are missing before it, or that the title is unknown.
     const isLastCell = index === texts.length - 1 && texts.length < columns.length;

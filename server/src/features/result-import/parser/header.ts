@@ -1,13 +1,18 @@
 import { parseOutcomeWords } from './outcome';
 import { buildWholePattern, compactText, splitWords } from './text';
 import type { Column, ColumnRole, Line } from './types';
-import { isGroupName, parseOrder } from './values';
+import { isGroupName } from './values';
 import { COLUMN_WORDS } from './vocabulary/columns';
 import { DIVISION_PATTERN } from './vocabulary/headings';
 
 const MAX_HEADER_LENGTH = 400;
 const MAX_TITLE_LENGTH = 40;
 const MAX_SPACED_TITLE_LENGTH = 6;
+const MAX_TITLE_COUNT = 50;
+const SPACED_TITLE_PATTERN = buildWholePattern(
+  ...COLUMN_WORDS.map(([, pattern]) => pattern),
+  '県?代表|推薦|次点|県大会|[金銀銅]賞',
+);
 const ROLE_PATTERNS = COLUMN_WORDS.map(([role, pattern]) => ({ role, pattern: buildWholePattern(pattern) }));
 
 function findVocabularyRole(title: string): ColumnRole | null {
@@ -23,34 +28,29 @@ export function findColumnRole(title: string): ColumnRole | null {
   return parseOutcomeWords(compactText(title))?.some((word) => word.kind !== 'unknownMark') ? 'flag' : null;
 }
 
+/** Returns how many of the first `words` are the letters of one spaced-out title, or 1. */
+function countTitleWords(words: string[]): number {
+  for (let wordCount = MAX_SPACED_TITLE_LENGTH; wordCount > 1; wordCount -= 1) {
+    const title = words.slice(0, wordCount).join('');
+    if (title.length === wordCount && SPACED_TITLE_PATTERN.test(title)) return wordCount;
+  }
+  return 1;
+}
+
 /** Splits a header at its spaces, except inside a spaced-out title such as 団 体 名. */
 function splitTitles(text: string): string[] {
   const words = splitWords(text);
   const titles: string[] = [];
-  while (words.length > 0) {
-    let wordCount = Math.min(MAX_SPACED_TITLE_LENGTH, words.length);
-    const isSpacedTitle = (title: string): boolean => title.length === wordCount && findColumnRole(title) !== null;
-    while (
-      wordCount > 1 &&
-      !isSpacedTitle(
-        words
-          .slice(0, wordCount)
-          .join('')
-          .replace(/(?<=..)賞$/, ''),
-      )
-    )
-      wordCount -= 1;
-    titles.push(words.splice(0, wordCount).join(''));
-  }
+  while (words.length > 0) titles.push(words.splice(0, countTitleWords(words)).join(''));
   return titles;
 }
 
 /** Returns the columns that `line` names, or null if it is not a header. */
 export function parseHeader(line: Pick<Line, 'text' | 'cells'>): Column[] | null {
-  if (line.text.length > MAX_HEADER_LENGTH) return null;
+  if (line.text.length > MAX_HEADER_LENGTH || /^\p{N}/u.test(line.text)) return null;
   const titles = line.cells ?? splitTitles(line.text);
   const isDivision = DIVISION_PATTERN.test(compactText(line.text).replace(/^\P{L}|\P{L}$/gu, ''));
-  if (isDivision || parseOrder(titles[0] ?? '') !== null) return null;
+  if (isDivision || titles.filter((title) => title !== '').length > MAX_TITLE_COUNT) return null;
 
   const columns = titles.map((title): Column => ({ title, role: findColumnRole(title) ?? 'unknown' }));
   const knownColumns = columns.filter(({ role }) => role !== 'unknown');

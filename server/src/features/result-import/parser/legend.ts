@@ -1,4 +1,5 @@
-import { normalizeMark, parseOutcomeHeading } from './outcome';
+import { isDeepStrictEqual } from 'node:util';
+import { normalizeMark, parseOutcomeHeading, toOutcome } from './outcome';
 import type { Legend, Line, OutcomeWord } from './types';
 import { isGroupName } from './values';
 import { MARKS } from './vocabulary/outcomes';
@@ -14,14 +15,14 @@ const DEFINITION_PATTERN = new RegExp(
 /** ◎県代表, ☆ 朝日賞. Only on a line that holds nothing else, since a row can hold the same. */
 const BARE_DEFINITION_PATTERN = new RegExp(`([${MARKS.replace('※', '')}])\\s{0,3}(${MEANING})`, 'g');
 
-function parseMeaning(text: string): OutcomeWord[] {
-  const words = parseOutcomeHeading(text.replace(/(?:を受賞|を(?:示|表)(?:す|します)|です)$/, ''));
+function parseMeaning(text: string): OutcomeWord[] | null {
+  const words = parseOutcomeHeading(text.replace(/(?:[をの]受賞|を[示表]|です).*$/, ''));
   if (words !== null) return words;
   if (/初出場|連続|昨年|前年|辞退|ない|ません/.test(text)) return [];
   if (/次点|補欠/.test(text)) return [{ kind: 'runnerUp', text }];
   if (/代表|推薦|進出|(?:大会|コンクール|コンテスト)(?:へ|に?出場|$)/.test(text))
     return [{ kind: 'representative', text }];
-  return [{ kind: 'unknownMark', text }];
+  return null;
 }
 
 function isBareLegend(line: Line, sheetText: string): boolean {
@@ -58,8 +59,9 @@ export function extractLegend(lines: Line[]): { legend: Legend; lines: Line[] } 
     // ◎はるひ野中学校 is a marked name.
     if (isGroupName(meaning) && !/代表|推薦|出場|合同/.test(meaning)) return definition;
     const words = parseMeaning(meaning);
+    if (words === null) return definition;
     const earlierWords = legend.get(normalizeMark(mark)) ?? words;
-    const isRedefined = earlierWords[0]?.kind !== words[0]?.kind;
+    const isRedefined = !isDeepStrictEqual(toOutcome(earlierWords), toOutcome(words));
     legend.set(normalizeMark(mark), isRedefined ? [{ kind: 'unknownMark', text: mark }] : words);
     return '';
   }

@@ -39,7 +39,7 @@ function listOtherLines(lines: Line[], reportedLines: { lineNumber: number }[]):
 
 /**
  * Reads the rows of a result sheet or program. `today` (YYYY-MM-DD) supplies the year of a date printed without one.
- * Returns null as soon as the sheet exceeds MAX_SHEET_ROW_COUNT rows.
+ * Returns null as soon as the sheet exceeds MAX_SHEET_ROW_COUNT rows, award headings or errors.
  */
 export function parseResultSheet(text: string, today: string): ParsedSheet | null {
   const allLines = splitLines(text);
@@ -55,7 +55,7 @@ export function parseResultSheet(text: string, today: string): ParsedSheet | nul
   for (const line of lines) {
     const errorCode = readLine(state, line);
     if (errorCode !== null) errors.push(...listErrors(line, errorCode));
-    if (state.entries.length > MAX_SHEET_ROW_COUNT) return null;
+    if (Math.max(state.entries.length, state.outcomeHeadings.length, errors.length) > MAX_SHEET_ROW_COUNT) return null;
   }
 
   // An award that no name followed probably belongs to a row above it.

@@ -5,7 +5,7 @@ import { assignCellsByContent } from './cells-by-content';
 import { assignCellsByHeader } from './cells-by-header';
 import { buildEntry } from './entry';
 import { findColumnRole, parseHeader } from './header';
-import { isFiller, parseHeading } from './heading';
+import { isDivision, isFiller, parseHeading } from './heading';
 import { splitLeadingLabel, splitListItems, splitParagraph, splitRows } from './lists';
 import { hasMainAward, parseOutcomeHeading, parseOutcomeWords } from './outcome';
 import { addEntry, applyHeader, applyHeading, applyOutcomeHeading, type SheetState } from './sheet-state';
@@ -78,7 +78,9 @@ function readLabelledText(state: SheetState, line: Line, label: string, rest: st
   const words = parseOutcomeHeading(label);
   if (words === null) {
     applyHeading(state, { division: label }, label);
-    return readSegment(state, line, rest);
+    // A division and its class can precede a list, but a run of three or more is a menu of links.
+    const startsWithDivisions = splitWords(rest).slice(0, 2).filter(isDivision).length === 2;
+    return startsWithDivisions ? 'UNREADABLE_LINE' : readSegment(state, line, rest);
   }
   if (BLANK_CELL_PATTERN.test(compactText(rest))) return null;
   const isRowAward = !/[【〈《▽◆:：=＝、]/.test(line.text) && splitListItems(rest).length === 1;

@@ -44,7 +44,7 @@ test('does not take a first appearance (初出場) for advancement', () => {
 });
 
 test('reads the radicals that PDF text has in place of kanji', () => {
-  expect(parseLines('1 \u2ed8葉\u2fbc校 \u2fa6賞').rows).toMatchObject([{ groupName: '青葉高校', award: 'gold' }]);
+  expect(parseLines('1 \u2ed8\u2f3e\u2fbc校 \u2fa6賞').rows).toMatchObject([{ groupName: '青戸高校', award: 'gold' }]);
 });
 
 test.each([

@@ -7,10 +7,11 @@ export const REPLACEMENT_CHARACTER = '\ufffd';
 const OPENING_BRACKETS = '(（「『【〈《[［';
 const CLOSING_BRACKETS = ')）」』】〉》]］';
 
-/** PDF text often has radicals in place of kanji. NFKC converts the Kangxi radicals, but not these. */
+/** PDF text often has radicals in place of kanji. NFKC leaves these as they are, or gives an obsolete form. */
 // prettier-ignore
 const KANJI_BY_RADICAL: Record<string, string> = {
   '⺟': '母', '⺠': '民', '⻄': '西', '⻑': '長', '⻘': '青', '⻤': '鬼', '⻨': '麦', '⻩': '黄', '⻫': '斉', '⻯': '竜', '⻲': '亀',
+  '\u2f3e': '戸', '\u2fad': '青', '\u2fc8': '黄', '\u2fca': '黒',
 };
 
 /** Unifies line endings, drops invisible characters, and repairs half-width kana and radicals. */
