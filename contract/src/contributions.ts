@@ -18,8 +18,8 @@ export const CONTRIBUTIONS_ERRORS = {
   CONTRIBUTION_REVIEW_STALE: 409,
 } as const;
 
-export const ContributionKind = type("'result' | 'program' | 'flyer'");
-export const ContributionStatus = type("'pending' | 'accepted' | 'rejected'");
+const ContributionKind = type("'result' | 'program' | 'flyer'");
+const ContributionStatus = type("'pending' | 'accepted' | 'rejected'");
 
 /** The kinds whose target is a competition. A flyer is submitted and reviewed as a concert. */
 export const COMPETITION_CONTRIBUTION_KINDS = ['result', 'program'] as const;

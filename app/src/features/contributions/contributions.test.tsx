@@ -60,6 +60,7 @@ describe('a contributor', () => {
     await pressButton('Read sheet');
     await chooseOption('高等学校の部');
     await pressButton('Use 2 entries');
+    await typeText('Link to the announcement', SOURCE_URL);
 
     expect((await submitAndGetReview(device)).proposedRows).toMatchObject([
       { id: competition.performances[0].id, award: 'gold', representative: true },

@@ -8,7 +8,6 @@ import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { lockCompetition } from '../competitions/queries';
 import { writeRevision } from '../competitions/revision-writer';
-import { ensureSchoolGroups } from '../schools/school-groups';
 import { applyRowChanges } from './apply-row-changes';
 import { recordAcceptance, type Review } from './decisions';
 import { loadRowChanges, readPayload } from './payload';
@@ -52,10 +51,6 @@ async function saveChanges(
   if (target.revision > 0 && listRowEdits(target.performances, rows).length === 0) return target;
 
   const performances = rows.map(toPerformanceInput);
-  await ensureSchoolGroups(
-    transaction,
-    performances.flatMap((row) => row.groupIds),
-  );
   return writeRevision(
     transaction,
     { ...target, competitionId: target.id, expectedRevision: target.revision, performances },

@@ -8,11 +8,11 @@ import type { StoredContribution } from './queries';
 import { listGroupsAndSchools } from './review-queries';
 
 /** The `payload` column of a result or program contribution. */
-export const ContributionPayload = type({
+const PayloadSchema = type({
   reportedCompetition: ReportedCompetition.or('null'),
   changes: RowChangesInput,
 });
-export type ContributionPayload = typeof ContributionPayload.infer;
+export type ContributionPayload = typeof PayloadSchema.infer;
 
 export function formatCompetitionTitle({ name, division }: Pick<ReportedCompetition, 'name' | 'division'>): string {
   return `${name} ${division}`;
@@ -20,7 +20,7 @@ export function formatCompetitionTitle({ name, division }: Pick<ReportedCompetit
 
 /** Returns the payload with the current ids of the groups that were merged after submission. */
 export async function readPayload(database: Database, { payload }: StoredContribution): Promise<ContributionPayload> {
-  return ContributionPayload.assert(await resolveMergedGroupIds(database, payload));
+  return PayloadSchema.assert(await resolveMergedGroupIds(database, payload));
 }
 
 /** Replaces the group ids in `changes` with their groups. An unknown id is dropped. */

@@ -13,6 +13,22 @@ export async function insertContribution(database: Database, contribution: Inser
     .execute();
 }
 
+/** A retry can carry further edits, so it replaces the same user's result or program while that is pending. */
+export async function upsertSubmission(database: Database, submission: Insertable<Contribution>): Promise<void> {
+  await database
+    .insertInto('contribution')
+    .values(submission)
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(submission)
+        .whereRef('contribution.userId', '=', 'excluded.userId')
+        .where('contribution.status', '=', 'pending')
+        .where('contribution.kind', '!=', 'flyer'),
+    )
+    .execute();
+}
+
 export function lockContribution(
   transaction: Database,
   contributionId: string,

@@ -53,6 +53,23 @@ test('creates one contribution for a retried request', async () => {
   expect(await listContributions(user)).toHaveLength(1);
 });
 
+test('keeps the edits made before a retry', async () => {
+  const contributionId = await submitRowValues(user, competition, [{ award: 'gold' }]);
+  await submitRowValues(user, competition, [{ freePiece: '宝島' }], { contributionId, kind: 'program' });
+
+  expect(await listContributions(user)).toMatchObject([{ kind: 'program' }]);
+});
+
+test("does not replace another user's contribution", async () => {
+  const contributionId = await submitRowValues(user, competition, [{ award: 'gold' }]);
+  await submitRowValues(await createUser(server), competition, [{ freePiece: '宝島' }], {
+    contributionId,
+    kind: 'program',
+  });
+
+  expect(await listContributions(user)).toMatchObject([{ kind: 'result' }]);
+});
+
 test('rejects a submission without a link or a photo', async () => {
   const response = submitRowValues(user, competition, [{ award: 'gold' }], { sourceUrl: null });
 

@@ -9,7 +9,7 @@ import type { RateLimit } from '../../http/rate-limiter';
 import { getPublishedCompetition } from '../competitions/service';
 import { requireOwnImages } from '../media/service';
 import { formatCompetitionTitle, type ContributionPayload } from './payload';
-import { insertContribution } from './queries';
+import { upsertSubmission } from './queries';
 
 const CONTRIBUTIONS_PER_USER: RateLimit = {
   name: 'contributions_per_user',
@@ -51,7 +51,7 @@ export async function submitContribution(context: UserContext, input: Contributi
   await rateLimiter.consume(CONTRIBUTIONS_PER_USER, user.id);
   await database.transaction().execute(async (transaction) => {
     await requireOwnImages(transaction, user.id, [input.sourceImageId]);
-    await insertContribution(transaction, {
+    await upsertSubmission(transaction, {
       ...columns,
       id: contributionId,
       userId: user.id,

@@ -41,6 +41,7 @@ export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNo
   const tabs: Tab[] = review.competition === null ? ['changes', 'rows', 'details'] : ['changes', 'rows'];
 
   function closeForm(message: string): void {
+    setIsRejecting(false);
     dialogs.showToast(message);
     discardDraft();
     navigation.goBack();

@@ -46,7 +46,7 @@ function TargetField({ review, onChangeTarget }: ReviewHeaderProps): ReactNode {
 
 export function ReviewHeader({ review, onChangeTarget }: ReviewHeaderProps): ReactNode {
   const { t } = useTranslation('contributions');
-  const { formatDate, formatTimestamp } = useFormatters();
+  const { formatCompetitionDate, formatDate, formatTimestamp } = useFormatters();
   const kindOptions = useKindOptions();
   const { control } = useFormContext<RowFormValues>();
   const [name, division, date] = useWatch({ control, name: ['name', 'division', 'date'] });
@@ -56,7 +56,9 @@ export function ReviewHeader({ review, onChangeTarget }: ReviewHeaderProps): Rea
     <Column gap="sm" padding="lg">
       <Column>
         <Text variant="subtitle">{name}</Text>
-        <Text variant="caption">{joinDetails([division, formatDate(date)])}</Text>
+        <Text variant="caption">
+          {joinDetails([division, competition === null ? formatDate(date) : formatCompetitionDate(competition)])}
+        </Text>
         <Text variant="caption">
           {t('review.submittedBy', { name: review.submitterName, time: formatTimestamp(review.createdAt) })}
         </Text>

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { Competition } from '@wind-band/contract/competitions';
 import { findContributionError, ReportedCompetition } from '@wind-band/contract/contributions';
 import { buildRowChangesInput, listRowEdits, MAX_ROW_EDIT_COUNT } from '@wind-band/contract/row-changes';
-import { useState, type ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { useEffect, useState, type ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../../i18n/use-formatters';
 import { useStackNavigation } from '../../../navigation/types';
@@ -38,7 +38,11 @@ export function ContributionForm({ competition }: { competition: Competition | n
   const [initialValues] = useState(() => createInitialValues(generateId(), competition));
   const form = useSchemaForm(ContributionFormValues, initialValues);
   const { discardDraft } = useFormDraft(`contribution:${competition?.id ?? 'report'}`, form);
-  const { control } = form;
+  const { control, clearErrors } = form;
+
+  // A photo makes the link optional.
+  const photoCount = useWatch({ control, name: 'photos' }).length;
+  useEffect(() => clearErrors('sourceUrl'), [clearErrors, photoCount]);
 
   const submitContribution = useMutation({
     meta: { hasInlineError: true, invalidates: 'personal' },

@@ -26,6 +26,7 @@ export function RowsField(): ReactNode {
   const { field, fieldState } = useController({ control, name: 'rows' });
   const [baseRows, prefectures] = useWatch({ control, name: ['baseRows', 'prefectures'] });
   const edits = listRowEdits(baseRows, field.value);
+  const hasUnlinkedRow = field.value.some((row) => row.groups.length === 0);
   const editLabel = baseRows.length > 0 ? t('form.correctRow') : t('form.enterRows');
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -34,7 +35,11 @@ export function RowsField(): ReactNode {
   }
 
   return (
-    <FieldFrame label={t('form.rows')} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      label={t('form.rows')}
+      hint={hasUnlinkedRow ? t('form.unlinkedHint') : undefined}
+      errorMessage={fieldState.error?.message}
+    >
       {edits.length > 0 && (
         <Column>
           {edits.slice(0, MAX_SHOWN_EDIT_COUNT).map((edit, editIndex) => (
