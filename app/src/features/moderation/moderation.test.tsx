@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
+import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
 import { renderApp } from '../../../../test/app/render-app';
 import { createGroup } from '../../../../test/factories/groups';
 import { sendSupportMessage } from '../../../../test/factories/support-messages';
@@ -39,6 +39,7 @@ test("an editor hides a message from a signed-out reader's report in the review 
   await waitForToast(readerDevice, 'Report sent');
 
   const editorDevice = await openEditorScreen(/Review queue/);
+  await chooseOption('Reports (1)');
   await pressButton(/いやみな一言/);
   await pressButton('Hide');
   await waitForToast(editorDevice, 'Now hidden');
