@@ -1,6 +1,6 @@
 import type { SheetLine } from '@wind-band/contract/result-import';
 import { CsvError, parse } from 'csv-parse/sync';
-import { findColumnRole } from './header';
+import { findColumnRole, parseHeader } from './header';
 import { parseOutcomeWords } from './outcome';
 import { CELL_GAP, cleanText, collapseSpaces } from './text';
 import type { Line } from './types';
@@ -17,15 +17,17 @@ function isTableRow(cells: string[]): boolean {
   return texts.length > 1 && texts.some(isTypical);
 }
 
-/** Returns the delimiter that gives the most table rows, or null if it gives under half as many as spaces do. */
+/** Returns the delimiter that gives the most table rows, or null if it gives no header and spaces give twice as many. */
 function detectDelimiter(lineTexts: string[]): string | null {
   const sample = lineTexts.filter((text) => /\p{L}/u.test(text)).slice(0, SAMPLE_LINE_COUNT);
   const countRows = (delimiter: string | RegExp): number =>
     sample.filter((text) => isTableRow(text.split(delimiter))).length;
   const rowCounts = DELIMITERS.map(countRows);
   const maxRowCount = Math.max(...rowCounts);
-  const isDelimited = maxRowCount > 0 && maxRowCount * 2 > countRows(/[ \u3000]+/);
-  return isDelimited ? (DELIMITERS[rowCounts.indexOf(maxRowCount)] ?? null) : null;
+  const delimiter = DELIMITERS[rowCounts.indexOf(maxRowCount)];
+  if (delimiter === undefined || maxRowCount === 0) return null;
+  const hasHeader = sample.some((text) => parseHeader({ text, cells: text.split(delimiter) }) !== null);
+  return hasHeader || maxRowCount * 2 > countRows(/[ \u3000]+/) ? delimiter : null;
 }
 
 /** Text copied from a web page is not quoted, so an unpaired quote in it is a plain character. */

@@ -6,6 +6,8 @@ import { parsePrefecture } from './values';
 import { MARKS } from './vocabulary/outcomes';
 
 const CONDUCTOR_OR_READING_PATTERN = /^指揮|^[\p{Script=Hiragana}ー\s]+$/u;
+/** A space beside kana, kanji or a full-width bracket comes from justification or a line break. */
+const JAPANESE_SPACE_PATTERN = /(?<=[\u3001-\u9fff（）])\s|\s(?=[\u3001-\u9fff（）])/g;
 const EDGE_MARKS_PATTERN = new RegExp(`^[${MARKS}]{1,3}|[${MARKS}]{1,3}$`, 'g');
 
 /** Reads the content of brackets such as （打八、長野）. Returns null if it is part of the name, as （後期課程） is. */
@@ -56,6 +58,6 @@ export function splitNameCell(text: string): Cell[] {
     .replace(EDGE_MARKS_PATTERN, takeOutcome)
     .replace(/^[・•]/, '')
     .replace(/^(.{2,4})・(.+)/, takePrefecture)
-    .replace(/(?<![A-Za-z.])\s|\s(?![A-Za-z])/g, '');
-  return [{ role: 'groupName', text: name }, ...cells];
+    .replace(JAPANESE_SPACE_PATTERN, '');
+  return [{ role: 'groupName', text: name.trim() }, ...cells];
 }

@@ -18,7 +18,7 @@ const KANJI_BY_RADICAL: Record<string, string> = {
 export function cleanText(text: string): string {
   return text
     .replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n')
-    .replace(/\p{Cf}|\p{Surrogate}|\p{Variation_Selector}/gu, '')
+    .replace(/(?<!\p{Extended_Pictographic})\p{Cf}|\p{Surrogate}|\p{Variation_Selector}/gu, '')
     .replace(/[^\S\n\t\u3000]|[^\P{Cc}\n\t]/gu, ' ')
     .replace(/[\uff61-\uff9f]+|[\u2e80-\u2fdf]/g, (match) => KANJI_BY_RADICAL[match] ?? match.normalize('NFKC'))
     .normalize('NFC');

@@ -43,7 +43,7 @@ const ATTACHED_AWARD_PATTERN =
   /(?<=学校|高校|楽団|[)）])(?=[金銀銅]賞?(?:\s|$|[・(（]|代表))|(?:[…‥]{1,20}|[・.]{3,40}|[:：→])(?=\s?(?:[金銀銅]|優[秀良]))/g;
 const SPACED_ENSEMBLE_PATTERN = /(?<=[\p{sc=Kana}ー管器打弦合成])\s([2-9２-９二三四五六七八九])\s?重奏/gu;
 /** Spaces that no round bracket encloses. */
-const GAP_PATTERN = /(?<![(（][^()（）]{0,40})\s+/g;
+const GAP_PATTERN = /(?=\s)(?!(?<=[(（][^()（）]{0,40})[^()（）]{0,40}[)）])\s+/g;
 
 export function classifyWord(word: string): TokenKind {
   const compactedWord = compactText(word);

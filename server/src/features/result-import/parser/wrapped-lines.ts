@@ -68,7 +68,12 @@ function continuesRow(rowLines: Line[], line: Line, nextLine: Line | undefined):
 /** A newspaper column breaks its lines anywhere, even inside a name. */
 function continuesParagraph(paragraphLines: Line[], line: Line): boolean {
   const text = paragraphLines.map((paragraphLine) => paragraphLine.text).join('');
-  if (!text.includes('、') || /[、。]$/.test(text) || findLeadingOrder(paragraphLines[0]) !== null) return false;
+  if (
+    !text.includes('、') ||
+    /[、。]$/.test(text) ||
+    (findLeadingOrder(paragraphLines[0]) ?? findLeadingOrder(line)) !== null
+  )
+    return false;
   if (/[(（][^()（）]*$/.test(text) || /^[、(（＝]/.test(line.text)) return true;
   const endsWithItem = /(?:[)）賞]|学校|高校|楽団)$/.test(text);
   const startsWithLabel =
