@@ -19,10 +19,17 @@ function createExpoConfig({ assetDirectory, applicationId }) {
     userInterfaceStyle: 'automatic',
     icon: `${assetDirectory}/icon.png`,
     locales: { ja: `${assetDirectory}/locales/ja.json`, en: `${assetDirectory}/locales/en.json` },
-    ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: applicationId,
+      config: { usesNonExemptEncryption: false },
+      // The share sheet's Save Image action needs this key, which no plugin sets.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: englishStrings.ios.NSPhotoLibraryAddUsageDescription },
+    },
     android: {
       package: applicationId,
       allowBackup: false,
+      // Expo's manifest template requests it; the app draws no overlay.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       adaptiveIcon: { foregroundImage: `${assetDirectory}/emblem.png`, backgroundColor: NAVY },
     },

@@ -3,7 +3,7 @@ import type { DevelopmentPorts } from './ports';
 
 const EXPO_OPTIONS = { phone: ['--dev-client', '--scheme', 'windband'], browser: ['--web'] };
 
-/** Runs the Expo dev server of dev/phone or dev/browser. Resolves when it exits or `cancelSignal` stops it. */
+/** Runs the Expo dev server of dev/phone or dev/browser. Resolves when `cancelSignal` stops it; rejects on any other exit. */
 export async function runExpo(
   project: 'phone' | 'browser',
   ports: DevelopmentPorts,
@@ -24,6 +24,7 @@ export async function runExpo(
       EXPO_PUBLIC_STAND_IN_PORT: String(ports.standIns),
     },
   });
-  if (result.failed && !cancelSignal.aborted)
-    throw new Error(`The Expo dev server of dev/${project} exited with code ${result.exitCode}.`);
+  if (!cancelSignal.aborted) {
+    throw new Error(`The Expo dev server of dev/${project} exited (${result.signal ?? `code ${result.exitCode}`}).`);
+  }
 }

@@ -4,6 +4,7 @@ import { readEnvironment } from '@wind-band/server/environment';
 import { startBackend } from './backend';
 import { runExpo } from './expo-process';
 import { getDatabaseName, getDatabaseUrl, getDevelopmentDatabaseUrl, prepareDatabase } from './local-database';
+import { requireFreePorts } from './port-check';
 import { getDevelopmentPorts, type DevelopmentPorts } from './ports';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './sample-data/accounts';
 import { seedEditorOnly, seedSampleData } from './sample-data/seed';
@@ -13,12 +14,22 @@ function getLanAddress(): string {
   return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ?? 'localhost';
 }
 
-function printSummary(ports: DevelopmentPorts, databaseName: string, emails: string[]): void {
+interface Summary {
+  ports: DevelopmentPorts;
+  databaseName: string;
+  emails: string[];
+  isBrowserOnly: boolean;
+}
+
+function printSummary({ ports, databaseName, emails, isBrowserOnly }: Summary): void {
+  const phoneAddress = isBrowserOnly
+    ? 'not started (--browser-only)'
+    : `http://${getLanAddress()}:${ports.phone} (enter it in the development build)`;
   const databaseUrl = new URL(getDatabaseUrl(databaseName));
   databaseUrl.password = '';
   console.log(`
   Browser preview  http://localhost:${ports.browser}
-  Phone            http://${getLanAddress()}:${ports.phone} (enter it in the development build)
+  Phone            ${phoneAddress}
   API              http://localhost:${ports.api}/api/v1/openapi.json
   Mail inbox       http://localhost:${ports.inbox}
   Sent pushes      http://localhost:${ports.standIns}/pushes
@@ -34,22 +45,20 @@ async function main(): Promise<void> {
   const { values: options } = parseArgs({
     options: { empty: { type: 'boolean' }, 'browser-only': { type: 'boolean' } },
   });
+  const isBrowserOnly = options['browser-only'] ?? false;
   const ports = getDevelopmentPorts(Number(readEnvironment().PORT ?? 3000));
   const databaseName = getDatabaseName(getDevelopmentDatabaseUrl()) + (options.empty ? '_empty' : '');
 
+  await requireFreePorts([ports.api, ports.browser, ports.phone, ports.inbox, ports.standIns, ports.smtp]);
   await prepareDatabase(databaseName);
   const backend = await startBackend({ databaseName, ports, publicUrl: `http://${getLanAddress()}:${ports.api}` });
   await (options.empty ? seedEditorOnly(backend.context) : seedSampleData(backend.context));
   const accounts = options.empty ? [SAMPLE_ACCOUNTS.editor] : Object.values(SAMPLE_ACCOUNTS);
-  printSummary(
-    ports,
-    databaseName,
-    accounts.map((account) => account.email),
-  );
+  printSummary({ ports, databaseName, emails: accounts.map((account) => account.email), isBrowserOnly });
 
   const shutdown = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => shutdown.abort());
-  const projects = options['browser-only'] ? (['browser'] as const) : (['browser', 'phone'] as const);
+  const projects = isBrowserOnly ? (['browser'] as const) : (['browser', 'phone'] as const);
   await Promise.all(projects.map((project) => runExpo(project, ports, shutdown.signal)));
   await backend.stop();
 }

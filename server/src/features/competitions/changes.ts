@@ -12,6 +12,7 @@ type PerformanceVersion = NonNullable<PerformanceChange['after']>;
 
 const COMPETITION_FIELD_NAMES = CompetitionFields.props.map((property) => property.key);
 const OUTCOME_FIELD_NAMES = Outcome.props.map((property) => property.key);
+const ADVANCEMENT_FIELD_NAMES = ['representative', 'runnerUp'] as const;
 
 function hasDifference(
   before: PerformanceVersion,
@@ -48,6 +49,11 @@ export function isNotifiedChange({ before, after }: PerformanceChange): boolean 
 
 /** A correction changes or removes an outcome that was published. Filling in a pending award is not one. */
 export function isCorrection({ before, after }: PerformanceChange): boolean {
-  if (before === null || before.award === 'pending') return false;
+  if (before === null) return false;
+  if (before.award === 'pending') {
+    // Advancement can be published before the award.
+    const publishedFields = ADVANCEMENT_FIELD_NAMES.filter((field) => before[field]);
+    return publishedFields.length > 0 && (after === null || hasDifference(before, after, publishedFields));
+  }
   return after === null || hasDifference(before, after, OUTCOME_FIELD_NAMES);
 }

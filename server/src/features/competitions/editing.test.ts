@@ -93,6 +93,24 @@ test.each([
   expect(await reviseFirstRow(server, competition, change)).toMatchObject({ correctedAt });
 });
 
+test.each([
+  [{ representative: false }, '2026-08-11T01:00:00.000Z'],
+  [{ award: 'gold' }, null],
+])('changing an advancing row with a pending award by %j gives correctedAt=%s', async (change, correctedAt) => {
+  const competition = await createOneRowCompetition({ award: 'pending', representative: true });
+  server.clock.setTime('2026-08-11T01:00:00Z');
+
+  expect(await reviseFirstRow(server, competition, change)).toMatchObject({ correctedAt });
+});
+
+test('a competition published without an area covers the prefectures of its groups', async () => {
+  const performances = [buildPerformance(await createGroup(server, { prefecture: '奈良県' }))];
+
+  const competition = await createCompetition(server, { level: 'district', prefectures: [], performances });
+
+  expect(competition.prefectures).toEqual(['奈良県']);
+});
+
 test('an award changed while withdrawn is a correction when published again', async () => {
   const withdrawnCompetition = await reviseCompetition(server, await createOneRowCompetition({ award: 'gold' }), {
     status: 'draft',

@@ -1,5 +1,6 @@
 import type { GroupType } from '@wind-band/contract/groups';
 import { PERFORMANCE_FIELD_NAMES } from '@wind-band/contract/performances';
+import type { Prefecture } from '@wind-band/contract/prefectures';
 import { sql } from 'kysely';
 import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
@@ -54,4 +55,15 @@ export async function findMostCommonGroupType(database: Database, groupIds: stri
     .where('id', '=', matchAnyId(groupIds))
     .executeTakeFirstOrThrow();
   return groupType;
+}
+
+export async function listGroupPrefectures(database: Database, groupIds: string[]): Promise<Prefecture[]> {
+  const groups = await database
+    .selectFrom('bandGroup')
+    .select('prefecture')
+    .distinct()
+    .where('id', '=', matchAnyId(groupIds))
+    .orderBy('prefecture')
+    .execute();
+  return groups.map((group) => group.prefecture);
 }

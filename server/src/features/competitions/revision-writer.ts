@@ -7,7 +7,7 @@ import { ensureSchoolGroups } from '../schools/school-groups';
 import { isCorrection, isNotifiedChange, listFieldChanges } from './changes';
 import { findDivisionGroupType, normalizeDivision } from './division';
 import { resultPushJobs } from './jobs';
-import { findMostCommonGroupType, replacePerformances } from './performance-queries';
+import { findMostCommonGroupType, listGroupPrefectures, replacePerformances } from './performance-queries';
 import { getStoredCompetition, lockCompetition, upsertCompetition, type StoredCompetition } from './queries';
 import { getLastPublishedRows, planRevision, type RevisionPlan } from './revision-plan';
 import { insertRevision } from './revision-queries';
@@ -70,6 +70,8 @@ async function writeCompetitionRow(
   const groupIds = rows.flatMap((row) => row.groupIds);
   const isFirstPublication = input.status === 'published' && getLastPublishedRows(stored) === null;
   const hasNewResults = publishedChanges.some((change) => isNotifiedChange(change) && !isCorrection(change));
+  // Without an area, no prefecture filter would list the competition.
+  const isAreaMissing = input.status === 'published' && input.level !== 'national' && input.prefectures.length === 0;
 
   await upsertCompetition(transaction, {
     id: input.competitionId,
@@ -84,7 +86,7 @@ async function writeCompetitionRow(
     hasDate: stored?.date === input.date ? stored.hasDate : true,
     year: getSchoolYear(input.date),
     venue: input.venue,
-    prefectures: [...new Set(input.prefectures)],
+    prefectures: isAreaMissing ? await listGroupPrefectures(transaction, groupIds) : [...new Set(input.prefectures)],
     sourceNote: input.sourceNote,
     sourceUrl: input.sourceUrl,
     status: input.status,
