@@ -8,6 +8,7 @@ export const MAX_PARTY_SIZE = 10;
 export const MAX_HOLDER_NAME_LENGTH = 50;
 export const MAX_HOLDER_NAME_COUNT = 500;
 export const MAX_OWN_TICKET_COUNT = 200;
+export const MAX_PDF_TICKET_COUNT = 500;
 export const MAX_DOOR_INVITATION_COUNT = 30;
 export const MAX_SCANNED_TEXT_LENGTH = 500;
 const MAX_DOOR_LABEL_LENGTH = 30;
@@ -86,12 +87,21 @@ export type TicketSettingsInput = typeof TicketSettingsInput.infer;
 const TicketSettings = type({ capacity: 'number', maxPartySize: 'number', isBookingOpen: 'boolean' });
 export type TicketSettings = typeof TicketSettings.infer;
 
+const SerialNumberRange = type({ first: 'number', last: 'number' });
+export type SerialNumberRange = typeof SerialNumberRange.infer;
+
+/** The PDF holds the uncancelled tickets among the MAX_PDF_TICKET_COUNT serial numbers from `first` on. */
+export const TicketPdfInput = type({ concertId: Id, first: Integer.to('number.integer >= 1') });
+export type TicketPdfInput = typeof TicketPdfInput.infer;
+
 /** `settings` is null until the organizer sets a capacity. The counts leave out cancelled tickets. */
 const TicketOverview = type({
   settings: TicketSettings.or('null'),
   isConcertBookable: 'boolean',
   issuedCount: 'number',
   checkedInCount: 'number',
+  /** The ranges of serial numbers that fill one PDF each. */
+  pdfRanges: SerialNumberRange.array(),
 });
 export type TicketOverview = typeof TicketOverview.infer;
 

@@ -28,8 +28,8 @@ async function submitBooking(page, holderName: string, partySize = '1') {
   await page.waitForLoadState();
 }
 
-function fetchPdf({ concertId, token }: { concertId: string; token: string }): Promise<Response> {
-  return fetch(`${server.url}/api/v1/me/organized-concerts/${concertId}/tickets.pdf`, {
+function fetchPdf({ concertId, token }: { concertId: string; token: string }, first = 1): Promise<Response> {
+  return fetch(`${server.url}/api/v1/me/organized-concerts/${concertId}/tickets.pdf?first=${first}`, {
     headers: { authorization: `Bearer ${token}` },
   });
 }
@@ -60,13 +60,20 @@ test('the QR code in the PDF checks in', async () => {
   });
 });
 
-test('the PDF of 21 tickets has three pages', async () => {
-  const organizer = await createTicketOrganizer(server);
+test('of 521 tickets, the last 21 fill three pages of a second PDF', async () => {
+  const organizer = await createTicketOrganizer(server, { capacity: 600 });
   const { client, concertId } = organizer;
-  await client.tickets.issue({ concertId, requestId: randomUUID(), holderNames: Array(21).fill('佐藤🎺') });
+  for (const ticketCount of [500, 21]) {
+    await client.tickets.issue({ concertId, requestId: randomUUID(), holderNames: Array(ticketCount).fill('佐藤🎺') });
+  }
 
-  const document = await PDFDocument.load(await (await fetchPdf(organizer)).arrayBuffer());
+  const { pdfRanges } = await getTicketOverview(organizer);
+  const document = await PDFDocument.load(await (await fetchPdf(organizer, 501)).arrayBuffer());
 
+  expect(pdfRanges).toEqual([
+    { first: 1, last: 500 },
+    { first: 501, last: 521 },
+  ]);
   expect(document.getPageCount()).toBe(3);
 });
 

@@ -5,8 +5,15 @@ import type { IconName } from './icon';
 import { ListRow } from './list-row';
 import { useColors } from './theme';
 
+interface FileShareRowProps {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  file: FileRequest;
+}
+
 /** A row that downloads a file and opens the share sheet. */
-export function FileShareRow({ file, ...row }: { title: string; icon: IconName; file: FileRequest }): ReactNode {
+export function FileShareRow({ file, ...row }: FileShareRowProps): ReactNode {
   const colors = useColors();
   const shareFile = useShareFile();
   if (shareFile.isPending) return <ListRow {...row} trailing={<ActivityIndicator color={colors.accent} />} />;

@@ -1,3 +1,4 @@
+import { deflateSync } from 'node:zlib';
 import {
   concatTransformationMatrix,
   drawObject,
@@ -8,6 +9,9 @@ import {
   type PDFRef,
 } from 'pdf-lib';
 
+/** A shape is clipped at this many of its own units from its origin. */
+const SHAPE_EXTENT = 2000;
+
 /** A position in points from the page's bottom left corner. */
 export interface PdfPosition {
   x: number;
@@ -15,12 +19,24 @@ export interface PdfPosition {
 }
 
 /**
- * Stores drawing operators as a compressed form XObject, which any page can then draw by reference.
- * The drawing is clipped at `extent` units from its origin.
+ * Stores PDF operators as a compressed form XObject, which needs far less memory than pdf-lib's operator objects.
+ * `nestedShapes` holds the shapes that the operators draw by name.
  */
-export function registerShape(document: PDFDocument, operators: string[], extent: number): PDFRef {
-  const dictionary = { Type: 'XObject', Subtype: 'Form', BBox: [-extent, -extent, extent, extent] };
-  return document.context.register(document.context.flateStream(operators.join('\n'), dictionary));
+export function registerShape(
+  document: PDFDocument,
+  operators: string[],
+  nestedShapes: Record<string, PDFRef> = {},
+): PDFRef {
+  // The copy releases zlib's 16 kB output buffer.
+  const content = new Uint8Array(deflateSync(operators.join('\n')));
+  const stream = document.context.stream(content, {
+    Type: 'XObject',
+    Subtype: 'Form',
+    Filter: 'FlateDecode',
+    BBox: [-SHAPE_EXTENT, -SHAPE_EXTENT, SHAPE_EXTENT, SHAPE_EXTENT],
+    Resources: { XObject: nestedShapes },
+  });
+  return document.context.register(stream);
 }
 
 /** Draws a shape with its origin at the position, at `scale` points per unit. */

@@ -1,20 +1,13 @@
-import { setImmediate } from 'node:timers/promises';
-import { drawSvgPath, grayscale, type PDFDocument, type PDFPage, type PDFRef } from 'pdf-lib';
-import satori from 'satori';
-import { createFontLoader } from './fonts';
+import type { Font } from '@shuding/opentype.js';
+import type { PDFDocument, PDFPage } from 'pdf-lib';
+import { parseFont, registerGlyph, type Glyph } from './pdf-glyph';
 import { drawShape, registerShape, type PdfPosition } from './pdf-shape';
 
-const UNITS_PER_EM = 1000;
+const FIRST_BASELINE_EM = 0.94;
 const LINE_HEIGHT_EM = 1.4;
 const SHRINK_FACTOR = 0.9;
 
-const loadFonts = createFontLoader(['sans']);
 const graphemeSegmenter = new Intl.Segmenter('ja');
-
-interface Glyph {
-  shape: PDFRef;
-  widthEm: number;
-}
 
 /** The position is the top left corner. Text that needs more than `maxLineCount` lines is set smaller. */
 interface TextBox extends PdfPosition {
@@ -25,28 +18,6 @@ interface TextBox extends PdfPosition {
 }
 
 export type PdfTextWriter = (page: PDFPage, text: string, box: TextBox) => Promise<void>;
-
-async function registerGlyph(document: PDFDocument, character: string): Promise<Glyph> {
-  // satori computes synchronously, so other requests get a turn before each outline.
-  await setImmediate();
-  const style = { fontSize: UNITS_PER_EM, lineHeight: 1, whiteSpace: 'pre' };
-  const svg = await satori(
-    { type: 'div', key: null, props: { style, children: character } },
-    { height: UNITS_PER_EM, fonts: await loadFonts() },
-  );
-  const operators = drawSvgPath(/ d="([^"]+)"/.exec(svg)?.[1] ?? '', {
-    x: 0,
-    y: 0,
-    scale: 1,
-    color: grayscale(0),
-    borderColor: undefined,
-    borderWidth: 0,
-  });
-  return {
-    shape: registerShape(document, operators.map(String), 2 * UNITS_PER_EM),
-    widthEm: Number(/ width="([\d.]+)"/.exec(svg)?.[1]) / UNITS_PER_EM,
-  };
-}
 
 function measureLine(glyphs: Glyph[]): number {
   return glyphs.reduce((widthEm, glyph) => widthEm + glyph.widthEm, 0);
@@ -66,14 +37,19 @@ function drawGlyphs(page: PDFPage, glyphs: Glyph[], box: TextBox): void {
   let { fontSize } = box;
   while (wrapGlyphs(glyphs, box.width / fontSize).length > box.maxLineCount) fontSize *= SHRINK_FACTOR;
 
-  for (const [lineIndex, line] of wrapGlyphs(glyphs, box.width / fontSize).entries()) {
-    const y = box.y - lineIndex * LINE_HEIGHT_EM * fontSize;
-    let x = box.align === 'center' ? box.x + (box.width - measureLine(line) * fontSize) / 2 : box.x;
+  // In units of one em, `cm` moves to each glyph's position and `Do` draws it.
+  const widthEm = box.width / fontSize;
+  const operators = [];
+  for (const [lineIndex, line] of wrapGlyphs(glyphs, widthEm).entries()) {
+    const y = -FIRST_BASELINE_EM - lineIndex * LINE_HEIGHT_EM;
+    let x = box.align === 'center' ? (widthEm - measureLine(line)) / 2 : 0;
     for (const glyph of line) {
-      drawShape(page, glyph.shape, { x, y }, fontSize / UNITS_PER_EM);
-      x += glyph.widthEm * fontSize;
+      operators.push(`q 1 0 0 1 ${x.toFixed(3)} ${y.toFixed(3)} cm /${glyph.name} Do Q`);
+      x += glyph.widthEm;
     }
   }
+  const shapesByName = Object.fromEntries(glyphs.map(({ name, shape }) => [name, shape]));
+  drawShape(page, registerShape(page.doc, operators, shapesByName), box, fontSize);
 }
 
 /**
@@ -82,11 +58,13 @@ function drawGlyphs(page: PDFPage, glyphs: Glyph[], box: TextBox): void {
  */
 export function createPdfTextWriter(document: PDFDocument): PdfTextWriter {
   const glyphsByCharacter = new Map<string, Glyph>();
+  let font: Font | undefined;
 
   return async (page, text, box) => {
+    font ??= await parseFont();
     const glyphs = [];
     for (const { segment } of graphemeSegmenter.segment(text.replace(/\s+/g, ' '))) {
-      const glyph = glyphsByCharacter.get(segment) ?? (await registerGlyph(document, segment));
+      const glyph = glyphsByCharacter.get(segment) ?? registerGlyph(document, font, segment);
       glyphsByCharacter.set(segment, glyph);
       glyphs.push(glyph);
     }

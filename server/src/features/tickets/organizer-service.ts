@@ -4,6 +4,7 @@ import type {
   TicketIssueInput,
   TicketKey,
   TicketOverview,
+  TicketPdfInput,
   TicketSettingsInput,
 } from '@wind-band/contract/tickets';
 import type { UserContext } from '../../context';
@@ -12,11 +13,12 @@ import type { RateLimit } from '../../http/rate-limiter';
 import { requireActiveOrganizer, requireOrganizer } from '../organizers/access';
 import { cancelTicket, getConcertTicketing, isConcertBookable } from './booking-service';
 import { insertTicketBatch, listRequestTickets } from './issuance';
-import { countTickets, findIssuedTicket, listValidTickets, searchTickets, type IssuedTicketQuery } from './queries';
+import { listPdfRanges, listPdfTickets } from './pdf-queries';
+import { countTickets, findIssuedTicket, searchTickets, type IssuedTicketQuery } from './queries';
 import { lockSettings, updateBookingState, upsertSettings } from './settings-queries';
 import { renderTicketPdf } from './ticket-pdf';
 
-const TICKET_PDFS_PER_USER: RateLimit = { name: 'ticket_pdfs_per_user', maxCount: 3, windowSeconds: 60 };
+const TICKET_PDFS_PER_USER: RateLimit = { name: 'ticket_pdfs_per_user', maxCount: 6, windowSeconds: 60 };
 
 export function createMissingSettingsError(concertId: string): ApiError {
   return new ApiError('CONFLICT', `concertId=${concertId} has no capacity; save the ticket settings first`);
@@ -29,6 +31,7 @@ export async function getTicketOverview(context: UserContext, concertId: string)
   return {
     settings: ticketing.settings,
     isConcertBookable: isConcertBookable(ticketing, context.clock.getCurrentTime()),
+    pdfRanges: await listPdfRanges(context.database, concertId),
     ...(await countTickets(context.database, concertId)),
   };
 }
@@ -85,10 +88,13 @@ export async function cancelIssuedTicket(context: UserContext, key: TicketKey): 
   await cancelTicket(context, ticket);
 }
 
-export async function exportTicketPdf(context: UserContext, concertId: string): Promise<Uint8Array> {
-  await requireOrganizer(context, concertId);
+export async function exportTicketPdf(context: UserContext, input: TicketPdfInput): Promise<Uint8Array> {
+  await requireOrganizer(context, input.concertId);
   await context.rateLimiter.consume(TICKET_PDFS_PER_USER, context.user.id);
 
-  const { concert } = await getConcertTicketing(context.database, concertId);
-  return renderTicketPdf(concert, await listValidTickets(context.database, concertId), context.config.publicUrl);
+  const tickets = await listPdfTickets(context.database, input);
+  if (tickets.length === 0) throw new ApiError('NOT_FOUND', `the range from first=${input.first} has no ticket`);
+
+  const { concert } = await getConcertTicketing(context.database, input.concertId);
+  return renderTicketPdf(concert, tickets, context.config.publicUrl);
 }

@@ -1,16 +1,20 @@
-import { Id } from '@wind-band/contract/fields';
 import { API_PREFIX } from '@wind-band/contract/route';
+import { type } from '@wind-band/contract/schema';
+import { TicketPdfInput } from '@wind-band/contract/tickets';
 import { Hono } from 'hono';
+import { ApiError } from '../../http/api-error';
 import { requireUser } from '../../http/authentication';
 import type { HttpEnvironment } from '../../http/request-context';
-import { parsePathParameter } from '../../web/page-routes';
 import { exportTicketPdf } from './organizer-service';
 
 export const ticketsPlainRoutes = new Hono<HttpEnvironment>().get(
   `${API_PREFIX}/me/organized-concerts/:concertId/tickets.pdf`,
   async (http) => {
     const context = { ...http.var.context, user: await requireUser(http.var.context) };
-    const pdf = await exportTicketPdf(context, parsePathParameter(Id, http.req.param('concertId')));
+    const input = TicketPdfInput({ concertId: http.req.param('concertId'), first: http.req.query('first') ?? 1 });
+    if (input instanceof type.errors) throw new ApiError('INVALID_INPUT', input.summary);
+
+    const pdf = await exportTicketPdf(context, input);
     return new Response(pdf, { headers: { 'content-type': 'application/pdf', 'cache-control': 'no-store' } });
   },
 );

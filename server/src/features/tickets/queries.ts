@@ -86,16 +86,6 @@ export async function searchTickets(database: Database, query: IssuedTicketQuery
   return buildPage(rows, (row) => [row.serialNumber]);
 }
 
-export function listValidTickets(database: Database, concertId: string): Promise<Ticket[]> {
-  return database
-    .selectFrom('ticket')
-    .select(TICKET_COLUMNS)
-    .where('concertId', '=', concertId)
-    .where('cancelledAt', 'is', null)
-    .orderBy('serialNumber')
-    .execute();
-}
-
 export function findIssuedTicket(database: Database, { concertId, ticketId }: TicketKey): Promise<Ticket | undefined> {
   return database
     .selectFrom('ticket')

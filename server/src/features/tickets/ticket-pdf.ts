@@ -27,7 +27,7 @@ async function embedCardTemplate(document: PDFDocument, concert: TicketConcert):
   const column = { x: CARD_PADDING, width: TEXT_WIDTH };
   const schedule = `${formatDate(concert.date, 'ja')} ${concert.startTime ?? ''}`;
 
-  await drawText(card, concert.title, { ...column, y: 145, fontSize: 9, maxLineCount: 3 });
+  await drawText(card, concert.title, { ...column, y: 143, fontSize: 12, maxLineCount: 2 });
   await drawText(card, schedule, { ...column, y: 104, fontSize: 8, maxLineCount: 1 });
   await drawText(card, concert.venue, { ...column, y: 92, fontSize: 7.5, maxLineCount: 2 });
   card.drawLine({ start: { x: column.x, y: RULE_Y }, end: { x: column.x + TEXT_WIDTH, y: RULE_Y }, thickness: 0.5 });
@@ -57,7 +57,7 @@ export async function renderTicketPdf(
   for (let startIndex = 0; startIndex < tickets.length; startIndex += CARDS_PER_PAGE) {
     const page = document.addPage(PageSizes.A4);
     for (const [cardIndex, ticket] of tickets.slice(startIndex, startIndex + CARDS_PER_PAGE).entries()) {
-      // A full hall takes seconds of CPU time, so other requests get a turn before each card.
+      // A full document takes seconds of CPU time, so other requests get a turn before each card.
       await setImmediate();
       const { x, y } = getCardPosition(cardIndex);
       const column = { x: x + CARD_PADDING, width: TEXT_WIDTH };

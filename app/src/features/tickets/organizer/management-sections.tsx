@@ -1,5 +1,5 @@
 import { API_PREFIX } from '@wind-band/contract/route';
-import type { TicketOverview, TicketSettings } from '@wind-band/contract/tickets';
+import type { SerialNumberRange, TicketOverview, TicketSettings } from '@wind-band/contract/tickets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../../navigation/types';
@@ -93,7 +93,12 @@ export function BookingSection({
   );
 }
 
-export function IssuedTicketSection({ concertId, issuedCount }: { concertId: string; issuedCount: number }): ReactNode {
+interface IssuedTicketSectionProps {
+  concertId: string;
+  pdfRanges: SerialNumberRange[];
+}
+
+export function IssuedTicketSection({ concertId, pdfRanges }: IssuedTicketSectionProps): ReactNode {
   const { t } = useTranslation('tickets');
   const navigation = useStackNavigation();
   const canEdit = useHasPlan('concertmaster');
@@ -113,17 +118,19 @@ export function IssuedTicketSection({ concertId, issuedCount }: { concertId: str
           onPress={() => navigation.navigate('TicketIssue', { concertId })}
         />
       )}
-      {issuedCount > 0 && (
+      {pdfRanges.map(({ first, last }) => (
         <FileShareRow
+          key={first}
           icon="print-outline"
           title={t('organizer.printList')}
+          subtitle={t('organizer.printRange', { first, last })}
           file={{
-            path: `${API_PREFIX}/me/organized-concerts/${concertId}/tickets.pdf`,
-            name: 'tickets.pdf',
+            path: `${API_PREFIX}/me/organized-concerts/${concertId}/tickets.pdf?first=${first}`,
+            name: `tickets-${first}-${last}.pdf`,
             mimeType: 'application/pdf',
           }}
         />
-      )}
+      ))}
       <ListRow
         icon="people-outline"
         title={t('organizer.door.title')}

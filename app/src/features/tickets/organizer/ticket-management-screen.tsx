@@ -52,7 +52,7 @@ export function TicketManagementScreen({ navigation, route }: ScreenProps<'Ticke
                   isConcertBookable={overview.isConcertBookable}
                   onEditSettings={editSettings}
                 />
-                <IssuedTicketSection concertId={concertId} issuedCount={overview.issuedCount} />
+                <IssuedTicketSection concertId={concertId} pdfRanges={overview.pdfRanges} />
               </>
             )
           }
