@@ -26,10 +26,11 @@ alter table performance
   add column free_piece_key text collate "C" generated always as (build_title_key(free_piece)) stored,
   add column required_piece_key text collate "C" generated always as (build_title_key(required_piece)) stored,
   add column composer_key text collate "C" generated always as (build_composer_key(composer)) stored;
-create index on performance (free_piece_key, composer_key) include (competition_id, id)
+create index on performance (free_piece_key, composer_key) include (competition_id, id, award)
   where free_piece_key is not null;
-create index on performance (required_piece_key) include (competition_id, id) where required_piece_key is not null;
-create index on performance (required_piece_number, competition_id) include (id)
+create index on performance (required_piece_key) include (competition_id, id, award)
+  where required_piece_key is not null;
+create index on performance (required_piece_number, competition_id) include (id, award)
   where required_piece_number is not null;
 
 -- Every spelling that a row has had, drafts included, so that a search need not scan the performances.

@@ -9,19 +9,19 @@ import { buildPage, isBelowCursor, PAGE_QUERY_LIMIT } from '../../database/pagin
 import { PERFORMANCE_COLUMNS } from '../competitions/performance-queries';
 import { COMPETITION_SUMMARY_COLUMNS } from '../competitions/queries';
 
-/** Selects the id, date and level of a piece's published performances. A row without a composer fits any composer. */
-function selectPerformanceIds({ title, composer, year, requiredPieceNumber }: Piece): RawBuilder<unknown> {
+/** Selects the id, award, date and level of a piece's published performances. A row without a composer fits any composer. */
+function selectPiecePerformances({ title, composer, year, requiredPieceNumber }: Piece): RawBuilder<unknown> {
   const titleKey = sql`build_title_key(${title ?? null})`;
   const composerKey = sql`build_composer_key(${composer ?? null})`;
   return sql`
-    select played.id, date, level
+    select played.id, award, date, level
     from (
-      select id, competition_id from performance
+      select id, competition_id, award from performance
       where free_piece_key = ${titleKey} and (${composerKey} = '' or composer_key in ('', ${composerKey}))
       union
-      select id, competition_id from performance where required_piece_key = ${titleKey} and ${composerKey} = ''
+      select id, competition_id, award from performance where required_piece_key = ${titleKey} and ${composerKey} = ''
       union
-      select id, competition_id from performance
+      select id, competition_id, award from performance
       where required_piece_number = ${requiredPieceNumber ?? null}
         and competition_id = any(array(select id from competition where year = ${year ?? null} and status = 'published'))
     ) as played
@@ -34,7 +34,7 @@ export async function listPiecePerformances(
   { cursor, ...piece }: Piece & { cursor?: string },
 ): Promise<Page<GroupResult>> {
   const page = sql<{ id: string; date: string; level: string }>`(
-    select * from (${selectPerformanceIds(piece)}) as played
+    select id, date, level from (${selectPiecePerformances(piece)}) as played
     where ${isBelowCursor(['date', 'level', 'id'], cursor)}
     order by date desc, level desc, id desc
     limit ${PAGE_QUERY_LIMIT}
@@ -63,10 +63,9 @@ export async function listPiecePerformances(
 export async function getPieceStatistics(database: Database, piece: Piece): Promise<PieceStatistics> {
   const countAward = (award: Award): RawBuilder<number> => sql`count(*) filter (where award = ${award})`;
   const { performanceCount, ...awardCounts } = await database
-    .selectFrom('performance')
+    .selectFrom(sql`(${selectPiecePerformances(piece)})`.as('played'))
     .select(sql<number>`count(*)`.as('performanceCount'))
     .select([countAward('gold').as('gold'), countAward('silver').as('silver'), countAward('bronze').as('bronze')])
-    .where('id', '=', sql<string>`any(array(select id from (${selectPerformanceIds(piece)}) as played))`)
     .executeTakeFirstOrThrow();
   return { performanceCount, awardCounts };
 }

@@ -71,9 +71,12 @@ function scoreEntries(printed: PrintedName, query: NameQuery, index: DirectoryIn
 
 /** A school that reopens under its name gets a new code, and the list keeps the old code as a closed school. */
 function isReplacedBy(entry: DirectoryEntry, other: DirectoryEntry): boolean {
-  if (other.isClosed !== false) return false;
-  const isNamesake = entry.name === other.name && entry.municipality === other.municipality;
-  return entry.successorCode === other.schoolCode || (isNamesake && entry.prefecture === other.prefecture);
+  // One of the two can be listed with its county: 耶麻郡猪苗代町立猪苗代中学校.
+  const hasSameName = entry.name.endsWith(other.name) || other.name.endsWith(entry.name);
+  const hasSameLocation = entry.prefecture === other.prefecture && entry.municipality === other.municipality;
+  const isSuccessor =
+    entry.successorCode === other.schoolCode || (hasSameLocation && entry.isPublic === other.isPublic);
+  return other.isClosed === false && hasSameName && isSuccessor;
 }
 
 /** A federation's spelling is only unique within its prefecture, so the best fit of every prefecture is kept. */
