@@ -8,7 +8,7 @@ export function needsAttention(row: SheetRow): boolean {
 }
 
 /** Returns the errors for which no row has been added. */
-export function listOpenErrors(errors: SheetLineError[], rows: SheetRow[]): SheetLineError[] {
+function listOpenErrors(errors: SheetLineError[], rows: SheetRow[]): SheetLineError[] {
   const rowKeys = new Set(rows.map((row) => `${row.lineNumber}:${row.sourceText}`));
   return errors.filter((error) => !rowKeys.has(`${error.lineNumber}:${error.text}`));
 }

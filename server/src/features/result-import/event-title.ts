@@ -4,7 +4,7 @@ import { compactText } from './parser/text';
 import { CENTRAL_PREFECTURES } from './parser/vocabulary/places';
 
 /** What a competition's name implies. A field is absent if the name does not settle it. */
-export interface TitleFacts {
+interface TitleFacts {
   category?: Category;
   level?: Level;
   prefectures?: Prefecture[];

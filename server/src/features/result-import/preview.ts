@@ -22,7 +22,7 @@ const PREVIEWS_PER_USER: RateLimit = { name: 'sheet_previews_per_user', maxCount
 export type MatchedRow = Omit<SheetRow, 'groups'> & { groups: MatchTarget[] };
 
 /** Where names are looked up, unless a row has its own prefecture or division. */
-export interface MatchScope {
+interface MatchScope {
   /** Empty for the whole country. */
   prefectures: Prefecture[];
   groupType: GroupType | null;

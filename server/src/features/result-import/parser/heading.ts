@@ -64,14 +64,14 @@ export function isFiller(text: string): boolean {
   );
 }
 
-function closeSpacedLetters(text: string): string {
+function joinSingleCharacters(text: string): string {
   return text.replace(/(?<=^|\s)\S(?:\s\S(?=\s|$))+/g, (letters) => letters.replace(/\s/g, ''));
 }
 
 /** Reads the words that remain once the labelled parts are gone. Returns null if one of them belongs to no heading. */
 function parseHeadingWords(text: string): Heading | null {
   const words = splitWords(
-    closeSpacedLetters(text.replace(DECORATION_PATTERN, ' '))
+    joinSingleCharacters(text.replace(DECORATION_PATTERN, ' '))
       .replace(DOCUMENT_WORDS_PATTERN, ' ')
       .replace(/(コンクール|コンテスト|大会)(?=[(（]?(?:[小中]学|高等学校|高校|大学|職場|一般))/, '$1 '),
   ).filter((word) => !isFiller(word));

@@ -5,7 +5,7 @@ import type { Column, Entry, Legend, Line, OutcomeWord } from './types';
 import { findDate, findYear, type DateContext } from './values';
 
 /** An outcome that applies to the names after it. */
-export interface OutcomeHeading {
+interface OutcomeHeading {
   line: Line;
   words: OutcomeWord[];
   /** True if it was printed like the award of a single row, so that applying it to later rows is a guess. */

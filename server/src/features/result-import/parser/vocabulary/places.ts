@@ -1,6 +1,6 @@
 import { PREFECTURES, REGIONS, type Prefecture } from '@wind-band/contract/prefectures';
 
-export function getShortPrefectureName(prefecture: Prefecture): string {
+function getShortPrefectureName(prefecture: Prefecture): string {
   return prefecture.replace(/[都府県]$/, '');
 }
 
