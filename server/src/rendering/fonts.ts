@@ -5,7 +5,6 @@ import type { Font } from 'satori';
 
 const FONT_FACES = {
   sans: { name: 'Noto Sans JP', weight: 400, file: 'noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf' },
-  sansBold: { name: 'Noto Sans JP', weight: 700, file: 'noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf' },
   sansBlack: { name: 'Noto Sans JP', weight: 900, file: 'noto-sans-jp/900Black/NotoSansJP_900Black.ttf' },
   serifBold: { name: 'Noto Serif JP', weight: 700, file: 'noto-serif-jp/700Bold/NotoSerifJP_700Bold.ttf' },
 } as const;

@@ -27,7 +27,7 @@ const BLANK_FIELDS = {
   instrumentation: null,
 } satisfies Partial<Row>;
 
-export interface AppliedChanges {
+interface AppliedChanges {
   rows: Row[];
   /** The edits that were not applied, each from the resulting row to what its author proposed. */
   conflicts: RowEdit[];

@@ -5,14 +5,17 @@ import type { ServerConfig } from '../../context';
 import { ApiError } from '../../http/api-error';
 import type { Flyer, RenderedFlyer } from './rendering/render-flyer';
 
-const RENDER_TIMEOUT_MS = 30_000;
+const RENDER_TIMEOUT_MS = 60_000;
 const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
 const MAX_QUEUE_LENGTH = 8;
+
+// A small heap makes V8 collect garbage early, which keeps the process below 400 MB for the longest text.
+const HEAP_ARGUMENTS = ['--max-old-space-size=200', '--max-semi-space-size=2'];
 
 const queuedRenders = new Set<Promise<RenderedFlyer>>();
 
 async function runRenderer(nodeArguments: string[], flyer: Flyer): Promise<RenderedFlyer> {
-  const execution = promisify(execFile)(process.execPath, nodeArguments, {
+  const execution = promisify(execFile)(process.execPath, [...HEAP_ARGUMENTS, ...nodeArguments], {
     timeout: RENDER_TIMEOUT_MS,
     maxBuffer: MAX_OUTPUT_BYTES,
   });

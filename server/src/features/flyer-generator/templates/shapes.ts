@@ -1,7 +1,7 @@
 import { PAGE_WIDTH } from '../rendering/layout';
 
 /** The position, scale and rotation in degrees of one shape. */
-export type Placement = [x: number, y: number, scale: number, rotation: number];
+type Placement = [x: number, y: number, scale: number, rotation: number];
 
 export const EIGHTH_NOTE = `
   <ellipse rx="11" ry="8" transform="rotate(-22)"/>
