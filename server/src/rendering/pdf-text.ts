@@ -17,7 +17,7 @@ interface TextBox extends PdfPosition {
   align?: 'center';
 }
 
-export type PdfTextWriter = (page: PDFPage, text: string, box: TextBox) => Promise<void>;
+type PdfTextWriter = (page: PDFPage, text: string, box: TextBox) => Promise<void>;
 
 function measureLine(glyphs: Glyph[]): number {
   return glyphs.reduce((widthEm, glyph) => widthEm + glyph.widthEm, 0);

@@ -7,7 +7,7 @@ import {
   issueTicket,
   scanTicket,
 } from '../../../../test/factories/tickets';
-import { createGuest } from '../../../../test/factories/users';
+import { createGuest, createUser, readMailedCode } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { BOOKINGS_PER_ADDRESS } from './booking-service';
 
@@ -163,4 +163,15 @@ test("adding a ticket to one's list never takes it from another user", async () 
 
   expect(await owner.client.tickets.listMine()).toMatchObject([{ code }]);
   expect(await companion.client.tickets.listMine()).toEqual([]);
+});
+
+test("a guest's tickets move to the account on sign-in", async () => {
+  const { concertId } = await createTicketOrganizer(server);
+  const [guest, user] = [await createGuest(server), await createUser(server)];
+  const [{ code }] = await bookTickets(guest, concertId);
+
+  const { challengeId } = await guest.client.auth.requestSignInCode({ email: user.email, locale: 'ja' });
+  await guest.client.auth.verifyCode({ challengeId, code: await readMailedCode(server) });
+
+  expect(await user.client.tickets.listMine()).toMatchObject([{ code }]);
 });
