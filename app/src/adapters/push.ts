@@ -45,6 +45,8 @@ export function createNativePush(): Push {
     },
     subscribeToTaps(listener) {
       const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+        // Android can recreate the activity in the same process, where getInitialTap would return this tap again.
+        Notifications.clearLastNotificationResponse();
         const data = parseTap(response);
         if (data !== null) listener(data);
       });

@@ -7,6 +7,9 @@ import { sessionAtom, type Store } from './state';
 const MAX_SAVED_QUERY_COUNT = 200;
 const SAVE_INTERVAL_MS = 500;
 
+// Increment when a release cannot render the responses that the previous release saved.
+const CACHE_VERSION = '1';
+
 interface SavedCache extends PersistedClient {
   userId: string | undefined;
 }
@@ -48,6 +51,7 @@ export function createPersistOptions(
 
   return {
     persister,
+    buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
       // The default would drop a query whose last refetch failed, which is exactly the offline case.

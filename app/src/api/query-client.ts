@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { isConnectivityError, isRevokedAccessError } from './errors';
 import { isPersonalQuery, isServerQuery } from './query-scope';
 import { isConnectedAtom, lastChangeTimeAtom, type Store } from './state';
@@ -31,6 +31,9 @@ export async function refreshQueries(queryClient: QueryClient, filters: QueryFil
 }
 
 export function createQueryClient(store: Store, showError: (error: Error) => void): QueryClient {
+  // With the default, a timer, the second tap of a double tap can arrive before isPending disables the button.
+  notifyManager.setScheduler(queueMicrotask);
+
   const queryCache = new QueryCache({
     onError(error, query) {
       if (isRevokedAccessError(error)) query.setState({ data: undefined });

@@ -1,6 +1,7 @@
 import { API_PREFIX, MAX_PUBLIC_RESPONSE_AGE_MS, PUBLIC_PATH_PREFIX } from '@wind-band/contract/route';
 import type { AppDependencies } from '../dependencies';
-import { getErrorCode, isConnectivityError, RequestError, toRequestError } from './errors';
+import { getErrorCode, isConnectivityError } from './errors';
+import { fetchBody } from './fetch-body';
 import { isServerReachableAtom, lastChangeTimeAtom, sessionAtom, type Store } from './state';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -16,18 +17,8 @@ interface RequestOptions {
 export type RequestSender = (path: string, options?: RequestOptions) => Promise<string>;
 
 export function createRequestSender({ serverUrl, network }: AppDependencies, store: Store): RequestSender {
-  async function fetchText(path: string, { timeoutMs = DEFAULT_TIMEOUT_MS, ...init }: RequestOptions): Promise<string> {
-    const controller = new AbortController();
-    const timeout = setTimeout(() => controller.abort(), timeoutMs);
-    try {
-      const response = await network.fetch(serverUrl + path, { ...init, signal: controller.signal });
-      if (!response.ok) throw toRequestError(response.status, await response.json());
-      return await response.text();
-    } catch (error) {
-      throw error instanceof RequestError ? error : new RequestError('NETWORK_ERROR', String(error));
-    } finally {
-      clearTimeout(timeout);
-    }
+  function fetchText(path: string, { timeoutMs = DEFAULT_TIMEOUT_MS, ...init }: RequestOptions): Promise<string> {
+    return fetchBody(network, serverUrl + path, { ...init, timeoutMs, readBody: (response) => response.text() });
   }
 
   // Right after a change, a URL that no cache has seen guarantees that the response includes that change.

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { SharedFile } from '../ports/file-sharing';
 import { useServices, type Services } from '../services-context';
-import { RequestError, toRequestError } from './errors';
+import { fetchBody } from './fetch-body';
 import { sessionAtom } from './state';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
@@ -16,22 +16,14 @@ export interface FileRequest extends Omit<SharedFile, 'bytes'> {
 
 async function downloadFile(services: Services, { path, body, ...file }: FileRequest): Promise<SharedFile> {
   const token = services.store.get(sessionAtom)?.token ?? '';
-  const controller = new AbortController();
-  const timeout = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
-  try {
-    const response = await services.network.fetch(services.serverUrl + path, {
-      method: body === undefined ? 'GET' : 'POST',
-      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-      signal: controller.signal,
-    });
-    if (!response.ok) throw toRequestError(response.status, await response.json());
-    return { ...file, bytes: new Uint8Array(await response.arrayBuffer()) };
-  } catch (error) {
-    throw error instanceof RequestError ? error : new RequestError('NETWORK_ERROR', String(error));
-  } finally {
-    clearTimeout(timeout);
-  }
+  const buffer = await fetchBody(services.network, services.serverUrl + path, {
+    method: body === undefined ? 'GET' : 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+    timeoutMs: DOWNLOAD_TIMEOUT_MS,
+    readBody: (response) => response.arrayBuffer(),
+  });
+  return { ...file, bytes: new Uint8Array(buffer) };
 }
 
 /** Downloads a file with the user's token and opens the share sheet. */

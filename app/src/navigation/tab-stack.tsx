@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAtomValue } from 'jotai';
 import type { ComponentType, ReactNode } from 'react';
+import { signOutCountAtom } from '../api/state';
 import { TITLE_FONT_FAMILY, useColors } from '../ui/theme';
 import { SCREENS } from './screens';
 import type { ScreenName } from './types';
@@ -9,6 +11,7 @@ const Stack = createNativeStackNavigator();
 /** One tab's stack. It holds every screen, so that following a link never switches the tab. */
 export function TabStack({ firstScreen }: { firstScreen: ScreenName }): ReactNode {
   const colors = useColors();
+  const signOutCount = useAtomValue(signOutCountAtom);
 
   return (
     <Stack.Navigator
@@ -23,10 +26,12 @@ export function TabStack({ firstScreen }: { firstScreen: ScreenName }): ReactNod
         headerShadowVisible: false,
       }}
     >
-      {Object.entries(SCREENS).map(([name, { component }]) => (
-        // ScreenRegistry has already matched each component with its name; Object.entries loses that pairing.
-        <Stack.Screen key={name} name={name} component={component as ComponentType} />
-      ))}
+      <Stack.Group navigationKey={String(signOutCount)}>
+        {Object.entries(SCREENS).map(([name, { component }]) => (
+          // ScreenRegistry has already matched each component with its name; Object.entries loses that pairing.
+          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

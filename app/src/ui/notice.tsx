@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -12,6 +13,12 @@ const TONES = {
 
 export function Notice({ message, tone = 'info' }: { message: string; tone?: keyof typeof TONES }): ReactNode {
   const { background, iconColor, icon } = TONES[tone];
+
+  // VoiceOver ignores aria-live.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
   return (
     <Row
       accessible

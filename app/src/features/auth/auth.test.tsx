@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { openTab, pressButton, setSwitch, typeText } from '../../../../test/app/actions';
 import { renderApp, startApp, waitForOfflineCache } from '../../../../test/app/render-app';
 import { createGroup } from '../../../../test/factories/groups';
-import { createFollower, createUser, readMailedCode } from '../../../../test/factories/users';
+import { createEditor, createFollower, createUser, readMailedCode } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
 const server = setUpTestServer();
@@ -75,6 +76,55 @@ test('a refused sign-in shows why and keeps what was typed', async () => {
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue('Horn@example.com');
 });
 
+test('a password can be shown', async () => {
+  await renderApp(server);
+  await openSignIn('horn@example.com');
+
+  await pressButton('Show password');
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+test('VoiceOver announces why a sign-in was refused', async () => {
+  await renderApp(server);
+  await openSignIn('horn@example.com');
+  await typeText('Password', 'wrong horn');
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await pressButton('Sign in');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'The email address or password is incorrect.',
+    ),
+  );
+});
+
+test('a double tap requests one code', async () => {
+  const device = await renderApp(server);
+  await openSignIn('horn@example.com');
+  await pressButton('Sign in with a code');
+  const button = await screen.findByText('Send code');
+
+  await act(async () => fireEvent.press(button));
+  fireEvent.press(button);
+
+  await screen.findByLabelText('Six-digit code');
+  expect(device.network.requests.filter(({ url }) => url.endsWith('/sign-in-code'))).toHaveLength(1);
+});
+
+test('a resend clears the previous code', async () => {
+  await renderApp(server);
+  await openSignIn('horn@example.com');
+  await pressButton('Sign in with a code');
+  await pressButton('Send code');
+  await typeText('Six-digit code', '000000');
+
+  await pressButton('Send a new code');
+
+  await waitFor(() => expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue(''));
+});
+
 test('an invalid field shows its limit', async () => {
   await renderApp(server, { user: await createUser(server) });
   await openTab('myPage');
@@ -98,6 +148,19 @@ test("signing out removes the user's data from the phone", async () => {
 
   await waitFor(() => expect(device.storage.getItem('offline-cache')).not.toMatch(/青葉高校|example\.com/));
   expect(device.sessionStorage.read()).toBeNull();
+});
+
+test("signing out closes the user's screens in other tabs", async () => {
+  await renderApp(server, { user: await createEditor(server), linkPath: 'editor' });
+  await pressButton('New competition');
+  await typeText('Competition name', '北摂地区大会');
+  await openTab('myPage');
+
+  await pressButton('Sign out');
+  await screen.findByRole('heading', { name: 'Guest' });
+  await openTab('results');
+
+  expect(await screen.findByText('No results published yet')).toBeOnTheScreen();
 });
 
 test('a revoked token signs the user out', async () => {

@@ -27,7 +27,11 @@ export function CodeVerificationScreen({ route }: ScreenProps<'CodeVerification'
   const resendCode = useMutation(
     api.auth.resendCode.mutationOptions({
       meta: { invalidates: 'none' },
-      onSuccess: () => dialogs.showToast(t('codeResent')),
+      onSuccess() {
+        form.reset();
+        verifyCode.reset();
+        dialogs.showToast(t('codeResent'));
+      },
     }),
   );
 
@@ -48,6 +52,7 @@ export function CodeVerificationScreen({ route }: ScreenProps<'CodeVerification'
         control={form.control}
         name="code"
         label={t('code')}
+        hint={t('codeHint')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../ui/button';
 import type { FieldProps } from '../../ui/form/field';
 import { TextField } from '../../ui/form/text-field';
 
@@ -18,8 +19,28 @@ export function EmailField<Values extends FieldValues>(props: Omit<FieldProps<Va
   );
 }
 
-export function PasswordField<Values extends FieldValues>(
-  props: FieldProps<Values> & { autoComplete: 'current-password' | 'new-password' },
-): ReactNode {
-  return <TextField {...props} secureTextEntry autoCapitalize="none" autoCorrect={false} />;
+interface PasswordFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  autoComplete: 'current-password' | 'new-password';
+  onSubmitEditing?: () => void;
+}
+
+export function PasswordField<Values extends FieldValues>(props: PasswordFieldProps<Values>): ReactNode {
+  const { t } = useTranslation('auth');
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <TextField
+      {...props}
+      secureTextEntry={!isVisible}
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        <IconButton
+          label={isVisible ? t('hidePassword') : t('showPassword')}
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          color="textSecondary"
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+    />
+  );
 }

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Session } from '@wind-band/contract/auth';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { sessionAtom } from '../../api/state';
+import { sessionAtom, signOutCountAtom } from '../../api/state';
 import { useStackNavigation, type ScreenName } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { removeAllDrafts } from '../../ui/form/draft-storage';
@@ -53,12 +53,13 @@ export function useCompleteSignIn(): (session: Session) => void {
   };
 }
 
-/** Returns a function that removes the user's session, drafts and saved data from the phone. */
+/** Returns a function that removes the user's session, drafts, saved data and open screens from the phone. */
 export function useClearLocalAccount(): () => void {
   const { storage, store } = useServices();
   return () => {
     removeAllDrafts(storage);
     store.set(sessionAtom, null);
+    store.set(signOutCountAtom, (signOutCount) => signOutCount + 1);
   };
 }
 

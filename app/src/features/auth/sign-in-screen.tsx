@@ -23,6 +23,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       onSuccess: completeSignIn,
     }),
   );
+  const submitForm = form.handleSubmit((input) => signIn.mutate(input));
 
   function openWithEmail(screenName: 'SignUp' | 'CodeRequest' | 'PasswordReset'): void {
     navigation.navigate(screenName, { email: form.getValues('email') });
@@ -32,16 +33,17 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     <FormScreen
       title={t('signIn')}
       footer={
-        <SubmitButton
-          label={t('signIn')}
-          error={signIn.error}
-          isPending={signIn.isPending}
-          onPress={form.handleSubmit((input) => signIn.mutate(input))}
-        />
+        <SubmitButton label={t('signIn')} error={signIn.error} isPending={signIn.isPending} onPress={submitForm} />
       }
     >
       <EmailField control={form.control} name="email" />
-      <PasswordField control={form.control} name="password" label={t('password')} autoComplete="current-password" />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('password')}
+        autoComplete="current-password"
+        onSubmitEditing={() => void submitForm()}
+      />
       <Button variant="plain" label={t('forgotPassword')} onPress={() => openWithEmail('PasswordReset')} />
       <Divider />
       <Button

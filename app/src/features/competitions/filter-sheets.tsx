@@ -1,8 +1,9 @@
-import type { CompetitionFilters } from '@wind-band/contract/competitions';
+import type { CompetitionFilterOptions, CompetitionFilters } from '@wind-band/contract/competitions';
 import type { GroupType } from '@wind-band/contract/groups';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../ui/chip';
+import type { Option } from '../../ui/option-sheet';
 import { QueryContent } from '../../ui/query-content';
 import { Sheet, SheetBody } from '../../ui/sheet';
 import { useGroupTypeOptions } from '../groups/hooks';
@@ -59,22 +60,27 @@ export function DivisionSheet({ filters, onChange, onClose }: FilterSheetProps):
     return <Chip key={label} role="radio" label={label} isSelected={isSelected} onPress={selectDivision} />;
   }
 
+  function renderGroupType(
+    { value, label }: Option<GroupType>,
+    allDivisions: CompetitionFilterOptions['divisions'],
+  ): ReactNode {
+    const divisions = allDivisions.filter(({ groupType }) => groupType === value);
+    if (divisions.length === 0) return null;
+    return (
+      <ChipGroup key={value} title={label}>
+        {renderChip(t('allOfGroupType', { groupType: label }), value)}
+        {divisions.length > 1 && divisions.map(({ division }) => renderChip(division, value, division))}
+      </ChipGroup>
+    );
+  }
+
   return (
     <Sheet title={t('division')} onClose={onClose}>
       <QueryContent query={optionsQuery}>
         {({ divisions }) => (
           <SheetBody>
             <ChipGroup>{renderChip(t('common:all'))}</ChipGroup>
-            {groupTypeOptions
-              .filter(({ value }) => divisions.some(({ groupType }) => groupType === value))
-              .map(({ value, label }) => (
-                <ChipGroup key={value} title={label}>
-                  {renderChip(t('allOfGroupType', { groupType: label }), value)}
-                  {divisions
-                    .filter(({ groupType }) => groupType === value)
-                    .map(({ division }) => renderChip(division, value, division))}
-                </ChipGroup>
-              ))}
+            {groupTypeOptions.map((option) => renderGroupType(option, divisions))}
           </SheetBody>
         )}
       </QueryContent>

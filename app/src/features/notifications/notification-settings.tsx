@@ -57,6 +57,15 @@ export function NotificationSettings(): ReactNode {
   const { links } = useServices();
   const permission = usePushPermission();
   const requestPushPermission = useRequestPushPermission();
+  const ensureSession = useEnsureSession();
+  const allowNotifications = useMutation({
+    meta: { invalidates: 'none' },
+    async mutationFn() {
+      await requestPushPermission();
+      // A device is registered for a session.
+      await ensureSession();
+    },
+  });
   const isDenied = permission === 'denied';
 
   return (
@@ -65,7 +74,12 @@ export function NotificationSettings(): ReactNode {
       <SettingRow setting="notifyGroups" title={t('groups')} subtitle={t('groupsHint')} isDisabled={isDenied} />
       <SettingRow setting="notifyOther" title={t('other')} subtitle={t('otherHint')} isDisabled={isDenied} />
       {permission === 'undetermined' && (
-        <ListRow icon="notifications-outline" color="accent" title={t('allow')} onPress={requestPushPermission} />
+        <ListRow
+          icon="notifications-outline"
+          color="accent"
+          title={t('allow')}
+          onPress={() => allowNotifications.mutate()}
+        />
       )}
       {isDenied && (
         <Column gap="sm" padding="lg">

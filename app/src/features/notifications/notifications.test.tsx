@@ -78,6 +78,16 @@ test('asks for permission at the first follow and not before', async () => {
   await waitFor(() => expect(device.push.requestPermission).toHaveBeenCalledTimes(1));
 });
 
+test('allowing notifications without a session registers the device', async () => {
+  const device = await renderApp(server);
+  await openTab('myPage');
+
+  await pressButton('Allow notifications');
+
+  const devicesQuery = server.database.selectFrom('device').select('token');
+  await waitFor(async () => expect(await devicesQuery.execute()).toEqual([{ token: device.push.token }]));
+});
+
 test('a denied permission disables both toggles', async () => {
   await openSettingsWithDeniedPermission();
 

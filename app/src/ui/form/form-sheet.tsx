@@ -4,6 +4,7 @@ import { useConfirmDiscard } from '../use-confirm';
 
 interface FormSheetProps {
   title: string;
+  height?: 'content' | 'full';
   isDirty: boolean;
   onClose: () => void;
   footer: ReactNode;

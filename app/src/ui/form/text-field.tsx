@@ -1,19 +1,26 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useColors } from '../theme';
+import { Column } from '../layout';
+import { MIN_TARGET_SIZE, useColors } from '../theme';
 import { FieldFrame, useInputBoxStyle, type FieldProps } from './field';
 
 // maxLength is left out because truncating while the user types breaks kana conversion.
 type InputProps = Omit<TextInputProps, 'value' | 'onChangeText' | 'maxLength' | 'style'>;
+
+interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputProps {
+  /** An IconButton inside the end of the box. */
+  trailing?: ReactNode;
+}
 
 export function TextField<Values extends FieldValues>({
   control,
   name,
   label,
   hint,
+  trailing,
   ...inputProps
-}: FieldProps<Values> & InputProps): ReactNode {
+}: TextFieldProps<Values>): ReactNode {
   const colors = useColors();
   const {
     field: { ref, value, onChange, onBlur },
@@ -23,16 +30,25 @@ export function TextField<Values extends FieldValues>({
 
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <TextInput
-        {...inputProps}
-        ref={ref}
-        aria-label={label}
-        value={String(value ?? '')}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        placeholderTextColor={colors.controlBorder}
-        style={[boxStyle, styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
-      />
+      <Column justify="center">
+        <TextInput
+          {...inputProps}
+          ref={ref}
+          aria-label={label}
+          value={String(value ?? '')}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          placeholderTextColor={colors.controlBorder}
+          style={[
+            boxStyle,
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            trailing !== undefined && styles.withTrailing,
+            { color: colors.text },
+          ]}
+        />
+        {trailing !== undefined && <Column style={styles.trailing}>{trailing}</Column>}
+      </Column>
     </FieldFrame>
   );
 }
@@ -40,4 +56,6 @@ export function TextField<Values extends FieldValues>({
 const styles = StyleSheet.create({
   input: { fontSize: 16 },
   multiline: { minHeight: 120, maxHeight: 260, textAlignVertical: 'top' },
+  withTrailing: { paddingRight: MIN_TARGET_SIZE },
+  trailing: { position: 'absolute', right: 0 },
 });

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { hasSource, type CompetitionStatus } from '@wind-band/contract/competitions';
+import { hasSource, type CompetitionFields, type CompetitionStatus } from '@wind-band/contract/competitions';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
+import { joinDetails, useFormatters } from '../../../i18n/use-formatters';
 import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { FormBody } from '../../../ui/form/form-screen';
@@ -29,6 +30,7 @@ interface CompetitionFormProps {
 export function CompetitionForm({ draftName, initialValues, savedStatus }: CompetitionFormProps): ReactNode {
   const { t } = useTranslation(['competitionEditor', 'common']);
   const { api, dialogs } = useServices();
+  const { formatDate } = useFormatters();
   const navigation = useStackNavigation();
   const [tab, setTab] = useState<'details' | 'rows'>(savedStatus === null ? 'details' : 'rows');
   const form = useSchemaForm(CompetitionFormValues, initialValues);
@@ -58,6 +60,10 @@ export function CompetitionForm({ draftName, initialValues, savedStatus }: Compe
   function clearErrors(): void {
     previewPublication.reset();
     saveCompetition.reset();
+  }
+
+  function describeCompetition({ name, division, date }: CompetitionFields): string {
+    return `${name}\n${joinDetails([division, formatDate(date)])}`;
   }
 
   const showDetails = (): void => setTab('details');
@@ -114,6 +120,7 @@ export function CompetitionForm({ draftName, initialValues, savedStatus }: Compe
       {previewPublication.isSuccess && (
         <PublicationSheet
           preview={previewPublication.data}
+          summary={describeCompetition(previewPublication.variables)}
           onConfirm={() => saveCompetition.mutate(previewPublication.variables)}
           onClose={previewPublication.reset}
         />

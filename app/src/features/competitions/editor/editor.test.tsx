@@ -67,6 +67,23 @@ test('a corrected award is shown with the time of the correction', async () => {
   expect(await screen.findByText('Corrected on Mon, Aug 10, 2026 19:05')).toBeOnTheScreen();
 });
 
+test('the confirmation names the competition, its division and its date', async () => {
+  await editPublishedCompetition();
+
+  await changeAwardToSilver();
+
+  expect(await screen.findByText('大阪府吹奏楽コンクール 高等学校A · Mon, Aug 10, 2026')).toBeOnTheScreen();
+});
+
+test("the revision history shows a changed level in the user's words", async () => {
+  const competition = await editPublishedCompetition();
+  await reviseCompetition(server, competition, { level: 'district' });
+
+  await pressButton('Revision history');
+
+  expect(await screen.findByText('Level: Prefectural → District')).toBeOnTheScreen();
+});
+
 test('a withdrawn competition is no longer shown', async () => {
   await editPublishedCompetition();
   await selectSegment('Details');

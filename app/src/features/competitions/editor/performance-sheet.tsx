@@ -15,12 +15,12 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../i18n/use-formatters';
 import { Button } from '../../../ui/button';
 import { ChoiceField, SwitchField } from '../../../ui/form/choice-fields';
+import { FormSheet } from '../../../ui/form/form-sheet';
 import { TextField } from '../../../ui/form/text-field';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Column, Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
-import { Sheet, SheetBody } from '../../../ui/sheet';
-import { useConfirm, useConfirmDiscard } from '../../../ui/use-confirm';
+import { useConfirm } from '../../../ui/use-confirm';
 import { GroupListInput } from './group-list-input';
 
 const PerformanceFormValues = PerformanceInput.omit('groupIds').merge({
@@ -58,7 +58,6 @@ export function PerformanceSheet({
   const { t } = useTranslation(['competitionEditor', 'common']);
   const outcomeLabels = OUTCOME_LABELS[useLocale()];
   const confirmAction = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
   const form = useSchemaForm(PerformanceFormValues, performance);
   const {
     control,
@@ -75,20 +74,17 @@ export function PerformanceSheet({
     groupsField.onChange(groups);
   }
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   async function confirmDeletion(): Promise<void> {
     if (await confirmAction({ title: t('confirmDeleteRow'), confirmLabel: t('common:delete'), isDestructive: true }))
       onDelete?.();
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
       height="full"
-      onClose={requestClose}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={
         <>
           {Object.keys(errors).length > 0 && <Notice tone="danger" message={t('common:validation.summary')} />}
@@ -96,46 +92,44 @@ export function PerformanceSheet({
         </>
       }
     >
-      <SheetBody>
-        <GroupListInput
-          groups={groupsField.value}
-          prefecture={prefecture}
-          errorMessage={errors.groups?.message}
-          onChange={changeGroups}
-        />
-        <ChoiceField
-          control={control}
-          name="award"
-          label={t('rowFields.award')}
-          options={AWARDS.map((value) => ({ value, label: outcomeLabels[value] }))}
-        />
-        <Column>
-          <SwitchField control={control} name="representative" label={t('rowFields.representative')} />
-          <SwitchField control={control} name="runnerUp" label={t('rowFields.runnerUp')} />
+      <GroupListInput
+        groups={groupsField.value}
+        prefecture={prefecture}
+        errorMessage={errors.groups?.message}
+        onChange={changeGroups}
+      />
+      <ChoiceField
+        control={control}
+        name="award"
+        label={t('rowFields.award')}
+        options={AWARDS.map((value) => ({ value, label: outcomeLabels[value] }))}
+      />
+      <Column>
+        <SwitchField control={control} name="representative" label={t('rowFields.representative')} />
+        <SwitchField control={control} name="runnerUp" label={t('rowFields.runnerUp')} />
+      </Column>
+      <Row gap="md" align="flex-start">
+        <Column flex={1}>
+          <TextField control={control} name="order" label={t('rowFields.order')} inputMode="numeric" />
         </Column>
-        <Row gap="md" align="flex-start">
-          <Column flex={1}>
-            <TextField control={control} name="order" label={t('rowFields.order')} inputMode="numeric" />
-          </Column>
-          <Column flex={1}>
-            <TextField control={control} name="blockLabel" label={t('rowFields.blockLabel')} />
-          </Column>
-        </Row>
-        <TextField control={control} name="groupName" label={t('rowFields.groupName')} />
-        <TextField control={control} name="awardLabel" label={t('rowFields.awardLabel')} hint={t('awardLabelHint')} />
-        <ChoiceField
-          control={control}
-          name="requiredPieceNumber"
-          label={t('rowFields.requiredPieceNumber')}
-          options={[{ value: null, label: t('none') }, ...PIECE_NUMBER_OPTIONS]}
-        />
-        {PIECE_FIELD_NAMES.map((name) => (
-          <TextField key={name} control={control} name={name} label={t(`rowFields.${name}`)} />
-        ))}
-        {onDelete && (
-          <Button variant="destructive" icon="trash-outline" label={t('deleteRow')} onPress={confirmDeletion} />
-        )}
-      </SheetBody>
-    </Sheet>
+        <Column flex={1}>
+          <TextField control={control} name="blockLabel" label={t('rowFields.blockLabel')} />
+        </Column>
+      </Row>
+      <TextField control={control} name="groupName" label={t('rowFields.groupName')} />
+      <TextField control={control} name="awardLabel" label={t('rowFields.awardLabel')} hint={t('awardLabelHint')} />
+      <ChoiceField
+        control={control}
+        name="requiredPieceNumber"
+        label={t('rowFields.requiredPieceNumber')}
+        options={[{ value: null, label: t('none') }, ...PIECE_NUMBER_OPTIONS]}
+      />
+      {PIECE_FIELD_NAMES.map((name) => (
+        <TextField key={name} control={control} name={name} label={t(`rowFields.${name}`)} />
+      ))}
+      {onDelete && (
+        <Button variant="destructive" icon="trash-outline" label={t('deleteRow')} onPress={confirmDeletion} />
+      )}
+    </FormSheet>
   );
 }

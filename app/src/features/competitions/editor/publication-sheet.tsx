@@ -7,15 +7,18 @@ import { List } from '../../../ui/list';
 import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { EmptyState } from '../../../ui/states';
+import { Text } from '../../../ui/text';
 import { PerformanceChangeRow } from './performance-change-row';
 
 interface PublicationSheetProps {
   preview: PublicationPreview;
+  /** Names what is published, where the form has that out of view. */
+  summary?: string;
   onConfirm: () => void;
   onClose: () => void;
 }
 
-export function PublicationSheet({ preview, onConfirm, onClose }: PublicationSheetProps): ReactNode {
+export function PublicationSheet({ preview, summary, onConfirm, onClose }: PublicationSheetProps): ReactNode {
   const { t } = useTranslation('competitionEditor');
   return (
     <Sheet
@@ -36,6 +39,7 @@ export function PublicationSheet({ preview, onConfirm, onClose }: PublicationShe
         renderItem={(change) => <PerformanceChangeRow change={change} />}
         header={
           <Column gap="sm" padding="lg">
+            {summary !== undefined && <Text variant="strong">{summary}</Text>}
             <Notice message={t('followerCount', { count: preview.followerCount })} />
             {preview.isCorrection && <Notice tone="danger" message={t('correctionWarning')} />}
           </Column>

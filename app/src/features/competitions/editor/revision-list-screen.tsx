@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import type { CompetitionRevision } from '@wind-band/contract/competitions';
+import { Category, Level, type CompetitionRevision, type FieldChange } from '@wind-band/contract/competitions';
+import { Prefecture } from '@wind-band/contract/prefectures';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CURSOR_PAGING, type PageCursor } from '../../../api/paging';
@@ -15,8 +16,17 @@ import { Text } from '../../../ui/text';
 import { PerformanceChangeRow } from './performance-change-row';
 
 function RevisionEntry({ revision }: { revision: CompetitionRevision }): ReactNode {
-  const { t } = useTranslation('competitionEditor');
-  const { formatTimestamp } = useFormatters();
+  const { t } = useTranslation(['competitionEditor', 'competitions']);
+  const { formatDate, formatPlace, formatTimestamp } = useFormatters();
+
+  function formatValue(field: FieldChange['field'], value: string): string {
+    if (value === '') return t('none');
+    if (field === 'category') return t(`competitions:categories.${Category.assert(value)}`);
+    if (field === 'level') return t(`competitions:levels.${Level.assert(value)}`);
+    if (field === 'prefectures')
+      return joinDetails(value.split(',').map((name) => formatPlace(Prefecture.assert(name))));
+    return field === 'date' ? formatDate(value) : value;
+  }
 
   return (
     <>
@@ -27,7 +37,7 @@ function RevisionEntry({ revision }: { revision: CompetitionRevision }): ReactNo
         <Text>{joinDetails([revision.editorName ?? t('noEditor'), formatTimestamp(revision.createdAt)])}</Text>
         {revision.fieldChanges.map(({ field, before, after }) => (
           <Text key={field} variant="caption">
-            {`${t(`fields.${field}`)}: ${before || t('none')} → ${after || t('none')}`}
+            {`${t(`fields.${field}`)}: ${formatValue(field, before)} → ${formatValue(field, after)}`}
           </Text>
         ))}
       </RowContainer>
