@@ -1,4 +1,5 @@
 import { oc } from '@orpc/contract';
+import { Revision } from './competitions';
 import { Cursor, Id, NoContent, Text, Timestamp } from './fields';
 import { Image } from './media';
 import { RichText, RichTextInput } from './rich-text';
@@ -7,7 +8,8 @@ import { type } from './schema';
 export const MAX_ARTICLE_TITLE_LENGTH = 100;
 export const MAX_ARTICLE_PHOTO_COUNT = 5;
 
-export const ARTICLES_ERRORS = {} as const;
+/** A post is an article or a column. */
+export const ARTICLES_ERRORS = { STALE_POST: 409 } as const;
 
 export const ARTICLE_KINDS = ['intro', 'activity', 'recruitment'] as const;
 export const ArticleKind = type.enumerated(...ARTICLE_KINDS);
@@ -35,12 +37,14 @@ export const ArticleSummary = type({
 });
 export type ArticleSummary = typeof ArticleSummary.infer;
 
-export const Article = ArticleSummary.merge({ body: RichText });
+export const Article = ArticleSummary.merge({ body: RichText, revision: 'number' });
 export type Article = typeof Article.infer;
 
 export const ArticleSaveInput = type({
   /** Chosen by the client for a new article, so that a retried request cannot create a second one. */
   articleId: Id,
+  /** The revision that the form was opened with, or 0 for a new article. */
+  expectedRevision: Revision,
   groupId: Id,
   kind: ArticleKind,
   title: ArticleTitle,

@@ -1,6 +1,7 @@
 import { oc } from '@orpc/contract';
 import { Plan } from './account';
 import { ArticleStatus, ArticleTitle } from './articles';
+import { Revision } from './competitions';
 import { Cursor, Id, NoContent, Timestamp } from './fields';
 import { RichText, RichTextInput } from './rich-text';
 import { type } from './schema';
@@ -19,7 +20,7 @@ export const ColumnSummary = type({
 });
 export type ColumnSummary = typeof ColumnSummary.infer;
 
-export const Column = ColumnSummary.merge({ body: RichText });
+export const Column = ColumnSummary.merge({ body: RichText, revision: 'number' });
 export type Column = typeof Column.infer;
 
 /** `body` is null for a reader whose plan is below `minPlan` or has expired. */
@@ -29,6 +30,8 @@ export type ReaderColumn = typeof ReaderColumn.infer;
 export const ColumnFields = type({
   /** Chosen by the client for a new column, so that a retried request cannot create a second one. */
   columnId: Id,
+  /** The revision that the form was opened with, or 0 for a new column. */
+  expectedRevision: Revision,
   title: ArticleTitle,
   minPlan: Plan,
   body: RichTextInput,

@@ -11,6 +11,7 @@ type ArticleValues = Partial<Insertable<Article>> & { groupId: string; authorId:
 export function buildArticleInput(values: Partial<ArticleSaveInput> & { groupId: string }): ArticleSaveInput {
   return {
     articleId: randomUUID(),
+    expectedRevision: 0,
     kind: 'activity',
     title: '夏合宿の報告',
     body: buildRichText('三日間の合宿を行いました。'),

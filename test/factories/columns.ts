@@ -13,6 +13,7 @@ export async function createColumn(
 ) {
   const input: ColumnSaveInput = {
     columnId: randomUUID(),
+    expectedRevision: 0,
     title: '本番前の30分',
     minPlan: 'partLeader',
     status: 'published',
@@ -21,5 +22,5 @@ export async function createColumn(
   };
   await saveColumn(server.context, input);
   await server.waitForJobs();
-  return input;
+  return { ...input, expectedRevision: input.expectedRevision + 1 };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ArticleSaveInput } from '@wind-band/contract/articles';
 import { getTokyoDayStart } from '@wind-band/contract/tokyo-time';
-import { replaceArticlePhotos, upsertArticle } from '@wind-band/server/features/articles/queries';
+import { insertArticle, replaceArticlePhotos } from '@wind-band/server/features/articles/queries';
 import { storeImage } from '@wind-band/server/features/media/service';
 import sharp from 'sharp';
 import { buildSampleBody } from './rich-text';
@@ -84,7 +84,7 @@ export async function insertArticles(sample: Sample): Promise<void> {
       body: buildSampleBody(blocks),
     };
     const updatedAt = getTokyoDayStart(sample.getDateFromToday(-ageDays));
-    await upsertArticle(sample.database, article, { authorId, updatedAt });
+    await insertArticle(sample.database, article, { authorId, updatedAt });
     if (photoColor === undefined) continue;
 
     const photo = await storeImage(sample, authorId, await drawStage(photoColor));

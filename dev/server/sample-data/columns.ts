@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Plan } from '@wind-band/contract/account';
 import { getTokyoDayStart } from '@wind-band/contract/tokyo-time';
-import { recordFirstPublication, upsertColumn } from '@wind-band/server/features/columns/queries';
+import { insertColumn, recordFirstPublication } from '@wind-band/server/features/columns/queries';
 import { buildSampleBody } from './rich-text';
 import type { Sample } from './sample';
 
@@ -42,7 +42,7 @@ export async function insertColumns({ database, getDateFromToday }: Sample): Pro
   for (const { ageDays, blocks, ...fields } of COLUMNS) {
     const columnId = randomUUID();
     const publishedAt = getTokyoDayStart(getDateFromToday(-ageDays));
-    await upsertColumn(
+    await insertColumn(
       database,
       { ...fields, columnId, status: 'published', body: buildSampleBody(blocks) },
       publishedAt,

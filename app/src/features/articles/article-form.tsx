@@ -10,6 +10,7 @@ import { buildRichText } from '@wind-band/contract/rich-text';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../api/errors';
 import { useStackNavigation } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { ChoiceField } from '../../ui/form/choice-fields';
@@ -25,6 +26,7 @@ import { useImageUpload } from '../media/use-image-upload';
 import { RichTextField } from '../rich-text/rich-text-field';
 import { DeletePostButton } from './delete-post-button';
 import { PublishButtons } from './publish-buttons';
+import { SavedVersionButton } from './saved-version-button';
 
 const ArticleFormValues = ArticleSaveInput.omit('photoIds', 'status').merge({
   photos: FormImage.array().atMostLength(MAX_ARTICLE_PHOTO_COUNT),
@@ -40,6 +42,7 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
   const form = useSchemaForm(ArticleFormValues, {
     groupId,
     articleId: article?.id ?? generateId(),
+    expectedRevision: article?.revision ?? 0,
     kind: article?.kind ?? 'activity',
     title: article?.title ?? '',
     body: article?.body ?? buildRichText(''),
@@ -62,16 +65,36 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
     onSuccess: (_result, { status }) => closeForm(article?.isHidden ? t('common:saved') : t(`toasts.${status}`)),
   });
 
+  function submitForm(status: ArticleStatus): Promise<void> {
+    return form.handleSubmit((values) => saveArticle.mutate({ ...values, status }))();
+  }
+
+  function overwriteArticle(savedArticle: Article, status: ArticleStatus): Promise<void> {
+    // A photo that the other save removed stays removed, because only its uploader may attach it again.
+    const photos = form
+      .getValues('photos')
+      .filter((photo) => !('id' in photo) || savedArticle.photos.some(({ id }) => id === photo.id));
+    form.setValue('photos', photos);
+    form.setValue('expectedRevision', savedArticle.revision);
+    return submitForm(status);
+  }
+
   return (
     <FormBody
       footer={
         <>
           <UploadProgress progress={progress} />
+          {saveArticle.isError && getErrorCode(saveArticle.error) === 'STALE_POST' && (
+            <SavedVersionButton
+              fetchPost={() => api.articles.getForRepresentative.call({ articleId: form.getValues('articleId') })}
+              onOverwrite={(savedArticle) => overwriteArticle(savedArticle, saveArticle.variables.status)}
+            />
+          )}
           <PublishButtons
             savedStatus={article?.status}
             pendingStatus={saveArticle.isPending ? saveArticle.variables.status : undefined}
             error={saveArticle.error}
-            onSave={(status) => form.handleSubmit((values) => saveArticle.mutate({ ...values, status }))()}
+            onSave={submitForm}
           />
         </>
       }

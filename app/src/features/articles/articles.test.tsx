@@ -5,6 +5,7 @@ import { typeRichText } from '../../../../test/app/rich-text-actions';
 import { buildArticleInput, createArticle } from '../../../../test/factories/articles';
 import { createRepresentative } from '../../../../test/factories/group-representatives';
 import { createGroup } from '../../../../test/factories/groups';
+import { createImage } from '../../../../test/factories/media';
 import { createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
@@ -110,6 +111,40 @@ test('an unpublished article is listed as a draft', async () => {
   await pressButton('Unpublish');
 
   expect(await screen.findByText('Draft')).toBeOnTheScreen();
+});
+
+describe('when another representative saves first', () => {
+  /** The other representative changes the title and removes their photo. */
+  async function saveOutdatedForm() {
+    const author = await createAuthor();
+    const otherAuthor = await createRepresentative(server, { id: author.groupId });
+    const input = buildArticleInput({ groupId: author.groupId, title: '夏合宿' });
+    await otherAuthor.client.articles.save({ ...input, photoIds: [(await createImage(server, otherAuthor)).id] });
+    const device = await renderManagement(author);
+    await pressButton('夏合宿');
+    await typeText('Title', '自分の題');
+    await otherAuthor.client.articles.save({ ...input, expectedRevision: 1, title: '相手の題' });
+    await pressButton('Update');
+    return { device, articleId: input.articleId };
+  }
+
+  test('the form offers their version', async () => {
+    await saveOutdatedForm();
+
+    await pressButton('See the saved version');
+
+    expect(await screen.findByText('相手の題')).toBeOnTheScreen();
+  });
+
+  test('the user can replace their version', async () => {
+    const { device, articleId } = await saveOutdatedForm();
+
+    await pressButton('See the saved version');
+    await pressButton('Replace it with mine');
+
+    await waitForToast(device, 'Published');
+    expect(await server.client.articles.get({ articleId })).toMatchObject({ title: '自分の題' });
+  });
 });
 
 test('a deleted article leaves the list', async () => {

@@ -27,7 +27,10 @@ export const en = {
   update: 'Update',
   toasts: { draft: 'Saved as a draft', published: 'Published', deleted: 'Deleted' },
   confirmDelete: 'Delete this article and its photos?',
-  errors: {},
+  showSavedVersion: 'See the saved version',
+  savedVersion: 'Saved version',
+  overwrite: 'Replace it with mine',
+  errors: { STALE_POST: 'Not saved: another version was saved while you were editing.' },
 };
 
 export const ja: typeof en = {
@@ -59,5 +62,8 @@ export const ja: typeof en = {
   update: '更新する',
   toasts: { draft: '下書きに保存しました', published: '公開しました', deleted: '削除しました' },
   confirmDelete: 'この記事と写真を削除しますか？',
-  errors: {},
+  showSavedVersion: '最新の内容を確認する',
+  savedVersion: '最新の内容',
+  overwrite: '自分の内容で上書きする',
+  errors: { STALE_POST: '編集している間に内容が更新されたため、保存できませんでした。' },
 };

@@ -64,6 +64,20 @@ test('an editor changes the title of a column', async () => {
   expect(await screen.findByText('新題')).toBeOnTheScreen();
 });
 
+test('an editor replaces the version that another editor saved first', async () => {
+  const input = await createColumn(server, { title: '旧題' });
+  await openEditorColumnList();
+  await pressButton('旧題');
+  await typeText('Title', '自分の題');
+  await createColumn(server, { ...input, title: '相手の題' });
+
+  await pressButton('Update');
+  await pressButton('See the saved version');
+  await pressButton('Replace it with mine');
+
+  expect(await screen.findByText('自分の題')).toBeOnTheScreen();
+});
+
 test('an editor deletes a column', async () => {
   await createColumn(server, { title: '本番前の30分' });
   await openEditorColumnList();

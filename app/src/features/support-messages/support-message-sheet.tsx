@@ -11,15 +11,14 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/use-formatters';
 import { useServices } from '../../services-context';
 import { SelectField } from '../../ui/form/choice-fields';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { useFormDraft } from '../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Column, Row } from '../../ui/layout';
 import type { Option } from '../../ui/option-sheet';
-import { Sheet, SheetBody } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useConfirmDiscard } from '../../ui/use-confirm';
 import { useRequireSignIn } from '../auth/hooks';
 import { useGroupResults } from '../competitions/hooks';
 
@@ -52,7 +51,6 @@ export function SupportMessageSheet({ groupId, onClose }: { groupId: string; onC
   const { api, dialogs, generateId } = useServices();
   const isFocused = useIsFocused();
   const requireSignIn = useRequireSignIn();
-  const confirmDiscard = useConfirmDiscard();
   const competitionOptions = useCompetitionOptions(groupId);
   const form = useSchemaForm(SupportMessageInput, { messageId: generateId(), groupId, competitionId: null, body: '' });
   const { discardDraft } = useFormDraft(`support-message:${groupId}`, form);
@@ -61,10 +59,6 @@ export function SupportMessageSheet({ groupId, onClose }: { groupId: string; onC
   function closeSheet(): void {
     discardDraft();
     onClose();
-  }
-
-  async function requestClose(): Promise<void> {
-    if (body.trim() === '' || (await confirmDiscard())) closeSheet();
   }
 
   const sendMessage = useMutation(
@@ -82,9 +76,10 @@ export function SupportMessageSheet({ groupId, onClose }: { groupId: string; onC
   if (!isFocused) return null;
 
   return (
-    <Sheet
+    <FormSheet
       title={t('sendSupport')}
-      onClose={requestClose}
+      isDirty={body.trim() !== ''}
+      onClose={closeSheet}
       footer={
         <SubmitButton
           icon="paper-plane-outline"
@@ -95,33 +90,31 @@ export function SupportMessageSheet({ groupId, onClose }: { groupId: string; onC
         />
       }
     >
-      <SheetBody>
-        <Column gap="xs">
-          <TextField
-            control={form.control}
-            name="body"
-            label={t('body')}
-            placeholder={t('placeholder')}
-            multiline
-            // The server ignores a repeated messageId, so text edited after a lost response needs a new one.
-            onChange={() => form.setValue('messageId', generateId())}
-          />
-          <Row gap="lg" align="flex-start">
-            <Column flex={1}>
-              <Text variant="caption">{t('publicHint')}</Text>
-            </Column>
-            <LengthCounter body={body} />
-          </Row>
-        </Column>
-        {competitionOptions.length > 0 && (
-          <SelectField
-            control={form.control}
-            name="competitionId"
-            label={t('competition')}
-            options={[{ value: null, label: t('noCompetition') }, ...competitionOptions]}
-          />
-        )}
-      </SheetBody>
-    </Sheet>
+      <Column gap="xs">
+        <TextField
+          control={form.control}
+          name="body"
+          label={t('body')}
+          placeholder={t('placeholder')}
+          multiline
+          // The server ignores a repeated messageId, so text edited after a lost response needs a new one.
+          onChange={() => form.setValue('messageId', generateId())}
+        />
+        <Row gap="lg" align="flex-start">
+          <Column flex={1}>
+            <Text variant="caption">{t('publicHint')}</Text>
+          </Column>
+          <LengthCounter body={body} />
+        </Row>
+      </Column>
+      {competitionOptions.length > 0 && (
+        <SelectField
+          control={form.control}
+          name="competitionId"
+          label={t('competition')}
+          options={[{ value: null, label: t('noCompetition') }, ...competitionOptions]}
+        />
+      )}
+    </FormSheet>
   );
 }

@@ -13,6 +13,7 @@ create table article (
   excerpt text not null,
   status article_status not null,
   is_hidden boolean not null default false,
+  revision integer not null default 1,
   published_at timestamptz(3),
   updated_at timestamptz(3) not null default now(),
   check (status = 'draft' or published_at is not null)

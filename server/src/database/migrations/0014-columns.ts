@@ -6,6 +6,7 @@ create table editorial_column (
   body jsonb not null,
   min_plan plan not null,
   status article_status not null,
+  revision integer not null default 1,
   published_at timestamptz(3),
   updated_at timestamptz(3) not null
 );

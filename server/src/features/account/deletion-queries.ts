@@ -18,6 +18,12 @@ export async function deleteAuthoredArticles(transaction: Database, userId: stri
   await transaction.deleteFrom('article').where('authorId', '=', userId).execute();
 }
 
+/** Removes the user's photos from the articles of other representatives. */
+export async function detachArticlePhotos(transaction: Database, userId: string): Promise<void> {
+  const ownMediaIds = transaction.selectFrom('media').select('id').where('ownerId', '=', userId);
+  await transaction.deleteFrom('articlePhoto').where('mediaId', 'in', ownMediaIds).execute();
+}
+
 /** Also deletes the challenges for the user's address, which no foreign key ties to the user. */
 export async function deleteUser(transaction: Database, userId: string): Promise<void> {
   const user = await transaction.deleteFrom('appUser').where('id', '=', userId).returning('email').executeTakeFirst();

@@ -7,7 +7,7 @@ import { deleteUnpublishedConcerts } from '../concerts/queries';
 import { anonymizeContributions } from '../contributions/queries';
 import { deletePrivateMedia } from '../media/deletion';
 import { requireAcceptableDisplayName } from '../moderation/display-name';
-import { deleteAuthoredArticles, deleteUser, lockUserForDeletion } from './deletion-queries';
+import { deleteAuthoredArticles, deleteUser, detachArticlePhotos, lockUserForDeletion } from './deletion-queries';
 import { updateProfile } from './queries';
 
 export async function changeProfile({ database, user }: UserContext, profile: ProfileInput): Promise<Account> {
@@ -21,8 +21,9 @@ export async function deleteAccount({ database }: ServerContext, userId: string)
     await lockUserForDeletion(transaction, userId);
     await anonymizeContributions(transaction, userId);
     await deleteUnpublishedConcerts(transaction, userId);
-    // The articles go before the media, because their photos count as public while they exist.
+    // These two precede deletePrivateMedia, which keeps the photos of a published article.
     await deleteAuthoredArticles(transaction, userId);
+    await detachArticlePhotos(transaction, userId);
     await deletePrivateMedia(transaction, userId);
     await deleteUser(transaction, userId);
   });

@@ -13,7 +13,7 @@ async function createDraft() {
   const photo = await createImage(server, author);
   const input = buildArticleInput({ groupId: group.id, status: 'draft', photoIds: [photo.id] });
   await author.client.articles.save(input);
-  return { group, author, photo, input };
+  return { group, author, photo, input: { ...input, expectedRevision: 1 } };
 }
 
 async function createOutsideRepresentative() {

@@ -15,10 +15,11 @@ async function createAuthor() {
   return { ...(await createRepresentative(server, group)), groupId: group.id };
 }
 
+/** Returns the input that saves the article again. */
 async function saveArticle(author, values = {}) {
   const input = buildArticleInput({ groupId: author.groupId, ...values });
   await author.client.articles.save(input);
-  return input;
+  return { ...input, expectedRevision: input.expectedRevision + 1 };
 }
 
 async function listPublicArticles({ groupId }, filters = {}) {
@@ -47,6 +48,41 @@ test('a retried save creates one article', async () => {
   await Promise.all([author.client.articles.save(input), author.client.articles.save(input)]);
 
   expect(await listPublicArticles(author)).toHaveLength(1);
+});
+
+test('of two simultaneous edits of one revision, one is refused', async () => {
+  const author = await createAuthor();
+  const input = await saveArticle(author);
+
+  const results = await Promise.allSettled(['A案', 'B案'].map((title) => saveArticle(author, { ...input, title })));
+
+  expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { code: 'STALE_POST' } }]);
+});
+
+test('a save of an outdated revision is refused if only the photos differ', async () => {
+  const author = await createAuthor();
+  const input = await saveArticle(author);
+  await saveArticle(author, { ...input, photoIds: [(await createImage(server, author)).id] });
+
+  await expect(saveArticle(author, input)).rejects.toMatchObject({ code: 'STALE_POST' });
+});
+
+test('a retried edit succeeds without a new revision', async () => {
+  const author = await createAuthor();
+  const input = { ...(await saveArticle(author)), title: '改訂版' };
+  await saveArticle(author, input);
+
+  await saveArticle(author, input);
+
+  expect(await server.client.articles.get({ articleId: input.articleId })).toMatchObject({ revision: 2 });
+});
+
+test('an edit does not restore a deleted article', async () => {
+  const author = await createAuthor();
+  const input = await saveArticle(author);
+  await author.client.articles.delete({ articleId: input.articleId });
+
+  await expect(saveArticle(author, input)).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
 
 test('an edit keeps the time of the first publication', async () => {
@@ -101,8 +137,8 @@ test('unpublishing and publishing again does not restore a hidden article', asyn
   const author = await createAuthor();
   const article = await createArticle(server, { groupId: author.groupId, authorId: author.id, isHidden: true });
 
-  await saveArticle(author, { articleId: article.id, status: 'draft' });
-  await saveArticle(author, { articleId: article.id, status: 'published', isHidden: false });
+  await saveArticle(author, { articleId: article.id, expectedRevision: 1, status: 'draft' });
+  await saveArticle(author, { articleId: article.id, expectedRevision: 2, status: 'published', isHidden: false });
 
   expect(await listPublicArticles(author)).toEqual([]);
 });
@@ -115,8 +151,9 @@ test('an editor can open a hidden article', async () => {
   expect(await editor.client.articles.getForEditor({ articleId: article.id })).toMatchObject({ isHidden: true });
 });
 
-test('an editor cannot open a draft that was never published', async () => {
-  const { articleId } = await saveArticle(await createAuthor(), { status: 'draft' });
+test('an editor cannot open an article that returned to draft', async () => {
+  const author = await createAuthor();
+  const { articleId } = await saveArticle(author, { ...(await saveArticle(author)), status: 'draft' });
   const editor = await createEditor(server);
 
   await expect(editor.client.articles.getForEditor({ articleId })).rejects.toMatchObject({ code: 'NOT_FOUND' });

@@ -69,30 +69,48 @@ export async function listAllArticles(
 
 export function findArticle(database: Database, articleId: string): Promise<Article | undefined> {
   return selectArticles(database)
-    .select((builder) => builder.ref('body').$castTo<RichText>().as('body'))
+    .select((builder) => ['revision', builder.ref('body').$castTo<RichText>().as('body')])
     .where('article.id', '=', articleId)
     .executeTakeFirst();
 }
 
-/** Keeps the author and first publication time of an existing article. Returns false if it is another group's. */
-export async function upsertArticle(
+type ArticleFields = Omit<ArticleSaveInput, 'photoIds'>;
+
+function buildExcerpt(body: RichText): string {
+  return truncateText(getPlainText(body).trim(), MAX_EXCERPT_LENGTH);
+}
+
+/** Returns false if `articleId` exists. */
+export async function insertArticle(
   database: Database,
-  { articleId, groupId, kind, title, body, status }: Omit<ArticleSaveInput, 'photoIds'>,
+  { articleId, groupId, kind, title, body, status }: Omit<ArticleFields, 'expectedRevision'>,
   { authorId, updatedAt }: { authorId: string; updatedAt: Date },
 ): Promise<boolean> {
-  const excerpt = truncateText(getPlainText(body).trim(), MAX_EXCERPT_LENGTH);
-  const content = { kind, title, body: toJsonb(body), excerpt, status, updatedAt };
+  const content = { kind, title, body: toJsonb(body), excerpt: buildExcerpt(body), status, updatedAt };
   const result = await database
     .insertInto('article')
     .values({ ...content, id: articleId, groupId, authorId, publishedAt: status === 'published' ? updatedAt : null })
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet({ ...content, publishedAt: sql`coalesce(article.published_at, excluded.published_at)` })
-        .where('article.groupId', '=', groupId),
-    )
+    .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirst();
   return result.numInsertedOrUpdatedRows === 1n;
+}
+
+/** Keeps the time of the first publication. Returns false unless the group has this article at `expectedRevision`. */
+export async function updateArticle(
+  database: Database,
+  { articleId, expectedRevision, groupId, kind, title, body, status }: ArticleFields,
+  updatedAt: Date,
+): Promise<boolean> {
+  const result = await database
+    .updateTable('article')
+    .set({ kind, title, body: toJsonb(body), excerpt: buildExcerpt(body), status, updatedAt })
+    .set('revision', expectedRevision + 1)
+    .set('publishedAt', sql`coalesce(published_at, ${status === 'published' ? updatedAt : null})`)
+    .where('id', '=', articleId)
+    .where('groupId', '=', groupId)
+    .where('revision', '=', expectedRevision)
+    .executeTakeFirst();
+  return result.numUpdatedRows > 0;
 }
 
 export async function replaceArticlePhotos(

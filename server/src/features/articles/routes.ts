@@ -2,7 +2,7 @@ import { forAnyone, forEditor, forUser } from '../../http/access';
 import { listVisibleArticles } from './queries';
 import {
   deleteRepresentedArticle,
-  getArticleForEditor,
+  getPublishedArticle,
   getRepresentedArticle,
   getVisibleArticle,
   listRepresentedArticles,
@@ -21,6 +21,6 @@ export const articlesRoutes = {
   save: forUser.articles.save.handler(({ context, input }) => saveArticle(context, input)),
   delete: forUser.articles.delete.handler(({ context, input }) => deleteRepresentedArticle(context, input.articleId)),
   getForEditor: forEditor.articles.getForEditor.handler(({ context, input }) =>
-    getArticleForEditor(context, input.articleId),
+    getPublishedArticle(context, input.articleId),
   ),
 };

@@ -1,23 +1,36 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Article, ArticleListInput, ArticleSaveInput, ArticleSummary } from '@wind-band/contract/articles';
 import type { Page } from '@wind-band/contract/fields';
 import type { ServerContext, UserContext } from '../../context';
+import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { requireGroupRepresentative } from '../group-representatives/access';
 import { requireOwnImages } from '../media/service';
-import { deleteArticle, findArticle, listAllArticles, replaceArticlePhotos, upsertArticle } from './queries';
+import {
+  deleteArticle,
+  findArticle,
+  insertArticle,
+  listAllArticles,
+  replaceArticlePhotos,
+  updateArticle,
+} from './queries';
 
-export async function getVisibleArticle({ database }: ServerContext, articleId: string): Promise<Article> {
+async function getArticle(database: Database, articleId: string): Promise<Article> {
   const article = await findArticle(database, articleId);
-  if (article?.status !== 'published' || article.isHidden) {
-    throw new ApiError('NOT_FOUND', `articleId=${articleId} is not published`);
-  }
+  if (article === undefined) throw new ApiError('NOT_FOUND', `articleId=${articleId} does not exist`);
   return article;
 }
 
-/** Includes a hidden or unpublished article, so that unpublishing does not keep a report from being reviewed. */
-export async function getArticleForEditor({ database }: ServerContext, articleId: string): Promise<Article> {
+/** Includes a hidden article. */
+export async function getPublishedArticle({ database }: ServerContext, articleId: string): Promise<Article> {
   const article = await findArticle(database, articleId);
-  if (!article?.publishedAt) throw new ApiError('NOT_FOUND', `articleId=${articleId} has never been published`);
+  if (article?.status !== 'published') throw new ApiError('NOT_FOUND', `articleId=${articleId} is not published`);
+  return article;
+}
+
+export async function getVisibleArticle(context: ServerContext, articleId: string): Promise<Article> {
+  const article = await getPublishedArticle(context, articleId);
+  if (article.isHidden) throw new ApiError('NOT_FOUND', `articleId=${articleId} is not published`);
   return article;
 }
 
@@ -30,23 +43,35 @@ export async function listRepresentedArticles(
 }
 
 export async function getRepresentedArticle({ database, user }: UserContext, articleId: string): Promise<Article> {
-  const article = await findArticle(database, articleId);
-  if (article === undefined) throw new ApiError('NOT_FOUND', `articleId=${articleId} does not exist`);
+  const article = await getArticle(database, articleId);
   await requireGroupRepresentative(database, user.id, article.group.id);
   return article;
 }
 
+/** A save of an outdated revision fails, unless it is a retry: one whose content is already stored. */
 export async function saveArticle({ database, clock, user }: UserContext, input: ArticleSaveInput): Promise<void> {
-  const { articleId, groupId, photoIds } = input;
+  const { articleId, expectedRevision, groupId, ...content } = input;
   await requireGroupRepresentative(database, user.id, groupId);
 
   await database.transaction().execute(async (transaction) => {
-    const isSaved = await upsertArticle(transaction, input, { authorId: user.id, updatedAt: clock.getCurrentTime() });
-    if (!isSaved) throw new ApiError('FORBIDDEN', `articleId=${articleId} does not belong to groupId=${groupId}`);
+    const updatedAt = clock.getCurrentTime();
+    const isWritten =
+      expectedRevision === 0
+        ? await insertArticle(transaction, input, { authorId: user.id, updatedAt })
+        : await updateArticle(transaction, input, updatedAt);
 
-    const attachedPhotoIds = (await findArticle(transaction, articleId))?.photos.map((photo) => photo.id);
-    await requireOwnImages(transaction, user.id, photoIds, attachedPhotoIds);
-    await replaceArticlePhotos(transaction, articleId, photoIds);
+    const { group, revision, kind, title, body, status, photos } = await getArticle(transaction, articleId);
+    if (group.id !== groupId) {
+      throw new ApiError('FORBIDDEN', `articleId=${articleId} does not belong to groupId=${groupId}`);
+    }
+
+    const attachedPhotoIds = photos.map((photo) => photo.id);
+    if (isWritten) {
+      await requireOwnImages(transaction, user.id, content.photoIds, attachedPhotoIds);
+      await replaceArticlePhotos(transaction, articleId, content.photoIds);
+    } else if (!isDeepStrictEqual(content, { kind, title, body, status, photoIds: attachedPhotoIds })) {
+      throw new ApiError('STALE_POST', `articleId=${articleId} has revision=${revision}, expected ${expectedRevision}`);
+    }
   });
 }
 

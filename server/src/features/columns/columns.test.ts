@@ -64,6 +64,24 @@ test.each(['get', 'getForUser'])('%s does not find a draft', async (routeName) =
   await expect(user.client.columns[routeName]({ columnId })).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
 
+test('a save of an outdated revision is refused', async () => {
+  const input = await createColumn(server);
+  const editor = await createEditor(server);
+  await editor.client.columns.save({ ...input, title: 'A案' });
+
+  await expect(editor.client.columns.save({ ...input, title: 'B案' })).rejects.toMatchObject({ code: 'STALE_POST' });
+});
+
+test('a retried edit succeeds without a new revision', async () => {
+  const input = { ...(await createColumn(server)), title: '改訂版' };
+  const editor = await createEditor(server);
+  await editor.client.columns.save(input);
+
+  await editor.client.columns.save(input);
+
+  expect(await editor.client.columns.getForEditor({ columnId: input.columnId })).toMatchObject({ revision: 2 });
+});
+
 describe('push', () => {
   test.each([
     ['ja', 'partLeader', '新着コラム'],
@@ -100,10 +118,11 @@ describe('push', () => {
 
   test('only the first publication sends one', async () => {
     await createFollower(server, []);
-    const input = await createColumn(server, { status: 'draft' });
+    let input = await createColumn(server, { status: 'draft' });
 
-    for (const status of ['published', 'published', 'draft', 'published'])
-      await createColumn(server, { ...input, status });
+    for (const status of ['published', 'published', 'draft', 'published']) {
+      input = await createColumn(server, { ...input, status });
+    }
 
     expect(server.pushSender.sentPushes).toHaveLength(1);
   });

@@ -39,20 +39,39 @@ export async function listAllColumns(database: Database, cursor: string | undefi
 export function findColumn(database: Database, columnId: string): Promise<Column | undefined> {
   return database
     .selectFrom('editorialColumn')
-    .select(SUMMARY_FIELDS)
+    .select([...SUMMARY_FIELDS, 'revision'])
     .select((builder) => builder.ref('body').$castTo<RichText>().as('body'))
     .where('id', '=', columnId)
     .executeTakeFirst();
 }
 
-export async function upsertColumn(database: Database, input: ColumnSaveInput, updatedAt: Date): Promise<void> {
-  const { columnId, body, ...fields } = input;
-  const values = { ...fields, body: toJsonb(body), updatedAt };
-  await database
+/** Returns false if `columnId` exists. */
+export async function insertColumn(
+  database: Database,
+  { columnId, title, minPlan, body, status }: Omit<ColumnSaveInput, 'expectedRevision'>,
+  updatedAt: Date,
+): Promise<boolean> {
+  const result = await database
     .insertInto('editorialColumn')
-    .values({ id: columnId, ...values })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
-    .execute();
+    .values({ id: columnId, title, minPlan, body: toJsonb(body), status, updatedAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  return result.numInsertedOrUpdatedRows === 1n;
+}
+
+/** Returns false unless the column is at `expectedRevision`. */
+export async function updateColumn(
+  database: Database,
+  { columnId, expectedRevision, title, minPlan, body, status }: ColumnSaveInput,
+  updatedAt: Date,
+): Promise<boolean> {
+  const result = await database
+    .updateTable('editorialColumn')
+    .set({ title, minPlan, body: toJsonb(body), status, updatedAt, revision: expectedRevision + 1 })
+    .where('id', '=', columnId)
+    .where('revision', '=', expectedRevision)
+    .executeTakeFirst();
+  return result.numUpdatedRows > 0;
 }
 
 /** Returns false if the column has been published before. */

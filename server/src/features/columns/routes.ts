@@ -1,6 +1,6 @@
 import { forAnyone, forEditor, forUser } from '../../http/access';
 import { deleteColumn, listAllColumns, listPublishedColumns } from './queries';
-import { getColumnForEditor, getColumnForUser, getPublicColumn, saveColumn } from './service';
+import { getColumn, getColumnForUser, getPublicColumn, saveColumn } from './service';
 
 export const columnsRoutes = {
   list: forAnyone.columns.list.handler(({ context, input }) => listPublishedColumns(context.database, input.cursor)),
@@ -10,7 +10,7 @@ export const columnsRoutes = {
     listAllColumns(context.database, input.cursor),
   ),
   getForEditor: forEditor.columns.getForEditor.handler(({ context, input }) =>
-    getColumnForEditor(context, input.columnId),
+    getColumn(context.database, input.columnId),
   ),
   save: forEditor.columns.save.handler(({ context, input }) => saveColumn(context, input)),
   delete: forEditor.columns.delete.handler(({ context, input }) => deleteColumn(context.database, input.columnId)),

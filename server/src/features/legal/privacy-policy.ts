@@ -23,13 +23,14 @@ export const PRIVACY_POLICY: LocalizedDocument = {
       ],
       外部のサービス: [
         '通知の配信のためAppleとGoogleに、メールの配信のためメール配信事業者に、宛先と本文を送ります。',
-        '購入の確認のため、RevenueCatが購入履歴と購入専用のIDを扱います。メールアドレスや表示名は送りません。',
+        '購入の管理には、RevenueCat（米国）を利用します。中断された購入を完了できるよう、RevenueCatのSDKは、登録や購入をしていない方も含め、すべての方の端末でアプリの起動時に動作します。このとき、SDKが作る匿名のID、IPアドレス、端末の機種、OSとアプリのバージョン、言語、ストアの国がRevenueCatに送られます。',
+        '購入や購入の復元をすると、RevenueCatはこの匿名のIDを購入専用のIDと結びつけ、購入履歴を保存します。メールアドレスや表示名は送りません。',
         'チラシの背景をAIで作るときは、入力した説明文を画像生成サービスに送ります。',
         'これらの事業者は、米国など日本国外で情報を処理することがあります。このほかには、法令に基づく場合を除き、第三者に提供しません。',
       ],
       削除と開示の請求: [
         'アカウントは、マイページまたはアカウント削除ページから削除できます。ゲストのデータもマイページから削除できます。',
-        '削除すると、プロフィール、お気に入り、端末の情報、メッセージ、記事、申請とその写真を消去します。採用された投稿、編集した団体プロフィール、送った通報は、ご本人との結びつきをなくして残ります。',
+        '削除すると、プロフィール、お気に入り、端末の情報、メッセージ、記事、申請とその写真を消去します。採用された投稿、編集した団体プロフィール、送った通報は、ご本人との結びつきをなくして残ります。ストアとRevenueCatが保存する購入履歴は、アカウントを削除しても消えません。',
         '開示、訂正、利用停止のご請求やお問い合わせは、下記の運営者までご連絡ください。',
       ],
     },
@@ -56,13 +57,14 @@ export const PRIVACY_POLICY: LocalizedDocument = {
       ],
       'Other companies': [
         'Apple and Google receive the recipient and text of notifications, and our mail provider those of mails, in order to deliver them.',
-        'RevenueCat handles your purchase history under an id used only for billing. It does not receive your email address or display name.',
+        'RevenueCat (United States) manages purchases. So that an interrupted purchase can complete, its SDK starts with the app for every user, including those who never sign up or buy. RevenueCat then receives an anonymous id that the SDK creates, your IP address, phone model, system and app versions, language and store country.',
+        'When you buy or restore a plan, RevenueCat links that anonymous id to an id used only for billing, and keeps your purchase history. It does not receive your email address or display name.',
         'If you create a flyer background with AI, your description is sent to an image generation service.',
         'These companies may process data outside Japan, including in the United States. We disclose nothing else to third parties unless the law requires it.',
       ],
       'Deletion and your rights': [
         'You can delete your account on My Page or on the account deletion page. Guests can delete their data on My Page.',
-        'Deletion erases your profile, favorites, devices, messages, articles, applications and their photos. Accepted contributions, group profiles you edited and reports you sent stay, with no link to you.',
+        'Deletion erases your profile, favorites, devices, messages, articles, applications and their photos. Accepted contributions, group profiles you edited and reports you sent stay, with no link to you. The purchase records of the store and of RevenueCat are not deleted with your account.',
         'To ask for access, correction or suspension of use, or with any question, contact the operator below.',
       ],
     },

@@ -4,6 +4,8 @@ import {
   extractLetters,
   foldKana,
   isInsideHiragana,
+  isInsideKatakana,
+  listLetterRuns,
   parseLetterSequence,
   type LetterSequence,
 } from './letters';
@@ -17,6 +19,7 @@ interface Occurrence {
 }
 
 const LATIN_WORD_PATTERN = /^[a-z\d]+$/;
+const HIRAGANA_PATTERN = /[ぁ-ゖ]/;
 const SHORT_KANA_WORD_PATTERN = /^[ぁ-ゖ]{1,2}$/;
 
 // A Japanese word of this length rarely arises by accident inside or across other words.
@@ -40,11 +43,15 @@ function countGaps({ gapIndexes }: LetterSequence, { start, end }: Occurrence): 
   return gapCount;
 }
 
+/** True if every pair of adjacent letters has a gap, as in 「き・も・い」. */
+function isSpelledOut(sequence: LetterSequence, occurrence: Occurrence): boolean {
+  return countGaps(sequence, occurrence) === occurrence.word.length - 1;
+}
+
 /** False if the allowed word arises only by joining separate words, as ばかり does in 「ばか りんご」. */
 function isAllowedWordIntended(sequence: LetterSequence, occurrence: Occurrence): boolean {
-  const gapCount = countGaps(sequence, occurrence);
-  const isSpelledOut = sequence.gapIndexes.has(occurrence.start) && gapCount === occurrence.word.length - 1;
-  return gapCount === 0 || isSpelledOut || LATIN_WORD_PATTERN.test(occurrence.word);
+  if (countGaps(sequence, occurrence) === 0) return true;
+  return sequence.gapIndexes.has(occurrence.start) && isSpelledOut(sequence, occurrence);
 }
 
 /** The segmenter often cuts an inflection or a long run of hiragana into short words that the writer never meant. */
@@ -67,10 +74,18 @@ function isBlockedWordIntended(
   const endsWord = sequence.boundaryIndexes.has(end) || listedOccurrences.some((other) => other.start === end);
 
   if (LATIN_WORD_PATTERN.test(word)) return startsWord && endsWord;
-  if (SHORT_KANA_WORD_PATTERN.test(word)) {
-    return startsWord && endsWord && (followsListedWord || !hasDoubtfulBoundaries(sequence, occurrence));
-  }
-  return word.length >= MIN_UNAMBIGUOUS_LENGTH || startsWord || (endsWord && countGaps(sequence, occurrence) > 0);
+
+  // Hiragana joined to a part of a katakana word, as ノロマ in 「春のロマンス」, is an accident at any length.
+  const splitsKatakanaWord =
+    (!startsWord && isInsideKatakana(sequence, start)) || (!endsWord && isInsideKatakana(sequence, end));
+  if (splitsKatakanaWord && HIRAGANA_PATTERN.test(sequence.letters.slice(start, end))) return false;
+  if (word.length >= MIN_UNAMBIGUOUS_LENGTH) return true;
+
+  const isWholeWord = startsWord && endsWord && (followsListedWord || !hasDoubtfulBoundaries(sequence, occurrence));
+  if (SHORT_KANA_WORD_PATTERN.test(word)) return isWholeWord;
+  if (countGaps(sequence, occurrence) === 0) return startsWord;
+  // A gap between only some of the letters is usually punctuation between other words, as in 「あのころ、すごく」.
+  return isSpelledOut(sequence, occurrence) ? startsWord || endsWord : isWholeWord;
 }
 
 function listSpellings(words: string[]): string[] {
@@ -82,12 +97,14 @@ export function createWordMatcher(lists: WordLists): (text: string) => boolean {
   const blockedWords = listSpellings(lists.blocked).map(foldKana);
   // An allowed word counts as listed or wholly in hiragana, so that だしね does not excuse 「下手だシネ」.
   const allowedWords = listSpellings(lists.allowed).flatMap((word) => [word, convertToHiragana(word)]);
+  // A word that is listed with gaps, such as チョン・ミョンフン, may have gaps in the text too.
+  const allowedPhrases = new Set(listSpellings(lists.allowed.filter((word) => listLetterRuns(word).length > 1)));
 
   return (text) => {
     const sequence = parseLetterSequence(text);
     const blockedOccurrences = findOccurrences(foldKana(sequence.letters), blockedWords);
-    const allowedOccurrences = findOccurrences(sequence.letters, allowedWords).filter((occurrence) =>
-      isAllowedWordIntended(sequence, occurrence),
+    const allowedOccurrences = findOccurrences(sequence.letters, allowedWords).filter(
+      (occurrence) => allowedPhrases.has(occurrence.word) || isAllowedWordIntended(sequence, occurrence),
     );
     const listedOccurrences = [...blockedOccurrences, ...allowedOccurrences];
 

@@ -46,7 +46,7 @@ export function foldKana(letters: string): string {
   return convertToHiragana(letters).replace(/[ぁぃぅぇぉ]/g, (vowel) => String.fromCharCode(vowel.charCodeAt(0) + 1));
 }
 
-function listLetterRuns(text: string): string[] {
+export function listLetterRuns(text: string): string[] {
   const normalizedText = removeElongation(normalizeCharacters(text)).replace(/['’]/g, '');
   return normalizedText.match(/[\p{L}\p{Nd}]+/gu) ?? [];
 }
@@ -86,4 +86,8 @@ export function parseLetterSequence(text: string): LetterSequence {
 /** True between two adjacent hiragana, where a word boundary is only the segmenter's guess. */
 export function isInsideHiragana({ letters, gapIndexes }: LetterSequence, index: number): boolean {
   return !gapIndexes.has(index) && HIRAGANA_PAIR_PATTERN.test(letters.substring(index - 1, index + 1));
+}
+
+export function isInsideKatakana({ letters, gapIndexes }: LetterSequence, index: number): boolean {
+  return !gapIndexes.has(index) && KATAKANA_PAIR_PATTERN.test(letters.substring(index - 1, index + 1));
 }

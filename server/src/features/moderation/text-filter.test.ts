@@ -2,8 +2,22 @@ import fc from 'fast-check';
 import { createTextFilter } from './text-filter';
 
 const { getStatus } = createTextFilter({
-  blocked: ['死ね', 'しね', 'バカ', 'カス', 'クソ', 'グロ', 'ブス', 'きもい', 'へたくそ', 'ass', 'you suck'],
-  allowed: ['アレグロ', 'ばかり', '親バカ', 'だしね', 'バンド'],
+  blocked: [
+    '死ね',
+    'しね',
+    'バカ',
+    'カス',
+    'クソ',
+    'グロ',
+    'ブス',
+    'きもい',
+    'うんこ',
+    'ノロマ',
+    'へたくそ',
+    'ass',
+    'you suck',
+  ],
+  allowed: ['アレグロ', 'ばかり', '親バカ', 'だしね', 'バンド', 'シネ・パラダイス'],
 });
 
 test.each([
@@ -26,11 +40,14 @@ test.each([
 
 test.each([
   ['an allowed word', '親バカですみません'],
+  ['an allowed word with a middle dot', 'シネ・パラダイス'],
   ['an allowed word in hiragana', 'あれぐろ'],
   ['an unlisted katakana name', 'カステレードの曲'],
   ['a katakana word with a long vowel', '物販ブース'],
   ['two words of different scripts', 'チューバかっこいい'],
+  ['a particle and a katakana word', '春のロマンス'],
   ['two hiragana words', 'なんかすごい'],
+  ['two words around a comma', 'うん、これぞ名演'],
   ['an inflected verb', '個性を活かす'],
   ['a kanji compound', '必死ねばった'],
   ['a longer English word', 'Classy brass and bassoons'],

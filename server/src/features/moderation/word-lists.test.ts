@@ -22,6 +22,10 @@ test('the initial lists leave band talk visible', async () => {
     '低音の響きもいい',
     '息を殺して聴きました',
     '楽しんでください',
+    'くそ感動した、尊すぎて死んでる',
+    '闘志を燃やすぞ、全国行こうぜ',
+    '二人きりで始めた部が50人に',
+    'チョン・ミョンフンの指揮みたい',
     'You killed it! Loved The Ugly Duckling',
   ];
 
@@ -42,9 +46,9 @@ test('no initial allowed word cancels a blocked word that stands alone', async (
 
 test('a newly blocked word hides the next message', async () => {
   const editor = await createEditor(server);
-  await editor.client.moderation.addWord({ list: 'blocked', word: 'ぽんこつ' });
+  await editor.client.moderation.addWord({ list: 'blocked', word: 'へっぽこ' });
 
-  const message = await sendSupportMessage(editor, await createGroup(server), { body: 'ポンコツ集団' });
+  const message = await sendSupportMessage(editor, await createGroup(server), { body: 'ヘッポコ集団' });
 
   expect(message.status).toBe('hidden');
 });

@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { PLANS } from '@wind-band/contract/account';
+import type { ArticleStatus } from '@wind-band/contract/articles';
 import { ColumnFields, type Column, type ColumnSaveInput } from '@wind-band/contract/columns';
 import { buildRichText } from '@wind-band/contract/rich-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../../api/errors';
 import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { ChoiceField } from '../../../ui/form/choice-fields';
@@ -14,6 +16,7 @@ import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { useConfirm } from '../../../ui/use-confirm';
 import { DeletePostButton } from '../../articles/delete-post-button';
 import { PublishButtons } from '../../articles/publish-buttons';
+import { SavedVersionButton } from '../../articles/saved-version-button';
 import { RichTextField } from '../../rich-text/rich-text-field';
 
 /** Edits `column`, or writes a new column if it is undefined. */
@@ -24,6 +27,7 @@ export function ColumnForm({ column }: { column?: Column }): ReactNode {
   const confirmAction = useConfirm();
   const form = useSchemaForm(ColumnFields, {
     columnId: column?.id ?? generateId(),
+    expectedRevision: column?.revision ?? 0,
     title: column?.title ?? '',
     minPlan: column?.minPlan ?? 'partLeader',
     body: column?.body ?? buildRichText(''),
@@ -54,15 +58,28 @@ export function ColumnForm({ column }: { column?: Column }): ReactNode {
     if (!isFirstPublication || (await confirmAction(confirmation))) saveColumn.mutate(input);
   }
 
+  function overwriteColumn({ revision }: Column, status: ArticleStatus): Promise<void> {
+    form.setValue('expectedRevision', revision);
+    return form.handleSubmit((fields) => saveColumn.mutate({ ...fields, status }))();
+  }
+
   return (
     <FormBody
       footer={
-        <PublishButtons
-          savedStatus={column?.status}
-          pendingStatus={saveColumn.isPending ? saveColumn.variables.status : undefined}
-          error={saveColumn.error}
-          onSave={(status) => form.handleSubmit((fields) => confirmAndSave({ ...fields, status }))()}
-        />
+        <>
+          {saveColumn.isError && getErrorCode(saveColumn.error) === 'STALE_POST' && (
+            <SavedVersionButton
+              fetchPost={() => api.columns.getForEditor.call({ columnId: form.getValues('columnId') })}
+              onOverwrite={(savedColumn) => overwriteColumn(savedColumn, saveColumn.variables.status)}
+            />
+          )}
+          <PublishButtons
+            savedStatus={column?.status}
+            pendingStatus={saveColumn.isPending ? saveColumn.variables.status : undefined}
+            error={saveColumn.error}
+            onSave={(status) => form.handleSubmit((fields) => confirmAndSave({ ...fields, status }))()}
+          />
+        </>
       }
     >
       <TextField control={form.control} name="title" label={t('articles:title')} />
