@@ -45,7 +45,7 @@ export type Claim = typeof Claim.infer;
 
 /** Returns the path of an A4 PDF with the QR code of the concert's web page. */
 export function getConcertPosterPath(concertId: string): string {
-  return `${API_PREFIX}/me/organized-concerts/${concertId}/poster.pdf`;
+  return `${API_PREFIX}/organizer/concerts/${concertId}/poster.pdf`;
 }
 
 const ConcertReference = type({ concertId: Id });
@@ -53,19 +53,19 @@ const ClaimReference = type({ claimId: Id });
 
 export const organizersContract = {
   listConcerts: oc
-    .route({ method: 'GET', path: '/me/organized-concerts' })
+    .route({ method: 'GET', path: '/organizer/concerts' })
     .input(type({ 'cursor?': Cursor }))
     .output(type({ items: Concert.array(), nextCursor: 'string | null' })),
   getConcert: oc
-    .route({ method: 'GET', path: '/me/organized-concerts/{concertId}' })
+    .route({ method: 'GET', path: '/organizer/concerts/{concertId}' })
     .input(ConcertReference)
     .output(OrganizedConcert),
   saveConcert: oc
-    .route({ method: 'PUT', path: '/me/organized-concerts/{concertId}' })
+    .route({ method: 'PUT', path: '/organizer/concerts/{concertId}' })
     .input(ConcertSaveInput)
     .output(OrganizedConcert),
   withdrawConcert: oc
-    .route({ method: 'POST', path: '/me/organized-concerts/{concertId}/withdrawal' })
+    .route({ method: 'POST', path: '/organizer/concerts/{concertId}/withdrawal' })
     .input(ConcertReference)
     .output(NoContent),
 

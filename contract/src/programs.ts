@@ -75,15 +75,15 @@ export const programsContract = {
     .output(InstrumentSection.array()),
 
   get: oc
-    .route({ method: 'GET', path: '/me/organized-concerts/{concertId}/program' })
+    .route({ method: 'GET', path: '/organizer/concerts/{concertId}/program' })
     .input(ConcertReference)
     .output(Program),
   save: oc
-    .route({ method: 'PUT', path: '/me/organized-concerts/{concertId}/program' })
+    .route({ method: 'PUT', path: '/organizer/concerts/{concertId}/program' })
     .input(ProgramSaveInput)
     .output(NoContent),
   unpublish: oc
-    .route({ method: 'POST', path: '/me/organized-concerts/{concertId}/program/withdrawal' })
+    .route({ method: 'POST', path: '/organizer/concerts/{concertId}/program/withdrawal' })
     .input(ConcertReference)
     .output(NoContent),
 

@@ -117,7 +117,7 @@ const TextAnswerQuery = type({
 export type TextAnswerQuery = typeof TextAnswerQuery.infer;
 
 const ConcertKey = type({ concertId: Id });
-const ORGANIZER_PATH = '/me/organized-concerts/{concertId}/survey';
+const ORGANIZER_PATH = '/organizer/concerts/{concertId}/survey';
 
 export const surveysContract = {
   getOpen: oc

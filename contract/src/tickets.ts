@@ -142,7 +142,7 @@ export type TicketKey = typeof TicketKey.infer;
 const TicketCodeKey = type({ code: SecretCode });
 const InvitationCodeKey = type({ invitationCode: SecretCode });
 
-const ORGANIZER_PATH = '/me/organized-concerts/{concertId}';
+const ORGANIZER_PATH = '/organizer/concerts/{concertId}';
 
 const audienceContract = {
   getAvailability: oc

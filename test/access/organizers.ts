@@ -1,11 +1,11 @@
 import { EDITOR, USER, type AccessTable } from './roles';
 
 export const organizersAccess: AccessTable = {
-  'GET /api/v1/me/organized-concerts': USER,
-  'GET /api/v1/me/organized-concerts/{concertId}': USER,
-  'PUT /api/v1/me/organized-concerts/{concertId}': USER,
-  'POST /api/v1/me/organized-concerts/{concertId}/withdrawal': USER,
-  'GET /api/v1/me/organized-concerts/{concertId}/poster.pdf': USER,
+  'GET /api/v1/organizer/concerts': USER,
+  'GET /api/v1/organizer/concerts/{concertId}': USER,
+  'PUT /api/v1/organizer/concerts/{concertId}': USER,
+  'POST /api/v1/organizer/concerts/{concertId}/withdrawal': USER,
+  'GET /api/v1/organizer/concerts/{concertId}/poster.pdf': USER,
   'GET /api/v1/me/concert-claims/{concertId}': USER,
   'PUT /api/v1/me/concert-claims/{concertId}': USER,
   'POST /api/v1/me/concert-claims/{concertId}/as-representative': USER,

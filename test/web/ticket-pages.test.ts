@@ -29,7 +29,7 @@ async function submitBooking(page, holderName: string, partySize = '1') {
 }
 
 function fetchPdf({ concertId, token }: { concertId: string; token: string }, first = 1): Promise<Response> {
-  return fetch(`${server.url}/api/v1/me/organized-concerts/${concertId}/tickets.pdf?first=${first}`, {
+  return fetch(`${server.url}/api/v1/organizer/concerts/${concertId}/tickets.pdf?first=${first}`, {
     headers: { authorization: `Bearer ${token}` },
   });
 }

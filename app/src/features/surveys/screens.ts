@@ -15,7 +15,7 @@ declare global {
 
 export const surveysScreens = {
   SurveyAnswer: { component: SurveyAnswerScreen, linkPath: 'concerts/:concertId/survey' },
-  SurveyManagement: { component: SurveyManagementScreen, linkPath: 'organized-concerts/:concertId/survey' },
+  SurveyManagement: { component: SurveyManagementScreen, linkPath: 'organizer/concerts/:concertId/survey' },
   SurveyBuilder: { component: SurveyBuilderScreen },
   SurveyTextAnswers: { component: SurveyTextAnswersScreen },
 } satisfies Partial<ScreenRegistry>;

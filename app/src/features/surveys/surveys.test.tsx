@@ -9,7 +9,7 @@ import { waitUntil } from '../../../../test/server/wait-until';
 const server = setUpTestServer();
 
 function openManagement(organizer: TestOrganizer) {
-  return renderApp(server, { user: organizer, linkPath: `organized-concerts/${organizer.concertId}/survey` });
+  return renderApp(server, { user: organizer, linkPath: `organizer/concerts/${organizer.concertId}/survey` });
 }
 
 test('the organizer builds, reorders and opens a survey', async () => {

@@ -31,7 +31,7 @@ export const ticketsScreens = {
   Ticket: { component: TicketScreen, linkPath: 'tickets/:code' },
   Booking: { component: BookingScreen, linkPath: 'bookings/:bookingCode' },
   BookingForm: { component: BookingFormScreen, linkPath: 'concerts/:concertId/book' },
-  TicketManagement: { component: TicketManagementScreen, linkPath: 'organized-concerts/:concertId/tickets' },
+  TicketManagement: { component: TicketManagementScreen, linkPath: 'organizer/concerts/:concertId/tickets' },
   IssuedTickets: { component: IssuedTicketsScreen },
   TicketIssue: { component: TicketIssueScreen },
   DoorInvitations: { component: DoorInvitationsScreen },

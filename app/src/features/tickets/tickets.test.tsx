@@ -52,7 +52,7 @@ test('the organizer shares the QR list as a PDF', async () => {
   await issueTicket(organizer);
   const device = await renderApp(server, {
     user: organizer,
-    linkPath: `organized-concerts/${organizer.concertId}/tickets`,
+    linkPath: `organizer/concerts/${organizer.concertId}/tickets`,
   });
 
   await pressButton('Print the QR list (PDF)');
@@ -64,7 +64,7 @@ test('the organizer shares the QR list as a PDF', async () => {
 test('after the plan expires, the organizer can close booking but not issue tickets', async () => {
   const organizer = await createTicketOrganizer(server);
   await expirePlan(server, organizer);
-  await renderApp(server, { user: organizer, linkPath: `organized-concerts/${organizer.concertId}/tickets` });
+  await renderApp(server, { user: organizer, linkPath: `organizer/concerts/${organizer.concertId}/tickets` });
 
   await setSwitch('Accept bookings', false);
 

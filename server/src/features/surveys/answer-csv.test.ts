@@ -10,7 +10,7 @@ import { generateAnswerCsv } from './answer-csv';
 const server = setUpTestServer();
 
 function fetchCsv({ concertId, token }: { concertId: string; token: string }): Promise<Response> {
-  return fetch(`${server.url}/api/v1/me/organized-concerts/${concertId}/survey/answers.csv`, {
+  return fetch(`${server.url}/api/v1/organizer/concerts/${concertId}/survey/answers.csv`, {
     headers: { authorization: `Bearer ${token}` },
   });
 }

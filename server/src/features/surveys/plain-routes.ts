@@ -7,7 +7,7 @@ import { parsePathParameter } from '../../web/page-routes';
 import { exportAnswerCsv } from './organizer-service';
 
 export const surveysPlainRoutes = new Hono<HttpEnvironment>().get(
-  `${API_PREFIX}/me/organized-concerts/:concertId/survey/answers.csv`,
+  `${API_PREFIX}/organizer/concerts/:concertId/survey/answers.csv`,
   async (http) => {
     const context = { ...http.var.context, user: await requireUser(http.var.context) };
     const lines = await exportAnswerCsv(context, parsePathParameter(Id, http.req.param('concertId')));

@@ -8,7 +8,7 @@ import type { HttpEnvironment } from '../../http/request-context';
 import { exportTicketPdf } from './organizer-service';
 
 export const ticketsPlainRoutes = new Hono<HttpEnvironment>().get(
-  `${API_PREFIX}/me/organized-concerts/:concertId/tickets.pdf`,
+  `${API_PREFIX}/organizer/concerts/:concertId/tickets.pdf`,
   async (http) => {
     const context = { ...http.var.context, user: await requireUser(http.var.context) };
     const input = TicketPdfInput({ concertId: http.req.param('concertId'), first: http.req.query('first') ?? 1 });

@@ -56,7 +56,7 @@ export function SurveyActions({ concertId, overview }: { concertId: string; over
           icon="download-outline"
           title={t('management.exportCsv')}
           file={{
-            path: `${API_PREFIX}/me/organized-concerts/${concertId}/survey/answers.csv`,
+            path: `${API_PREFIX}/organizer/concerts/${concertId}/survey/answers.csv`,
             name: 'survey-answers.csv',
             mimeType: 'text/csv',
           }}

@@ -23,7 +23,7 @@ async function startWithCamera(options: DeviceOptions, permission = 'granted') {
 }
 
 function openManagement(organizer: TestOrganizer) {
-  return startWithCamera({ user: organizer, linkPath: `organized-concerts/${organizer.concertId}/tickets` });
+  return startWithCamera({ user: organizer, linkPath: `organizer/concerts/${organizer.concertId}/tickets` });
 }
 
 /** Opens an invitation on a signed-out phone. */

@@ -125,7 +125,7 @@ export function IssuedTicketSection({ concertId, pdfRanges }: IssuedTicketSectio
           title={t('organizer.printList')}
           subtitle={t('organizer.printRange', { first, last })}
           file={{
-            path: `${API_PREFIX}/me/organized-concerts/${concertId}/tickets.pdf?first=${first}`,
+            path: `${API_PREFIX}/organizer/concerts/${concertId}/tickets.pdf?first=${first}`,
             name: `tickets-${first}-${last}.pdf`,
             mimeType: 'application/pdf',
           }}
