@@ -33,7 +33,6 @@ export function seedEditorOnly(serverContext: ServerContext): Promise<void> {
 
 export function seedSampleData(serverContext: ServerContext): Promise<void> {
   return seedOnce(serverContext, async (context) => {
-    console.error('Creating the sample data...');
     const sample = createSample(context, await insertAccounts(context.database), await insertGroups(context.database));
     await insertCompetitions(sample);
     await insertFavorites(sample);
