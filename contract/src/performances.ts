@@ -41,6 +41,22 @@ export type PerformanceFields = typeof PerformanceFields.infer;
 
 export const PERFORMANCE_FIELD_NAMES = PerformanceFields.props.map((property) => property.key);
 
+/** What a row holds before anything but its group is known. */
+export const BLANK_PERFORMANCE_FIELDS: Omit<PerformanceFields, 'groupName'> = {
+  order: null,
+  blockLabel: null,
+  award: 'pending',
+  awardLabel: null,
+  representative: false,
+  runnerUp: false,
+  requiredPieceNumber: null,
+  requiredPiece: null,
+  freePiece: null,
+  composer: null,
+  arranger: null,
+  instrumentation: null,
+};
+
 export const Performance = PerformanceFields.merge({ id: Id, groups: GroupSummary.array() });
 export type Performance = typeof Performance.infer;
 

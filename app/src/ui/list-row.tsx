@@ -71,6 +71,8 @@ export function Toggle({ label, value, onChange, isDisabled = false }: TogglePro
       disabled={isDisabled}
       trackColor={{ true: colors.accent, false: colors.controlBorder }}
       thumbColor={colors.onHeader}
+      // Android keeps custom colors on a disabled switch.
+      style={isDisabled && { opacity: 0.5 }}
     />
   );
 }

@@ -182,6 +182,15 @@ describe('after a failed send', () => {
     expect(await readSentPushes()).toEqual([]);
   });
 
+  test('the retry is dropped if the follower has turned notifyGroups off', async () => {
+    await failFirstSend('transient');
+    await server.database.updateTable('appUser').set({ notifyGroups: false }).execute();
+
+    await server.runDelayedJobs();
+
+    expect(await readSentPushes()).toEqual([]);
+  });
+
   test('the retry never repeats an award that has since been corrected', async () => {
     const competition = await failFirstSend('transient');
     await reviseFirstRow(server, competition, { award: 'silver' });

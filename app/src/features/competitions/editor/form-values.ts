@@ -1,5 +1,9 @@
 import { CompetitionFields, type CompetitionSaveInput, type CompetitionStatus } from '@wind-band/contract/competitions';
-import { toPerformanceInput, type EditablePerformance } from '@wind-band/contract/performances';
+import {
+  BLANK_PERFORMANCE_FIELDS,
+  toPerformanceInput,
+  type EditablePerformance,
+} from '@wind-band/contract/performances';
 import { type } from '@wind-band/contract/schema';
 
 /** The form holds the id and revision too, so that a restored draft is saved against the revision it began from. */
@@ -18,20 +22,11 @@ export function toSaveInput(values: CompetitionFormValues, status: CompetitionSt
 /** Returns an empty row that continues the block and order of `previousRow`. */
 export function createNextPerformance(previousRow: EditablePerformance | undefined): EditablePerformance {
   return {
+    ...BLANK_PERFORMANCE_FIELDS,
     id: null,
     groups: [],
     groupName: '',
     order: previousRow?.order === null ? null : (previousRow?.order ?? 0) + 1,
     blockLabel: previousRow?.blockLabel ?? null,
-    award: 'pending',
-    awardLabel: null,
-    representative: false,
-    runnerUp: false,
-    requiredPieceNumber: null,
-    requiredPiece: null,
-    freePiece: null,
-    composer: null,
-    arranger: null,
-    instrumentation: null,
   };
 }
