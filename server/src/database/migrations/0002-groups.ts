@@ -26,6 +26,7 @@ create unique index band_group_identity on band_group (prefecture, type, name, c
   where school_code is null;
 create index on band_group ((not has_activity), name, id);
 create index on band_group (prefecture, (not has_activity), name, id);
+create index on band_group (type, (not has_activity), name, id);
 create index band_group_search_characters on band_group using gin (string_to_array(search_text, null));
 
 create table group_alias (

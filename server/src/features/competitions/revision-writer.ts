@@ -3,6 +3,7 @@ import { getSchoolYear } from '@wind-band/contract/tokyo-time';
 import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
 import { markGroupsActive } from '../groups/queries';
+import { replacePiecePerformances } from '../pieces/index-queries';
 import { ensureSchoolGroups } from '../schools/school-groups';
 import { isCorrection, isNotifiedChange, listFieldChanges } from './changes';
 import { findDivisionGroupType, normalizeDivision } from './division';
@@ -32,6 +33,7 @@ export async function writeRevision(
   await ensureSchoolGroups(transaction, groupIds);
   await writeCompetitionRow(transaction, { stored, input, plan, savedAt });
   await replacePerformances(transaction, competitionId, plan.rows);
+  await replacePiecePerformances(transaction, input, plan.rows);
   await insertRevision(transaction, {
     competitionId,
     revision,

@@ -3,6 +3,7 @@ import type { GroupSearchInput, GroupSummary } from '@wind-band/contract/groups'
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import { buildPage, isAboveCursor, PAGE_QUERY_LIMIT } from '../../database/pagination';
+import { hasCharacters, listRankedRows } from '../../database/ranked-search';
 import type { DB } from '../../database/schema';
 import { GROUP_SUMMARY_COLUMNS } from './queries';
 import { normalizeSearchText } from './search-text';
@@ -18,6 +19,9 @@ export async function searchGroups(database: Database, input: GroupSearchInput):
   let query = database
     .selectFrom('bandGroup')
     .select([...GROUP_SUMMARY_COLUMNS, IS_INACTIVE.as('isInactive')])
+    .orderBy(IS_INACTIVE)
+    .orderBy('name')
+    .orderBy('id')
     .limit(PAGE_QUERY_LIMIT);
   if (input.prefecture !== undefined) query = query.where('prefecture', '=', input.prefecture);
   if (input.type !== undefined) query = query.where('type', '=', input.type);
@@ -29,16 +33,11 @@ export async function searchGroups(database: Database, input: GroupSearchInput):
 }
 
 async function listByName(query: GroupQuery, cursor: string | undefined): Promise<Page<GroupSummary>> {
-  const rows = await query
-    .where(isAboveCursor([IS_INACTIVE, 'name', 'id'], cursor))
-    .orderBy(IS_INACTIVE)
-    .orderBy('name')
-    .orderBy('id')
-    .execute();
+  const rows = await query.where(isAboveCursor([IS_INACTIVE, 'name', 'id'], cursor)).execute();
   return buildPage(rows, (row) => [row.isInactive, row.name, row.id]);
 }
 
-/** Ranks an equal alias first, then substrings, then subsequences (淀工 in 淀川工科高等学校). */
+/** Ranks an equal alias first, then substrings of the name or an alias, then subsequences (淀工 in 淀川工科高等学校). */
 async function listByMatchRank(
   query: GroupQuery,
   searchText: string,
@@ -48,26 +47,19 @@ async function listByMatchRank(
   const substringPattern = `%${searchText}%`;
   const subsequencePattern = `%${[...searchText].join('%')}%`;
 
-  const equalsAlias = sql`id = any(array(select group_id from group_alias where search_text = ${searchText}))`;
-  const isAliasSubstring = sql`id = any(array(select group_id from group_alias where search_text like ${substringPattern}))`;
-  // The @> condition is implied by the pattern; it lets PostgreSQL use the index band_group_search_characters.
-  const isSubsequence = sql`(
-    string_to_array(search_text, null) @> ${[...searchText]}::text[] and search_text like ${subsequencePattern}
-  )`;
-  const matchRank = sql<number>`case
-    when ${equalsAlias} then 0
-    when search_text like ${substringPattern} or ${isAliasSubstring} then 1
-    else 2
-  end`;
+  const rankConditions = [
+    sql`id in (select group_id from group_alias where search_text = ${searchText})`,
+    sql`search_text like ${substringPattern} and ${hasCharacters(searchText)}`,
+    sql`id in (select group_id from group_alias where search_text like ${substringPattern})`,
+    sql`search_text like ${subsequencePattern} and ${hasCharacters(searchText)}`,
+  ];
 
-  const rows = await query
-    .select(matchRank.as('matchRank'))
-    .where(sql<boolean>`(${isSubsequence} or ${isAliasSubstring})`)
-    .where(isAboveCursor([matchRank, IS_INACTIVE, 'name', 'id'], cursor))
-    .orderBy('matchRank')
-    .orderBy('isInactive')
-    .orderBy('name')
-    .orderBy('id')
-    .execute();
+  const rows = await listRankedRows(rankConditions, (condition, matchRank) =>
+    query
+      .select(matchRank.as('matchRank'))
+      .where(condition)
+      .where(isAboveCursor([matchRank, IS_INACTIVE, 'name', 'id'], cursor))
+      .execute(),
+  );
   return buildPage(rows, (row) => [row.matchRank, row.isInactive, row.name, row.id]);
 }

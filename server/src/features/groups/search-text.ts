@@ -9,7 +9,7 @@ const CHARACTER_VARIANTS: Record<string, string> = {
   竃: '釜', 辯: '弁', 鷗: '鴎', 檜: '桧', 籠: '篭', 諫: '諌', 淵: '渕', 冨: '富', 峯: '峰', 槇: '槙', 檮: '梼',
   鶯: '鴬', 曉: '暁', 彌: '弥', 禮: '礼', 壽: '寿', 圓: '円', 實: '実', 會: '会', 驒: '騨', 溪: '渓', 蘆: '芦',
   鹽: '塩', 稻: '稲', 靜: '静', 關: '関', 橫: '横', 黑: '黒', 綠: '緑', 瀨: '瀬', 淸: '清', 靑: '青', 麴: '麹',
-  ぁ: 'あ', ぃ: 'い', ぅ: 'う', ぇ: 'え', ぉ: 'お',
+  ぁ: 'あ', ぃ: 'い', ぅ: 'う', ぇ: 'え', ぉ: 'お', が: 'け',
 };
 const VARIANT_PATTERN = new RegExp(`[${Object.keys(CHARACTER_VARIANTS).join('')}]`, 'gu');
 
@@ -20,8 +20,7 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .replace(/[^\p{Letter}\p{Number}]/gu, '')
     .replace(/[ァ-ヶ]/g, (katakana) => String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET))
-    .replace(VARIANT_PATTERN, (variant) => CHARACTER_VARIANTS[variant] ?? variant)
-    .replace(/(?<=\p{Script=Han})が/gu, 'け');
+    .replace(VARIANT_PATTERN, (variant) => CHARACTER_VARIANTS[variant] ?? variant);
 }
 
 /** Returns the value of band_group.search_text: the normalized name and reading, separated by a space. */

@@ -2,30 +2,35 @@ import type { GroupResult } from '@wind-band/contract/competitions';
 import type { Page } from '@wind-band/contract/fields';
 import type { Award } from '@wind-band/contract/performances';
 import type { Piece, PieceStatistics } from '@wind-band/contract/pieces';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection';
 import { buildPage, isBelowCursor, PAGE_QUERY_LIMIT } from '../../database/pagination';
+import type { DB } from '../../database/schema';
 import { PERFORMANCE_COLUMNS } from '../competitions/performance-queries';
 import { COMPETITION_SUMMARY_COLUMNS } from '../competitions/queries';
+import { buildComposerKey, buildNumberKey, buildTitleKey } from './piece-keys';
 
-/** Selects the id, award, date and level of a piece's published performances. A row without a composer fits any composer. */
-function selectPiecePerformances({ title, composer, year, requiredPieceNumber }: Piece): RawBuilder<unknown> {
-  const titleKey = sql`build_title_key(${title ?? null})`;
-  const composerKey = sql`build_composer_key(${composer ?? null})`;
-  return sql`
-    select played.id, award, date, level
-    from (
-      select id, competition_id, award from performance
-      where free_piece_key = ${titleKey} and (${composerKey} = '' or composer_key in ('', ${composerKey}))
-      union
-      select id, competition_id, award from performance where required_piece_key = ${titleKey} and ${composerKey} = ''
-      union
-      select id, competition_id, award from performance
-      where required_piece_number = ${requiredPieceNumber ?? null}
-        and competition_id = any(array(select id from competition where year = ${year ?? null} and status = 'published'))
-    ) as played
-    join competition on competition.id = competition_id and status = 'published'`;
+type PieceQuery = SelectQueryBuilder<DB, 'piecePerformance', object>;
+
+const NEWEST_FIRST = sql`date desc, level desc, performance_id desc`;
+
+/** Selects a piece's rows as two disjoint sets, one for each index. A row without a composer fits any composer. */
+function selectPieceRows(
+  database: Database,
+  { title = '', composer = '', year, requiredPieceNumber }: Piece,
+): { byNumber: PieceQuery; byTitle: PieceQuery } {
+  const titleKey = buildTitleKey(title);
+  const composerKey = buildComposerKey(composer);
+  const numberKey = year && requiredPieceNumber ? buildNumberKey(year, requiredPieceNumber) : '';
+
+  const rows = database.selectFrom('piecePerformance');
+  let byTitle = rows
+    .where('titleKey', '=', titleKey)
+    .where(sql.lit(titleKey !== ''))
+    .where('numberKey', 'is distinct from', numberKey);
+  if (composerKey !== '') byTitle = byTitle.where('composerKey', 'in', ['', composerKey]);
+  return { byNumber: rows.where('numberKey', '=', numberKey), byTitle };
 }
 
 /** Lists a piece's published performances, newest first. */
@@ -33,37 +38,34 @@ export async function listPiecePerformances(
   database: Database,
   { cursor, ...piece }: Piece & { cursor?: string },
 ): Promise<Page<GroupResult>> {
-  const page = sql<{ id: string; date: string; level: string }>`(
-    select id, date, level from (${selectPiecePerformances(piece)}) as played
-    where ${isBelowCursor(['date', 'level', 'id'], cursor)}
-    order by date desc, level desc, id desc
-    limit ${PAGE_QUERY_LIMIT}
-  )`;
+  const { byNumber, byTitle } = selectPieceRows(database, piece);
+  const selectPage = (rows: PieceQuery): RawBuilder<unknown> =>
+    sql`${rows
+      .select(['date', 'level', 'performanceId'])
+      .where(isBelowCursor(['date', 'level', 'performanceId'], cursor))
+      .orderBy(NEWEST_FIRST)
+      .limit(PAGE_QUERY_LIMIT)}`;
+  const page = sql<{ performanceId: string }>`(${selectPage(byNumber)} union ${selectPage(byTitle)})`;
+  const competition = database
+    .selectFrom('competition')
+    .select(COMPETITION_SUMMARY_COLUMNS)
+    .where('competition.id', '=', sql.ref<string>('competitionId'));
+
   const rows = await database
     .selectFrom(page.as('page'))
-    .innerJoin('performance', 'performance.id', 'page.id')
-    .select(PERFORMANCE_COLUMNS)
-    .select((builder) =>
-      jsonObjectFrom(
-        builder
-          .selectFrom('competition')
-          .select(COMPETITION_SUMMARY_COLUMNS)
-          .whereRef('competition.id', '=', 'competitionId'),
-      )
-        .$notNull()
-        .as('competition'),
-    )
-    .orderBy('page.date', 'desc')
-    .orderBy('page.level', 'desc')
-    .orderBy('page.id', 'desc')
+    .innerJoin('performance', 'performance.id', 'page.performanceId')
+    .select([...PERFORMANCE_COLUMNS, jsonObjectFrom(competition).$notNull().as('competition')])
+    .orderBy(NEWEST_FIRST)
+    .limit(PAGE_QUERY_LIMIT)
     .execute();
   return buildPage(rows, (row) => [row.competition.date, row.competition.level, row.id]);
 }
 
 export async function getPieceStatistics(database: Database, piece: Piece): Promise<PieceStatistics> {
+  const { byNumber, byTitle } = selectPieceRows(database, piece);
   const countAward = (award: Award): RawBuilder<number> => sql`count(*) filter (where award = ${award})`;
   const { performanceCount, ...awardCounts } = await database
-    .selectFrom(sql`(${selectPiecePerformances(piece)})`.as('played'))
+    .selectFrom(byNumber.select('award').unionAll(byTitle.select('award')).as('played'))
     .select(sql<number>`count(*)`.as('performanceCount'))
     .select([countAward('gold').as('gold'), countAward('silver').as('silver'), countAward('bronze').as('bronze')])
     .executeTakeFirstOrThrow();

@@ -1,6 +1,11 @@
 import { PAGE_SIZE } from '@wind-band/contract/fields';
 import { MAX_PIECE_TEXT_LENGTH } from '@wind-band/contract/performances';
-import { buildPerformance, createCompetition, reviseFirstRow } from '../../../../test/factories/competitions';
+import {
+  buildPerformance,
+  createCompetition,
+  reviseCompetition,
+  reviseFirstRow,
+} from '../../../../test/factories/competitions';
 import { createGroup } from '../../../../test/factories/groups';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
@@ -99,6 +104,37 @@ test('a required piece is identified by its year and number', async () => {
   await publishRows([{ requiredPieceNumber: 2 }], { date: '2026-08-10' });
 
   expect(await countPerformances({ year: 2025, requiredPieceNumber: 2 })).toBe(1);
+});
+
+test('a required piece includes each row that prints its number, its title or both', async () => {
+  const rows = [
+    { requiredPieceNumber: 2 },
+    { requiredPiece: '若葉' },
+    { requiredPieceNumber: 2, requiredPiece: '若葉' },
+  ];
+  await publishRows(rows, { date: '2025-08-10' });
+
+  const statistics = await server.client.pieces.getStatistics({ title: '若葉', year: 2025, requiredPieceNumber: 2 });
+
+  expect(statistics.performanceCount).toBe(3);
+});
+
+test('statistics follow a corrected award', async () => {
+  const competition = await publishRows([{ freePiece: '序曲', award: 'gold' }]);
+
+  await reviseFirstRow(server, competition, { award: 'silver' });
+
+  expect(await server.client.pieces.getStatistics({ title: '序曲' })).toMatchObject({
+    awardCounts: { gold: 0, silver: 1 },
+  });
+});
+
+test('a withdrawn performance is no longer listed', async () => {
+  const competition = await publishRows([{ freePiece: '序曲' }]);
+
+  await reviseCompetition(server, competition, { status: 'draft' });
+
+  expect(await countPerformances({ title: '序曲' })).toBe(0);
 });
 
 test('the oldest performance is on the last page', async () => {

@@ -3,24 +3,20 @@ import type { PieceSummary } from '@wind-band/contract/pieces';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { buildPage, isAboveCursor, PAGE_QUERY_LIMIT } from '../../database/pagination';
+import { hasCharacters, listRankedRows } from '../../database/ranked-search';
+import { buildTitleKey, normalizePieceText } from './piece-keys';
 
 type PieceRow = PieceSummary & { matchRank: number; titleKey: string; composerKey: string };
 
-const PUBLISHED_PERFORMANCES = sql`
-  performance join competition on competition.id = competition_id and status = 'published'`;
-
-/** The title and composer of `piece` as a published row prints them. A piece known only from drafts has no such row. */
-const PUBLISHED_SPELLING = sql`
-  select required_piece as title, null as composer, year, required_piece_number
-  from ${PUBLISHED_PERFORMANCES}
-  where required_piece_key = piece.title_key and piece.composer_key = ''
-  union all
-  select free_piece, composer, null, null
-  from ${PUBLISHED_PERFORMANCES}
-  where free_piece_key = piece.title_key and composer_key = piece.composer_key and (
-    piece.composer_key <> ''
-    or not exists (select from ${PUBLISHED_PERFORMANCES} where free_piece_key = piece.title_key and composer_key > '')
+/** The latest performance of `piece`. A free piece without a composer has none if another row names its composer. */
+const LATEST_PERFORMANCE = sql`
+  select performance_id, is_required from piece_performance
+  where title_key = piece.title_key and composer_key = piece.composer_key and (
+    is_required
+    or piece.composer_key <> ''
+    or (select max(composer_key) from piece_performance where title_key = piece.title_key) = ''
   )
+  order by date desc
   limit 1`;
 
 /** Finds the pieces whose title and composer contain every word of `text`; titles that start with it come first. */
@@ -28,21 +24,32 @@ export async function searchPieces(
   database: Database,
   { text, cursor }: { text: string; cursor?: string },
 ): Promise<Page<PieceSummary>> {
-  // Normalized text has only letters and digits, so it needs no escaping in a pattern.
-  const patterns = sql`array(select '%' || normalize_piece_text(word) || '%' from unnest(${text.split(/\s+/)}::text[]) as word)`;
-  const matchRank = sql`case when starts_with(title_key, build_title_key(${text})) then 0 else 1 end`;
+  const words = text.split(/\s+/).map(normalizePieceText);
+  if (words.join('') === '') return { items: [], nextCursor: null };
 
-  const { rows } = await sql<PieceRow>`
-    select piece.*, spelling.*
-    from (
-      select distinct ${matchRank} as match_rank, title_key, composer_key
-      from piece_spelling
-      where normalize_piece_text(${text}) <> '' and search_text like all(${patterns})
-        and ${isAboveCursor([matchRank, 'titleKey', 'composerKey'], cursor)}
-      order by 1, 2, 3
-    ) as piece
-    cross join lateral (${PUBLISHED_SPELLING}) as spelling
-    order by match_rank, title_key, composer_key
-    limit ${PAGE_QUERY_LIMIT}`.execute(database);
-  return buildPage(rows, (row) => [row.matchRank, row.titleKey, row.composerKey]);
+  // Normalized text has only letters and digits, so it needs no escaping in a pattern.
+  const rankConditions = [
+    sql`title_key like ${`${buildTitleKey(text) || words.join('')}%`}`,
+    sql`search_text like all(${words.map((word) => `%${word}%`)}) and ${hasCharacters(words.join(''))}`,
+  ];
+  const pieces = await listRankedRows(rankConditions, async (condition, matchRank) => {
+    const { rows } = await sql<PieceRow>`
+      select ${matchRank} as match_rank, title_key, composer_key,
+        case when is_required then required_piece else free_piece end as title,
+        case when not is_required then composer end as composer,
+        case when is_required then year end as year,
+        case when is_required then required_piece_number end as required_piece_number
+      from (
+        select distinct on (title_key, composer_key) title_key, composer_key from piece_spelling
+        where ${condition} and ${isAboveCursor([matchRank, 'titleKey', 'composerKey'], cursor)}
+        order by title_key, composer_key
+      ) as piece
+      cross join lateral (${LATEST_PERFORMANCE}) as latest
+      join performance on performance.id = performance_id
+      join competition on competition.id = competition_id
+      order by title_key, composer_key
+      limit ${PAGE_QUERY_LIMIT}`.execute(database);
+    return rows;
+  });
+  return buildPage(pieces, (piece) => [piece.matchRank, piece.titleKey, piece.composerKey]);
 }

@@ -8,6 +8,7 @@ import { findMostCommonGroupType, replacePerformances } from '../../competitions
 import { upsertCompetition, type StoredCompetition } from '../../competitions/queries';
 import { insertRevision } from '../../competitions/revision-queries';
 import { markGroupsActive } from '../../groups/queries';
+import { replacePiecePerformances } from '../../pieces/index-queries';
 import { ensureSchoolGroups } from '../school-groups';
 import type { ArchiveCompetition } from './archive-competitions';
 import { upsertArchiveImport } from './archive-queries';
@@ -48,6 +49,7 @@ export async function writeArchiveRevision(
     updatedAt: getTokyoDayStart(fields.date),
   });
   await replacePerformances(transaction, competitionId, rows);
+  await replacePiecePerformances(transaction, { ...fields, status: 'published' }, rows);
   await insertRevision(transaction, { ...changes, competitionId, revision, status: 'published', editorId: null });
   await markGroupsActive(transaction, groupIds);
   await upsertArchiveImport(transaction, { competitionKey: key, competitionId, revision });
