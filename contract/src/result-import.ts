@@ -16,7 +16,9 @@ import { type } from './schema';
 export const MAX_SHEET_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_SHEET_ROW_COUNT = MAX_PERFORMANCE_COUNT;
 export const MAX_SHEET_TEXT_LENGTH = 500_000;
-export const MAX_SHEET_LINE_COUNT = 20_000;
+/** Parsing blocks the server's event loop, so these two limits bound its duration. */
+export const MAX_SHEET_WORD_COUNT = 30_000;
+export const MAX_CONTRIBUTED_SHEET_LENGTH = 20_000;
 export const MAX_SHEET_LINE_LENGTH = 3000;
 export const MAX_SHEET_PAGE_COUNT = 200;
 export const MAX_SHEET_DIVISION_COUNT = 100;
@@ -26,6 +28,7 @@ export const SHEET_TEXT_PATH = `${API_PREFIX}/editor/result-import/file-text`;
 
 export const RESULT_IMPORT_ERRORS = {
   SHEET_TOO_LARGE: 413,
+  SHEET_CONTRIBUTION_TOO_LONG: 413,
   SHEET_FORMAT_UNSUPPORTED: 415,
   SHEET_LEGACY_EXCEL: 415,
   SHEET_FILE_UNREADABLE: 422,
@@ -40,6 +43,8 @@ const SheetText = type(`string <= ${MAX_SHEET_TEXT_LENGTH}`);
 export const RowWarning = type.enumerated(
   'JOINED_LINES',
   'GUESSED_COLUMNS',
+  'MISSING_HEADER',
+  'GUESSED_ADVANCEMENT',
   'UNREAD_TEXT',
   'UNKNOWN_MARK',
   'UNKNOWN_AWARD',
@@ -69,7 +74,9 @@ export type SheetRow = typeof SheetRow.infer;
 export const SheetLine = type({ lineNumber: 'number', text: 'string' });
 export type SheetLine = typeof SheetLine.infer;
 
-export const SheetLineError = SheetLine.merge({ code: "'UNREADABLE_LINE' | 'TEXT_TOO_LONG' | 'UNRESOLVED_REFERENCE'" });
+export const SheetLineError = SheetLine.merge({
+  code: "'UNREADABLE_LINE' | 'TEXT_TOO_LONG' | 'UNRESOLVED_REFERENCE' | 'UNAPPLIED_NOTE'",
+});
 export type SheetLineError = typeof SheetLineError.infer;
 
 export const SheetPreviewInput = CompetitionFields.pick('prefectures').merge({

@@ -16,16 +16,17 @@ interface LineErrorRowProps {
 
 export function LineErrorRow({ error, onAddRow, onIgnore }: LineErrorRowProps): ReactNode {
   const { t } = useTranslation('resultImport');
+  const isNote = error.code === 'UNAPPLIED_NOTE';
   return (
     <Column style={{ paddingBottom: SPACING.md }}>
       <RowContainer background="dangerSurface">
         <Text variant="caption">{t('line', { lineNumber: error.lineNumber })}</Text>
-        <Text numberOfLines={6}>{error.text}</Text>
+        <Text numberOfLines={isNote ? undefined : 6}>{error.text}</Text>
         <Text variant="label" color="danger">
           {t(`lineErrors.${error.code}`)}
         </Text>
       </RowContainer>
-      <ListRow icon="add" title={t('addAsRow')} onPress={onAddRow} />
+      {!isNote && <ListRow icon="add" title={t('addAsRow')} onPress={onAddRow} />}
       {onIgnore && <ListRow icon="close" title={t('ignoreLine')} trailing={false} onPress={onIgnore} />}
     </Column>
   );

@@ -45,21 +45,26 @@ export const en = {
   continue: 'Continue',
   warnings: {
     JOINED_LINES: 'Several lines were joined into this entry.',
-    GUESSED_COLUMNS: 'The split between piece, composer and conductor is a guess.',
+    GUESSED_COLUMNS: 'The split of this line into columns is a guess.',
+    MISSING_HEADER:
+      'The sheet has no header, so lines like this one were all read this way. If that is wrong, add a header line to the text.',
+    GUESSED_ADVANCEMENT: 'The sheet does not say clearly whether this group advances.',
     UNREAD_TEXT: 'Part of this line was not used.',
     UNKNOWN_MARK: 'The meaning of a mark on this line is not clear.',
-    UNKNOWN_AWARD: 'This award is not a known one.',
+    UNKNOWN_AWARD: 'The award on this line is not clear.',
     MISSING_AWARD: 'This entry has no award, although others do.',
-    INHERITED_AWARD: 'The award was taken from the line above.',
+    INHERITED_AWARD: 'The award was taken from a line above.',
     DUPLICATE_ORDER: 'Another entry has the same number.',
   },
   lineErrors: {
     UNREADABLE_LINE: 'This line could not be read.',
     TEXT_TOO_LONG: 'This line, or a value in it, is too long.',
     UNRESOLVED_REFERENCE: 'This name in a list fits no entry, or several. Edit the entry that it means.',
+    UNAPPLIED_NOTE: 'Notes are not applied. If this one gives an award or advancement, edit the entries it means.',
   },
   errors: {
     SHEET_TOO_LARGE: 'This sheet is too large. Split it into parts of at most 10 MB and 2,000 entries.',
+    SHEET_CONTRIBUTION_TOO_LONG: 'This text is too long. Paste one division, up to 20,000 characters.',
     SHEET_FORMAT_UNSUPPORTED: 'This kind of file cannot be read. Use a PDF, Excel (.xlsx), CSV or text file.',
     SHEET_LEGACY_EXCEL: 'This is an old Excel file (.xls) or has a password. Save it as .xlsx or CSV without one.',
     SHEET_FILE_UNREADABLE: 'This file is damaged or has a password. Download it again, or paste its text.',
@@ -116,10 +121,13 @@ export const ja: typeof en = {
   continue: '続ける',
   warnings: {
     JOINED_LINES: '複数の行をつなげて読み取りました。',
-    GUESSED_COLUMNS: '曲名・作曲者・指揮者の区切りは推定です。',
+    GUESSED_COLUMNS: '列の区切りは推定です。',
+    MISSING_HEADER:
+      '見出し行がないため、同じ形の行はすべてこのように読み取りました。違う場合はテキストに見出し行を加えてください。',
+    GUESSED_ADVANCEMENT: '代表かどうかは推定です。結果表と見比べてください。',
     UNREAD_TEXT: 'この行には取り込んでいない文字があります。',
     UNKNOWN_MARK: '意味のわからない記号があります。',
-    UNKNOWN_AWARD: '見慣れない賞の表記です。',
+    UNKNOWN_AWARD: '賞の表記を確認してください。',
     MISSING_AWARD: 'ほかの団体には賞がありますが、この行にはありません。',
     INHERITED_AWARD: '上の行と同じ賞として読み取りました。',
     DUPLICATE_ORDER: '同じ出演順の行がほかにあります。',
@@ -128,9 +136,11 @@ export const ja: typeof en = {
     UNREADABLE_LINE: 'この行は読み取れませんでした。',
     TEXT_TOO_LONG: '行または項目が長すぎます。',
     UNRESOLVED_REFERENCE: 'どの出演を指すか特定できません。該当する行を編集してください。',
+    UNAPPLIED_NOTE: 'この文は結果に反映していません。賞や代表のことであれば、該当する行を編集してください。',
   },
   errors: {
     SHEET_TOO_LARGE: '結果表が大きすぎます。10MB・2,000件以内に分けてください。',
+    SHEET_CONTRIBUTION_TOO_LONG: 'テキストが長すぎます。1部門分（20,000文字以内）を貼り付けてください。',
     SHEET_FORMAT_UNSUPPORTED: 'この形式は読み取れません。PDF、Excel（.xlsx）、CSV、テキストを使ってください。',
     SHEET_LEGACY_EXCEL:
       '古い形式（.xls）かパスワード付きのExcelです。パスワードなしの.xlsxかCSVで保存し直してください。',

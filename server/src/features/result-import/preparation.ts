@@ -38,6 +38,15 @@ function assignDivisions(sheetRows: MatchedRow[], defaults: Division): Pick<Prep
   return { rows, divisions: rows.length === 0 ? [defaults] : [...divisionsByKey.values()] };
 }
 
+/** True if both divisions name a group type, or both a class, and those differ: 中学校A and 中学校B. */
+function areDivisionsDistinct(left: string, right: string): boolean {
+  const findClass = (division: string): string | null => /[A-D]/.exec(normalizeDivision(division))?.[0] ?? null;
+  return [findSingleGroupType, findClass].some((findValue) => {
+    const [leftValue, rightValue] = [findValue(left), findValue(right)];
+    return leftValue !== null && rightValue !== null && leftValue !== rightValue;
+  });
+}
+
 /** For a sheet whose title names no area: the editor's last area, unless the sheet's groups are mostly in another. */
 async function inferPrefectures(
   database: Database,
@@ -113,8 +122,10 @@ export async function prepareImport(
   const competition = await getCompetition(context, competitionId);
   const scope = { prefectures: competition.prefectures, groupType: findSingleGroupType(competition.division) };
   const rows = await matchRows(context.database, sheet.rows, scope);
-  // The only division of a sheet is this competition, however the sheet spells or dates it.
-  const hasOneDivision = assignDivisions(rows, competition).divisions.length === 1;
-  const sheetRows = hasOneDivision ? rows.map((row) => ({ ...row, division: null, date: null })) : rows;
+  // The only division of a sheet is this competition, however the sheet spells or dates it, unless it names another.
+  const { divisions } = assignDivisions(rows, competition);
+  const isThisCompetition =
+    divisions.length === 1 && !areDivisionsDistinct(divisions[0]?.division ?? '', competition.division);
+  const sheetRows = isThisCompetition ? rows.map((row) => ({ ...row, division: null, date: null })) : rows;
   return { ...sheet, event: competition, ...assignDivisions(sheetRows, competition) };
 }

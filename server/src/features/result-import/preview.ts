@@ -1,8 +1,9 @@
 import type { GroupType, MatchTarget } from '@wind-band/contract/groups';
 import type { Prefecture } from '@wind-band/contract/prefectures';
 import {
-  MAX_SHEET_LINE_COUNT,
+  MAX_CONTRIBUTED_SHEET_LENGTH,
   MAX_SHEET_ROW_COUNT,
+  MAX_SHEET_WORD_COUNT,
   type SheetPreview,
   type SheetPreviewInput,
   type SheetRow,
@@ -18,6 +19,8 @@ import { parseResultSheet, type ParsedSheet } from './parser/parse-result-sheet'
 import type { ParsedRow } from './parser/types';
 
 const PREVIEWS_PER_USER: RateLimit = { name: 'sheet_previews_per_user', maxCount: 60, windowSeconds: 60 * 60 };
+/** A longer run of characters counts as several words. */
+const WORD_PATTERN = /[^\s,;|、。]{1,12}/g;
 
 export type MatchedRow = Omit<SheetRow, 'groups'> & { groups: MatchTarget[] };
 
@@ -38,11 +41,8 @@ export function findSingleGroupType(division: string): GroupType | null {
 
 export function parseSheetWithinLimits(text: string, today: string): ParsedSheet {
   if (text.trim() === '') throw new ApiError('SHEET_EMPTY', 'the sheet holds no text');
-  if ((text.match(/[^\s,;][^\r\n]*/g)?.length ?? 0) > MAX_SHEET_LINE_COUNT) {
-    throw new ApiError(
-      'SHEET_TOO_LARGE',
-      `the sheet exceeds ${MAX_SHEET_ROW_COUNT} rows or ${MAX_SHEET_LINE_COUNT} non-empty lines`,
-    );
+  if ((text.match(WORD_PATTERN)?.length ?? 0) > MAX_SHEET_WORD_COUNT) {
+    throw new ApiError('SHEET_TOO_LARGE', `the sheet exceeds ${MAX_SHEET_WORD_COUNT} words`);
   }
   const sheet = parseResultSheet(text, today);
   if (sheet === null) throw new ApiError('SHEET_TOO_LARGE', `the sheet exceeds ${MAX_SHEET_ROW_COUNT} rows`);
@@ -64,12 +64,22 @@ export async function matchRows(database: Database, rows: ParsedRow[], scope: Ma
   });
 }
 
+async function enforceContributorLimits({ rateLimiter, user }: UserContext, text: string): Promise<void> {
+  if (text.length > MAX_CONTRIBUTED_SHEET_LENGTH) {
+    throw new ApiError(
+      'SHEET_CONTRIBUTION_TOO_LONG',
+      `text.length=${text.length} exceeds ${MAX_CONTRIBUTED_SHEET_LENGTH}`,
+    );
+  }
+  await rateLimiter.consume(PREVIEWS_PER_USER, user.id);
+}
+
 /** Reads a sheet and matches its names. Stores nothing. */
 export async function previewSheet(
   context: UserContext,
   { text, prefectures, division = '' }: SheetPreviewInput,
 ): Promise<SheetPreview> {
-  if (!context.user.isEditor) await context.rateLimiter.consume(PREVIEWS_PER_USER, context.user.id);
+  if (!context.user.isEditor) await enforceContributorLimits(context, text);
   const { rows, errors, otherLines } = parseSheetWithinLimits(text, getTokyoDate(context.clock.getCurrentTime()));
   const scope = { prefectures, groupType: findSingleGroupType(division) };
   return { rows: await matchRows(context.database, rows, scope), errors, otherLines };

@@ -1,4 +1,10 @@
-import { MAX_SHEET_FILE_BYTES, MAX_SHEET_ROW_COUNT, SHEET_TEXT_PATH } from '@wind-band/contract/result-import';
+import {
+  MAX_CONTRIBUTED_SHEET_LENGTH,
+  MAX_SHEET_FILE_BYTES,
+  MAX_SHEET_ROW_COUNT,
+  MAX_SHEET_WORD_COUNT,
+  SHEET_TEXT_PATH,
+} from '@wind-band/contract/result-import';
 import {
   buildCompetitionInput,
   buildPerformance,
@@ -17,8 +23,8 @@ async function createImportClient() {
 
 describe('preview', () => {
   async function previewText(text: string) {
-    const user = await createUser(server);
-    return user.client.resultImport.preview({ text, prefectures: ['大阪府'] });
+    const client = await createImportClient();
+    return client.preview({ text, prefectures: ['大阪府'] });
   }
 
   test("matches a name without its school kind within the division's group type", async () => {
@@ -37,6 +43,19 @@ describe('preview', () => {
 
   test('accepts 2,000 rows', async () => {
     expect((await previewText('1\t青葉高校\t金\n'.repeat(MAX_SHEET_ROW_COUNT))).rows).toHaveLength(MAX_SHEET_ROW_COUNT);
+  });
+
+  test('refuses more than 30,000 words', async () => {
+    await expect(previewText('あ '.repeat(MAX_SHEET_WORD_COUNT + 1))).rejects.toMatchObject({
+      code: 'SHEET_TOO_LARGE',
+    });
+  });
+
+  test('refuses more than 20,000 characters from a user who is not an editor', async () => {
+    const { client } = await createUser(server);
+    const input = { text: 'あ'.repeat(MAX_CONTRIBUTED_SHEET_LENGTH + 1), prefectures: [] };
+
+    await expect(client.resultImport.preview(input)).rejects.toMatchObject({ code: 'SHEET_CONTRIBUTION_TOO_LONG' });
   });
 
   test('refuses 2,001 rows', async () => {
@@ -114,6 +133,18 @@ describe('prepare', () => {
 
     expect(divisions).toEqual([{ division: '高等学校A', date: '2026-08-10' }]);
   });
+
+  test.each(['高校B', '中学校A'])(
+    'keeps a sheet of %s apart from the given competition of 高等学校A',
+    async (division) => {
+      const competition = await createCompetition(server, { division: '高等学校A' });
+      const client = await createImportClient();
+
+      const { divisions } = await client.prepare({ text: `${division}\n1 青葉 金賞`, competitionId: competition.id });
+
+      expect(divisions).toMatchObject([{ division }]);
+    },
+  );
 });
 
 test.each([

@@ -1,11 +1,12 @@
+import type { RowWarning } from '@wind-band/contract/result-import';
 import { findNameSpan } from './name-span';
 import { assignTextColumns, TEXT_ROLES } from './text-columns';
 import type { Token, TokenKind } from './tokens';
 import type { Cell, Column, ColumnRole, RowCells } from './types';
 import { parsePieceNumber } from './values';
-import { INLINE_LABELS } from './vocabulary/names';
+import { GIVEN_NAME_PATTERN, INLINE_LABELS } from './vocabulary/names';
 import { MARKS } from './vocabulary/outcomes';
-import { PLACE_NAMES } from './vocabulary/places';
+import { ORIGIN_PATTERN } from './vocabulary/places';
 
 const ROLE_BY_KIND: Partial<Record<TokenKind, ColumnRole>> = {
   outcome: 'outcome',
@@ -19,19 +20,17 @@ const ROLE_BY_KIND: Partial<Record<TokenKind, ColumnRole>> = {
 /** The columns that can hold any word. */
 const WORD_ROLES: ColumnRole[] = [...TEXT_ROLES, 'unknown'];
 
-/** Before the name, 関西代表 says where the band comes from. */
-const ORIGIN_PATTERN = new RegExp(`^(?:${PLACE_NAMES})(?:支部)?代表$`);
-
 function assignCellsBeforeName(tokens: Token[], roles: ColumnRole[]): Cell[] {
   const numberRoles = roles.filter((role) => ['order', 'serial', 'score', 'requiredPiece'].includes(role));
   if (numberRoles.length === 0) numberRoles.push('order');
   const textRole = roles.find((role) => [...WORD_ROLES, 'ignored'].includes(role)) ?? 'note';
 
-  return tokens.map(({ kind, text }): Cell => {
+  return tokens.map(({ kind, text }, index): Cell => {
+    const endsOrigin = !roles.includes('flag') && ORIGIN_PATTERN.test(`${tokens[index - 1]?.text}${text}`);
+    if (ORIGIN_PATTERN.test(text) || (text === '代表' && endsOrigin)) return { role: 'origin', text };
     if (kind === 'number') return { role: numberRoles.shift() ?? 'note', text };
     if (kind === 'text') return { role: textRole, text };
     if (kind === 'letter') return { role: 'division', text };
-    if (ORIGIN_PATTERN.test(text)) return { role: 'prefecture', text: text.replace('代表', '') };
     return { role: ROLE_BY_KIND[kind] ?? 'ignored', text };
   });
 }
@@ -64,8 +63,29 @@ function splitLabelledCells(tokens: Token[]): { tokens: Token[]; cells: Cell[] }
   return { tokens: unlabelledTokens, cells };
 }
 
+/** Before a given name, 金 is a conductor's surname, unless the header has the award before the conductor. */
+function correctSurnames(tokens: Token[], roles: ColumnRole[]): Token[] {
+  const conductorIndex = roles.indexOf('conductor');
+  if (conductorIndex < 0 || roles.slice(0, conductorIndex).includes('outcome')) return tokens;
+  return tokens.map((token, index) => {
+    const nextToken = tokens[index + 1];
+    const isSurname = token.text === '金' && nextToken?.kind === 'text' && GIVEN_NAME_PATTERN.test(nextToken.text);
+    return isSurname ? { ...token, kind: 'text' } : token;
+  });
+}
+
+/** Directly after the award, a place or a number can say that the band advances: 金 東海. */
+function findRoleAfterName(token: Token, previousToken: Token | undefined, roles: ColumnRole[]): ColumnRole {
+  const isPlace = token.kind === 'prefecture' || token.kind === 'area';
+  if (previousToken?.kind === 'outcome') {
+    if (roles.at(-1) === 'flag' && (isPlace || token.kind === 'number')) return 'flag';
+    if (isPlace) return 'origin';
+  }
+  return ROLE_BY_KIND[token.kind] ?? 'ignored';
+}
+
 function assignCellsAfterName(tokensAfterName: Token[], roles: ColumnRole[] | null): RowCells {
-  const { tokens, cells } = splitLabelledCells(tokensAfterName);
+  const { tokens, cells } = splitLabelledCells(correctSurnames(tokensAfterName, roles ?? []));
   const pieceNumberIndex = findPieceNumberIndex(tokens, roles);
   const isWordByIndex = tokens.map((token) => token.kind === 'text' || token.kind === 'name');
   const firstWordIndex = isWordByIndex.indexOf(true);
@@ -80,7 +100,7 @@ function assignCellsAfterName(tokensAfterName: Token[], roles: ColumnRole[] | nu
       token.kind === 'outcome' || (token.startsCell && ['ignored', 'instrumentation'].includes(token.kind));
     if (index === pieceNumberIndex) cells.push({ role: 'requiredPiece', text: token.text });
     else if (isAmongWords && !isOwnCell) textTokens.push(token);
-    else cells.push({ role: ROLE_BY_KIND[token.kind] ?? 'ignored', text: token.text });
+    else cells.push({ role: findRoleAfterName(token, tokens[index - 1], roles ?? []), text: token.text });
   }
   const textCells = assignTextColumns(textTokens, roles);
   return { cells: [...cells, ...textCells.cells], warnings: textCells.warnings };
@@ -91,7 +111,7 @@ function assignFlagColumn(cells: Cell[], columns: Column[]): Cell[] {
   const [flagColumn, ...otherFlagColumns] = columns.filter((column) => column.role === 'flag');
   if (flagColumn === undefined || otherFlagColumns.length > 0) return cells;
   return cells.map((cell) =>
-    cell.role === 'outcome' && MARKS.includes(cell.text) ? { ...cell, ...flagColumn } : cell,
+    cell.role === 'flag' || (cell.role === 'outcome' && MARKS.includes(cell.text)) ? { ...cell, ...flagColumn } : cell,
   );
 }
 
@@ -115,5 +135,7 @@ export function assignCellsByContent(tokens: Token[], columns: Column[] | null):
   const cellsBefore = assignCellsBeforeName(tokens.slice(0, nameSpan.startIndex), rolesBefore ?? []);
   const after = assignCellsAfterName(tokens.slice(nameSpan.endIndex), rolesAfter ?? null);
   const cells: Cell[] = [...cellsBefore, { role: 'groupName', text: name }, ...after.cells];
-  return { cells: assignFlagColumn(cells, columns ?? []), warnings: after.warnings };
+  // Without delimiters, last year's award looks like this year's.
+  const warnings: RowWarning[] = roles?.includes('pastOutcome') ? ['GUESSED_COLUMNS'] : after.warnings;
+  return { cells: assignFlagColumn(cells, columns ?? []), warnings };
 }

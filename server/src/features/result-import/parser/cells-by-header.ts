@@ -1,6 +1,10 @@
+import { buildWholePattern } from './text';
 import { classifyWord, type TokenKind } from './tokens';
 import type { Cell, Column, RowCells } from './types';
 import { isGroupName } from './values';
+import { MARKS } from './vocabulary/outcomes';
+
+const FLAG_PATTERN = buildWholePattern(`[${MARKS}]`, '代表|推薦|出場');
 
 /** If no title says which column holds the name, it is the first unknown one whose cell can be a name. */
 function findNameIndex(texts: string[], columns: Column[]): number {
@@ -26,6 +30,10 @@ export function assignCellsByHeader(texts: string[], columns: Column[]): RowCell
   const cells = texts.map((text, index): Cell => {
     if (index === nameIndex) return { role: 'groupName', text };
     const { role, title } = columns[index] ?? { role: 'note' };
+    // The titles 代表 and 支部 head either where a band comes from or whether it advances.
+    if (role === 'flag' && index < nameIndex && ['prefecture', 'area'].includes(classifyWord(text)))
+      return { role: 'prefecture', text };
+    if (['prefecture', 'ignored'].includes(role) && FLAG_PATTERN.test(text)) return { role: 'flag', title, text };
     // An award under another title means that cells are missing before it, or that the title is unknown.
     const isLastCell = index === texts.length - 1 && texts.length < columns.length;
     const canHoldAward = role === 'unknown' || role === 'score' || (isLastCell && role !== 'flag');

@@ -1,12 +1,18 @@
 import type { RowWarning } from '@wind-band/contract/result-import';
-import { splitNameCell } from './name-cell';
-import { parseOutcomeWords } from './outcome';
+import { splitMarkedCell, splitNameCell } from './name-cell';
+import { normalizeMark, parseFlagTitle, parseOutcomeWords } from './outcome';
 import { splitBothPiecesCell, splitComposerCell, splitPieceCell, splitPieceNumber } from './piece-cells';
 import { compactText, splitWords } from './text';
+import { TEXT_ROLES } from './text-columns';
 import type { Cell, ColumnRole, Entry, Legend, OutcomeWord, RowCells } from './types';
 import { findDate, parseOrder, parsePrefecture, type DateContext } from './values';
 import { DIVISION_PATTERN } from './vocabulary/headings';
-import { AFFIRMATIVE_PATTERN, BLANK_CELL_PATTERN } from './vocabulary/outcomes';
+import {
+  AFFIRMATIVE_PATTERN,
+  BLANK_CELL_PATTERN,
+  NEGATIVE_PATTERN,
+  STRAY_OUTCOME_PATTERN,
+} from './vocabulary/outcomes';
 
 type PieceFields = Pick<Entry, 'requiredPieceNumber' | 'requiredPiece' | 'freePiece' | 'composer' | 'arranger'>;
 
@@ -17,12 +23,17 @@ interface OutcomeReading {
 
 /** A circle or a "yes" means the column's title, unless the legend gives the circle a meaning. */
 function readFlagCell({ text, title = '' }: Cell, legend: Legend): OutcomeReading {
-  const titleWords = parseOutcomeWords(compactText(title).replace(/\(.*\)/, '')) ?? [];
-  if (AFFIRMATIVE_PATTERN.test(compactText(text))) return { words: titleWords };
+  const titleWords = parseFlagTitle(title);
+  if (NEGATIVE_PATTERN.test(compactText(text))) return { words: [] };
+  if (titleWords.length > 0 && AFFIRMATIVE_PATTERN.test(compactText(text))) return { words: titleWords };
   const words = parseOutcomeWords(text, legend);
   if (words === null) return { words: [], warning: 'UNREAD_TEXT' };
   const isCheckMark = (word: OutcomeWord): boolean => word.kind === 'unknownMark' && !/[△▲※*]/.test(word.text);
-  return { words: words.flatMap((word) => (isCheckMark(word) && titleWords.length === 1 ? titleWords : [word])) };
+  const [titleWord, ...otherTitleWords] = titleWords;
+  if (titleWord === undefined || otherTitleWords.length > 0) return { words };
+  return {
+    words: words.map((word) => (isCheckMark(word) ? { ...titleWord, checkMark: normalizeMark(word.text) } : word)),
+  };
 }
 
 function readOutcomeCell(cell: Cell, legend: Legend): OutcomeReading {
@@ -69,10 +80,23 @@ function correctRole(cell: Cell): Cell {
     : cell;
 }
 
+function splitCell(cell: Cell): Cell[] {
+  if (cell.role === 'groupName') return splitNameCell(cell.text);
+  return ['order', 'serial', 'instrumentation'].includes(cell.role) ? splitMarkedCell(cell) : [cell];
+}
+
+function hasStrayOutcome({ role, text, title = '' }: Cell): boolean {
+  return (
+    [...TEXT_ROLES, 'instrumentation', 'unknown'].includes(role) &&
+    [title, text].some((value) => STRAY_OUTCOME_PATTERN.test(value))
+  );
+}
+
 /** Reads the values of one row from its cells. */
 export function buildEntry(row: RowCells, context: DateContext & { legend: Legend }): Omit<Entry, 'lineNumber'> {
   const cells = row.cells
-    .flatMap((cell) => (cell.role === 'groupName' ? splitNameCell(cell.text) : [correctRole(cell)]))
+    .flatMap(splitCell)
+    .map(correctRole)
     .filter((cell) => !BLANK_CELL_PATTERN.test(compactText(cell.text)));
   const outcomes = cells
     .filter(({ role }) => role === 'outcome' || role === 'flag' || role === 'note')
@@ -80,7 +104,7 @@ export function buildEntry(row: RowCells, context: DateContext & { legend: Legen
   const orderText = findText(cells, 'order') ?? findText(cells, 'serial');
   const order = parseOrder(orderText ?? '');
   const warnings = [...row.warnings, ...outcomes.flatMap((outcome) => outcome.warning ?? [])];
-  if (orderText !== undefined && order === null) warnings.push('UNREAD_TEXT');
+  if ((orderText !== undefined && order === null) || cells.some(hasStrayOutcome)) warnings.push('UNREAD_TEXT');
 
   return {
     ...readPieceFields(cells),
@@ -95,12 +119,13 @@ export function buildEntry(row: RowCells, context: DateContext & { legend: Legen
     date: findDate(findText(cells, 'date') ?? '', context),
     prefecture:
       cells
-        .filter(({ role }) => role === 'prefecture')
-        .map(({ text }) => parsePrefecture(text))
+        .filter(({ role }) => role === 'prefecture' || role === 'origin')
+        .map(({ text }) => parsePrefecture(text.replace(/代表$/, '')))
         .find(Boolean) ?? null,
     instrumentation: findText(cells, 'instrumentation') ?? null,
     outcomeWords: outcomes.flatMap((outcome) => outcome.words),
     isReference: false,
+    hasOrigin: cells.some(({ role }) => role === 'origin'),
     warnings,
   };
 }

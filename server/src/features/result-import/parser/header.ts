@@ -1,4 +1,4 @@
-import { parseOutcomeWords } from './outcome';
+import { parseFlagTitle } from './outcome';
 import { buildWholePattern, compactText, splitWords } from './text';
 import type { Column, ColumnRole, Line } from './types';
 import { isGroupName } from './values';
@@ -25,12 +25,12 @@ export function findColumnRole(title: string): ColumnRole | null {
   // The first part decides for a combined title such as 賞・代表.
   const role = findVocabularyRole(title) ?? findVocabularyRole(title.replace(/[・/／].*/, ''));
   if (role !== null) return role;
-  return parseOutcomeWords(compactText(title))?.some((word) => word.kind !== 'unknownMark') ? 'flag' : null;
+  return parseFlagTitle(title).length > 0 ? 'flag' : null;
 }
 
 /** Returns how many of the first `words` are the letters of one spaced-out title, or 1. */
 function countTitleWords(words: string[]): number {
-  for (let wordCount = MAX_SPACED_TITLE_LENGTH; wordCount > 1; wordCount -= 1) {
+  for (let wordCount = Math.min(words.length, MAX_SPACED_TITLE_LENGTH); wordCount > 1; wordCount -= 1) {
     const title = words.slice(0, wordCount).join('');
     if (title.length === wordCount && SPACED_TITLE_PATTERN.test(title)) return wordCount;
   }

@@ -73,14 +73,17 @@ function parseHeadingWords(text: string): Heading | null {
   const words = splitWords(
     joinSingleCharacters(text.replace(DECORATION_PATTERN, ' '))
       .replace(DOCUMENT_WORDS_PATTERN, ' ')
+      .replace(/(?<=の部|部門|編成)(?=[(（][^()（）]*(?:大会|予選|選考会))/, ' ')
       .replace(/(コンクール|コンテスト|大会)(?=[(（]?(?:[小中]学|高等学校|高校|大学|職場|一般))/, '$1 '),
   ).filter((word) => !isFiller(word));
   const divisionWords = words.filter(isDivisionWord);
   const hallWords = words.filter((word) => HALL_PATTERN.test(word));
   const otherWords = words.filter((word) => !divisionWords.includes(word) && !hallWords.includes(word));
 
-  const hasTitle = otherWords.some((word) => TITLE_PATTERN.test(word));
-  const isName = (word: string): boolean => isGroupName(word) && !TITLE_PATTERN.test(word);
+  // 青葉高校（県大会） is a row.
+  const isTitle = (word: string): boolean => TITLE_PATTERN.test(word.replace(/(?<=.)[(（][^()（）]*[)）]/g, ''));
+  const hasTitle = otherWords.some(isTitle);
+  const isName = (word: string): boolean => isGroupName(word) && !isTitle(word);
   const isContext = (word: string): boolean =>
     /^(?:\(?\d[.)]?|.{2,5}年度?)$/.test(compactText(word)) ||
     (/[都道府県区部市][)）]?$/.test(word) &&

@@ -1,5 +1,5 @@
 import { isDivision } from './heading';
-import { parseOutcomeHeading } from './outcome';
+import { parseOutcomeHeading, parseOutcomeWords } from './outcome';
 import { splitOutsideBrackets } from './text';
 import { splitTokens, type Token } from './tokens';
 import { isNamePart } from './name-span';
@@ -8,6 +8,8 @@ import { BULLETS } from './vocabulary/headings';
 const LABEL_PATTERN = new RegExp(
   `^[${BULLETS}※]?\\s?(?:[【〈《＜<[［]([^【〈《＜<[［]{1,40}?)[】〉》＞>\\]］]|([金銀銅]\\s賞|代\\s表|[^\\s:：=＝…]{1,40})(?=[\\s:：=＝…]))[\\s:：=＝…]*`,
 );
+
+const RANGE_REMARK_PATTERN = /[(（=＝]以上[、,\s]?([^()（）]+)[)）]?$/;
 
 /** Splits 【金賞】A、B or 中学校の部：A、B into its outcome or division label and the rest. */
 export function splitLeadingLabel(text: string): { label: string; rest: string } | null {
@@ -18,10 +20,16 @@ export function splitLeadingLabel(text: string): { label: string; rest: string }
   return isLabel ? { label, rest: text.slice(match[0].length) } : null;
 }
 
+/** Splits 金賞＝A、B、銀賞＝C, where no bullet separates the lists. In a row such as A中学校 金賞 愛知, no list starts. */
+function splitAwardLists(text: string): string[] {
+  if (!/^\s*(?:【[^】]*】\s*)?\P{L}?[金銀銅]賞?[\s=＝:：]/u.test(text)) return [text];
+  return text.split(/(?<=[^\s】])[、\s]+(?=[金銀銅]賞?[=＝:：]|[金銀銅]賞\s)/);
+}
+
 /** Splits a paragraph that runs several lists together: 【高校】▽金賞 A、B▽銀賞 C。銅賞 D. */
 export function splitParagraph(text: string): string[] {
   const segments: string[] = [];
-  for (const part of text.split(/(?=[▽▼◆◇■【〈《])|(?<=。)/)) {
+  for (const part of text.split(/(?=[▽▼◆◇■【〈《][^▽▼◆◇■])|(?<=。)(?!。)/)) {
     const labelledPart = splitLeadingLabel(`${part.trim()} `);
     // In A中学校【金賞】 the label ends a row.
     const startsList = labelledPart !== null && (labelledPart.rest !== '' || isDivision(labelledPart.label));
@@ -29,7 +37,7 @@ export function splitParagraph(text: string): string[] {
     if (segments.length === 0 || (startsList && !isInRow)) segments.push(part);
     else segments[segments.length - 1] += part;
   }
-  return segments.map((segment) => segment.trim());
+  return segments.flatMap(splitAwardLists).map((segment) => segment.trim());
 }
 
 /** Splits the tokens of a line that holds several rows, each starting with the kind of token that the line does. */
@@ -61,16 +69,32 @@ function splitItemTokens(item: string): Token[] {
   return splitTokens(item).map((token, index) => ({ ...token, startsCell: index === 0 }));
 }
 
+/** Rewrites A、B（以上県代表）、C as A（県代表）、B（県代表）、C. A place stops at an item with its own brackets. */
+function expandRangeRemarks(items: string[]): string[] {
+  const expandedItems: string[] = [];
+  let remark = '';
+  for (const item of [...items].reverse()) {
+    const ownRemark = RANGE_REMARK_PATTERN.exec(item)?.[1];
+    if (ownRemark !== undefined) remark = `（${ownRemark}）`;
+    else if (/[)）]$/.test(item) && parseOutcomeWords(remark) === null) remark = '';
+    expandedItems.unshift(item.replace(RANGE_REMARK_PATTERN, '') + remark);
+  }
+  return expandedItems;
+}
+
 /** Returns the tokens of each item listed under an outcome heading. Newspapers omit 中学校, so any word is a name. */
 export function splitListItems(text: string): Token[][] {
-  const items = splitOutsideBrackets(text.replace(/。$/, ''), '、，,▽／');
+  const items = splitOutsideBrackets(
+    text.replace(/。$/, '').replace(/(?<=[^\s、]{2}[府県]|東京都|北海道)／/g, '・'),
+    '、，,▽／',
+  );
   const [firstItem = ''] = items;
   const tokens = splitTokens(firstItem);
   // A piece after the name can contain 、 itself.
   const hasPiece = tokens.some(
     ({ kind }, index) => kind === 'text' && tokens.slice(0, index).some((token) => token.kind === 'name'),
   );
-  if (items.length > 1 && !hasPiece) return items.map(splitItemTokens);
+  if (items.length > 1 && !hasPiece) return expandRangeRemarks(items).map(splitItemTokens);
 
   const words = splitOutsideBrackets(text, ' \u3000');
   const isBareName = (token: Token): boolean =>

@@ -4,6 +4,7 @@ import { classifyWord, closeSpacedLetters } from './tokens';
 import type { Cell } from './types';
 import { parsePrefecture } from './values';
 import { MARKS } from './vocabulary/outcomes';
+import { ORIGIN_PATTERN } from './vocabulary/places';
 
 const CONDUCTOR_OR_READING_PATTERN = /^指揮|^[\p{Script=Hiragana}ー\s]+$/u;
 /** A space beside kana, kanji or a full-width bracket comes from justification or a line break. */
@@ -16,15 +17,20 @@ function parseAttributes(text: string): Cell[] | null {
   const cells: Cell[] = [];
   for (const word of splitWords(text.replace(/[、,，・/／=＝:：]/g, ' '))) {
     const kind = classifyWord(word);
-    // （関西代表） says where the band comes from.
-    const originKind = classifyWord(word.replace(/(?<=..)代表$/, ''));
-    if (originKind === 'prefecture') cells.push({ role: 'prefecture', text: word.replace(/代表$/, '') });
-    else if (originKind === 'area' || kind === 'ignored') cells.push({ role: 'ignored', text: word });
-    else if (kind === 'instrumentation' || kind === 'outcome') cells.push({ role: kind, text: word });
+    if (ORIGIN_PATTERN.test(word)) cells.push({ role: 'origin', text: word });
+    else if (kind === 'area' || kind === 'ignored') cells.push({ role: 'ignored', text: word });
+    else if (kind === 'prefecture' || kind === 'instrumentation' || kind === 'outcome')
+      cells.push({ role: kind, text: word });
     else cells.push({ role: 'note', text: word });
   }
   // A municipality tells schools of the same name apart, so it stays for the matcher.
   return /^[^、,，・]+市$/.test(text) || cells.every((cell) => cell.role === 'note') ? null : cells;
+}
+
+/** Separates the marks from a value such as ◎1 or 金管八重奏○. */
+export function splitMarkedCell(cell: Cell): Cell[] {
+  const markCells = (cell.text.match(EDGE_MARKS_PATTERN) ?? []).map((text): Cell => ({ role: 'outcome', text }));
+  return [{ ...cell, text: cell.text.replace(EDGE_MARKS_PATTERN, '') }, ...markCells];
 }
 
 /** Separates a name from what is printed around it: ◎朝日大（木三、岐阜）＝朝日新聞社賞, 石川・小松市立丸内中. */
@@ -45,6 +51,7 @@ export function splitNameCell(text: string): Cell[] {
 
   // Only before a founder, since 福島・大島中学校 can be a joint band.
   function takePrefecture(match: string, prefix: string, rest: string): string {
+    if (prefix.endsWith('市') && rest.startsWith(prefix)) return rest;
     if (parsePrefecture(prefix) === null || !(/[都道府県]$/.test(prefix) || rest.includes('立'))) return match;
     cells.push({ role: 'prefecture', text: prefix });
     return rest;
@@ -57,7 +64,7 @@ export function splitNameCell(text: string): Cell[] {
     .trim()
     .replace(EDGE_MARKS_PATTERN, takeOutcome)
     .replace(/^[・•]/, '')
-    .replace(/^(.{2,4})・(.+)/, takePrefecture)
+    .replace(/^(.{2,4})[・/／](.+)/, takePrefecture)
     .replace(JAPANESE_SPACE_PATTERN, '');
   return [{ role: 'groupName', text: name.trim() }, ...cells];
 }

@@ -1,14 +1,18 @@
 import type { Outcome } from '@wind-band/contract/performances';
-import { compactText } from './text';
+import { buildWholePattern, compactText } from './text';
 import type { Legend, OutcomeWord } from './types';
 import { BULLETS, OUTCOME_HEADING_SUFFIX_PATTERN } from './vocabulary/headings';
-import { MARK_VARIANTS, MARKS, OUTCOME_WORDS, PRIZE_PATTERN } from './vocabulary/outcomes';
+import { MARK_VARIANTS, MARKS, OUTCOME_WORDS, PRIZE_PATTERN, STAGE } from './vocabulary/outcomes';
 
 const MAX_OUTCOME_LENGTH = 80;
 const MEDALS = ['gold', 'silver', 'bronze'] as const;
 const WORD_PATTERNS = OUTCOME_WORDS.map(([kind, pattern]) => ({ kind, pattern: new RegExp(`^(?:${pattern})`, 'i') }));
-const PART_PATTERN = new RegExp(`[${MARKS}]|[^${MARKS}\\s・、,/()【】<>〈〉《》[\\]=:+&→]+`, 'g');
-const HEADING_DECORATION_PATTERN = new RegExp(`^[${BULLETS}※]+|[【】<>〈〉《》[\\]:=]|第\\d+回`, 'g');
+const PART_PATTERN = new RegExp(`[${MARKS}]|[^${MARKS}\\s・、,/()【】<>〈〉《》[\\]=:+&→⇒]+`, 'g');
+const HEADING_DECORATION_PATTERN = new RegExp(
+  `^[${BULLETS}※]+|[【】<>〈〉《》「」『』〔〕[\\]:=~〜―─\\p{Emoji_Presentation}-]|第\\d+回`,
+  'gu',
+);
+const STAGE_PATTERN = buildWholePattern(STAGE);
 
 export function normalizeMark(mark: string): string {
   return MARK_VARIANTS[mark] ?? mark;
@@ -42,6 +46,13 @@ export function parseOutcomeWords(text: string, legend?: Legend): OutcomeWord[] 
   if (text.length > MAX_OUTCOME_LENGTH) return null;
   const isSpacedOut = /(?:^|\s)\S\s+\S(?:\s|$)/.test(text);
   return (isSpacedOut ? parseParts(compactText(text), legend) : null) ?? parseParts(text.normalize('NFKC'), legend);
+}
+
+/** Returns what a check mark means in the column titled `title`: 代表, 金賞, or the next stage alone (全国). */
+export function parseFlagTitle(title: string): OutcomeWord[] {
+  const text = compactText(title).replace(/(?<=.)\(.*\)|の?有無$|[等欄]$/g, '');
+  if (STAGE_PATTERN.test(text) && !/.[都府県]$/.test(text)) return [{ kind: 'representative', text }];
+  return parseOutcomeWords(text)?.filter((word) => word.kind !== 'unknownMark') ?? [];
 }
 
 /** Reads a heading such as 【金賞】, 優勝（演奏順） or ◆県大会出場団体, under which names are listed. */

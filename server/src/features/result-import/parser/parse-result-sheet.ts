@@ -6,6 +6,7 @@ import {
 } from '@wind-band/contract/result-import';
 import { extractLegend } from './legend';
 import { splitLines } from './lines';
+import { listUnappliedNotes } from './notes';
 import { readLine } from './read-line';
 import { resolveReferences } from './references';
 import { fillDittoCells } from './repeated-cells';
@@ -39,7 +40,7 @@ function listOtherLines(lines: Line[], reportedLines: { lineNumber: number }[]):
 
 /**
  * Reads the rows of a result sheet or program. `today` (YYYY-MM-DD) supplies the year of a date printed without one.
- * Returns null as soon as the sheet exceeds MAX_SHEET_ROW_COUNT rows, award headings or errors.
+ * Returns null as soon as the sheet exceeds MAX_SHEET_ROW_COUNT rows, award headings, notes or errors.
  */
 export function parseResultSheet(text: string, today: string): ParsedSheet | null {
   const allLines = splitLines(text);
@@ -54,8 +55,16 @@ export function parseResultSheet(text: string, today: string): ParsedSheet | nul
   const state = createSheetState(legend, today);
   for (const line of lines) {
     const errorCode = readLine(state, line);
-    if (errorCode !== null) errors.push(...listErrors(line, errorCode));
-    if (Math.max(state.entries.length, state.outcomeHeadings.length, errors.length) > MAX_SHEET_ROW_COUNT) return null;
+    if (errorCode !== null) {
+      errors.push(...listErrors(line, errorCode));
+      // The unread line can be the heading of the next award.
+      if (state.outcomeHeading !== null) state.outcomeHeading.isScopeUncertain = true;
+    }
+    if (
+      Math.max(state.entries.length, state.outcomeHeadings.length, state.notes.length, errors.length) >
+      MAX_SHEET_ROW_COUNT
+    )
+      return null;
   }
 
   // An award that no name followed probably belongs to a row above it.
@@ -70,6 +79,8 @@ export function parseResultSheet(text: string, today: string): ParsedSheet | nul
   }
 
   const rows = finishRows(entries);
+  for (const note of listUnappliedNotes(state.notes, rows)) errors.push({ ...note, code: 'UNAPPLIED_NOTE' });
+
   return {
     title: [...new Set(state.titles)].join(' ') || null,
     date: state.date,

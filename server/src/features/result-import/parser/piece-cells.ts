@@ -8,7 +8,7 @@ interface Credits {
 /** Brackets at the end of a title that hold no composer: (1947年版), (抜粋). */
 const TITLE_REMARK_PATTERN = /[0-9０-９Ⅰ-Ⅻ]|版|抜粋|より|から|楽章|ため|による|初演|不明/;
 const LEADING_NUMBER_PATTERN =
-  /^(?:課題曲)?\s?([[(（]?(?:[Ⅰ-Ⅴ①-⑤]|(?:IV|V|I{1,3}|[1-5１-５])(?![A-Za-z0-9０-９つ]))[\])）]?)[\s.．:：/／・,、]*(.*)$/;
+  /^(?:課題曲|課)?\s?([[(（]?(?:[Ⅰ-Ⅴ①-⑤]|(?:IV|V|I{1,3}|[1-5１-５])(?![A-Za-z0-9０-９つ]))[\])）]?)[\s.．:：/／・,、]*(.*)$/;
 
 function removeCreditLabel(text: string): string {
   return text.replace(/^\s?(?:[作編]曲者?[\s:：]?|arr\.)|[\s(（]?(?:[作編]曲|編)[)）]?\s?$/gi, '').trim();

@@ -13,8 +13,8 @@ import { compactText, REPLACEMENT_CHARACTER, splitWords } from './text';
 import type { Token } from './tokens';
 import type { Cell, Line, RowCells } from './types';
 import { isGroupName, parseOrder } from './values';
-import { NOTE_PATTERN, OUTCOME_SENTENCE_PATTERN, RESULT_NOTE_PATTERN } from './vocabulary/headings';
-import { BLANK_CELL_PATTERN } from './vocabulary/outcomes';
+import { NOTE_PATTERN, OUTCOME_SENTENCE_PATTERN } from './vocabulary/headings';
+import { BLANK_CELL_PATTERN, STRAY_OUTCOME_PATTERN } from './vocabulary/outcomes';
 
 type ErrorCode = SheetLineError['code'];
 
@@ -37,10 +37,17 @@ function addRows(state: SheetState, line: Line, rows: (RowCells | null)[]): Erro
   const entries = rows.map((row) => buildEntry(row, state));
   const { outcomeHeading } = state;
   const areCredible = entries.every(({ groupName, order, outcomeWords }) => {
+    if (STRAY_OUTCOME_PATTERN.test(groupName) || /^[〈《]|【/.test(groupName)) return false;
     if (groupName === '') return order !== null && outcomeHeading !== null;
     return order !== null || outcomeWords.length > 0 || outcomeHeading !== null || isGroupName(groupName);
   });
   if (!areCredible) return 'UNREADABLE_LINE';
+
+  // Among full names, a line of one other word can be the heading of an award outside the vocabulary.
+  const followsFullName = isGroupName(state.entries.at(-1)?.groupName ?? '');
+  const isSingleWord =
+    entries.length === 1 && entries.every((entry) => entry.order === null && !isGroupName(entry.groupName));
+  if (outcomeHeading?.entryCount && followsFullName && isSingleWord) outcomeHeading.isScopeUncertain = true;
 
   for (const entry of entries) {
     addEntry(state, {
@@ -56,7 +63,7 @@ function addRows(state: SheetState, line: Line, rows: (RowCells | null)[]): Erro
 function addTableRow(state: SheetState, line: Line, row: RowCells): ErrorCode | null {
   const firstCell = row.cells.find(({ role }) => ['outcome', 'groupName', 'order', 'serial'].includes(role));
   const words = firstCell?.role === 'outcome' ? parseOutcomeHeading(firstCell.text) : null;
-  if (words !== null) applyOutcomeHeading(state, { line, words, isRowAward: true });
+  if (words !== null) applyOutcomeHeading(state, { line, words, isScopeUncertain: true });
   return addRows(state, line, [row]);
 }
 
@@ -83,15 +90,16 @@ function readLabelledText(state: SheetState, line: Line, label: string, rest: st
     return startsWithDivisions ? 'UNREADABLE_LINE' : readSegment(state, line, rest);
   }
   if (BLANK_CELL_PATTERN.test(compactText(rest))) return null;
-  const isRowAward = !/[【〈《▽◆:：=＝、]/.test(line.text) && splitListItems(rest).length === 1;
-  applyOutcomeHeading(state, { line, words, isRowAward });
+  const isScopeUncertain = !/[【〈《▽◆:：=＝、]/.test(line.text) && splitListItems(rest).length === 1;
+  applyOutcomeHeading(state, { line, words, isScopeUncertain });
   return readRows(state, line, rest);
 }
 
-function readNote(state: SheetState, line: Line, note: string): ErrorCode | null {
-  const words = parseOutcomeHeading(OUTCOME_SENTENCE_PATTERN.exec(note)?.[1] ?? '');
+function addNote(state: SheetState, line: Line, text: string): void {
+  const match = OUTCOME_SENTENCE_PATTERN.exec(compactText(text));
+  const words = match && parseOutcomeHeading(match[1] ?? '代表');
   if (words !== null) applyOutcomeHeading(state, { line, words, spansDivisions: true });
-  return RESULT_NOTE_PATTERN.test(note) ? 'UNREADABLE_LINE' : null;
+  state.notes.push({ lineNumber: line.lineNumber, text });
 }
 
 function readSegment(state: SheetState, line: Line, text: string): ErrorCode | null {
@@ -121,7 +129,8 @@ function readSegment(state: SheetState, line: Line, text: string): ErrorCode | n
   const isRow = hasAward || parseOrder(firstWord) !== null || (isGroupName(firstWord) && !/[はがを。]/.test(firstWord));
   const isListEnd = state.outcomeHeading !== null && /^[^※*]*[^\p{sc=Hira}]。$/u.test(text) && !/[はがを]/.test(text);
   if (!isRow && !isListEnd && NOTE_PATTERN.test(compactText(text))) {
-    return readNote(state, line, compactText(text));
+    addNote(state, line, text);
+    return null;
   }
   return readRows(state, line, text);
 }

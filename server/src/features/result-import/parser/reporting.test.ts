@@ -15,7 +15,13 @@ test.each([
   ['INHERITED_AWARD', ['金賞 若松中学校', '青葉中学校']],
   ['DUPLICATE_ORDER', ['1 若松中学校 金賞', '1 青葉中学校 金賞']],
   ['JOINED_LINES', ['1 青葉中学校', '金賞']],
-  ['GUESSED_COLUMNS', ['1 青葉中学校 風紋 保科洋 金賞']],
+  ['MISSING_HEADER', ['1 青葉中学校 風紋 保科洋 金賞']],
+  ['GUESSED_COLUMNS', ['1 青葉中学校 交響詩「海」 より ドビュッシー 金賞']],
+  ['GUESSED_ADVANCEMENT', ['金賞 若松高校', '金賞 青葉高校（山形県代表）']],
+  ['GUESSED_ADVANCEMENT', ['順,団体名,賞,代表', '1,若松高校,金,◎', '2,青葉高校,金,○']],
+  ['UNREAD_TEXT', ['順,団体名,賞,Rep', '1,青葉高校,金,Yes']],
+  ['INHERITED_AWARD', ['【金賞】', '若松中学校', '【佳良】', '青葉中学校']],
+  ['INHERITED_AWARD', ['【金賞】', '若松中学校', '佳良', '青葉中学校']],
 ])('flags %s on the last row of %j', (warning, lines) => {
   expect(parseLines(...lines).rows.at(-1).warnings).toEqual([warning]);
 });
@@ -24,7 +30,11 @@ test.each([
   ['UNREADABLE_LINE', '打楽器搬入'],
   ['UNREADABLE_LINE', '3 金賞'],
   ['UNREADABLE_LINE', '【銅賞】'],
-  ['UNREADABLE_LINE', '※青葉市立東中学校は代表を辞退しました。'],
+  ['UNREADABLE_LINE', '3 白鳥（昨年金賞）ブラス'],
+  ['UNAPPLIED_NOTE', '※青葉市立東中学校は代表を辞退しました。'],
+  ['UNAPPLIED_NOTE', '※金賞の団体は県大会に出場します。'],
+  ['UNAPPLIED_NOTE', '（太字は県代表）'],
+  ['UNAPPLIED_NOTE', '以上2団体が県代表'],
   ['UNRESOLVED_REFERENCE', '代表：東中'],
   ['UNRESOLVED_REFERENCE', '代表：白鳥中学校'],
   ['TEXT_TOO_LONG', `3 ${'青'.repeat(200)}中学校 金賞`],
@@ -33,6 +43,16 @@ test.each([
   const { errors } = parseLines('1 青葉市立東中学校 金賞', '2 若松市立東中学校 金賞', '', line);
 
   expect(errors).toMatchObject([{ lineNumber: 4, code }]);
+});
+
+test('reports a sentence about advancement that names a row without it', () => {
+  const { errors } = parseLines('青葉、若松の2校が県代表に選ばれた。', '【金賞】青葉（代表）、若松');
+
+  expect(errors).toMatchObject([{ lineNumber: 1, code: 'UNAPPLIED_NOTE' }]);
+});
+
+test('accepts a sentence about advancement that agrees with the rows', () => {
+  expect(parseLines('青葉が県代表に選ばれた。', '【金賞】青葉（代表）、若松').errors).toEqual([]);
 });
 
 test('does not take a mark without a legend for advancement', () => {

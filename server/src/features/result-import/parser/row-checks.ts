@@ -6,15 +6,53 @@ function getBlockKey({ division, date, blockLabel }: Entry): string {
   return JSON.stringify([division, date, blockLabel]);
 }
 
+function addWarning(entry: Entry, warning: RowWarning): Entry {
+  return { ...entry, warnings: [...entry.warnings, warning] };
+}
+
+/** On every row of a block, 山形県代表 says where the band comes from. On a few rows, it says that they advance. */
+function resolveOrigins(entries: Entry[]): Entry[] {
+  const mixedBlockKeys = new Set(entries.filter((entry) => !entry.hasOrigin).map(getBlockKey));
+  return entries.map((entry) => {
+    if (!entry.hasOrigin || !mixedBlockKeys.has(getBlockKey(entry))) return entry;
+    const outcomeWords = entry.outcomeWords.concat({ kind: 'representative', text: '代表' });
+    return addWarning({ ...entry, outcomeWords }, 'GUESSED_ADVANCEMENT');
+  });
+}
+
+/** If both ◎ and ○ stand under 代表 without a legend, one of them may mean the runner-up. */
+function flagMixedCheckMarks(entries: Entry[]): Entry[] {
+  const listCheckMarks = (entry: Entry): string[] =>
+    entry.outcomeWords.filter((word) => word.kind === 'representative').flatMap((word) => word.checkMark ?? []);
+  if (new Set(entries.flatMap(listCheckMarks)).size < 2) return entries;
+  return entries.map((entry) => (listCheckMarks(entry).length > 0 ? addWarning(entry, 'GUESSED_ADVANCEMENT') : entry));
+}
+
+/** The first row of a table without a header stands for all the rows that fill the same piece fields. */
+function flagMissingHeaderOnce(entries: Entry[]): Entry[] {
+  const firstEntry = entries.find((entry) => entry.warnings.includes('MISSING_HEADER'));
+  if (firstEntry === undefined) return entries;
+  const hasSameFields = (entry: Entry): boolean =>
+    (['freePiece', 'composer', 'arranger'] as const).every(
+      (name) => (entry[name] === null) === (firstEntry[name] === null),
+    );
+  return entries.map((entry) =>
+    entry !== firstEntry && hasSameFields(entry)
+      ? { ...entry, warnings: entry.warnings.filter((warning) => warning !== 'MISSING_HEADER') }
+      : entry,
+  );
+}
+
 /** Settles each entry's outcome and adds the warnings that depend on the other rows of its block. */
-export function finishRows(entries: Entry[]): ParsedRow[] {
+export function finishRows(sheetEntries: Entry[]): ParsedRow[] {
+  const entries = flagMissingHeaderOnce(flagMixedCheckMarks(resolveOrigins(sheetEntries)));
   const awardedBlockKeys = new Set(entries.filter((entry) => hasMainAward(entry.outcomeWords)).map(getBlockKey));
   const getOrderKey = (entry: Entry): string => `${getBlockKey(entry)}${entry.order}`;
   const orderCounts = new Map<string, number>();
   for (const key of entries.map(getOrderKey)) orderCounts.set(key, (orderCounts.get(key) ?? 0) + 1);
 
   return entries.map((entry) => {
-    const { outcomeWords, isReference, ...fields } = entry;
+    const { outcomeWords, isReference, hasOrigin, ...fields } = entry;
     const outcome = toOutcome(outcomeWords);
     const lacksAward = !hasMainAward(outcomeWords) && outcome.awardLabel === null;
     const warnings = new Set<RowWarning>(entry.warnings);

@@ -1,3 +1,4 @@
+import type { SheetLine } from '@wind-band/contract/result-import';
 import type { Heading } from './heading';
 import { hasMainAward } from './outcome';
 import { compactText } from './text';
@@ -8,8 +9,8 @@ import { findDate, findYear, type DateContext } from './values';
 interface OutcomeHeading {
   line: Line;
   words: OutcomeWord[];
-  /** True if it was printed like the award of a single row, so that applying it to later rows is a guess. */
-  isRowAward: boolean;
+  /** True if applying it to later rows is a guess: it was printed like one row's award, or an unread line follows it. */
+  isScopeUncertain: boolean;
   /** True if division headings stand under it, as in a closing list of the advancing bands. */
   spansDivisions: boolean;
   entryCount: number;
@@ -28,6 +29,7 @@ export interface SheetState extends DateContext {
   columns: Column[] | null;
   outcomeHeading: OutcomeHeading | null;
   outcomeHeadings: OutcomeHeading[];
+  notes: SheetLine[];
   entries: Entry[];
 }
 
@@ -46,6 +48,7 @@ export function createSheetState(legend: Legend, today: string): SheetState {
     columns: null,
     outcomeHeading: null,
     outcomeHeadings: [],
+    notes: [],
     entries: [],
   };
 }
@@ -85,7 +88,7 @@ export function applyOutcomeHeading(
   state: SheetState,
   heading: Pick<OutcomeHeading, 'line' | 'words'> & Partial<OutcomeHeading>,
 ): void {
-  state.outcomeHeading = { isRowAward: false, spansDivisions: false, entryCount: 0, ...heading };
+  state.outcomeHeading = { isScopeUncertain: false, spansDivisions: false, entryCount: 0, ...heading };
   state.outcomeHeadings.push(state.outcomeHeading);
 }
 
@@ -102,7 +105,7 @@ function inheritOutcome(state: SheetState, entry: Entry): Entry {
   const repeatsHeading = heading.words.every(({ kind }) => entry.outcomeWords.some((word) => word.kind === kind));
   if (!isOnHeadingLine && hasMainAward(entry.outcomeWords)) {
     if (repeatsHeading) heading.entryCount += 1;
-    if (heading.isRowAward || !hasMainAward(heading.words)) state.outcomeHeading = null;
+    if (heading.isScopeUncertain || !hasMainAward(heading.words)) state.outcomeHeading = null;
     return entry;
   }
 
@@ -110,7 +113,7 @@ function inheritOutcome(state: SheetState, entry: Entry): Entry {
   return {
     ...entry,
     outcomeWords: [...heading.words, ...entry.outcomeWords],
-    warnings: heading.isRowAward && !isOnHeadingLine ? [...entry.warnings, 'INHERITED_AWARD'] : entry.warnings,
+    warnings: heading.isScopeUncertain && !isOnHeadingLine ? [...entry.warnings, 'INHERITED_AWARD'] : entry.warnings,
     isReference: !hasMainAward([...heading.words, ...entry.outcomeWords]),
   };
 }

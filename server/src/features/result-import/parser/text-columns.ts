@@ -16,6 +16,10 @@ function isSpacedPersonName([first = '', second = '']: string[]): boolean {
   );
 }
 
+function isPersonName(text: string): boolean {
+  return PERSON_NAME_PATTERN.test(text.replace(' ', '')) || isSpacedPersonName(text.split(' '));
+}
+
 function joinCellWords(tokens: Token[]): string[] {
   const texts: string[] = [];
   for (const { text, startsCell } of tokens) {
@@ -29,11 +33,14 @@ function joinCellWords(tokens: Token[]): string[] {
 
 /** Without a header, the usual sequence is piece, composer, arranger, conductor. */
 function guessRoles(texts: string[]): ColumnRole[] {
-  const startsWithPerson = isSpacedPersonName(texts.join(' ').split(' ')) && texts.length !== 2;
+  // The first two words of 復興 保科洋 and of 復興 保科 洋 only look like a person.
+  const isPieceAndComposer =
+    texts.length === 2 || (texts.length === 3 && isSpacedPersonName(texts.slice(1)) && !texts[0]?.includes(' '));
+  const startsWithPerson = isSpacedPersonName(texts.join(' ').split(' ')) && !isPieceAndComposer;
   if (startsWithPerson) return texts.length === 1 ? ['conductor'] : ['conductor', 'freePiece', 'composer'];
   const creditIndex = texts.findIndex((text) => splitPieceCell(text).composer !== undefined);
   if (creditIndex >= 0) return creditIndex === texts.length - 1 ? ['freePiece'] : ['freePiece', 'conductor'];
-  const hasTwoPeople = texts.length > 2 && PERSON_NAME_PATTERN.test(texts.at(-2)?.replace(' ', '') ?? '');
+  const hasTwoPeople = texts.length > 2 && isPersonName(texts.at(-2) ?? '');
   return hasTwoPeople ? ['freePiece', 'composer', 'arranger', 'conductor'] : ['freePiece', 'composer'];
 }
 
@@ -67,9 +74,16 @@ export function assignTextColumns(tokens: Token[], headerRoles: ColumnRole[] | n
   if (texts.length === 0) return { cells: [], warnings: [] };
 
   const roles = headerRoles?.filter((role) => TEXT_ROLES.includes(role)) ?? guessRoles(texts);
-  const isCertain =
-    headerRoles === null
-      ? texts.every((text) => splitPieceCell(text).composer !== undefined)
-      : roles.length <= 1 || roles.length === texts.length;
-  return { cells: distributeTexts(texts, roles), warnings: isCertain ? [] : ['GUESSED_COLUMNS'] };
+  const cells = distributeTexts(texts, roles);
+  if (headerRoles !== null) {
+    const fitsHeader = roles.length <= 1 || roles.length === texts.length;
+    return { cells, warnings: fitsHeader ? [] : ['GUESSED_COLUMNS'] };
+  }
+  const isSplitCredible = cells.every(({ role, text }) =>
+    isPieceRole(role) ? texts.includes(text) : isPersonName(text),
+  );
+  if (!isSplitCredible) return { cells, warnings: ['GUESSED_COLUMNS'] };
+  // Unless the piece names its composer, only a header tells the composer from the conductor.
+  const hasCredits = texts.some((text) => splitPieceCell(text).composer !== undefined);
+  return { cells, warnings: hasCredits ? [] : ['MISSING_HEADER'] };
 }

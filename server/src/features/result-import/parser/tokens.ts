@@ -17,7 +17,7 @@ const TOKEN_TESTS = [
   ],
   ['blank', (word) => BLANK_CELL_PATTERN.test(word)],
   ['letter', (word) => /^[A-E]$/.test(word)],
-  ['outcome', (word) => parseOutcomeWords(word) !== null],
+  ['outcome', (word) => parseOutcomeWords(word.replace(/(?<=[金銀銅]賞|代表)\(.*\)$/, '')) !== null],
   ['prefecture', (word) => parsePrefecture(word) !== null],
   ['area', (word) => AREA_PATTERN.test(word)],
   ['block', (word) => BLOCK_PATTERN.test(word)],
@@ -38,10 +38,10 @@ export interface Token {
 const SPACED_LETTERS_PATTERN =
   /(?<=^|\s)[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}ー](?:\s[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}ー](?=\s|$))+/gu;
 const ATTACHED_ORDER_PATTERN =
-  /^([①-⑳㉑-㉟]|[0-9０-９]{1,3}(?:[.．)）]|番)|[(（][0-9０-９]{1,3}[)）]|[0-9０-９]{1,3}(?=\S{0,8}[都道府県市区町村]立))(?=[^\s0-9０-９])/;
+  /^([①-⑳㉑-㉟]|[0-9０-９]{1,3}(?:[.．)）]|番)|[(（][0-9０-９]{1,3}[)）]|[0-9０-９]{1,3}(?=\S{0,8}[都道府県市区町村]立|[^\s年月日回]{2,12}(?:中学|高等学|高)校))(?=[^\s0-9０-９])/;
 const ATTACHED_AWARD_PATTERN =
-  /(?<=学校|高校|楽団|[)）])(?=[金銀銅]賞?(?:\s|$|[・(（]|代表))|(?:[…‥]{1,20}|[・.]{3,40}|[:：→])(?=\s?(?:[金銀銅]|優[秀良]))/g;
-const SPACED_ENSEMBLE_PATTERN = /(?<=[\p{sc=Kana}ー管器打弦合成])\s([2-9２-９二三四五六七八九])\s?重奏/gu;
+  /(?<=学校|高校|楽団|[)）])(?=[金銀銅]賞?(?:\s|$|[・(（]|代表))|(?:[…‥]{1,20}|[・.]{3,40}|[:：→⇒])(?=\s?(?:[金銀銅]|優[秀良]))/g;
+const SPACED_ENSEMBLE_PATTERN = /(?<=[\p{sc=Kana}a-zー管器打弦合成])\s([2-9２-９二三四五六七八九])\s?重奏/gu;
 /** Spaces that no round bracket encloses. */
 const GAP_PATTERN = /(?=\s)(?!(?<=[(（][^()（）]{0,40})[^()（）]{0,40}[)）])\s+/g;
 

@@ -18,12 +18,14 @@ export type ColumnRole =
   | 'serial'
   | 'groupName'
   | 'outcome'
+  | 'pastOutcome'
   | 'flag'
   | 'note'
   | 'division'
   | 'block'
   | 'date'
   | 'prefecture'
+  | 'origin'
   | 'requiredPiece'
   | 'bothPieces'
   | 'freePiece'
@@ -57,6 +59,8 @@ export interface OutcomeWord {
   /** A `grade` (優秀, 辞退) takes the place of gold, silver or bronze; a `prize` (朝日賞) comes on top. */
   kind: Exclude<Award, 'none' | 'pending'> | 'grade' | 'prize' | 'representative' | 'runnerUp' | 'unknownMark';
   text: string;
+  /** The mark that was read as this word only because of its column's title. */
+  checkMark?: string;
 }
 
 /** What each mark means. A mark that says nothing about the outcome (※は初出場) maps to no words. */
@@ -69,4 +73,6 @@ export interface Entry extends Omit<ParsedRow, 'award' | 'awardLabel' | 'represe
   outcomeWords: OutcomeWord[];
   /** True for an item of a list such as 代表：A中、B中, which usually names a row printed elsewhere. */
   isReference: boolean;
+  /** True if a word such as 山形県代表 stands beside the name. */
+  hasOrigin: boolean;
 }

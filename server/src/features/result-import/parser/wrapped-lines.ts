@@ -78,7 +78,7 @@ function continuesParagraph(paragraphLines: Line[], line: Line): boolean {
   const endsWithItem = /(?:[)）賞]|学校|高校|楽団)$/.test(text);
   const startsWithLabel =
     (splitLeadingLabel(line.text) ?? parseOutcomeHeading(line.text) ?? parseHeading(line.text)) !== null;
-  return !endsWithItem && !startsWithLabel && !/\s|^※/.test(line.text) && !isFiller(line.text);
+  return !endsWithItem && !startsWithLabel && !/\s|^[※【〈《◆◇■]/.test(line.text) && !isFiller(line.text);
 }
 
 function joinLines(firstLine: Line, lines: Line[], separator: string): Line {

@@ -1,3 +1,5 @@
+import { MARKS } from './outcomes';
+
 /** Endings that only the name of a school or band has. */
 export const GROUP_NAME_PATTERN =
   /.(?:学校|[中大]学|高校|高専|[中高]等部|[中小]学部|学[園院]|楽団|吹奏楽部|音楽[部隊]|クラブ|バンド|合同)(?:\(.{1,20}\))?$|^.{0,8}[都道府県市区町村]立.|.(?:ウ[イィ]ンズ|ウ[イィ]ンド・?(?:オーケストラ|アンサンブル)|ブラス|winds|orchestra|band|brass)$/i;
@@ -25,7 +27,7 @@ const PLAYER_COUNT = '(?:[2-9二三四五六七八九十]|1\\d)';
 
 /** 金管八重奏, 金八, Cl.4. */
 export const INSTRUMENTATION_PATTERN = new RegExp(
-  `^(?:.{0,20}${PLAYER_COUNT}重奏|(?:(?:${INSTRUMENTS})[・.]?){1,3}${PLAYER_COUNT})$`,
+  `^(?:.{0,20}${PLAYER_COUNT}重奏|(?:(?:${INSTRUMENTS})[・.]?){1,3}${PLAYER_COUNT})[${MARKS}]?$`,
   'i',
 );
 

@@ -21,6 +21,9 @@ export const AREA_PATTERN = new RegExp(
   'u',
 );
 
+/** Beside a name, 関西代表 or 県北地区代表 usually says where the band comes from. */
+export const ORIGIN_PATTERN = new RegExp(`^(?:${PLACE_NAMES}|.{1,6}(?:地区|支部))代表$`);
+
 /** The members of the 中部日本 federation. */
 // prettier-ignore
 export const CENTRAL_PREFECTURES: Prefecture[] = [
