@@ -13,6 +13,7 @@ export const ORGANIZERS_ERRORS = {
   CONCERT_HAS_ORGANIZER: 409,
   CLAIM_ALREADY_REVIEWED: 409,
   GROUP_CHANGE_FORBIDDEN: 403,
+  EDIT_CONFLICT: 409,
 } as const;
 
 export const OrganizedConcert = Concert.merge({ rejectionReason: 'string | null' });
@@ -43,13 +44,19 @@ export const Claim = type({
 });
 export type Claim = typeof Claim.infer;
 
-/** Returns the path of an A4 PDF with the QR code of the concert's web page. */
-export function getConcertPosterPath(concertId: string): string {
-  return `${API_PREFIX}/organizer/concerts/${concertId}/poster.pdf`;
+/** The revision that a form was loaded from, or 0 before the first save. Any other gives EDIT_CONFLICT. */
+export const ExpectedRevision = type('number.integer >= 0');
+
+/** Returns the path from which a concert's organizer downloads one of its files. */
+export function getOrganizerFilePath(
+  concertId: string,
+  fileName: 'poster.pdf' | 'tickets.pdf' | 'survey/answers.csv',
+): string {
+  return `${API_PREFIX}/organizer/concerts/${concertId}/${fileName}`;
 }
 
-const ConcertReference = type({ concertId: Id });
-const ClaimReference = type({ claimId: Id });
+export const ConcertKey = type({ concertId: Id });
+const ClaimKey = type({ claimId: Id });
 
 export const organizersContract = {
   listConcerts: oc
@@ -58,7 +65,7 @@ export const organizersContract = {
     .output(type({ items: Concert.array(), nextCursor: 'string | null' })),
   getConcert: oc
     .route({ method: 'GET', path: '/organizer/concerts/{concertId}' })
-    .input(ConcertReference)
+    .input(ConcertKey)
     .output(OrganizedConcert),
   saveConcert: oc
     .route({ method: 'PUT', path: '/organizer/concerts/{concertId}' })
@@ -66,29 +73,29 @@ export const organizersContract = {
     .output(OrganizedConcert),
   withdrawConcert: oc
     .route({ method: 'POST', path: '/organizer/concerts/{concertId}/withdrawal' })
-    .input(ConcertReference)
+    .input(ConcertKey)
     .output(NoContent),
 
   getClaimState: oc
     .route({ method: 'GET', path: '/me/concert-claims/{concertId}' })
-    .input(ConcertReference)
+    .input(ConcertKey)
     .output(ClaimState),
   claimAsRepresentative: oc
     .route({ method: 'POST', path: '/me/concert-claims/{concertId}/as-representative' })
-    .input(ConcertReference)
+    .input(ConcertKey)
     .output(NoContent),
   submitClaim: oc
     .route({ method: 'PUT', path: '/me/concert-claims/{concertId}' })
-    .input(ConcertReference.merge(ClaimNote))
+    .input(ConcertKey.merge(ClaimNote))
     .output(NoContent),
 
-  getClaim: oc.route({ method: 'GET', path: '/editor/concert-claims/{claimId}' }).input(ClaimReference).output(Claim),
+  getClaim: oc.route({ method: 'GET', path: '/editor/concert-claims/{claimId}' }).input(ClaimKey).output(Claim),
   approveClaim: oc
     .route({ method: 'POST', path: '/editor/concert-claims/{claimId}/approval' })
-    .input(ClaimReference)
+    .input(ClaimKey)
     .output(NoContent),
   rejectClaim: oc
     .route({ method: 'POST', path: '/editor/concert-claims/{claimId}/rejection' })
-    .input(ClaimReference.merge(ClaimRejection))
+    .input(ClaimKey.merge(ClaimRejection))
     .output(NoContent),
 };

@@ -1,5 +1,6 @@
 import { oc } from '@orpc/contract';
 import { Id, NoContent, Text, type Locale } from './fields';
+import { ConcertKey, ExpectedRevision } from './organizers';
 import { type } from './schema';
 
 export const MAX_PROGRAM_ITEM_COUNT = 100;
@@ -40,11 +41,19 @@ export const ProgramFields = type({
 });
 export type ProgramFields = typeof ProgramFields.infer;
 
-export const ProgramSaveInput = ProgramFields.merge({ concertId: Id, published: 'boolean' });
+export const ProgramSaveInput = ProgramFields.merge({
+  concertId: Id,
+  expectedRevision: ExpectedRevision,
+  published: 'boolean',
+});
 export type ProgramSaveInput = typeof ProgramSaveInput.infer;
 
 /** The organizer's view. `takedownReason` is set while an editor keeps the program down. */
-export const Program = ProgramFields.merge({ published: 'boolean', takedownReason: 'string | null' });
+export const Program = ProgramFields.merge({
+  revision: 'number',
+  published: 'boolean',
+  takedownReason: 'string | null',
+});
 export type Program = typeof Program.infer;
 
 /** Holds no member's name, because anyone, including a crawler, can fetch it. */
@@ -62,41 +71,36 @@ export function formatCredits({ composer, arranger }: ProgramItem, locale: Local
   return credits.filter(Boolean).join(' / ');
 }
 
-const ConcertReference = type({ concertId: Id });
-
 export const programsContract = {
   getPublished: oc
     .route({ method: 'GET', path: '/public/concerts/{concertId}/program' })
-    .input(ConcertReference)
+    .input(ConcertKey)
     .output(type({ program: PublicProgram.or('null') })),
   listMembers: oc
     .route({ method: 'GET', path: '/concerts/{concertId}/program/members' })
-    .input(ConcertReference)
+    .input(ConcertKey)
     .output(InstrumentSection.array()),
 
-  get: oc
-    .route({ method: 'GET', path: '/organizer/concerts/{concertId}/program' })
-    .input(ConcertReference)
-    .output(Program),
+  get: oc.route({ method: 'GET', path: '/organizer/concerts/{concertId}/program' }).input(ConcertKey).output(Program),
   save: oc
     .route({ method: 'PUT', path: '/organizer/concerts/{concertId}/program' })
     .input(ProgramSaveInput)
     .output(NoContent),
   unpublish: oc
     .route({ method: 'POST', path: '/organizer/concerts/{concertId}/program/withdrawal' })
-    .input(ConcertReference)
+    .input(ConcertKey)
     .output(NoContent),
 
   getTakedown: oc
     .route({ method: 'GET', path: '/editor/concerts/{concertId}/program/takedown' })
-    .input(ConcertReference)
+    .input(ConcertKey)
     .output(type({ reason: 'string | null' })),
   takeDown: oc
     .route({ method: 'PUT', path: '/editor/concerts/{concertId}/program/takedown' })
-    .input(ConcertReference.merge(ProgramTakedown))
+    .input(ConcertKey.merge(ProgramTakedown))
     .output(NoContent),
   removeTakedown: oc
     .route({ method: 'DELETE', path: '/editor/concerts/{concertId}/program/takedown' })
-    .input(ConcertReference)
+    .input(ConcertKey)
     .output(NoContent),
 };

@@ -1,5 +1,6 @@
 import { oc } from '@orpc/contract';
 import { Cursor, Id, Integer, NoContent, Text, Timestamp } from './fields';
+import { ConcertKey, ExpectedRevision } from './organizers';
 import { type } from './schema';
 
 export const MAX_QUESTION_COUNT = 10;
@@ -77,6 +78,7 @@ export function findAnswerError(question: SurveyQuestion, answer: QuestionAnswer
 
 export const SurveyInput = type({
   concertId: Id,
+  expectedRevision: ExpectedRevision,
   questions: SurveyQuestion.array().atLeastLength(1).atMostLength(MAX_QUESTION_COUNT),
 });
 export type SurveyInput = typeof SurveyInput.infer;
@@ -99,6 +101,7 @@ export type QuestionResult = typeof QuestionResult.infer;
 
 /** `results` is empty until the organizer saves questions. */
 const SurveyOverview = type({
+  revision: 'number',
   isOpen: 'boolean',
   isConcertPublished: 'boolean',
   answerCount: 'number',
@@ -116,7 +119,6 @@ const TextAnswerQuery = type({
 });
 export type TextAnswerQuery = typeof TextAnswerQuery.infer;
 
-const ConcertKey = type({ concertId: Id });
 const ORGANIZER_PATH = '/organizer/concerts/{concertId}/survey';
 
 export const surveysContract = {

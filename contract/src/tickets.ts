@@ -1,6 +1,7 @@
 import { oc } from '@orpc/contract';
 import { Cursor, Id, Integer, NoContent, Text, Timestamp } from './fields';
 import { SearchText } from './groups';
+import { ConcertKey } from './organizers';
 import { type } from './schema';
 
 export const MAX_CAPACITY = 3000;
@@ -33,12 +34,16 @@ export function buildTicketUrl(origin: string, code: string): string {
 
 export const HolderName = Text.to(`1 <= string <= ${MAX_HOLDER_NAME_LENGTH}`);
 
+/** A concert in review is neither published nor withdrawn. */
 const TicketConcert = type({
   id: 'string',
+  groupName: 'string | null',
   title: 'string',
   date: 'string',
   startTime: 'string | null',
   venue: 'string',
+  admissionNote: 'string',
+  isPublished: 'boolean',
   isWithdrawn: 'boolean',
 });
 export type TicketConcert = typeof TicketConcert.infer;
@@ -136,7 +141,6 @@ export type DoorInvitation = typeof DoorInvitation.infer;
 const DoorAssignment = type({ label: 'string', expiresAt: Timestamp, concert: TicketConcert });
 export type DoorAssignment = typeof DoorAssignment.infer;
 
-const ConcertKey = type({ concertId: Id });
 const TicketKey = type({ concertId: Id, ticketId: Id });
 export type TicketKey = typeof TicketKey.infer;
 const TicketCodeKey = type({ code: SecretCode });
@@ -207,7 +211,7 @@ const organizerContract = {
   createInvitation: oc
     .route({ method: 'PUT', path: `${ORGANIZER_PATH}/door-invitations/{invitationId}` })
     .input(DoorInvitationInput)
-    .output(DoorInvitation),
+    .output(NoContent),
   revokeInvitation: oc
     .route({ method: 'DELETE', path: `${ORGANIZER_PATH}/door-invitations/{invitationId}` })
     .input(ConcertKey.merge({ invitationId: Id }))

@@ -6,9 +6,11 @@ export function buildProgramItem(values: Partial<ProgramItem> = {}): ProgramItem
 }
 
 /** Saves the program of the organizer's concert, published by default. */
-export function saveProgram(organizer: TestOrganizer, values: Partial<ProgramSaveInput> = {}): Promise<void> {
-  return organizer.client.programs.save({
-    concertId: organizer.concertId,
+export async function saveProgram(organizer: TestOrganizer, values: Partial<ProgramSaveInput> = {}): Promise<void> {
+  const { client, concertId } = organizer;
+  await client.programs.save({
+    concertId,
+    expectedRevision: (await client.programs.get({ concertId })).revision,
     greeting: '',
     items: [buildProgramItem()],
     members: [{ instrument: 'フルート', names: ['山田 花子'] }],

@@ -13,7 +13,8 @@ export async function createSurvey(
   { client, concertId }: TestOrganizer,
   questions = [buildQuestion('text')],
 ): Promise<void> {
-  await client.surveys.save({ concertId, questions });
+  const { revision } = await client.surveys.getOverview({ concertId });
+  await client.surveys.save({ concertId, expectedRevision: revision, questions });
   await client.surveys.open({ concertId });
 }
 

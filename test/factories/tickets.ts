@@ -37,8 +37,9 @@ export function scanTicket(
   return client.tickets.checkIn({ concertId, scanId, scannedText });
 }
 
-export function createDoorInvitation({ client, concertId }: TestOrganizer, label = '正面入口') {
-  return client.tickets.createInvitation({ concertId, invitationId: randomUUID(), label });
+export async function createDoorInvitation({ client, concertId }: TestOrganizer, label = '正面入口') {
+  await client.tickets.createInvitation({ concertId, invitationId: randomUUID(), label });
+  return (await client.tickets.listInvitations({ concertId })).at(-1);
 }
 
 export function getTicketOverview({ client, concertId }: TestOrganizer) {

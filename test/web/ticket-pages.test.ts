@@ -167,3 +167,28 @@ test("an invitation's page links to the scanner in the app", async () => {
     `windband://door/${code}`,
   );
 });
+
+test("a booking's page says that its concert was withdrawn, instead of confirming the booking", async () => {
+  const organizer = await createTicketOrganizer(server);
+  const page = await openBookingPage(organizer);
+  await submitBooking(page, '佐藤 太郎');
+
+  await organizer.client.organizers.withdrawConcert({ concertId: organizer.concertId });
+  await page.reload();
+
+  expect(await page.locator('.notice:visible').allInnerTexts()).toEqual([expect.stringContaining('no longer listed')]);
+});
+
+test("a ticket's page does not link to a concert that is in review", async () => {
+  const { code } = await issueTicket(await createTicketOrganizer(server, { status: 'submitted' }));
+
+  const page = await browser.openPage(`${server.url}/tickets/${code}`);
+
+  expect(await page.getByRole('link', { name: 'Concert details and program' }).count()).toBe(0);
+});
+
+test('the booking page shows the terms of admission', async () => {
+  const page = await openBookingPage(await createTicketOrganizer(server, { admissionNote: '当日500円' }));
+
+  expect(await page.getByText('当日500円').count()).toBe(1);
+});

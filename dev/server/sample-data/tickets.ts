@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, getTokyoDayStart } from '@wind-band/contract/tokyo-time';
-import { getConcertTicketing } from '@wind-band/server/features/tickets/booking-service';
 import { generateSecretCode } from '@wind-band/server/features/tickets/codes';
 import { insertInvitation } from '@wind-band/server/features/tickets/invitation-queries';
 import { insertTicketBatch } from '@wind-band/server/features/tickets/issuance';
@@ -25,13 +23,11 @@ export async function insertTickets({ database, clock, userIds }: Sample): Promi
   }
   await insertBatch(['小林 恵', '小林 恵'], generateSecretCode(), userIds.fan);
 
-  const { concert } = await getConcertTicketing(database, concertId);
   await insertInvitation(database, {
     id: randomUUID(),
     concertId,
     code: generateSecretCode(),
     label: '正面入口',
     createdAt: clock.getCurrentTime(),
-    expiresAt: getTokyoDayStart(addDays(concert.date, 1)),
   });
 }

@@ -1,15 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { getConcertPosterPath } from '@wind-band/contract/organizers';
+import { getOrganizerFilePath } from '@wind-band/contract/organizers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useShareFile } from '../../api/use-file-download';
 import { useServices } from '../../services-context';
 import { Button } from '../../ui/button';
+import { FileShareRow } from '../../ui/file-share-row';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
-import { useColors } from '../../ui/theme';
 import { useConfirm } from '../../ui/use-confirm';
 import { getConcertPageUrl } from '../concerts/concert-links';
 
@@ -17,20 +15,9 @@ import { getConcertPageUrl } from '../concerts/concert-links';
 export function ListingRows({ concertId }: { concertId: string }): ReactNode {
   const { t } = useTranslation('organizerTools');
   const { api, links, serverUrl } = useServices();
-  const colors = useColors();
   const confirmAction = useConfirm();
-  const shareFile = useShareFile();
   const withdrawConcert = useMutation(api.organizers.withdrawConcert.mutationOptions());
   const pageUrl = getConcertPageUrl(serverUrl, concertId);
-
-  function sharePoster(): void {
-    if (shareFile.isPending) return;
-    shareFile.mutate({
-      path: getConcertPosterPath(concertId),
-      name: 'concert-qr-code.pdf',
-      mimeType: 'application/pdf',
-    });
-  }
 
   async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -51,12 +38,15 @@ export function ListingRows({ concertId }: { concertId: string }): ReactNode {
         subtitle={t('sharing.shareHint')}
         onPress={() => links.shareText(pageUrl)}
       />
-      <ListRow
+      <FileShareRow
         icon="qr-code-outline"
         title={t('sharing.poster')}
         subtitle={t('sharing.posterHint')}
-        trailing={shareFile.isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
-        onPress={sharePoster}
+        file={{
+          path: getOrganizerFilePath(concertId, 'poster.pdf'),
+          name: 'concert-qr-code.pdf',
+          mimeType: 'application/pdf',
+        }}
       />
       <ListRow icon="globe-outline" title={t('sharing.openPage')} onPress={() => links.openUrl(pageUrl)} />
       <Column padding="lg">

@@ -42,7 +42,13 @@ export const en = {
     reasonHint: 'The applicant reads this.',
     rejected: 'Rejected',
   },
+  conflict: {
+    load: 'Load the latest',
+    keep: 'Keep my version',
+    keepTitle: 'Replace the other phone’s changes with yours when you save?',
+  },
   errors: {
+    EDIT_CONFLICT: 'This was changed on another phone after you opened it. Your input is kept.',
     CONCERT_HAS_ORGANIZER: 'This concert already has an organizer.',
     CLAIM_ALREADY_REVIEWED: 'This request has already been reviewed.',
     GROUP_CHANGE_FORBIDDEN: 'A listed concert can move only to a group that you represent.',
@@ -91,7 +97,13 @@ export const ja: typeof en = {
     reasonHint: '申請者に伝えられます。',
     rejected: '却下しました',
   },
+  conflict: {
+    load: '最新版を開く',
+    keep: 'この内容を残す',
+    keepTitle: '保存すると、別の端末での変更を上書きします。よろしいですか？',
+  },
   errors: {
+    EDIT_CONFLICT: '編集中に別の端末で変更されたため、保存していません。入力内容は残っています。',
     CONCERT_HAS_ORGANIZER: 'この演奏会にはすでに主催者が登録されています。',
     CLAIM_ALREADY_REVIEWED: 'この申請はすでに確認済みです。',
     GROUP_CHANGE_FORBIDDEN: '掲載中の演奏会は、ご自身が代表者の団体にのみ変更できます。',

@@ -28,7 +28,7 @@ async function renderBuilder(pieceTitles: string[] = []) {
     await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Saved'));
     return organizer.client.programs.get({ concertId: organizer.concertId });
   }
-  return { device, saveDraft };
+  return { device, organizer, saveDraft };
 }
 
 async function closeSheetWith(buttonName: string): Promise<void> {
@@ -102,6 +102,28 @@ test('restores the input of an open sheet after the app is killed', async () => 
   await openBuilder();
 
   expect(await screen.findByText('書きかけの曲')).toBeOnTheScreen();
+});
+
+describe('after another phone has saved the program', () => {
+  async function renderConflict() {
+    const builder = await renderBuilder(['序曲', '宝島']);
+    await pressButton('Move up: 宝島');
+    await saveProgram(builder.organizer, { items: [buildProgramItem({ title: '行進曲' })], published: false });
+    await pressButton('Save draft');
+    return builder;
+  }
+
+  test.each([
+    ['Keep my version', ['宝島', '序曲']],
+    ['Load the latest', ['行進曲']],
+  ])('"%s" leads to a save of %j', async (buttonName, expectedTitles) => {
+    const { saveDraft } = await renderConflict();
+
+    await pressButton(buttonName);
+    await waitFor(() => expect(screen.queryByText(/changed on another phone/)).not.toBeOnTheScreen());
+
+    expect((await saveDraft()).items.map((item) => item.title)).toEqual(expectedTitles);
+  });
 });
 
 test('offers only unpublishing after the plan expires', async () => {

@@ -7,6 +7,7 @@ import { ListRow, RowContainer } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { useBookingAvailability, useMyTickets } from './hooks';
+import { countValidTickets } from './ticket-count';
 
 export function ConcertTicketSection({ concertId }: { concertId: string }): ReactNode {
   const { t } = useTranslation('tickets');
@@ -14,9 +15,7 @@ export function ConcertTicketSection({ concertId }: { concertId: string }): Reac
   const availability = useBookingAvailability(concertId).data;
   const status = availability?.status ?? 'notOffered';
   const myTickets = useMyTickets(LONG_STALE_TIME_MS).data ?? [];
-  const ticketCount = myTickets.filter(
-    (ticket) => ticket.concert.id === concertId && ticket.cancelledAt === null,
-  ).length;
+  const ticketCount = countValidTickets(myTickets, concertId);
   if (status === 'notOffered' && ticketCount === 0) return null;
 
   return (

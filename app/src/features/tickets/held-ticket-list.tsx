@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { isTicketUnused, type HeldTicket, type TicketConcert } from '@wind-band/contract/tickets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LONG_STALE_TIME_MS } from '../../api/query-client';
 import { useStackNavigation } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Button } from '../../ui/button';
@@ -13,6 +14,7 @@ import { Footer } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useEnsureSession } from '../auth/hooks';
 import { useFormatSchedule } from '../concerts/hooks';
+import { useMyTickets } from './hooks';
 import { NoTicketsState } from './no-tickets-state';
 import { TicketCard } from './ticket-card';
 
@@ -22,13 +24,12 @@ function ConcertMasthead({ concert }: { concert: TicketConcert }): ReactNode {
   const formatSchedule = useFormatSchedule();
 
   return (
-    <Masthead overline={formatSchedule(concert)} title={concert.title}>
+    <Masthead overline={concert.groupName ?? undefined} title={concert.title}>
       <Text variant="caption" align="center">
-        {concert.venue}
+        {`${formatSchedule(concert)}\n${concert.venue}`}
       </Text>
-      {concert.isWithdrawn ? (
-        <Notice tone="danger" message={t('withdrawn')} />
-      ) : (
+      {concert.isWithdrawn && <Notice tone="danger" message={t('withdrawn')} />}
+      {concert.isPublished && (
         <Button
           variant="plain"
           label={t('openConcert')}
@@ -43,10 +44,13 @@ function AddTicketsButton({ codes }: { codes: string[] }): ReactNode {
   const { t } = useTranslation(['tickets', 'common']);
   const { api, dialogs } = useServices();
   const ensureSession = useEnsureSession();
+  const myTicketsQuery = useMyTickets(LONG_STALE_TIME_MS);
   const addTickets = useMutation({
     async mutationFn() {
       await ensureSession();
       await api.tickets.addMine.call({ codes });
+      // The list must hold the tickets even if it is first opened offline.
+      await myTicketsQuery.refetch();
     },
     onSuccess: () => dialogs.showToast(t('common:saved')),
   });
@@ -75,10 +79,9 @@ export function HeldTicketList({ tickets, onRefresh }: HeldTicketListProps): Rea
         renderItem={(ticket) => <TicketCard key={ticket.id} ticket={ticket} />}
         header={<ConcertMasthead concert={concert} />}
         footer={
-          <Column padding="lg">
-            <Text variant="caption" align="center">
-              {t('showAtDoor')}
-            </Text>
+          <Column gap="sm" padding="lg">
+            <Text variant="caption">{t('showAtDoor')}</Text>
+            {concert.admissionNote !== '' && <Text variant="caption">{concert.admissionNote}</Text>}
           </Column>
         }
         onRefresh={onRefresh}

@@ -1,6 +1,7 @@
 import type { HeldTicket, TicketConcert } from '@wind-band/contract/tickets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
@@ -14,6 +15,7 @@ import { useHasSession } from '../auth/hooks';
 import { useFormatSchedule } from '../concerts/hooks';
 import { useMyTickets } from './hooks';
 import { NoTicketsState } from './no-tickets-state';
+import { countValidTickets } from './ticket-count';
 
 function listConcerts(tickets: HeldTicket[]): TicketConcert[] {
   return [...new Map(tickets.map(({ concert }) => [concert.id, concert])).values()];
@@ -23,9 +25,7 @@ function ConcertTicketsRow({ concert, tickets }: { concert: TicketConcert; ticke
   const { t } = useTranslation('tickets');
   const navigation = useStackNavigation();
   const formatSchedule = useFormatSchedule();
-  const ticketCount = tickets.filter(
-    (ticket) => ticket.concert.id === concert.id && ticket.cancelledAt === null,
-  ).length;
+  const ticketCount = countValidTickets(tickets, concert.id);
 
   return (
     <RowContainer onPress={() => navigation.navigate('ConcertTickets', { concertId: concert.id })}>
@@ -35,12 +35,15 @@ function ConcertTicketsRow({ concert, tickets }: { concert: TicketConcert; ticke
             {formatSchedule(concert)}
           </Text>
           <Text variant="subtitle">{concert.title}</Text>
-          <Text variant="caption">{concert.venue}</Text>
-          {ticketCount > 0 ? (
-            <Badge tone="primary" icon="qr-code-outline" label={t('ticketCount', { ticketCount })} />
-          ) : (
-            <Badge label={t('cancelled')} />
-          )}
+          <Text variant="caption">{joinDetails([concert.groupName, concert.venue])}</Text>
+          <Row wrap gap="xs">
+            {ticketCount > 0 ? (
+              <Badge tone="primary" icon="qr-code-outline" label={t('ticketCount', { ticketCount })} />
+            ) : (
+              <Badge label={t('cancelled')} />
+            )}
+            {concert.isWithdrawn && <Badge tone="danger" label={t('withdrawnBadge')} />}
+          </Row>
         </Column>
         <Icon name="chevron-forward" size={16} />
       </Row>

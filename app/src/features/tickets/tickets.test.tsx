@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, setSwitch, typeText } from '../../../../test/app/actions';
 import { renderApp, startApp, waitForOfflineCache } from '../../../../test/app/render-app';
 import { expirePlan } from '../../../../test/factories/plans';
-import { createTicketOrganizer, getTicketOverview, issueTicket } from '../../../../test/factories/tickets';
+import { bookTickets, createTicketOrganizer, getTicketOverview, issueTicket } from '../../../../test/factories/tickets';
+import { createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { waitUntil } from '../../../../test/server/wait-until';
 
@@ -26,15 +27,30 @@ test('a signed-out fan books for a party and sees the tickets after an offline c
   await waitFor(() => expect(screen.getAllByRole('img', { name: 'QR code' })).toHaveLength(2));
 });
 
-test("a ticket from a link can be added to the user's tickets", async () => {
+test("a ticket added from a link is among the user's tickets offline", async () => {
   const { code } = await issueTicket(await createTicketOrganizer(server));
-  await renderApp(server, { linkPath: `tickets/${code}` });
-
+  const device = await renderApp(server, { linkPath: `tickets/${code}` });
   await pressButton('Add to my tickets');
+  await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Saved'));
+
+  device.network.setConnected(false);
   await openTab('myPage');
   await pressButton(/tickets/i);
 
   expect(await screen.findByText('Tickets: 1')).toBeOnTheScreen();
+});
+
+test('the list and the ticket say that their concert was withdrawn', async () => {
+  const [{ client, concertId }, user] = [await createTicketOrganizer(server), await createUser(server)];
+  await bookTickets(user, concertId);
+  await client.organizers.withdrawConcert({ concertId });
+  await renderApp(server, { user });
+
+  await openTab('myPage');
+  await pressButton(/tickets/i);
+  await pressButton(/Concert withdrawn/);
+
+  expect(await screen.findByText(/no longer listed/)).toBeOnTheScreen();
 });
 
 test('a cancelled ticket loses its QR code', async () => {

@@ -2,6 +2,7 @@ export const programsMigration = `
 create table program (
   id uuid primary key default gen_random_uuid(),
   concert_id uuid not null unique references concert_organizer on delete cascade,
+  revision integer not null default 1,
   greeting text not null,
   items jsonb not null,
   members jsonb not null,

@@ -34,8 +34,7 @@ create table door_invitation (
   concert_id uuid not null references ticket_setting on delete cascade,
   code text not null unique,
   label text not null,
-  created_at timestamptz(3) not null,
-  expires_at timestamptz(3) not null
+  created_at timestamptz(3) not null
 );
 create index on door_invitation (concert_id);
 `;

@@ -1,5 +1,5 @@
 import { Id } from '@wind-band/contract/fields';
-import { getConcertPosterPath } from '@wind-band/contract/organizers';
+import { getOrganizerFilePath } from '@wind-band/contract/organizers';
 import { Hono } from 'hono';
 import { requireUser } from '../../http/authentication';
 import type { HttpEnvironment } from '../../http/request-context';
@@ -9,7 +9,7 @@ import { renderPoster } from './poster';
 
 export const organizersPlainRoutes = new Hono<HttpEnvironment>();
 
-organizersPlainRoutes.get(getConcertPosterPath(':concertId'), async (http) => {
+organizersPlainRoutes.get(getOrganizerFilePath(':concertId', 'poster.pdf'), async (http) => {
   const { context } = http.var;
   const user = await requireUser(context);
   const concert = await getOwnConcert({ ...context, user }, parsePathParameter(Id, http.req.param('concertId') ?? ''));

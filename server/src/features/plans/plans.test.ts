@@ -44,6 +44,12 @@ describe('purchase', () => {
     expect(user.billingId).not.toBe(user.id);
   });
 
+  test('is refused for the plan that the user already has', async () => {
+    const user = await createPurchaser(server, 'partLeader');
+
+    await expect(user.client.plans.startPurchase({ plan: 'partLeader' })).rejects.toMatchObject({ code: 'CONFLICT' });
+  });
+
   test('reports an unreachable provider', async () => {
     const user = await createUser(server);
     server.paymentProvider.isReachable = false;

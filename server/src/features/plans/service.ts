@@ -1,4 +1,4 @@
-import type { Checkout, PaidPlan, Subscription } from '@wind-band/contract/plans';
+import { getActivePlan, type Checkout, type PaidPlan, type Subscription } from '@wind-band/contract/plans';
 import type { ServerContext, UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import type { RateLimit } from '../../http/rate-limiter';
@@ -21,6 +21,10 @@ async function admitBillingRequest({ database, rateLimiter, user }: UserContext)
 }
 
 export async function startPurchase(context: UserContext, plan: PaidPlan): Promise<Checkout> {
+  // A purchase resumes after sign-in, and another store would bill the same plan a second time.
+  if (getActivePlan(context.user, context.clock.getCurrentTime()) === plan) {
+    throw new ApiError('CONFLICT', `the user already has plan=${plan}`);
+  }
   const billingId = await admitBillingRequest(context);
   return callPaymentProvider(context, (provider) => provider.start(billingId, plan));
 }

@@ -59,6 +59,21 @@ test.each([
   await expect(createProgramOwner(programValues)).rejects.toMatchObject({ code: 'INVALID_INPUT' });
 });
 
+test('a save from a stale revision is refused and changes nothing', async () => {
+  const organizer = await createProgramOwner({ greeting: 'ようこそ' });
+
+  const response = saveProgram(organizer, { greeting: 'こんにちは', expectedRevision: 0 });
+
+  await expect(response).rejects.toMatchObject({ code: 'EDIT_CONFLICT' });
+  expect(await fetchPublicProgram(organizer.concertId)).toMatchObject({ greeting: 'ようこそ' });
+});
+
+test('a retried save is not a conflict', async () => {
+  const organizer = await createProgramOwner({ expectedRevision: 0 });
+
+  await expect(saveProgram(organizer, { expectedRevision: 0 })).resolves.toBeUndefined();
+});
+
 describe('another organizer', () => {
   test.each(['get', 'unpublish'])('cannot %s the program', async (procedureName) => {
     const { concertId } = await createProgramOwner();

@@ -1,5 +1,5 @@
 import type { Program, ProgramSaveInput } from '@wind-band/contract/programs';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { toJsonb } from '../../database/column-types';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/schema';
@@ -7,7 +7,7 @@ import type { DB } from '../../database/schema';
 function selectProgram(database: Database, concertId: string): SelectQueryBuilder<DB, 'program', Program> {
   return database
     .selectFrom('program')
-    .select(['greeting', 'items', 'members', 'showsMembersOnWeb', 'published', 'takedownReason'])
+    .select(['program.revision', 'greeting', 'items', 'members', 'showsMembersOnWeb', 'published', 'takedownReason'])
     .where('concertId', '=', concertId)
     .$narrowType<Pick<Program, 'items' | 'members'>>();
 }
@@ -30,13 +30,27 @@ export function lockProgram(transaction: Database, concertId: string): Promise<P
   return selectProgram(transaction, concertId).forUpdate().executeTakeFirst();
 }
 
-export async function upsertProgram(database: Database, input: ProgramSaveInput): Promise<void> {
-  const values = { ...input, items: toJsonb(input.items), members: toJsonb(input.members) };
-  await database
+const HAS_CHANGES = sql<boolean>`
+  (program.greeting, program.items, program.members, program.shows_members_on_web, program.published)
+  <> (excluded.greeting, excluded.items, excluded.members, excluded.shows_members_on_web, excluded.published)`;
+
+/** Returns the new revision, or undefined if the program already has these values. */
+export function upsertProgram(
+  database: Database,
+  program: Omit<ProgramSaveInput, 'expectedRevision'>,
+): Promise<{ revision: number } | undefined> {
+  const values = { ...program, items: toJsonb(program.items), members: toJsonb(program.members) };
+  return database
     .insertInto('program')
     .values(values)
-    .onConflict((conflict) => conflict.column('concertId').doUpdateSet(values))
-    .execute();
+    .onConflict((conflict) =>
+      conflict
+        .column('concertId')
+        .doUpdateSet({ ...values, revision: sql`program.revision + 1` })
+        .where(HAS_CHANGES),
+    )
+    .returning('revision')
+    .executeTakeFirst();
 }
 
 export async function updateProgramState(

@@ -5,10 +5,12 @@ import { ApiError } from '../../http/api-error';
 import { lockConcert } from '../concerts/queries';
 import { enqueueUserMail } from '../notifications/user-mail';
 import { requireActiveOrganizer, requireOrganizer } from '../organizers/access';
+import { requireConsecutiveRevision } from '../organizers/revision';
 import { buildTakedownMail } from './mails';
 import { findProgram, findPublishedProgram, lockProgram, updateProgramState, upsertProgram } from './queries';
 
 const EMPTY_PROGRAM: Program = {
+  revision: 0,
   greeting: '',
   items: [],
   members: [],
@@ -45,7 +47,10 @@ export async function saveProgram(context: UserContext, input: ProgramSaveInput)
     if (input.published && takedownReason !== null) {
       throw new ApiError('PROGRAM_TAKEN_DOWN', `an editor has taken down the program of concertId=${input.concertId}`);
     }
-    await upsertProgram(transaction, input);
+
+    const { expectedRevision, ...values } = input;
+    const changedProgram = await upsertProgram(transaction, values);
+    if (changedProgram !== undefined) requireConsecutiveRevision(expectedRevision, changedProgram.revision);
   });
 }
 

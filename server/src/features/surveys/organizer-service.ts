@@ -12,6 +12,7 @@ import type { UserContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { requireActiveOrganizer, requireOrganizer } from '../organizers/access';
+import { requireConsecutiveRevision } from '../organizers/revision';
 import { generateAnswerCsv } from './answer-csv';
 import {
   countAnswers,
@@ -22,6 +23,14 @@ import {
   type AnswerTally,
 } from './answer-queries';
 import { findSurvey, updateSurveyState, upsertSurvey, type StoredSurvey } from './queries';
+
+const EMPTY_OVERVIEW: SurveyOverview = {
+  revision: 0,
+  isOpen: false,
+  isConcertPublished: false,
+  answerCount: 0,
+  results: [],
+};
 
 async function getSurvey(database: Database, concertId: string): Promise<StoredSurvey> {
   const survey = await findSurvey(database, concertId);
@@ -45,8 +54,9 @@ export async function getSurveyOverview(context: UserContext, concertId: string)
   await requireOrganizer(context, concertId);
 
   const survey = await findSurvey(context.database, concertId);
-  if (survey === undefined) return { isOpen: false, isConcertPublished: false, answerCount: 0, results: [] };
+  if (survey === undefined) return EMPTY_OVERVIEW;
   return {
+    revision: survey.revision,
     isOpen: survey.isOpen,
     isConcertPublished: survey.isConcertPublished,
     results: buildResults(survey.questions, await tallyAnswers(context.database, survey.id)),
@@ -58,13 +68,13 @@ export async function saveSurvey(context: UserContext, input: SurveyInput): Prom
   await requireActiveOrganizer(context, input.concertId);
 
   await context.database.transaction().execute(async (transaction) => {
-    const changedSurveyId = await upsertSurvey(transaction, input);
-    if (changedSurveyId !== undefined && (await countAnswers(transaction, changedSurveyId)) > 0) {
-      throw new ApiError(
-        'SURVEY_HAS_ANSWERS',
-        `surveyId=${changedSurveyId} has answers, so its questions cannot change`,
-      );
+    const changedSurvey = await upsertSurvey(transaction, input);
+    if (changedSurvey === undefined) return;
+
+    if ((await countAnswers(transaction, changedSurvey.id)) > 0) {
+      throw new ApiError('SURVEY_HAS_ANSWERS', `surveyId=${changedSurvey.id} has answers to its current questions`);
     }
+    requireConsecutiveRevision(input.expectedRevision, changedSurvey.revision);
   });
 }
 

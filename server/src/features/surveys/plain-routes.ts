@@ -1,5 +1,5 @@
 import { Id } from '@wind-band/contract/fields';
-import { API_PREFIX } from '@wind-band/contract/route';
+import { getOrganizerFilePath } from '@wind-band/contract/organizers';
 import { Hono } from 'hono';
 import { requireUser } from '../../http/authentication';
 import type { HttpEnvironment } from '../../http/request-context';
@@ -7,10 +7,10 @@ import { parsePathParameter } from '../../web/page-routes';
 import { exportAnswerCsv } from './organizer-service';
 
 export const surveysPlainRoutes = new Hono<HttpEnvironment>().get(
-  `${API_PREFIX}/organizer/concerts/:concertId/survey/answers.csv`,
+  getOrganizerFilePath(':concertId', 'survey/answers.csv'),
   async (http) => {
     const context = { ...http.var.context, user: await requireUser(http.var.context) };
-    const lines = await exportAnswerCsv(context, parsePathParameter(Id, http.req.param('concertId')));
+    const lines = await exportAnswerCsv(context, parsePathParameter(Id, http.req.param('concertId') ?? ''));
     return new Response(lines, { headers: { 'content-type': 'text/csv; charset=utf-8', 'cache-control': 'no-store' } });
   },
 );

@@ -46,12 +46,12 @@ export function lockSurvey(transaction: Database, concertId: string): Promise<St
   return selectSurvey(transaction, concertId).forUpdate('survey').executeTakeFirst();
 }
 
-/** Takes the same row lock as lockSurvey. Returns the survey's id, or undefined if it already has these questions. */
-export async function upsertSurvey(
+/** Takes the same row lock as lockSurvey. Returns undefined if the survey already has these questions. */
+export function upsertSurvey(
   transaction: Database,
   { concertId, questions }: SurveyInput,
-): Promise<string | undefined> {
-  const row = await transaction
+): Promise<{ id: string; revision: number } | undefined> {
+  return transaction
     .insertInto('survey')
     .values({ concertId, questions: toJsonb(questions) })
     .onConflict((conflict) =>
@@ -60,9 +60,8 @@ export async function upsertSurvey(
         .doUpdateSet({ questions: toJsonb(questions), revision: sql`survey.revision + 1` })
         .whereRef('survey.questions', '!=', 'excluded.questions'),
     )
-    .returning('id')
+    .returning(['id', 'revision'])
     .executeTakeFirst();
-  return row?.id;
 }
 
 export async function updateSurveyState(database: Database, surveyId: string, isOpen: boolean): Promise<void> {

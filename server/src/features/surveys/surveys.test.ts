@@ -95,6 +95,14 @@ test('questions can change after the answers are deleted', async () => {
   expect((await getSurveyOverview(organizer)).results).toMatchObject([{ question: { kind: 'rating' } }]);
 });
 
+test('a save from a stale revision is refused', async () => {
+  const { client, concertId } = await createSurveyOrganizer();
+
+  const response = client.surveys.save({ concertId, expectedRevision: 0, questions: [buildQuestion('rating')] });
+
+  await expect(response).rejects.toMatchObject({ code: 'EDIT_CONFLICT' });
+});
+
 test('rejects an answer that was written for earlier questions', async () => {
   const organizer = await createSurveyOrganizer([buildQuestion('singleChoice', { options: ['はい', 'いいえ'] })]);
   await createSurvey(organizer, [buildQuestion('singleChoice', { options: ['いいえ', 'はい'] })]);
@@ -117,7 +125,12 @@ test.each(['getOverview', 'save', 'open', 'close', 'listTextAnswers', 'deleteAns
     const { concertId } = await createSurveyOrganizer();
     const { client } = await createOrganizer(server);
 
-    const response = client.surveys[name]({ concertId, questions: [buildQuestion('rating')], questionIndex: 0 });
+    const response = client.surveys[name]({
+      concertId,
+      expectedRevision: 1,
+      questions: [buildQuestion('rating')],
+      questionIndex: 0,
+    });
 
     await expect(response).rejects.toMatchObject({ code: 'FORBIDDEN' });
   },
@@ -129,6 +142,7 @@ test.each(['save', 'open', 'deleteAnswers'])('%s is refused after the plan expir
 
   const response = organizer.client.surveys[name]({
     concertId: organizer.concertId,
+    expectedRevision: 1,
     questions: [buildQuestion('rating')],
   });
 

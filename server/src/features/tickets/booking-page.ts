@@ -79,6 +79,7 @@ async function renderBookingPage(
     status: form.errorCode && ERROR_STATUSES[form.errorCode],
     extraStyles: '.field .caption { font-weight: 400; }',
     body: html`${renderConcertMasthead(texts.bookingTitle, concert, locale)}
+      ${concert.admissionNote && html`<p class="multiline">${concert.admissionNote}</p>`}
       ${status === 'open' ? renderFields(form, availability, locale) : html`<p class="notice" role="alert">${texts[status]}</p>`}
       <a class="button secondary" href="/concerts/${concertId}">${texts.concertLink}</a>`,
   });

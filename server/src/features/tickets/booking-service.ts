@@ -1,19 +1,26 @@
-import type { Booking, BookingAvailability, BookingInput, HeldTicket, Ticket } from '@wind-band/contract/tickets';
+import type {
+  Booking,
+  BookingAvailability,
+  BookingInput,
+  HeldTicket,
+  Ticket,
+  TicketConcert,
+} from '@wind-band/contract/tickets';
 import { getTokyoDate } from '@wind-band/contract/tokyo-time';
 import type { RequestContext, ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import type { RateLimit } from '../../http/rate-limiter';
 import { generateSecretCode } from './codes';
-import { insertTicketBatch, listRequestTickets } from './issuance';
+import { findRetriedBooking, insertTicketBatch } from './issuance';
 import { cancelUnusedTickets, countTickets, findHeldTicket, listBookingTickets } from './queries';
 import { findConcertTicketing, lockSettings, type ConcertTicketing } from './settings-queries';
 
 /** Counted per concert. It is high enough for a class that books from one school network. */
 export const BOOKINGS_PER_ADDRESS: RateLimit = { name: 'bookings_per_address', maxCount: 60, windowSeconds: 60 * 60 };
 
-export function isConcertBookable({ concert, isPublished }: ConcertTicketing, now: Date): boolean {
-  return isPublished && concert.date >= getTokyoDate(now);
+export function isConcertBookable(concert: TicketConcert, now: Date): boolean {
+  return concert.isPublished && concert.date >= getTokyoDate(now);
 }
 
 export async function getConcertTicketing(database: Database, concertId: string): Promise<ConcertTicketing> {
@@ -27,11 +34,11 @@ export async function findBookingAvailability(
   concertId: string,
 ): Promise<BookingAvailability> {
   const ticketing = await findConcertTicketing(database, concertId);
-  if (!ticketing?.isPublished || ticketing.settings === null) {
+  if (!ticketing?.concert.isPublished || ticketing.settings === null) {
     return { status: 'notOffered', remainingCount: 0, maxPartySize: 0 };
   }
-  const { settings } = ticketing;
-  if (!settings.isBookingOpen || !isConcertBookable(ticketing, clock.getCurrentTime())) {
+  const { concert, settings } = ticketing;
+  if (!settings.isBookingOpen || !isConcertBookable(concert, clock.getCurrentTime())) {
     return { status: 'closed', remainingCount: 0, maxPartySize: 0 };
   }
 
@@ -50,18 +57,16 @@ export async function bookTickets(
   userId: string | null,
 ): Promise<Booking> {
   const { concertId, requestId, holderName, partySize } = input;
-  const ticketing = await getConcertTicketing(context.database, concertId);
+  const { concert } = await getConcertTicketing(context.database, concertId);
   await context.rateLimiter.consume(BOOKINGS_PER_ADDRESS, `${concertId} ${context.clientAddress}`);
 
   return context.database.transaction().execute(async (transaction) => {
     const settings = await lockSettings(transaction, concertId);
 
-    // A browser's back button can restore a submitted form. With another name in it, it is a new booking.
-    const earlierTickets = await listRequestTickets(transaction, input);
-    const earlierTicket = earlierTickets.find((ticket) => ticket.holderName === holderName);
-    if (earlierTicket?.bookingCode) return { bookingCode: earlierTicket.bookingCode };
+    const retriedBooking = await findRetriedBooking(transaction, input);
+    if (retriedBooking !== undefined) return retriedBooking;
 
-    if (!settings?.isBookingOpen || !isConcertBookable(ticketing, context.clock.getCurrentTime())) {
+    if (!settings?.isBookingOpen || !isConcertBookable(concert, context.clock.getCurrentTime())) {
       throw new ApiError('BOOKING_CLOSED', `concertId=${concertId} is not open for booking`);
     }
     if (partySize > settings.maxPartySize) {

@@ -82,14 +82,17 @@ test('a retried booking returns the same tickets, even if it took the last seats
   expect(secondTickets).toEqual(firstTickets);
 });
 
-test('a form submitted again with another name is a new booking', async () => {
+test.each([
+  ['name', { holderName: '鈴木', partySize: 1 }, ['鈴木']],
+  ['party size', { holderName: '佐藤', partySize: 2 }, ['佐藤', '佐藤']],
+])('a form submitted again with another %s is a new booking', async (_field, input, expectedNames) => {
   const { concertId } = await createTicketOrganizer(server);
   const [guest, requestId] = [await createGuest(server), randomUUID()];
-  await bookTickets(guest, concertId, { holderName: '佐藤', requestId });
+  await bookTickets(guest, concertId, { holderName: '佐藤', partySize: 1, requestId });
 
-  const tickets = await bookTickets(guest, concertId, { holderName: '鈴木', requestId });
+  const tickets = await bookTickets(guest, concertId, { ...input, requestId });
 
-  expect(tickets).toMatchObject([{ holderName: '鈴木' }]);
+  expect(tickets.map((ticket) => ticket.holderName)).toEqual(expectedNames);
 });
 
 test('rejects a booking after the organizer closes booking', async () => {

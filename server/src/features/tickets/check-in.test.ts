@@ -137,3 +137,21 @@ test("an organizer cannot revoke another's invitation through their own concert"
 
   expect(await scanAtDoor(invitation, ticket.code)).toMatchObject({ status: 'checkedIn' });
 });
+
+test('an invitation lasts until the new date of a postponed concert', async () => {
+  server.clock.setTime('2030-03-01T12:00:00+09:00');
+  const { ticket, invitation } = await createConcertWithTicket({ date: '2030-03-20' });
+
+  await server.database.updateTable('concert').set({ date: '2030-04-10' }).execute();
+
+  server.clock.setTime('2030-04-10T13:30:00+09:00');
+  expect(await scanAtDoor(invitation, ticket.code)).toMatchObject({ status: 'checkedIn' });
+});
+
+test('an invitation for a past concert expires at the end of its creation date in Asia/Tokyo', async () => {
+  server.clock.setTime('2030-03-21T00:30:00+09:00');
+
+  const { invitation } = await createConcertWithTicket({ date: '2030-03-20' });
+
+  expect(invitation.expiresAt).toBe('2030-03-21T15:00:00.000Z');
+});

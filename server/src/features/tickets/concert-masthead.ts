@@ -5,13 +5,16 @@ import { html } from 'hono/html';
 import type { Markup } from '../../web/page';
 
 export function describeConcert(concert: TicketConcert, locale: Locale): string {
-  return [formatDate(concert.date, locale), concert.startTime, concert.venue].filter(Boolean).join(' ');
+  return [concert.groupName, formatDate(concert.date, locale), concert.startTime, concert.venue]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function renderConcertMasthead(overline: string, concert: TicketConcert, locale: Locale): Markup {
   return html`<header class="masthead">
     <p class="overline">${overline}</p>
     <h1>${concert.title}</h1>
+    ${concert.groupName && html`<p>${concert.groupName}</p>`}
     <p>${formatDate(concert.date, locale)} ${concert.startTime}</p>
     <p class="caption">${concert.venue}</p>
   </header>`;

@@ -1,26 +1,31 @@
 import type { DoorAssignment, DoorInvitation } from '@wind-band/contract/tickets';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/schema';
 import { TICKET_CONCERT } from './settings-queries';
 
-const INVITATION_COLUMNS = ['id', 'code', 'label', 'expiresAt'] as const;
+/**
+ * The end of the concert's date in Asia/Tokyo, or of the invitation's creation date if that is later. It is not stored,
+ * so that it moves when the concert is postponed.
+ */
+const EXPIRY_TIME = sql<string>`(
+  (greatest(concert.date, (door_invitation.created_at at time zone 'Asia/Tokyo')::date) + 1)::timestamp
+  at time zone 'Asia/Tokyo'
+)`;
 
 export function listUnexpiredInvitations(database: Database, concertId: string, now: Date): Promise<DoorInvitation[]> {
   return database
     .selectFrom('doorInvitation')
-    .select(INVITATION_COLUMNS)
+    .innerJoin('concert', 'concert.id', 'doorInvitation.concertId')
+    .select(['doorInvitation.id', 'code', 'label', EXPIRY_TIME.as('expiresAt')])
     .where('concertId', '=', concertId)
-    .where('expiresAt', '>', now.toISOString())
-    .orderBy('createdAt')
+    .where(EXPIRY_TIME, '>', now.toISOString())
+    .orderBy('doorInvitation.createdAt')
     .execute();
 }
 
-export function insertInvitation(
-  database: Database,
-  values: Insertable<DB['doorInvitation']>,
-): Promise<DoorInvitation> {
-  return database.insertInto('doorInvitation').values(values).returning(INVITATION_COLUMNS).executeTakeFirstOrThrow();
+export async function insertInvitation(database: Database, values: Insertable<DB['doorInvitation']>): Promise<void> {
+  await database.insertInto('doorInvitation').values(values).execute();
 }
 
 export async function deleteInvitation(database: Database, concertId: string, invitationId: string): Promise<void> {
@@ -35,8 +40,8 @@ export function findDoorAssignment(database: Database, code: string, now: Date):
   return database
     .selectFrom('doorInvitation')
     .innerJoin('concert', 'concert.id', 'doorInvitation.concertId')
-    .select(['label', 'expiresAt', TICKET_CONCERT])
+    .select(['label', EXPIRY_TIME.as('expiresAt'), TICKET_CONCERT])
     .where('code', '=', code)
-    .where('expiresAt', '>', now.toISOString())
+    .where(EXPIRY_TIME, '>', now.toISOString())
     .executeTakeFirst();
 }

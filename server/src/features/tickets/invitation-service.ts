@@ -4,39 +4,29 @@ import {
   type DoorInvitation,
   type DoorInvitationInput,
 } from '@wind-band/contract/tickets';
-import { addDays, getTokyoDate, getTokyoDayStart } from '@wind-band/contract/tokyo-time';
 import type { ServerContext, UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { requireActiveOrganizer, requireOrganizer } from '../organizers/access';
-import { getConcertTicketing } from './booking-service';
 import { generateSecretCode } from './codes';
 import { deleteInvitation, findDoorAssignment, insertInvitation, listUnexpiredInvitations } from './invitation-queries';
 import { createMissingSettingsError } from './organizer-service';
 import { lockSettings } from './settings-queries';
-
-/** Returns the end of the concert's date in Asia/Tokyo, or the end of today if that date has passed. */
-function getInvitationExpiry(concertDate: string, now: Date): Date {
-  const today = getTokyoDate(now);
-  return getTokyoDayStart(addDays(concertDate > today ? concertDate : today, 1));
-}
 
 export async function listInvitations(context: UserContext, concertId: string): Promise<DoorInvitation[]> {
   await requireOrganizer(context, concertId);
   return listUnexpiredInvitations(context.database, concertId, context.clock.getCurrentTime());
 }
 
-export async function createInvitation(context: UserContext, input: DoorInvitationInput): Promise<DoorInvitation> {
+export async function createInvitation(context: UserContext, input: DoorInvitationInput): Promise<void> {
   const { concertId, invitationId, label } = input;
   await requireActiveOrganizer(context, concertId);
 
   const now = context.clock.getCurrentTime();
-  const { concert } = await getConcertTicketing(context.database, concertId);
-  return context.database.transaction().execute(async (transaction) => {
+  await context.database.transaction().execute(async (transaction) => {
     if ((await lockSettings(transaction, concertId)) === undefined) throw createMissingSettingsError(concertId);
 
     const invitations = await listUnexpiredInvitations(transaction, concertId, now);
-    const earlierInvitation = invitations.find((invitation) => invitation.id === invitationId);
-    if (earlierInvitation !== undefined) return earlierInvitation;
+    if (invitations.some((invitation) => invitation.id === invitationId)) return;
     if (invitations.length >= MAX_DOOR_INVITATION_COUNT) {
       throw new ApiError(
         'DOOR_INVITATION_LIMIT_EXCEEDED',
@@ -44,13 +34,12 @@ export async function createInvitation(context: UserContext, input: DoorInvitati
       );
     }
 
-    return insertInvitation(transaction, {
+    await insertInvitation(transaction, {
       id: invitationId,
       concertId,
       label,
       code: generateSecretCode(),
       createdAt: now,
-      expiresAt: getInvitationExpiry(concert.date, now),
     });
   });
 }

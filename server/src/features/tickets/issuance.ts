@@ -1,3 +1,5 @@
+import type { Booking, BookingInput } from '@wind-band/contract/tickets';
+import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { normalizeSearchText } from '../groups/search-text';
@@ -16,18 +18,34 @@ interface TicketBatch extends RequestKey {
   userId: string | null;
 }
 
-/** Lists the uncancelled tickets that earlier submissions of the same form issued. */
-export function listRequestTickets(
-  transaction: Database,
-  { concertId, requestId }: RequestKey,
-): Promise<{ holderName: string; bookingCode: string | null }[]> {
-  return transaction
+/** Lists the names on the uncancelled tickets that earlier submissions of the same form issued. */
+export async function listIssuedNames(transaction: Database, { concertId, requestId }: RequestKey): Promise<string[]> {
+  const tickets = await transaction
     .selectFrom('ticket')
-    .select(['holderName', 'bookingCode'])
+    .select('holderName')
     .where('concertId', '=', concertId)
     .where('requestId', '=', requestId)
     .where('cancelledAt', 'is', null)
     .execute();
+  return tickets.map((ticket) => ticket.holderName);
+}
+
+/**
+ * Returns the uncancelled booking that the same input made earlier. A browser's back button restores a submitted form
+ * with its requestId, so a form with another name or party size is not a retry.
+ */
+export function findRetriedBooking(transaction: Database, input: BookingInput): Promise<Booking | undefined> {
+  return transaction
+    .selectFrom('ticket')
+    .select('bookingCode')
+    .where('concertId', '=', input.concertId)
+    .where('requestId', '=', input.requestId)
+    .where('holderName', '=', input.holderName)
+    .where('bookingCode', 'is not', null)
+    .groupBy('bookingCode')
+    .having(sql<boolean>`count(*) = ${input.partySize} and bool_or(cancelled_at is null)`)
+    .$narrowType<{ bookingCode: NotNull }>()
+    .executeTakeFirst();
 }
 
 /** Issues the whole batch or throws NOT_ENOUGH_SEATS. The transaction must hold the lock of lockSettings. */

@@ -12,7 +12,7 @@ import { ApiError } from '../../http/api-error';
 import type { RateLimit } from '../../http/rate-limiter';
 import { requireActiveOrganizer, requireOrganizer } from '../organizers/access';
 import { cancelTicket, getConcertTicketing, isConcertBookable } from './booking-service';
-import { insertTicketBatch, listRequestTickets } from './issuance';
+import { insertTicketBatch, listIssuedNames } from './issuance';
 import { listPdfRanges, listPdfTickets } from './pdf-queries';
 import { countTickets, findIssuedTicket, searchTickets, type IssuedTicketQuery } from './queries';
 import { lockSettings, updateBookingState, upsertSettings } from './settings-queries';
@@ -27,10 +27,10 @@ export function createMissingSettingsError(concertId: string): ApiError {
 export async function getTicketOverview(context: UserContext, concertId: string): Promise<TicketOverview> {
   await requireOrganizer(context, concertId);
 
-  const ticketing = await getConcertTicketing(context.database, concertId);
+  const { concert, settings } = await getConcertTicketing(context.database, concertId);
   return {
-    settings: ticketing.settings,
-    isConcertBookable: isConcertBookable(ticketing, context.clock.getCurrentTime()),
+    settings,
+    isConcertBookable: isConcertBookable(concert, context.clock.getCurrentTime()),
     pdfRanges: await listPdfRanges(context.database, concertId),
     ...(await countTickets(context.database, concertId)),
   };
@@ -67,7 +67,7 @@ export async function issueTickets(context: UserContext, input: TicketIssueInput
     if (settings === undefined) throw createMissingSettingsError(input.concertId);
 
     // After a lost response, the organizer can add names before retrying.
-    const issuedNames = new Set((await listRequestTickets(transaction, input)).map((ticket) => ticket.holderName));
+    const issuedNames = new Set(await listIssuedNames(transaction, input));
     const holderNames = input.holderNames.filter((holderName) => !issuedNames.has(holderName));
     if (holderNames.length === 0) return;
     await insertTicketBatch(transaction, { ...input, holderNames, bookingCode: null, userId: null }, settings.capacity);
@@ -83,8 +83,9 @@ export async function cancelIssuedTicket(context: UserContext, key: TicketKey): 
   await requireActiveOrganizer(context, key.concertId);
 
   const ticket = await findIssuedTicket(context.database, key);
-  if (ticket === undefined)
+  if (ticket === undefined) {
     throw new ApiError('NOT_FOUND', `concertId=${key.concertId} has no ticketId=${key.ticketId}`);
+  }
   await cancelTicket(context, ticket);
 }
 

@@ -1,4 +1,4 @@
-import { API_PREFIX } from '@wind-band/contract/route';
+import { getOrganizerFilePath } from '@wind-band/contract/organizers';
 import { type } from '@wind-band/contract/schema';
 import { TicketPdfInput } from '@wind-band/contract/tickets';
 import { Hono } from 'hono';
@@ -8,7 +8,7 @@ import type { HttpEnvironment } from '../../http/request-context';
 import { exportTicketPdf } from './organizer-service';
 
 export const ticketsPlainRoutes = new Hono<HttpEnvironment>().get(
-  `${API_PREFIX}/organizer/concerts/:concertId/tickets.pdf`,
+  getOrganizerFilePath(':concertId', 'tickets.pdf'),
   async (http) => {
     const context = { ...http.var.context, user: await requireUser(http.var.context) };
     const input = TicketPdfInput({ concertId: http.req.param('concertId'), first: http.req.query('first') ?? 1 });

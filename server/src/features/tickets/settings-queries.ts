@@ -6,16 +6,18 @@ import type { Database } from '../../database/connection';
 /** Selects from the table `concert`. */
 export const TICKET_CONCERT = sql<TicketConcert>`json_build_object(
   'id', concert.id,
+  'groupName', (select name from band_group where band_group.id = concert.group_id),
   'title', concert.title,
   'date', concert.date,
   'startTime', concert.start_time,
   'venue', concert.venue,
+  'admissionNote', concert.admission_note,
+  'isPublished', concert.status = 'published',
   'isWithdrawn', concert.status in ('withdrawn', 'rejected')
 )`.as('concert');
 
 export interface ConcertTicketing {
   concert: TicketConcert;
-  isPublished: boolean;
   settings: TicketSettings | null;
 }
 
@@ -26,7 +28,6 @@ export function findConcertTicketing(database: Database, concertId: string): Pro
     .selectFrom('concert')
     .select((builder) => [
       TICKET_CONCERT,
-      sql<boolean>`concert.status = 'published'`.as('isPublished'),
       jsonObjectFrom(
         builder.selectFrom('ticketSetting').select(SETTINGS_COLUMNS).whereRef('concertId', '=', 'concert.id'),
       ).as('settings'),

@@ -24,13 +24,18 @@ const TICKET_STYLES = `
 summary { color: var(--danger); font-weight: 600; text-align: center; cursor: pointer; }
 `;
 
+function isAwaitingAdmission(ticket: HeldTicket): boolean {
+  return isTicketUnused(ticket) && !ticket.concert.isWithdrawn;
+}
+
 async function renderTicketContent(ticket: Ticket, publicUrl: string, locale: Locale): Promise<Awaited<Markup>> {
   const texts = PAGE_TEXTS[locale];
   const heading = html`<p class="overline">No. ${ticket.serialNumber}</p>
     <p class="holder">${ticket.holderName}</p>`;
-  if (ticket.cancelledAt !== null)
+  if (ticket.cancelledAt !== null) {
     return html`${heading}
       <p class="notice danger">${texts.cancelled}</p>`;
+  }
 
   const checkInTime = ticket.checkedInAt && getTokyoTime(new Date(ticket.checkedInAt));
   const svg = await QRCode.toString(buildTicketUrl(publicUrl, ticket.code), { type: 'svg' });
@@ -61,14 +66,15 @@ function renderFrame(http: Context<HttpEnvironment>, concert: TicketConcert, con
     extraStyles: TICKET_STYLES,
     body: html`${renderConcertMasthead(texts.ticketTitle, concert, locale)}
     ${concert.isWithdrawn && html`<p class="notice danger">${texts.withdrawn}</p>`} ${content}
-    ${!concert.isWithdrawn && html`<a class="button secondary" href="/concerts/${concert.id}">${texts.concertLink}</a>`}`,
+    ${concert.admissionNote && html`<p class="caption multiline">${concert.admissionNote}</p>`}
+    ${concert.isPublished && html`<a class="button secondary" href="/concerts/${concert.id}">${texts.concertLink}</a>`}`,
   });
 }
 
 export function renderTicketPage(http: Context<HttpEnvironment>, ticket: HeldTicket): Promise<Response> {
   const locale = getPageLocale(http);
   const texts = PAGE_TEXTS[locale];
-  const content = html`${isTicketUnused(ticket) && html`<p class="notice">${texts.keepPage}</p>`}
+  const content = html`${isAwaitingAdmission(ticket) && html`<p class="notice">${texts.keepPage}</p>`}
     <section class="ticket">${renderTicketContent(ticket, http.var.context.config.publicUrl, locale)}</section>
     ${isTicketUnused(ticket) && renderCancelForm(http, texts.cancelTicket)}`;
   return renderFrame(http, ticket.concert, content);
@@ -80,13 +86,12 @@ export function renderPartyPage(
 ): Promise<Response> {
   const locale = getPageLocale(http);
   const texts = PAGE_TEXTS[locale];
-  const hasUnusedTicket = tickets.some(isTicketUnused);
   const renderSection = (ticket: Ticket): Markup =>
     html`<section class="ticket">
       ${renderTicketContent(ticket, http.var.context.config.publicUrl, locale)}
       ${tickets.length > 1 && isTicketUnused(ticket) && html`<a href="/tickets/${ticket.code}">${texts.openTicket}</a>`}
     </section>`;
-  const content = html`${hasUnusedTicket && html`<p class="notice success"><b>${texts.booked}</b> ${texts.keepPage}</p>`}
-  ${tickets.map(renderSection)} ${hasUnusedTicket && renderCancelForm(http, texts.cancelBooking)}`;
+  const content = html`${tickets.some(isAwaitingAdmission) && html`<p class="notice success"><b>${texts.booked}</b> ${texts.keepPage}</p>`}
+  ${tickets.map(renderSection)} ${tickets.some(isTicketUnused) && renderCancelForm(http, texts.cancelBooking)}`;
   return renderFrame(http, tickets[0].concert, content);
 }

@@ -2,7 +2,7 @@ import {
   InstrumentSection,
   MAX_INSTRUMENT_COUNT,
   MemberNames,
-  ProgramFields,
+  ProgramSaveInput,
   type Program,
 } from '@wind-band/contract/programs';
 import { type } from '@wind-band/contract/schema';
@@ -17,13 +17,13 @@ const NamesText = type('string')
 const SectionFormValues = InstrumentSection.merge({ names: NamesText });
 type SectionFormInput = typeof SectionFormValues.inferIn;
 
-/** ProgramFields, with each instrument's names as the text of one field. */
-export const ProgramFormValues = ProgramFields.merge({
+/** Holds each instrument's names as the text of one field. */
+export const ProgramFormValues = ProgramSaveInput.omit('concertId', 'published').merge({
   members: SectionFormValues.array().atMostLength(MAX_INSTRUMENT_COUNT),
 });
 type ProgramFormInput = typeof ProgramFormValues.inferIn;
 
-export type ProgramForm = UseFormReturn<ProgramFormInput, unknown, ProgramFields>;
+export type ProgramForm = UseFormReturn<ProgramFormInput, unknown, typeof ProgramFormValues.infer>;
 
 export function toSectionFormInput({ instrument, names }: InstrumentSection): SectionFormInput {
   return { instrument, names: names.join('\n') };
@@ -33,6 +33,7 @@ export function toInstrumentSection({ instrument, names }: SectionFormInput): In
   return { instrument: instrument.trim(), names: splitNames(names) };
 }
 
-export function toProgramFormInput({ greeting, items, members, showsMembersOnWeb }: Program): ProgramFormInput {
-  return { greeting, items, members: members.map(toSectionFormInput), showsMembersOnWeb };
+export function toProgramFormInput(program: Program): ProgramFormInput {
+  const { revision, greeting, items, members, showsMembersOnWeb } = program;
+  return { expectedRevision: revision, greeting, items, members: members.map(toSectionFormInput), showsMembersOnWeb };
 }

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { Program } from '@wind-band/contract/programs';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../../api/errors';
 import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import type { ButtonProps } from '../../../ui/button';
@@ -12,6 +13,7 @@ import { Notice } from '../../../ui/notice';
 import { Footer } from '../../../ui/screen';
 import { ScrollBody } from '../../../ui/scroll-body';
 import { SegmentedTabs } from '../../../ui/segmented-tabs';
+import { EditConflictActions } from '../../organizers/edit-conflict-actions';
 import { ProgramFormValues, toInstrumentSection, toProgramFormInput } from './form-values';
 import { ItemListEditor } from './item-list-editor';
 import { MemberListEditor } from './member-list-editor';
@@ -86,6 +88,13 @@ export function ProgramEditor({ concertId, program }: { concertId: string; progr
           hasFieldErrors={Object.keys(form.formState.errors).length > 0}
           isPending={saveProgram.isPending}
         />
+        {getErrorCode(saveProgram.error) === 'EDIT_CONFLICT' && (
+          <EditConflictActions
+            form={form}
+            fetchSavedValues={async () => toProgramFormInput(await api.programs.get.call({ concertId }))}
+            onResolved={clearError}
+          />
+        )}
       </Footer>
     </>
   );

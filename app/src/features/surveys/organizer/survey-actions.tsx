@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { API_PREFIX } from '@wind-band/contract/route';
+import { getOrganizerFilePath } from '@wind-band/contract/organizers';
 import type { SurveyOverview } from '@wind-band/contract/surveys';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,7 +56,7 @@ export function SurveyActions({ concertId, overview }: { concertId: string; over
           icon="download-outline"
           title={t('management.exportCsv')}
           file={{
-            path: `${API_PREFIX}/organizer/concerts/${concertId}/survey/answers.csv`,
+            path: getOrganizerFilePath(concertId, 'survey/answers.csv'),
             name: 'survey-answers.csv',
             mimeType: 'text/csv',
           }}

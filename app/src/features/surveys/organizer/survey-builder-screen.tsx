@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { SurveyInput } from '@wind-band/contract/surveys';
+import { SurveyInput, type SurveyOverview } from '@wind-band/contract/surveys';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../../api/errors';
 import { useStackNavigation, type ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { FormBody } from '../../../ui/form/form-screen';
@@ -11,13 +12,18 @@ import { useFormDraft } from '../../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { FreshQueryContent } from '../../../ui/query-content';
 import { Screen } from '../../../ui/screen';
+import { EditConflictActions } from '../../organizers/edit-conflict-actions';
 import { QuestionListEditor } from './question-list-editor';
 
-function SurveyBuilderForm({ concertId, questions }: SurveyInput): ReactNode {
+function toSurveyInput(concertId: string, { revision, results }: SurveyOverview): SurveyInput {
+  return { concertId, expectedRevision: revision, questions: results.map((result) => result.question) };
+}
+
+function SurveyBuilderForm({ concertId, overview }: { concertId: string; overview: SurveyOverview }): ReactNode {
   const { t } = useTranslation();
   const { api, dialogs } = useServices();
   const navigation = useStackNavigation();
-  const form = useSchemaForm(SurveyInput, { concertId, questions });
+  const form = useSchemaForm(SurveyInput, toSurveyInput(concertId, overview));
   const { discardDraft } = useFormDraft(`survey:${concertId}`, form);
   const questionCount = useWatch({ control: form.control, name: 'questions' }).length;
   const save = useMutation(
@@ -34,13 +40,22 @@ function SurveyBuilderForm({ concertId, questions }: SurveyInput): ReactNode {
   return (
     <FormBody
       footer={
-        <SubmitButton
-          label={t('save')}
-          error={save.error}
-          isDisabled={questionCount === 0}
-          isPending={save.isPending}
-          onPress={form.handleSubmit((input) => save.mutate(input))}
-        />
+        <>
+          <SubmitButton
+            label={t('save')}
+            error={save.error}
+            isDisabled={questionCount === 0}
+            isPending={save.isPending}
+            onPress={form.handleSubmit((input) => save.mutate(input))}
+          />
+          {getErrorCode(save.error) === 'EDIT_CONFLICT' && (
+            <EditConflictActions
+              form={form}
+              fetchSavedValues={async () => toSurveyInput(concertId, await api.surveys.getOverview.call({ concertId }))}
+              onResolved={save.reset}
+            />
+          )}
+        </>
       }
     >
       <QuestionListEditor control={form.control} />
@@ -57,9 +72,7 @@ export function SurveyBuilderScreen({ route }: ScreenProps<'SurveyBuilder'>): Re
   return (
     <Screen title={t('builder.title')}>
       <FreshQueryContent query={overviewQuery}>
-        {({ results }) => (
-          <SurveyBuilderForm concertId={concertId} questions={results.map((result) => result.question)} />
-        )}
+        {(overview) => <SurveyBuilderForm concertId={concertId} overview={overview} />}
       </FreshQueryContent>
     </Screen>
   );

@@ -69,6 +69,15 @@ test('a code held before the camera is one scan', async () => {
   expect(device.scanner.playHaptic.mock.calls).toEqual([['success'], ['error']]);
 });
 
+test('the panel stops showing success while it waits for the next code', async () => {
+  const { ticket, device } = await openDoorScanner();
+
+  await device.scanner.presentCode(ticket.code);
+
+  await screen.findByText('Previous: No. 1 · 山田 花子');
+  expect(screen.queryByText('Checked in')).not.toBeOnTheScreen();
+});
+
 test('of several codes that stay in view, each starts exactly one scan', () => {
   fc.assert(
     fc.property(

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../i18n/use-formatters';
@@ -8,6 +7,7 @@ import { Column } from '../../../ui/layout';
 import { QueryContent } from '../../../ui/query-content';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useDoorAssignment } from './saved-invitation';
 import { ScanCamera } from './scan-camera';
 import { ScanStatus } from './scan-status';
 import { useCheckIn } from './use-check-in';
@@ -16,7 +16,7 @@ export function DoorCheckInScreen({ route }: ScreenProps<'DoorCheckIn'>): ReactN
   const { t } = useTranslation('tickets');
   const { api } = useServices();
   const { invitationCode } = route.params;
-  const assignmentQuery = useQuery(api.tickets.getDoorAssignment.queryOptions({ input: { invitationCode } }));
+  const assignmentQuery = useDoorAssignment(invitationCode);
   const checkIn = useCheckIn((scan) => api.tickets.checkInAtDoor.call({ invitationCode, ...scan }));
 
   return (

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ScanResult } from '@wind-band/contract/tickets';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isConnectivityError } from '../../../api/errors';
@@ -18,6 +19,9 @@ const TONES = {
 
 // The title is already large, and the camera needs the rest of the screen.
 const MAX_TITLE_SCALE = 1.3;
+
+/** A panel that stayed green would seem to admit the next guest, whose code the camera may not have read. */
+const SUCCESS_DURATION_MS = 4000;
 
 interface StatusPanelProps {
   tone: keyof typeof TONES;
@@ -49,6 +53,34 @@ function StatusPanel({ tone, title, detail, action }: StatusPanelProps): ReactNo
   );
 }
 
+function ResultPanel({ result, undoAction }: { result: ScanResult; undoAction?: ButtonProps }): ReactNode {
+  const { t } = useTranslation('tickets');
+  const formatScanResult = useFormatScanResult();
+  const [isRecent, setIsRecent] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsRecent(false), SUCCESS_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  const { status, ticket } = result;
+  const holder = ticket
+    ? joinDetails([t('serialNumber', { serialNumber: ticket.serialNumber }), ticket.holderName])
+    : undefined;
+  if (status !== 'checkedIn') {
+    return <StatusPanel tone={SCAN_SEVERITIES[status]} title={formatScanResult(result)} detail={holder} />;
+  }
+  return isRecent ? (
+    <StatusPanel tone="success" title={formatScanResult(result)} detail={holder} action={undoAction} />
+  ) : (
+    <StatusPanel
+      tone="neutral"
+      title={t('checkIn.ready')}
+      detail={t('checkIn.previous', { holder })}
+      action={undoAction}
+    />
+  );
+}
+
 interface ScanStatusProps {
   checkIn: CheckInMutation;
   /** Offered after a successful check-in. */
@@ -58,7 +90,6 @@ interface ScanStatusProps {
 export function ScanStatus({ checkIn, undoAction }: ScanStatusProps): ReactNode {
   const { t } = useTranslation('tickets');
   const { formatError } = useFormatters();
-  const formatScanResult = useFormatScanResult();
 
   if (checkIn.isIdle) return <StatusPanel tone="neutral" title={t('checkIn.ready')} />;
   if (checkIn.isPending) return <StatusPanel tone="neutral" title={t('checkIn.pending')} />;
@@ -73,18 +104,7 @@ export function ScanStatus({ checkIn, undoAction }: ScanStatusProps): ReactNode 
       />
     );
   }
-
-  const { status, ticket } = checkIn.data;
-  return (
-    <StatusPanel
-      tone={SCAN_SEVERITIES[status]}
-      title={formatScanResult(checkIn.data)}
-      detail={
-        ticket ? joinDetails([t('serialNumber', { serialNumber: ticket.serialNumber }), ticket.holderName]) : undefined
-      }
-      action={status === 'checkedIn' ? undoAction : undefined}
-    />
-  );
+  return <ResultPanel key={checkIn.submittedAt} result={checkIn.data} undoAction={undoAction} />;
 }
 
 const styles = StyleSheet.create({

@@ -56,7 +56,7 @@ export function IssuedTicketList({ concertId }: { concertId: string }): ReactNod
       {selectedTicket && (
         <IssuedTicketSheet
           concertId={concertId}
-          ticket={selectedTicket}
+          listedTicket={selectedTicket}
           onCheckIn={() => void ticketsQuery.refetch()}
           onClose={() => setSelectedTicket(null)}
         />

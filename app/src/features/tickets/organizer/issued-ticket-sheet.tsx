@@ -16,12 +16,12 @@ import { TicketStatusBadge } from '../ticket-status-badge';
 
 interface IssuedTicketSheetProps {
   concertId: string;
-  ticket: Ticket;
+  listedTicket: Ticket;
   onCheckIn: () => void;
   onClose: () => void;
 }
 
-export function IssuedTicketSheet({ concertId, ticket, onCheckIn, onClose }: IssuedTicketSheetProps): ReactNode {
+export function IssuedTicketSheet({ concertId, listedTicket, onCheckIn, onClose }: IssuedTicketSheetProps): ReactNode {
   const { t } = useTranslation('tickets');
   const { api, dialogs, links, serverUrl } = useServices();
   const canEdit = useHasPlan('concertmaster');
@@ -30,6 +30,8 @@ export function IssuedTicketSheet({ concertId, ticket, onCheckIn, onClose }: Iss
   const checkIn = useCheckIn((scan) => api.tickets.checkIn.call({ concertId, ...scan }));
   const undo = useMutation(api.tickets.undoCheckIn.mutationOptions({ onSuccess: onClose }));
   const cancel = useMutation(api.tickets.cancelIssued.mutationOptions({ onSuccess: onClose }));
+  // Another door can have checked the ticket in since the list was fetched.
+  const ticket = checkIn.data?.ticket ?? listedTicket;
   const ticketKey = { concertId, ticketId: ticket.id };
 
   function reportCheckIn(result: ScanResult): void {

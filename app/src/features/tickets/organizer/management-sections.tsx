@@ -1,4 +1,4 @@
-import { API_PREFIX } from '@wind-band/contract/route';
+import { getOrganizerFilePath } from '@wind-band/contract/organizers';
 import type { SerialNumberRange, TicketOverview, TicketSettings } from '@wind-band/contract/tickets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -125,7 +125,7 @@ export function IssuedTicketSection({ concertId, pdfRanges }: IssuedTicketSectio
           title={t('organizer.printList')}
           subtitle={t('organizer.printRange', { first, last })}
           file={{
-            path: `${API_PREFIX}/organizer/concerts/${concertId}/tickets.pdf?first=${first}`,
+            path: `${getOrganizerFilePath(concertId, 'tickets.pdf')}?first=${first}`,
             name: `tickets-${first}-${last}.pdf`,
             mimeType: 'application/pdf',
           }}
