@@ -36,7 +36,7 @@ test('a saved draft appears in the list of drafts', async () => {
   await startNewCompetition();
 
   await pressButton('Save draft');
-  await pressButton('Drafts and published competitions');
+  await pressButton('Manage competitions');
 
   expect(await screen.findByText('北摂地区大会')).toBeOnTheScreen();
 });

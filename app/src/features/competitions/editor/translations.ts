@@ -1,7 +1,7 @@
 export const en = {
   create: 'New competition',
   edit: 'Edit competition',
-  listTitle: 'Drafts and published competitions',
+  listTitle: 'Manage competitions',
   emptyList: 'Nothing here yet',
   statuses: { draft: 'Draft', published: 'Published' },
   detailsTab: 'Details',
@@ -81,7 +81,7 @@ export const en = {
 export const ja: typeof en = {
   create: '大会を新規作成',
   edit: '大会の編集',
-  listTitle: '下書き・公開中の大会',
+  listTitle: '大会の管理',
   emptyList: 'まだありません',
   statuses: { draft: '下書き', published: '公開中' },
   detailsTab: '大会情報',
