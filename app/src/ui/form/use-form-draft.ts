@@ -7,6 +7,8 @@ import { useDraftStorage } from './draft-storage';
 interface FormDraft {
   /** Call after a successful submit, before leaving the screen. */
   discardDraft: () => void;
+  /** Call before leaving the screen, to keep the draft for the next visit without a confirmation. */
+  keepDraft: () => void;
 }
 
 /**
@@ -20,7 +22,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const draftStorage = useDraftStorage<Values>(draftName);
-  const isDiscardedRef = useRef(false);
+  const isClosedRef = useRef(false);
   const { reset, subscribe } = form;
 
   useEffect(() => {
@@ -30,14 +32,18 @@ export function useFormDraft<Values extends FieldValues, Output>(
     return subscribe({
       formState: { values: true },
       callback({ values }) {
-        if (!isDiscardedRef.current) draftStorage.write(values);
+        if (!isClosedRef.current) draftStorage.write(values);
       },
     });
   }, [draftStorage, reset, subscribe]);
 
   function discardDraft(): void {
-    isDiscardedRef.current = true;
+    isClosedRef.current = true;
     draftStorage.remove();
+  }
+
+  function keepDraft(): void {
+    isClosedRef.current = true;
   }
 
   const { isDirty } = form.formState;
@@ -47,7 +53,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
   );
 
   usePreventRemove(isDirty, ({ data }) => {
-    if (isDiscardedRef.current) return navigation.dispatch(data.action);
+    if (isClosedRef.current) return navigation.dispatch(data.action);
     void confirmDiscard().then((isConfirmed) => {
       if (!isConfirmed) return;
       discardDraft();
@@ -55,5 +61,5 @@ export function useFormDraft<Values extends FieldValues, Output>(
     });
   });
 
-  return { discardDraft };
+  return { discardDraft, keepDraft };
 }
