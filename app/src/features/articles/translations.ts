@@ -42,7 +42,7 @@ export const ja: typeof en = {
   blockedAuthor: 'ブロック中のユーザーの記事です。',
   manage: '団体ページの管理',
   empty: '記事はまだありません',
-  emptyHint: '団体の紹介や活動の様子、団員募集を投稿しましょう。',
+  emptyHint: '団体紹介や活動報告、団員募集を投稿できます。',
   create: '記事を書く',
   edit: '記事を編集',
   kind: '種類',

@@ -10,7 +10,7 @@ const COMPOSERS_AND_PIECES = `
 デュカス, シェイクスピア, シェークスピア, ショスタコービッチ, ショスタコビッチ, カステレード, カステルヌオーヴォ, グローフェ, ジャクソン, エリクソン, ルーカス, フェラーリ, フェラン, フェラーラ, バカラック, チョン・ミョンフン
 スパルタカス, サーカス, アブストラクト, バッカス, バッカナール, シネマ, エセックス, サセックス, ウェセックス, ポルノグラフィティ, ちんこんか, ちんちん電車, チンチン電車
 moby dick, american idiot, ugly duckling, the bad and the ugly, somethin stupid, bitches brew, shut up and dance, trash can, naked eye, won't kill you, doesn't kill you, can't hurt you, won't hurt you
-ホモ・ルーデンス, ホモ・サピエンス, チョン先生, チョンさん
+ワインダーク・シーね, アンダー・ザ・シーね, ホモ・ルーデンス, ホモ・サピエンス, チョン先生, チョンさん
 `;
 
 const EVERYDAY_WORDS = `

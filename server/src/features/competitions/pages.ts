@@ -60,7 +60,7 @@ function buildBody(competition: Competition, locale: Locale): Markup {
   const texts = TEXTS[locale];
   const { correctedAt, sourceUrl } = competition;
   return html`<header class="masthead">
-      <h1>${competition.name}</h1>
+      <h1 lang="ja">${competition.name}</h1>
       <p><strong>${competition.division}</strong></p>
       <p class="caption">${formatDateAndVenue(competition, locale)}</p>
     </header>

@@ -14,7 +14,8 @@ export const PERFORMANCE_STYLES = `
 .performance .order { min-width: 1.375rem; color: var(--text-secondary); font-family: var(--serif); text-align: center; }
 .performance .details { flex: 1; }
 .list a { color: inherit; font-weight: 600; text-decoration-color: var(--control-border); text-underline-offset: .2em; }
-.badges { display: flex; flex-wrap: wrap; justify-content: flex-end; gap: .25rem; max-width: 45%; }
+.outcome { display: flex; flex-wrap: wrap; align-items: flex-start; justify-content: space-between; gap: .25rem .5rem; }
+.badges { display: flex; flex-wrap: wrap; gap: .25rem; }
 .badge { padding: .1rem .5rem; border-radius: 3px; background: var(--pressed); font-size: .8125rem; font-weight: 700; }
 .badge.gold { background: #F2C94C; color: #14213D; }
 .badge.silver { background: #D3D8E0; color: #14213D; }
@@ -27,7 +28,7 @@ function buildPieceLine(label: string, text: string): Markup {
   return html`<p class="caption"><span class="piece-label">${label}</span> ${text}</p>`;
 }
 
-/** `heading` and the outcome's badges on one line, with the pieces below. It needs PERFORMANCE_STYLES. */
+/** `heading` and the outcome's badges, on one line if they fit, with the pieces below. It needs PERFORMANCE_STYLES. */
 export function buildPerformanceMarkup(performance: PerformanceFields, heading: Markup, locale: Locale): Markup {
   const texts = TEXTS[locale];
   const { requiredPieceNumber, requiredPiece, freePiece, composer, arranger, instrumentation } = performance;
@@ -39,8 +40,8 @@ export function buildPerformanceMarkup(performance: PerformanceFields, heading: 
     ({ kind, text }) => html`<span class="badge ${kind}">${text}</span>`,
   );
 
-  return html`<div class="performance">
-      <div class="details">${heading}</div>
+  return html`<div class="outcome">
+      <div>${heading}</div>
       <div class="badges">${badges}</div>
     </div>
     ${requiredText && buildPieceLine(texts.requiredPiece, requiredText)}

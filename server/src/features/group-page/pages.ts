@@ -73,7 +73,7 @@ export const groupPages = createPageRoutes().get('/groups/:groupId', async (http
     extraStyles: PERFORMANCE_STYLES,
     body: html`<header class="masthead">
         <p class="overline">${location}</p>
-        <h1>${group.name}</h1>
+        <h1 lang="ja">${group.name}</h1>
         ${group.kana && html`<p class="caption">${group.kana}</p>`}
       </header>
       ${group.intro && html`<p class="multiline">${group.intro}</p>`}

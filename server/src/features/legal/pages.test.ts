@@ -22,3 +22,10 @@ test("the commercial notice gives all of the operator's details", async () => {
 
   expect(Object.values(server.context.config.operator).filter((value) => !pageText.includes(value))).toEqual([]);
 });
+
+test.each([
+  ['ja', /RevenueCat.*すべての方.*匿名のID/],
+  ['en', /RevenueCat.*every user.*anonymous id/],
+])('the privacy policy in %s says that the RevenueCat SDK starts for every user', async (language, expectedPattern) => {
+  expect(await fetchPageText('/privacy', language)).toMatch(expectedPattern);
+});

@@ -1,10 +1,10 @@
 import type { Context } from 'hono';
 import { html } from 'hono/html';
 import type { HttpEnvironment } from '../../http/request-context';
-import { getPageLocale, renderPage } from '../../web/page';
+import { getPageLocale, renderPage, type Markup } from '../../web/page';
 import { createPageRoutes } from '../../web/page-routes';
 import { COMMERCIAL_NOTICE } from './commercial-notice';
-import type { LocalizedDocument } from './legal-document';
+import type { LocalizedDocument, TextBlock } from './legal-document';
 import { PRIVACY_POLICY } from './privacy-policy';
 import { TERMS } from './terms';
 
@@ -31,6 +31,13 @@ const TEXTS = {
   },
 };
 
+function buildBlock(block: TextBlock): Markup {
+  if (typeof block === 'string') return html`<p>${block}</p>`;
+  return html`<ul>
+    ${block.map((item) => html`<li><p>${item}</p></li>`)}
+  </ul>`;
+}
+
 function renderDocument(http: Context<HttpEnvironment>, document: LocalizedDocument): Promise<Response> {
   const locale = getPageLocale(http);
   const { title, sections } = document[locale];
@@ -40,11 +47,12 @@ function renderDocument(http: Context<HttpEnvironment>, document: LocalizedDocum
   return renderPage(http, {
     title,
     isIndexed: true,
+    extraStyles: 'ul { padding-left: 1.25rem; }',
     body: html`<header class="masthead"><h1>${title}</h1></header>
       ${Object.entries(sections).map(
-        ([heading, paragraphs]) =>
+        ([heading, blocks]) =>
           html`<h2>${heading}</h2>
-            ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}`,
+            ${blocks.map(buildBlock)}`,
       )}
       <h2>${texts.operator}</h2>
       <ul class="list">

@@ -19,10 +19,12 @@ export const TERMS: LocalizedDocument = {
       ],
       禁止事項: [
         '不適切な投稿や迷惑行為は一切認めません。次のことをしてはいけません。',
-        '悪口、いじめ、おどし、差別、性的な内容を投稿すること。',
-        '応援メッセージに連絡先やリンクを書くこと。宣伝や勧誘をしたり、出会いを求めたりすること。',
-        '本人（未成年者の場合は保護者）の同意なく、氏名や写真などの個人情報を公開すること。著作権など、ほかの人の権利を侵害すること。',
-        '他人や団体の代表者になりすますこと、うその結果を投稿すること、本サービスの運営を妨げること。',
+        [
+          '悪口、いじめ、おどし、差別、性的な内容を投稿すること。',
+          '応援メッセージに連絡先やリンクを書くこと。宣伝や勧誘をしたり、出会いを求めたりすること。',
+          '本人（未成年者の場合は保護者）の同意なく、氏名や写真などの個人情報を公開すること。著作権など、ほかの人の権利を侵害すること。',
+          '他人や団体の代表者になりすますこと、うその結果を投稿すること、本サービスの運営を妨げること。',
+        ],
       ],
       投稿の扱い: [
         '投稿の権利は投稿した方に残ります。運営者は、本サービスで表示するために必要な範囲で、投稿を無償で利用できます。採用された結果・プログラム・チラシは、アカウントの削除後も匿名で掲載を続けます。',
@@ -61,11 +63,13 @@ export const TERMS: LocalizedDocument = {
         'You can delete your account at any time on My Page or on the account deletion page.',
       ],
       'What is not allowed': [
-        'We do not tolerate objectionable content or abusive behaviour. You must not do any of the following.',
-        'Post insults, bullying, threats, discrimination or sexual content.',
-        'Put contact details or links in a support message, advertise, solicit or seek dates.',
-        'Publish a person’s name, photo or other personal information without their consent (for a minor, a guardian’s), or infringe copyright or other rights.',
-        'Impersonate a person or a group’s representative, submit false results or disrupt the service.',
+        'We do not tolerate objectionable content or abusive behaviour. You must not:',
+        [
+          'Post insults, bullying, threats, discrimination or sexual content.',
+          'Put contact details or links in a support message, advertise, solicit or seek dates.',
+          'Publish a person’s name, photo or other personal information without their consent (for a minor, a guardian’s), or infringe copyright or other rights.',
+          'Impersonate a person or a group’s representative, submit false results or disrupt the service.',
+        ],
       ],
       'What you post': [
         'You keep the rights to what you post, and let the operator use it free of charge as far as needed to show it in the service. Accepted results, programs and flyers stay published, anonymously, after you delete your account.',
