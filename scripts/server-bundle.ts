@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 export async function bundleServer(): Promise<string[]> {
   const { dependencies } = JSON.parse(await readFile('server/package.json', 'utf8')) as { dependencies: object };
   const { metafile } = await build({
-    entryPoints: ['server/src/main.ts', 'server/src/admin.ts', 'server/src/render-flyer.ts'],
+    entryPoints: ['server/src/main.ts', 'server/src/admin.ts', 'server/src/renderers/*.ts'],
     outdir: 'server/dist',
     bundle: true,
     platform: 'node',

@@ -2,21 +2,22 @@ import { oc } from '@orpc/contract';
 import { MAX_ADMISSION_NOTE_LENGTH, MAX_CONCERT_TEXT_LENGTH, TimeOfDay } from './concerts';
 import { CalendarDate, Id, Locale, NoContent, NullableText, Text } from './fields';
 import { Image } from './media';
+import { ConcertKey } from './organizers';
 import { API_PREFIX } from './route';
 import { type } from './schema';
 
 export const MAX_FLYER_LINE_COUNT = 6;
-export const MAX_FLYER_NOTE_LENGTH = 300;
+const MAX_FLYER_NOTE_LENGTH = 300;
 export const MAX_FLYER_PIECE_COUNT = 30;
-export const MAX_FLYER_PIECES_LENGTH = 1500;
-export const MAX_BACKGROUND_PROMPT_LENGTH = 300;
+const MAX_FLYER_PIECES_LENGTH = 1500;
+const MAX_BACKGROUND_PROMPT_LENGTH = 300;
 export const MAX_DAILY_BACKGROUND_COUNT = 10;
 
 /** How long a client should wait for a rendered flyer or a generated background. */
 export const FLYER_REQUEST_TIMEOUT_MS = 120_000;
 
 /** POST a FlyerInput as JSON to this path. The response is an A4 JPEG at 300 dpi. */
-export const FLYER_FILE_PATH = `${API_PREFIX}/me/flyer.jpg`;
+export const FLYER_FILE_PATH = `${API_PREFIX}/organizer/flyer.jpg`;
 
 export const FLYER_GENERATOR_ERRORS = {
   BACKGROUND_LIMIT_EXCEEDED: 429,
@@ -89,19 +90,19 @@ export type BackgroundInput = typeof BackgroundInput.infer;
 
 export const flyerGeneratorContract = {
   getSetup: oc
-    .route({ method: 'GET', path: '/me/concerts/{concertId}/flyer-setup' })
-    .input(type({ concertId: Id }))
+    .route({ method: 'GET', path: '/organizer/concerts/{concertId}/flyer-setup' })
+    .input(ConcertKey)
     .output(FlyerSetup),
   generateBackground: oc
-    .route({ method: 'POST', path: '/me/concerts/{concertId}/flyer-backgrounds' })
+    .route({ method: 'POST', path: '/organizer/concerts/{concertId}/flyer-backgrounds' })
     .input(BackgroundInput)
     .output(Image),
   preview: oc
-    .route({ method: 'POST', path: '/me/concerts/{concertId}/flyer-preview' })
+    .route({ method: 'POST', path: '/organizer/concerts/{concertId}/flyer-preview' })
     .input(FlyerInput)
     .output(FlyerPreview),
   setConcertFlyer: oc
-    .route({ method: 'PUT', path: '/me/concerts/{concertId}/generated-flyer' })
+    .route({ method: 'PUT', path: '/organizer/concerts/{concertId}/generated-flyer' })
     .input(FlyerInput)
     .output(NoContent),
 };

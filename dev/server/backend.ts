@@ -45,7 +45,7 @@ export async function startBackend({ databaseName, publicUrl, ports }: BackendOp
     authSecret: 'development-only-secret',
     mediaDirectory: path.resolve('.data', databaseName),
     trustedProxyCount: 0,
-    flyerRendererArguments: ['--import', 'tsx', 'server/src/render-flyer.ts'],
+    getRendererArguments: (name: string) => ['--import', 'tsx', `server/src/renderers/${name}.ts`],
     operator: SAMPLE_OPERATOR,
     responseCacheTtlMs: DEFAULT_RESPONSE_CACHE_TTL_MS,
   };

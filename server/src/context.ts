@@ -8,6 +8,9 @@ import type { Mailer } from './ports/mailer';
 import type { PaymentProvider } from './ports/payment-provider';
 import type { PushSender } from './ports/push-sender';
 
+/** The file names of the entry points in renderers/. */
+export type RendererName = 'flyer' | 'poster' | 'ticket-list';
+
 export interface ServerConfig {
   databaseUrl: string;
   host: string;
@@ -22,8 +25,8 @@ export interface ServerConfig {
   trustedProxyCount: number;
   /** 0 disables the response cache. */
   responseCacheTtlMs: number;
-  /** The arguments with which Node runs the entry point render-flyer.ts. */
-  flyerRendererArguments: string[];
+  /** Returns the arguments with which Node runs a renderer's entry point. */
+  getRendererArguments: (rendererName: RendererName) => string[];
   /** Who runs this service, as shown in the terms, the privacy policy and the 特定商取引法 notice. */
   operator: { name: string; representative: string; address: string; phone: string; email: string };
 }

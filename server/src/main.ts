@@ -20,7 +20,7 @@ function toServerConfig(settings: ProductionSettings): ServerConfig {
     mediaDirectory: settings.MEDIA_DIRECTORY,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     responseCacheTtlMs: settings.RESPONSE_CACHE === 'on' ? DEFAULT_RESPONSE_CACHE_TTL_MS : 0,
-    flyerRendererArguments: [fileURLToPath(new URL('render-flyer.js', import.meta.url))],
+    getRendererArguments: (name) => [fileURLToPath(new URL(`renderers/${name}.js`, import.meta.url))],
     operator: {
       name: settings.OPERATOR_NAME,
       representative: settings.OPERATOR_REPRESENTATIVE,

@@ -56,7 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     authSecret: 'test-only-secret',
     mediaDirectory,
     trustedProxyCount: 0,
-    flyerRendererArguments: ['--import', 'tsx', 'server/src/render-flyer.ts'],
+    getRendererArguments: (name) => ['--import', 'tsx', `server/src/renderers/${name}.ts`],
     operator: SAMPLE_OPERATOR,
     responseCacheTtlMs: 0,
     ...options.config,

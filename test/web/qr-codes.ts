@@ -3,22 +3,23 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { launchChromium } from '../../scripts/chromium';
 
-const PDFJS_DIRECTORY = 'node_modules/unpdf/dist';
+const PDFJS_DIRECTORY = 'node_modules/pdfjs-dist/build';
 
-/** Returns the text of the QR code in a PNG image. */
-export async function decodeQrCode(png: Buffer): Promise<string | undefined> {
-  const { data, info } = await sharp(png).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+/** Returns the text of the QR code in an image file. */
+export async function decodeQrCode(image: Buffer): Promise<string | undefined> {
+  const { data, info } = await sharp(image).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
 }
 
 /** Renders the first page of a PDF as a PNG image at 144 dpi, with PDF.js on a canvas in Chromium. */
 export async function renderPdfPage(pdf: Buffer): Promise<Buffer> {
   const viewerHtml = `<canvas></canvas><script type="module">
-    import { getDocument } from './pdfjs.mjs';
+    import './pdf.worker.mjs';
+    import { getDocument } from './pdf.mjs';
     const page = await (await getDocument({ data: atob('${pdf.toString('base64')}') }).promise).getPage(1);
     const viewport = page.getViewport({ scale: 2 });
     const canvas = Object.assign(document.querySelector('canvas'), { width: viewport.width, height: viewport.height });
-    await page.render({ canvas, viewport }).promise;
+    await page.render({ canvasContext: canvas.getContext('2d'), viewport }).promise;
     canvas.id = 'rendered';
   </script>`;
 

@@ -11,7 +11,7 @@ const FONT_FACES = {
 
 type FontFaceName = keyof typeof FONT_FACES;
 
-async function readFont(faceName: FontFaceName): Promise<Font> {
+export async function readFont(faceName: FontFaceName): Promise<Font> {
   const { file, ...face } = FONT_FACES[faceName];
   const filePath = createRequire(path.resolve('package.json')).resolve(`@expo-google-fonts/${file}`);
   return { ...face, data: await readFile(filePath) };

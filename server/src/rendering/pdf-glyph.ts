@@ -1,22 +1,16 @@
-import { parse, type Font, type PathCommand } from '@shuding/opentype.js';
+import { parse, type PathCommand } from '@shuding/opentype.js';
 import type { PDFDocument, PDFRef } from 'pdf-lib';
-import { createFontLoader } from './fonts';
+import { readFont } from './fonts';
 import { registerShape } from './pdf-shape';
 
-const loadFonts = createFontLoader(['sans']);
+const { data: fontData } = await readFont('sans');
+const font = parse(new Uint8Array(fontData).buffer, { lowMemory: true });
 
 /** A character's outline in units of one em, with its origin on the baseline. */
 export interface Glyph {
   name: string;
   shape: PDFRef;
   widthEm: number;
-}
-
-/** A parsed font keeps every outline that was read from it, so each document parses its own. */
-export async function parseFont(): Promise<Font> {
-  const [face] = await loadFonts();
-  if (face === undefined) throw new Error('loadFonts returned no font, expected the face sans');
-  return parse(new Uint8Array(face.data).buffer, { lowMemory: true });
 }
 
 /** Converts an outline to the PDF operators `m` (move), `l` (line) and `c` (cubic curve). */
@@ -42,7 +36,7 @@ function convertOutline(commands: PathCommand[], unitsPerEm: number): string[] {
   return operators;
 }
 
-export function registerGlyph(document: PDFDocument, font: Font, character: string): Glyph {
+export function registerGlyph(document: PDFDocument, character: string): Glyph {
   const { path, advanceWidth } = font.charToGlyph(character);
   const outline = convertOutline(path.commands, font.unitsPerEm);
   const shape = registerShape(document, outline.length === 0 ? [] : [...outline, 'f']);

@@ -1,6 +1,5 @@
-import type { Font } from '@shuding/opentype.js';
 import type { PDFDocument, PDFPage } from 'pdf-lib';
-import { parseFont, registerGlyph, type Glyph } from './pdf-glyph';
+import { registerGlyph, type Glyph } from './pdf-glyph';
 import { drawShape, registerShape, type PdfPosition } from './pdf-shape';
 
 const FIRST_BASELINE_EM = 0.94;
@@ -17,7 +16,7 @@ interface TextBox extends PdfPosition {
   align?: 'center';
 }
 
-type PdfTextWriter = (page: PDFPage, text: string, box: TextBox) => Promise<void>;
+type PdfTextWriter = (page: PDFPage, text: string, box: TextBox) => void;
 
 function measureLine(glyphs: Glyph[]): number {
   return glyphs.reduce((widthEm, glyph) => widthEm + glyph.widthEm, 0);
@@ -58,13 +57,11 @@ function drawGlyphs(page: PDFPage, glyphs: Glyph[], box: TextBox): void {
  */
 export function createPdfTextWriter(document: PDFDocument): PdfTextWriter {
   const glyphsByCharacter = new Map<string, Glyph>();
-  let font: Font | undefined;
 
-  return async (page, text, box) => {
-    font ??= await parseFont();
+  return (page, text, box) => {
     const glyphs = [];
     for (const { segment } of graphemeSegmenter.segment(text.replace(/\s+/g, ' '))) {
-      const glyph = glyphsByCharacter.get(segment) ?? registerGlyph(document, font, segment);
+      const glyph = glyphsByCharacter.get(segment) ?? registerGlyph(document, segment);
       glyphsByCharacter.set(segment, glyph);
       glyphs.push(glyph);
     }

@@ -3,11 +3,11 @@ import { BackgroundInput, FLYER_REQUEST_TIMEOUT_MS } from '@wind-band/contract/f
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services-context';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Notice } from '../../ui/notice';
-import { Sheet, SheetBody } from '../../ui/sheet';
 
 interface BackgroundSheetProps {
   concertId: string;
@@ -32,8 +32,9 @@ export function BackgroundSheet({ concertId, remainingCount, onGenerated, onClos
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t('background.open')}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
         <SubmitButton
@@ -45,17 +46,15 @@ export function BackgroundSheet({ concertId, remainingCount, onGenerated, onClos
         />
       }
     >
-      <SheetBody>
-        <Notice message={t('background.disclosure')} />
-        <TextField
-          control={form.control}
-          name="prompt"
-          label={t('background.prompt')}
-          placeholder={t('background.example')}
-          hint={t('background.remaining', { remainingCount })}
-          multiline
-        />
-      </SheetBody>
-    </Sheet>
+      <Notice message={t('background.disclosure')} />
+      <TextField
+        control={form.control}
+        name="prompt"
+        label={t('background.prompt')}
+        placeholder={t('background.example')}
+        hint={t('background.remaining', { remainingCount })}
+        multiline
+      />
+    </FormSheet>
   );
 }

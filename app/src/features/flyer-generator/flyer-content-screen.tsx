@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStackNavigation, type ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { DateField } from '../../ui/form/date-field';
+import { useDraftStorage } from '../../ui/form/draft-storage';
 import { FormBody } from '../../ui/form/form-screen';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
@@ -16,19 +17,31 @@ import { Screen } from '../../ui/screen';
 import { useHasPlan } from '../plans/hooks';
 import { ReadOnlyNotice } from '../plans/read-only-notice';
 
-function FlyerContentForm({
-  concertId,
-  initialContent,
-}: {
+function pickEditedFields(content: FlyerContent, defaultContent: FlyerContent): Partial<FlyerContent> {
+  const defaultValues: Record<string, unknown> = defaultContent;
+  return Object.fromEntries(Object.entries(content).filter(([name, value]) => value !== defaultValues[name]));
+}
+
+interface FlyerContentFormProps {
   concertId: string;
-  initialContent: FlyerContent;
-}): ReactNode {
+  defaultContent: FlyerContent;
+}
+
+function FlyerContentForm({ concertId, defaultContent }: FlyerContentFormProps): ReactNode {
   const { t } = useTranslation('flyerGenerator');
   const navigation = useStackNavigation();
   const isPlanActive = useHasPlan('concertmaster');
-  const form = useSchemaForm(FlyerContent, initialContent);
+  // Edited fields are kept for the next flyer. The others follow the concert and its program.
+  const editedFields = useDraftStorage<Partial<FlyerContent>>(`flyer-edits:${concertId}`);
+  const form = useSchemaForm(FlyerContent, { ...defaultContent, ...editedFields.read() });
   const { control } = form;
   useFormDraft(`flyer-generator:${concertId}`, form);
+
+  function openDesign(content: FlyerContent): void {
+    editedFields.write(pickEditedFields(content, defaultContent));
+    form.reset(content);
+    navigation.navigate('FlyerDesign', { concertId, content });
+  }
 
   return (
     <FormBody
@@ -38,7 +51,7 @@ function FlyerContentForm({
           error={null}
           hasFieldErrors={Object.keys(form.formState.errors).length > 0}
           isDisabled={!isPlanActive}
-          onPress={form.handleSubmit((content) => navigation.navigate('FlyerDesign', { concertId, content }))}
+          onPress={form.handleSubmit(openDesign)}
         />
       }
     >
@@ -78,7 +91,7 @@ export function FlyerContentScreen({ route }: ScreenProps<'FlyerGenerator'>): Re
     <Screen title={t('title')}>
       <ReadOnlyNotice />
       <FreshQueryContent query={setupQuery}>
-        {({ content }) => <FlyerContentForm concertId={concertId} initialContent={content} />}
+        {({ content }) => <FlyerContentForm concertId={concertId} defaultContent={content} />}
       </FreshQueryContent>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openTab, pressButton, typeText } from '../../../../test/app/actions';
-import { renderApp } from '../../../../test/app/render-app';
+import { renderApp, startApp } from '../../../../test/app/render-app';
 import { createOrganizer } from '../../../../test/factories/organizers';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
@@ -8,12 +8,16 @@ const RENDER_WAIT = { timeout: 60_000 };
 
 const server = setUpTestServer();
 
-async function openDesignScreen() {
-  const device = await renderApp(server, { user: await createOrganizer(server, { title: '春の演奏会' }) });
+async function openContentScreen() {
   await openTab('myPage');
   await pressButton('Organizer tools');
-  await pressButton('春の演奏会');
+  await pressButton('第30回定期演奏会');
   await pressButton('Flyer generator');
+}
+
+async function openDesignScreen() {
+  const device = await renderApp(server, { user: await createOrganizer(server) });
+  await openContentScreen();
   await pressButton('Choose a design');
   return device;
 }
@@ -43,4 +47,19 @@ test('shows the template while the image service is down', async () => {
   await pressButton('Close');
 
   expect(await screen.findByLabelText('Preview of the flyer', {}, RENDER_WAIT)).toBeOnTheScreen();
+});
+
+test('the next flyer keeps the edited text and follows the concert in the rest', async () => {
+  const device = await renderApp(server, { user: await createOrganizer(server) });
+  await openContentScreen();
+  await typeText('Subtitle (optional)', '春の響き');
+  await pressButton('Choose a design');
+  await screen.findByLabelText('Preview of the flyer', {}, RENDER_WAIT);
+  await server.database.updateTable('concert').set({ venue: '県民ホール' }).execute();
+
+  await startApp(device);
+  await openContentScreen();
+
+  expect(await screen.findByDisplayValue('春の響き')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('県民ホール')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import type { RateLimit } from '../../http/rate-limiter';
 import { PromptRefusedError } from '../../ports/image-generator';
+import { lockUser } from '../account/queries';
 import { storeImage } from '../media/service';
 import { requireActiveOrganizer } from '../organizers/access';
 import {
@@ -12,7 +13,6 @@ import {
   countBackgroundRequests,
   deleteBackgroundRequest,
   insertBackgroundRequest,
-  lockUser,
 } from './queries';
 
 // Bounds failed attempts, which do not count against the daily limit but can still be billed.

@@ -1,5 +1,4 @@
 import { FLYER_FILE_PATH } from '@wind-band/contract/flyer-generator';
-import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { createGroup } from '../../../../test/factories/groups';
 import { createImage, fetchImageStatus } from '../../../../test/factories/media';
@@ -7,6 +6,7 @@ import { createOrganizer } from '../../../../test/factories/organizers';
 import { expirePlan } from '../../../../test/factories/plans';
 import { buildProgramItem, saveProgram } from '../../../../test/factories/programs';
 import { setUpTestServer } from '../../../../test/server/test-server';
+import { decodeQrCode } from '../../../../test/web/qr-codes';
 
 const server = setUpTestServer({ dependencies: { imageGenerator: null } });
 
@@ -52,11 +52,7 @@ test("prints a QR code of the concert's page", async () => {
 
   const { jpegBase64 } = await organizer.client.flyerGenerator.preview(await buildFlyerInput(organizer));
 
-  const { data, info } = await sharp(Buffer.from(jpegBase64, 'base64'))
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  expect(jsQR(new Uint8ClampedArray(data), info.width, info.height).data).toBe(
+  expect(await decodeQrCode(Buffer.from(jpegBase64, 'base64'))).toBe(
     `https://windband.example/concerts/${organizer.concertId}`,
   );
 });

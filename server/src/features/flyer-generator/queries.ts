@@ -38,10 +38,6 @@ export async function countBackgroundRequests(database: Database, userId: string
   return requestCount;
 }
 
-export async function lockUser(transaction: Database, userId: string): Promise<void> {
-  await transaction.selectFrom('appUser').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
-}
-
 /** Returns the id of the new row. */
 export async function insertBackgroundRequest(
   database: Database,

@@ -1,7 +1,7 @@
-import type { FlyerInput, FlyerPreview, FlyerSetup } from '@wind-band/contract/flyer-generator';
+import { FlyerPreview, type FlyerInput, type FlyerSetup } from '@wind-band/contract/flyer-generator';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { renderInChildProcess } from '../../rendering/renderer-process';
 import { updateConcertState } from '../concerts/queries';
 import { readImageFile } from '../media/files';
 import { storeImage } from '../media/service';
@@ -9,13 +9,10 @@ import { requireActiveOrganizer, requireOrganizer } from '../organizers/access';
 import { countRemainingBackgrounds } from './backgrounds';
 import { getDefaultContent } from './default-content';
 import { hasBackground, listBackgrounds } from './queries';
-import { renderInChildProcess } from './renderer-process';
-import type { RenderedFlyer } from './rendering/render-flyer';
+import type { Flyer } from './rendering/render-flyer';
 
 const PRINT_DOTS_PER_INCH = 300;
 const SCREEN_DOTS_PER_INCH = 136;
-
-const RENDERS_PER_USER: RateLimit = { name: 'flyer_renders', maxCount: 120, windowSeconds: 60 * 60 };
 
 async function readBackgroundBase64(
   { database, config }: UserContext,
@@ -28,20 +25,16 @@ async function readBackgroundBase64(
   return (await readImageFile(config, backgroundId, 'full')).toString('base64');
 }
 
-async function renderConcertFlyer(
-  context: UserContext,
-  input: FlyerInput,
-  dotsPerInch: number,
-): Promise<RenderedFlyer> {
+async function renderConcertFlyer(context: UserContext, input: FlyerInput, dotsPerInch: number): Promise<FlyerPreview> {
   await requireActiveOrganizer(context, input.concertId);
-  await context.rateLimiter.consume(RENDERS_PER_USER, context.user.id);
 
-  return renderInChildProcess(context.config, {
+  const output = await renderInChildProcess(context, 'flyer', {
     ...input,
     url: `${context.config.publicUrl}/concerts/${input.concertId}`,
     backgroundBase64: await readBackgroundBase64(context, input),
     dotsPerInch,
-  });
+  } satisfies Flyer);
+  return FlyerPreview.assert(JSON.parse(output.toString()));
 }
 
 export async function getFlyerSetup(context: UserContext, concertId: string): Promise<FlyerSetup> {

@@ -3,6 +3,7 @@ import { MAX_DAILY_CONCERT_SAVE_COUNT, type OrganizedConcert } from '@wind-band/
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import type { RateLimit } from '../../http/rate-limiter';
+import { renderInChildProcess } from '../../rendering/renderer-process';
 import { publishConcert, withdrawConcert } from '../concerts/publication';
 import { insertConcert, lockConcert, updateConcertFields } from '../concerts/queries';
 import { isGroupRepresentative } from '../group-representatives/access';
@@ -10,6 +11,7 @@ import { requireOwnImages } from '../media/service';
 import { requirePlan } from '../plans/access';
 import { requireOrganizer } from './access';
 import { getOrganizedConcert, resubmitConcert } from './concert-queries';
+import type { Poster } from './poster';
 
 const CONCERT_SAVES_PER_USER: RateLimit = {
   name: 'concert_saves_per_user',
@@ -72,4 +74,11 @@ export async function getOwnConcert(context: UserContext, concertId: string): Pr
 export async function withdrawOwnConcert(context: UserContext, concertId: string): Promise<void> {
   await requireOrganizer(context, concertId);
   await context.database.transaction().execute((transaction) => withdrawConcert(transaction, concertId));
+}
+
+export async function exportPoster(context: UserContext, concertId: string): Promise<Buffer> {
+  return renderInChildProcess(context, 'poster', {
+    concert: await getOwnConcert(context, concertId),
+    pageUrl: `${context.config.publicUrl}/concerts/${concertId}`,
+  } satisfies Poster);
 }

@@ -4,15 +4,12 @@ import { Hono } from 'hono';
 import { requireUser } from '../../http/authentication';
 import type { HttpEnvironment } from '../../http/request-context';
 import { parsePathParameter } from '../../web/page-routes';
-import { getOwnConcert } from './concert-service';
-import { renderPoster } from './poster';
+import { exportPoster } from './concert-service';
 
 export const organizersPlainRoutes = new Hono<HttpEnvironment>();
 
 organizersPlainRoutes.get(getOrganizerFilePath(':concertId', 'poster.pdf'), async (http) => {
-  const { context } = http.var;
-  const user = await requireUser(context);
-  const concert = await getOwnConcert({ ...context, user }, parsePathParameter(Id, http.req.param('concertId') ?? ''));
-  const poster = await renderPoster(concert, `${context.config.publicUrl}/concerts/${concert.id}`);
-  return http.body(Buffer.from(poster), 200, { 'content-type': 'application/pdf', 'cache-control': 'no-store' });
+  const context = { ...http.var.context, user: await requireUser(http.var.context) };
+  const pdf = await exportPoster(context, parsePathParameter(Id, http.req.param('concertId') ?? ''));
+  return new Response(pdf, { headers: { 'content-type': 'application/pdf', 'cache-control': 'no-store' } });
 });

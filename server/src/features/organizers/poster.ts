@@ -9,8 +9,14 @@ const QR_CODE_SIZE = 300;
 const QR_CODE_Y = 500;
 const DOUBLE_RULE_Y_VALUES = [556, 553];
 
-/** Renders an A4 sign for the lobby, whose QR code opens `pageUrl`. */
-export async function renderPoster(concert: Concert, pageUrl: string): Promise<Uint8Array> {
+export interface Poster {
+  concert: Concert;
+  /** What the QR code opens. */
+  pageUrl: string;
+}
+
+/** Renders an A4 sign for the lobby. */
+export async function renderPoster({ concert, pageUrl }: Poster): Promise<Uint8Array> {
   const document = await PDFDocument.create();
   document.setTitle(concert.title);
   const page = document.addPage(PageSizes.A4);
@@ -26,7 +32,7 @@ export async function renderPoster(concert: Concert, pageUrl: string): Promise<U
     { text: 'カメラで読み取れます（アプリ不要） / Scan with your camera', y: 118, fontSize: 13, maxLineCount: 1 },
     { text: pageUrl, y: 80, fontSize: 10, maxLineCount: 1 },
   ];
-  for (const { text, ...box } of textBlocks) await drawText(page, text, { ...box, x: MARGIN, width, align: 'center' });
+  for (const { text, ...box } of textBlocks) drawText(page, text, { ...box, x: MARGIN, width, align: 'center' });
   for (const y of DOUBLE_RULE_Y_VALUES) {
     page.drawLine({ start: { x: MARGIN, y }, end: { x: MARGIN + width, y }, thickness: 0.5 });
   }

@@ -1,24 +1,23 @@
 import type { Page } from '@wind-band/contract/fields';
-import type {
-  Ticket,
-  TicketIssueInput,
-  TicketKey,
-  TicketOverview,
-  TicketPdfInput,
-  TicketSettingsInput,
+import {
+  buildTicketUrl,
+  type Ticket,
+  type TicketIssueInput,
+  type TicketKey,
+  type TicketOverview,
+  type TicketPdfInput,
+  type TicketSettingsInput,
 } from '@wind-band/contract/tickets';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { renderInChildProcess } from '../../rendering/renderer-process';
 import { requireActiveOrganizer, requireOrganizer } from '../organizers/access';
 import { cancelTicket, getConcertTicketing, isConcertBookable } from './booking-service';
 import { insertTicketBatch, listIssuedNames } from './issuance';
 import { listPdfRanges, listPdfTickets } from './pdf-queries';
 import { countTickets, findIssuedTicket, searchTickets, type IssuedTicketQuery } from './queries';
 import { lockSettings, updateBookingState, upsertSettings } from './settings-queries';
-import { renderTicketPdf } from './ticket-pdf';
-
-const TICKET_PDFS_PER_USER: RateLimit = { name: 'ticket_pdfs_per_user', maxCount: 6, windowSeconds: 60 };
+import type { TicketList } from './ticket-pdf';
 
 export function createMissingSettingsError(concertId: string): ApiError {
   return new ApiError('CONFLICT', `concertId=${concertId} has no capacity; save the ticket settings first`);
@@ -89,13 +88,15 @@ export async function cancelIssuedTicket(context: UserContext, key: TicketKey): 
   await cancelTicket(context, ticket);
 }
 
-export async function exportTicketPdf(context: UserContext, input: TicketPdfInput): Promise<Uint8Array> {
+export async function exportTicketPdf(context: UserContext, input: TicketPdfInput): Promise<Buffer> {
   await requireOrganizer(context, input.concertId);
-  await context.rateLimiter.consume(TICKET_PDFS_PER_USER, context.user.id);
 
   const tickets = await listPdfTickets(context.database, input);
   if (tickets.length === 0) throw new ApiError('NOT_FOUND', `the range from first=${input.first} has no ticket`);
 
   const { concert } = await getConcertTicketing(context.database, input.concertId);
-  return renderTicketPdf(concert, tickets, context.config.publicUrl);
+  return renderInChildProcess(context, 'ticket-list', {
+    concert,
+    tickets: tickets.map((ticket) => ({ ...ticket, url: buildTicketUrl(context.config.publicUrl, ticket.code) })),
+  } satisfies TicketList);
 }

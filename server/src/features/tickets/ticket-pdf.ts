@@ -1,6 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import { formatDate } from '@wind-band/contract/date-format';
-import { buildTicketUrl, type Ticket, type TicketConcert } from '@wind-band/contract/tickets';
+import type { TicketConcert } from '@wind-band/contract/tickets';
 import { grayscale, PageSizes, PDFDocument, type PDFEmbeddedPage } from 'pdf-lib';
 import { drawQrCode } from '../../rendering/pdf-qr-code';
 import type { PdfPosition } from '../../rendering/pdf-shape';
@@ -19,6 +18,11 @@ const QR_CODE_SIZE = 92;
 const TEXT_WIDTH = CARD_WIDTH - QR_CODE_SIZE - 3 * CARD_PADDING;
 const RULE_Y = 68;
 
+export interface TicketList {
+  concert: TicketConcert;
+  tickets: { serialNumber: number; holderName: string; url: string }[];
+}
+
 /** Draws what every card has in common, so that the document stores it once. */
 async function embedCardTemplate(document: PDFDocument, concert: TicketConcert): Promise<PDFEmbeddedPage> {
   const templateDocument = await PDFDocument.create();
@@ -27,9 +31,10 @@ async function embedCardTemplate(document: PDFDocument, concert: TicketConcert):
   const column = { x: CARD_PADDING, width: TEXT_WIDTH };
   const schedule = `${formatDate(concert.date, 'ja')} ${concert.startTime ?? ''}`;
 
-  await drawText(card, concert.title, { ...column, y: 143, fontSize: 12, maxLineCount: 2 });
-  await drawText(card, schedule, { ...column, y: 104, fontSize: 8, maxLineCount: 1 });
-  await drawText(card, concert.venue, { ...column, y: 92, fontSize: 7.5, maxLineCount: 2 });
+  drawText(card, concert.groupName ?? '', { ...column, y: 148, fontSize: 7.5, maxLineCount: 1 });
+  drawText(card, concert.title, { ...column, y: 137, fontSize: 11, maxLineCount: 2 });
+  drawText(card, schedule, { ...column, y: 104, fontSize: 8, maxLineCount: 1 });
+  drawText(card, concert.venue, { ...column, y: 92, fontSize: 7.5, maxLineCount: 2 });
   card.drawLine({ start: { x: column.x, y: RULE_Y }, end: { x: column.x + TEXT_WIDTH, y: RULE_Y }, thickness: 0.5 });
   card.drawRectangle({ width: CARD_WIDTH, height: CARD_HEIGHT, borderColor: grayscale(0.7), borderWidth: 0.5 });
   return document.embedPage(card);
@@ -44,11 +49,7 @@ function getCardPosition(cardIndex: number): PdfPosition {
 }
 
 /** Renders A4 pages of cards that can be cut apart, one per ticket. */
-export async function renderTicketPdf(
-  concert: TicketConcert,
-  tickets: Ticket[],
-  publicUrl: string,
-): Promise<Uint8Array> {
+export async function renderTicketPdf({ concert, tickets }: TicketList): Promise<Uint8Array> {
   const document = await PDFDocument.create();
   document.setTitle(concert.title);
   const template = await embedCardTemplate(document, concert);
@@ -57,19 +58,17 @@ export async function renderTicketPdf(
   for (let startIndex = 0; startIndex < tickets.length; startIndex += CARDS_PER_PAGE) {
     const page = document.addPage(PageSizes.A4);
     for (const [cardIndex, ticket] of tickets.slice(startIndex, startIndex + CARDS_PER_PAGE).entries()) {
-      // A full document takes seconds of CPU time, so other requests get a turn before each card.
-      await setImmediate();
       const { x, y } = getCardPosition(cardIndex);
       const column = { x: x + CARD_PADDING, width: TEXT_WIDTH };
       page.drawPage(template, { x, y });
-      await drawText(page, `No. ${ticket.serialNumber}`, { ...column, y: y + 62, fontSize: 8, maxLineCount: 1 });
-      await drawText(page, ticket.holderName, { ...column, y: y + 47, fontSize: 14, maxLineCount: 2 });
-      drawQrCode(page, buildTicketUrl(publicUrl, ticket.code), {
+      drawText(page, `No. ${ticket.serialNumber}`, { ...column, y: y + 62, fontSize: 8, maxLineCount: 1 });
+      drawText(page, ticket.holderName, { ...column, y: y + 47, fontSize: 14, maxLineCount: 2 });
+      drawQrCode(page, ticket.url, {
         x: x + CARD_WIDTH - CARD_PADDING - QR_CODE_SIZE,
         y: y + (CARD_HEIGHT + QR_CODE_SIZE) / 2,
         size: QR_CODE_SIZE,
       });
     }
   }
-  return document.save({ objectsPerTick: 10, useObjectStreams: false });
+  return document.save({ useObjectStreams: false });
 }

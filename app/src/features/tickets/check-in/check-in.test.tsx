@@ -182,3 +182,13 @@ test('the organizer finds a guest by name and checks them in', async () => {
   await screen.findByText(/Checked in at/);
   expect(await getTicketOverview(organizer)).toMatchObject({ checkedInCount: 1 });
 });
+
+test('a helper returns to the scanner from My Page without the link', async () => {
+  await openDoorScanner();
+  await screen.findByText('Point the camera at a ticket');
+
+  await openTab('myPage');
+  await pressButton('Scan tickets at the door');
+
+  expect(await screen.findByText('Point the camera at a ticket')).toBeOnTheScreen();
+});

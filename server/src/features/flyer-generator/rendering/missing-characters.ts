@@ -34,7 +34,8 @@ export async function replaceMissingCharacters(
     missingCharacters.includes(grapheme) ? grapheme.normalize('NFKD').replace(/[^ -~]/g, '') : grapheme;
 
   const printableContent = { ...content };
-  for (const name of TEXT_FIELD_NAMES)
+  for (const name of TEXT_FIELD_NAMES) {
     printableContent[name] = splitGraphemes(content[name]).map(replaceGrapheme).join('');
+  }
   return { printableContent, missingCharacters };
 }

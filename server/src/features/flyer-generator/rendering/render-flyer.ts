@@ -1,5 +1,5 @@
 import type { Locale } from '@wind-band/contract/fields';
-import type { FlyerContent, FlyerTemplateName } from '@wind-band/contract/flyer-generator';
+import type { FlyerContent, FlyerPreview, FlyerTemplateName } from '@wind-band/contract/flyer-generator';
 import { loadDefaultJapaneseParser } from 'budoux';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
@@ -32,19 +32,13 @@ export interface Flyer {
   dotsPerInch: number;
 }
 
-export interface RenderedFlyer {
-  jpegBase64: string;
-  /** The characters that were replaced or left out because the fonts lack them. */
-  missingCharacters: string[];
-}
-
 async function drawQrCode(url: string): Promise<string> {
   const { left, top, size } = QR_CODE_AREA;
   return `<g transform="translate(${left} ${top})">${await QRCode.toString(url, { type: 'svg', width: size })}</g>`;
 }
 
 /** Renders an A4 page. The user's text reaches the SVG only as outlines. */
-export async function renderFlyer(flyer: Flyer): Promise<RenderedFlyer> {
+export async function renderFlyer(flyer: Flyer): Promise<FlyerPreview> {
   const { backgroundBase64, dotsPerInch } = flyer;
   const template = TEMPLATES[flyer.template];
   const { printableContent, missingCharacters } = await replaceMissingCharacters(flyer.content);
