@@ -13,7 +13,7 @@ export const MAX_DAILY_FLYER_COUNT = 30;
 /** A search ignores the words after these. */
 export const MAX_CONCERT_SEARCH_WORD_COUNT = 8;
 
-export const CONCERTS_ERRORS = { CONCERT_ALREADY_REVIEWED: 409 } as const;
+export const CONCERTS_ERRORS = { CONCERT_ALREADY_REVIEWED: 409, CONCERT_REVISION_STALE: 409 } as const;
 
 export const CONCERT_TYPES = ['regular', 'festival', 'parade', 'other'] as const;
 export const ConcertType = type.enumerated(...CONCERT_TYPES);
@@ -38,6 +38,7 @@ export const Concert = type({
   flyer: Image.or('null'),
   status: ConcertStatus,
   hasOrganizer: 'boolean',
+  revision: 'number',
 });
 export type Concert = typeof Concert.infer;
 
@@ -66,6 +67,14 @@ export type ConcertFields = typeof ConcertFields.infer;
 /** The client chooses `concertId` for a new concert, so that a retried request cannot create a second one. */
 export const ConcertSaveInput = ConcertFields.merge({ concertId: Id });
 export type ConcertSaveInput = typeof ConcertSaveInput.infer;
+
+/** `expectedRevision` is the revision that the form was filled from, or 0 for a new concert. */
+export const ConcertInput = ConcertSaveInput.merge({ expectedRevision: 'number.integer >= 0' });
+export type ConcertInput = typeof ConcertInput.infer;
+
+/** `flyerMediaId` is the photo as the editor left it, who may have removed or replaced it. */
+export const FlyerAttachmentInput = type({ concertId: Id, existingConcertId: Id, flyerMediaId: Id.or('null') });
+export type FlyerAttachmentInput = typeof FlyerAttachmentInput.infer;
 
 /** A photographed flyer. Its title, date and venue can be empty. */
 export const FlyerInput = type({
@@ -120,14 +129,23 @@ export function getConcertPeriod(date: string, startTime: string): { start: Date
   return { start, end: new Date(start.getTime() + CALENDAR_EVENT_DURATION_MS) };
 }
 
+export function formatCalendarTitle({ group, title }: Concert): string {
+  return group === null ? title : `${group.name} ${title}`;
+}
+
+/** Returns the venue as a map or calendar searches for it. */
+export function formatConcertLocation({ venue, prefecture }: Pick<Concert, 'venue' | 'prefecture'>): string {
+  return `${prefecture} ${venue}`;
+}
+
 /** Returns the path of a published concert's iCalendar file. */
 export function getConcertCalendarPath(concertId: string): string {
   return `/concerts/${concertId}/calendar.ics`;
 }
 
 /** Returns a link that opens the venue in Google Maps: in its app where installed, otherwise on the web. */
-export function getVenueMapUrl({ venue, prefecture }: Pick<Concert, 'venue' | 'prefecture'>): string {
-  return `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(`${prefecture} ${venue}`)}`;
+export function getVenueMapUrl(concert: Pick<Concert, 'venue' | 'prefecture'>): string {
+  return `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(formatConcertLocation(concert))}`;
 }
 
 export const concertsContract = {
@@ -143,7 +161,7 @@ export const concertsContract = {
     .input(ConcertReference)
     .output(ConcertSubmission),
   /** Publishes a new concert. An existing one keeps its status. */
-  save: oc.route({ method: 'PUT', path: '/editor/concerts/{concertId}' }).input(ConcertSaveInput).output(NoContent),
+  save: oc.route({ method: 'PUT', path: '/editor/concerts/{concertId}' }).input(ConcertInput).output(NoContent),
   withdraw: oc
     .route({ method: 'PUT', path: '/editor/concerts/{concertId}/withdrawal' })
     .input(ConcertReference)
@@ -159,12 +177,12 @@ export const concertsContract = {
   /** Publishes a submitted concert with the transcribed fields. */
   accept: oc
     .route({ method: 'POST', path: '/editor/concerts/{concertId}/acceptance' })
-    .input(ConcertSaveInput)
+    .input(ConcertInput)
     .output(NoContent),
   /** Accepts a photographed flyer for a concert that is already listed, and deletes the submitted concert. */
   attach: oc
     .route({ method: 'POST', path: '/editor/concerts/{concertId}/attachment' })
-    .input(ConcertReference.merge({ existingConcertId: Id }))
+    .input(FlyerAttachmentInput)
     .output(NoContent),
   reject: oc
     .route({ method: 'POST', path: '/editor/concerts/{concertId}/rejection' })

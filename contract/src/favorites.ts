@@ -9,7 +9,11 @@ export const MAX_FAVORITE_COUNT = 300;
 
 export const FAVORITES_ERRORS = { FAVORITE_LIMIT_EXCEEDED: 409 } as const;
 
-export const Favorite = type({ group: GroupSummary, latestResult: GroupResult.or('null'), nextConcert: Concert.or('null') });
+export const Favorite = type({
+  group: GroupSummary,
+  latestResult: GroupResult.or('null'),
+  nextConcert: Concert.or('null'),
+});
 export type Favorite = typeof Favorite.infer;
 
 const FavoriteInput = type({ groupId: Id });

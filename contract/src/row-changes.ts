@@ -71,10 +71,15 @@ export function listRowEdits(baseRows: Row[], editedRows: Row[]): RowEdit[] {
   ];
 }
 
+export function buildRowChanges(baseRows: Row[], editedRows: Row[]): RowChanges {
+  return { baseRowIds: baseRows.flatMap((row) => row.id ?? []), edits: listRowEdits(baseRows, editedRows) };
+}
+
 export function buildRowChangesInput(baseRows: Row[], editedRows: Row[]): RowChangesInput {
+  const { baseRowIds, edits } = buildRowChanges(baseRows, editedRows);
   return {
-    baseRowIds: baseRows.flatMap((row) => row.id ?? []),
-    edits: listRowEdits(baseRows, editedRows).map(({ before, after }) => ({
+    baseRowIds,
+    edits: edits.map(({ before, after }) => ({
       before: before && toPerformanceInput(before),
       after: after && toPerformanceInput(after),
     })),

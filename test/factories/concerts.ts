@@ -39,7 +39,11 @@ export async function createConcert(server: TestServer, values: ConcertValues = 
 }
 
 /** Uploads a photo and submits it as a flyer through the API. Returns the input that was sent. */
-export async function submitFlyer(server: TestServer, sender: TestUser, values: Partial<FlyerInput> = {}): Promise<FlyerInput> {
+export async function submitFlyer(
+  server: TestServer,
+  sender: TestUser,
+  values: Partial<FlyerInput> = {},
+): Promise<FlyerInput> {
   const image = await createImage(server, sender);
   const flyer = { concertId: randomUUID(), flyerMediaId: image.id, title: '', date: null, venue: '', ...values };
   await sender.client.concerts.submitFlyer(flyer);

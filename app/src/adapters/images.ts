@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { Image as ImageCompressor } from 'react-native-compressor';
 import ImageCropPicker from 'react-native-image-crop-picker';
 import type { CropLabels, Images, Photo } from '../ports/images';
@@ -19,13 +20,13 @@ async function pickFromGallery(maxCount: number): Promise<Photo[]> {
 }
 
 async function cropPhoto(photo: Photo, labels: CropLabels): Promise<string | null> {
+  // iOS fits the result into this size, by default 200 × 200 px. Android would stretch the result to it.
+  const size = Platform.OS === 'ios' ? { width: photo.width, height: photo.height } : {};
   try {
     const { path } = await ImageCropPicker.openCropper({
       mediaType: 'photo',
       path: photo.uri,
-      // The shape of the initial frame and the bounds of the result. Without them iOS returns at most 200 × 200 px.
-      width: photo.width,
-      height: photo.height,
+      ...size,
       freeStyleCropEnabled: true,
       cropperToolbarTitle: labels.title,
       cropperChooseText: labels.confirm,

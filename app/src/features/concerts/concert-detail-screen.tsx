@@ -80,7 +80,11 @@ export function ConcertDetailScreen({ navigation, route }: ScreenProps<'ConcertD
     <Screen
       title={t('detailTitle')}
       actions={[
-        isEditor && { label: t('common:edit'), icon: 'create-outline', onPress: () => navigation.navigate('ConcertEdit', { concertId }) },
+        isEditor && {
+          label: t('common:edit'),
+          icon: 'create-outline',
+          onPress: () => navigation.navigate('ConcertEdit', { concertId }),
+        },
         concertQuery.data !== undefined && {
           label: t('common:share'),
           icon: 'share-outline',

@@ -1,4 +1,11 @@
-import { getConcertCalendarPath, getConcertPeriod, getVenueMapUrl, type Concert } from '@wind-band/contract/concerts';
+import {
+  formatCalendarTitle,
+  formatConcertLocation,
+  getConcertCalendarPath,
+  getConcertPeriod,
+  getVenueMapUrl,
+  type Concert,
+} from '@wind-band/contract/concerts';
 import { addDays } from '@wind-band/contract/tokyo-time';
 import { Platform } from 'react-native';
 
@@ -9,7 +16,7 @@ export function getConcertPageUrl(serverUrl: string, concertId: string): string 
 /** Returns a link that searches for the venue in the phone's own map app. */
 export function getMapUrl(concert: Concert): string {
   if (Platform.OS !== 'ios') return getVenueMapUrl(concert);
-  return `https://maps.apple.com/?q=${encodeURIComponent(`${concert.prefecture} ${concert.venue}`)}`;
+  return `https://maps.apple.com/?q=${encodeURIComponent(formatConcertLocation(concert))}`;
 }
 
 function listEventBounds({ date, startTime }: Concert): string[] {
@@ -24,9 +31,11 @@ export function getCalendarUrl(serverUrl: string, concert: Concert): string {
 
   const parameters = new URLSearchParams({
     action: 'TEMPLATE',
-    text: `${concert.group?.name ?? ''} ${concert.title}`.trim(),
-    dates: listEventBounds(concert).join('/').replace(/[-:]|\.000/g, ''),
-    location: `${concert.prefecture} ${concert.venue}`,
+    text: formatCalendarTitle(concert),
+    dates: listEventBounds(concert)
+      .join('/')
+      .replace(/[-:]|\.000/g, ''),
+    location: formatConcertLocation(concert),
     details: getConcertPageUrl(serverUrl, concert.id),
   });
   return `https://calendar.google.com/calendar/render?${parameters.toString()}`;

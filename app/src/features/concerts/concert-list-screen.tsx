@@ -24,7 +24,9 @@ export function ConcertListScreen({ navigation }: ScreenProps<'ConcertList'>): R
   const [text, setText] = useState('');
   const concertsQuery = useConcerts({ ...filters, text });
   const isSearching = hasActiveFilter(filters) || text !== '';
-  const clearAction = hasActiveFilter(filters) ? { label: t('clearFilters'), onPress: () => setFilters({}) } : undefined;
+  const clearAction = hasActiveFilter(filters)
+    ? { label: t('clearFilters'), onPress: () => setFilters({}) }
+    : undefined;
 
   return (
     <Screen
@@ -34,8 +36,16 @@ export function ConcertListScreen({ navigation }: ScreenProps<'ConcertList'>): R
       <SearchField label={t('search')} onSearch={setText} />
       <ChipBar>
         <DateRangeChip value={filters} onChange={(range) => setFilters({ ...filters, ...range })} />
-        <PrefectureFilterChip value={filters.prefecture} onChange={(prefecture) => setFilters({ ...filters, prefecture })} />
-        <FilterChip title={t('fields.type')} options={typeOptions} value={filters.type} onChange={(type) => setFilters({ ...filters, type })} />
+        <PrefectureFilterChip
+          value={filters.prefecture}
+          onChange={(prefecture) => setFilters({ ...filters, prefecture })}
+        />
+        <FilterChip
+          title={t('fields.type')}
+          options={typeOptions}
+          value={filters.type}
+          onChange={(type) => setFilters({ ...filters, type })}
+        />
       </ChipBar>
       <ConcertSchedule
         key={JSON.stringify([filters, text])}

@@ -13,7 +13,14 @@ import { useFormatSchedule } from './hooks';
 // The proportions of A4 paper.
 const FLYER_SIZE = { width: 60, height: 85 };
 
-export function ConcertRow({ concert, onPress }: { concert: Concert; onPress: () => unknown }): ReactNode {
+interface ConcertRowProps {
+  concert: Concert;
+  onPress: () => unknown;
+  /** A last line, such as the status. */
+  children?: ReactNode;
+}
+
+export function ConcertRow({ concert, onPress, children }: ConcertRowProps): ReactNode {
   const { t } = useTranslation('concerts');
   const { formatPlace } = useFormatters();
   const formatSchedule = useFormatSchedule();
@@ -42,6 +49,7 @@ export function ConcertRow({ concert, onPress }: { concert: Concert; onPress: ()
             {concert.group?.name ?? t(`types.${concert.type}`)}
           </Text>
           <Text variant="caption">{joinDetails([formatPlace(concert.prefecture), concert.venue])}</Text>
+          {children}
         </Column>
       </Row>
     </RowContainer>

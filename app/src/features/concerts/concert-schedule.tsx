@@ -33,7 +33,10 @@ export function ConcertSchedule(props: ConcertScheduleProps): ReactNode {
           {getMonth(concert) !== getMonth(previousItem) && (
             <SectionHeader title={new Date(concert.date).toLocaleDateString(locale, MONTH_FORMAT)} />
           )}
-          <ConcertRow concert={concert} onPress={() => navigation.navigate('ConcertDetail', { concertId: concert.id })} />
+          <ConcertRow
+            concert={concert}
+            onPress={() => navigation.navigate('ConcertDetail', { concertId: concert.id })}
+          />
         </>
       )}
     />

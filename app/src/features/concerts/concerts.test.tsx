@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
 import type { TestDevice } from '../../../../test/app/device';
 import { renderApp } from '../../../../test/app/render-app';
-import { createConcert, submitFlyer } from '../../../../test/factories/concerts';
+import { buildConcertFields, createConcert, submitFlyer } from '../../../../test/factories/concerts';
 import { createGroup } from '../../../../test/factories/groups';
 import { createImage } from '../../../../test/factories/media';
 import { createEditor, createFollower, createUser } from '../../../../test/factories/users';
@@ -83,10 +83,11 @@ test("Favorites shows a followed group's next concert", async () => {
 });
 
 describe('an editor', () => {
-  async function openEditForm(): Promise<void> {
+  async function openEditForm(): Promise<string> {
     const concert = await createConcert(server);
     await renderApp(server, { user: await createEditor(server), linkPath: `concerts/${concert.id}` });
     await pressButton('Edit');
+    return concert.id;
   }
 
   async function openReview(): Promise<TestDevice> {
@@ -107,6 +108,25 @@ describe('an editor', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('白波ホール')).toBeOnTheScreen();
+  });
+
+  test("saves an edit together with another editor's change", async () => {
+    const concertId = await openEditForm();
+    await typeText('Venue', '白波ホール');
+    const otherEditor = await createEditor(server);
+    await otherEditor.client.concerts.save({
+      concertId,
+      expectedRevision: 1,
+      ...buildConcertFields({ title: '春の演奏会' }),
+    });
+
+    await pressButton('Save');
+    await pressButton('Load their changes');
+    await screen.findByDisplayValue('春の演奏会');
+    await pressButton('Save');
+
+    expect(await screen.findByText('白波ホール')).toBeOnTheScreen();
+    expect(screen.getByText('春の演奏会')).toBeOnTheScreen();
   });
 
   test('withdraws a concert', async () => {
@@ -147,6 +167,18 @@ describe('an editor', () => {
     await waitForToast(device, 'Accepted');
 
     expect((await server.client.concerts.list({})).items).toMatchObject([{ id: concert.id, flyer: { width: 60 } }]);
+  });
+
+  test('does not publish a removed photo by accepting it for a duplicate', async () => {
+    await createConcert(server, { date: '2099-03-20', venue: '白波ホール' });
+    const device = await openReview();
+    await typeText('Venue', '白波ホール');
+
+    await pressButton('Remove photo 1');
+    await pressButton('Accept for this concert');
+    await waitForToast(device, 'Accepted');
+
+    expect((await server.client.concerts.list({})).items).toMatchObject([{ flyer: null }]);
   });
 
   test('is asked before publishing a likely duplicate', async () => {

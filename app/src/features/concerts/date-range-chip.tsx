@@ -37,9 +37,17 @@ function DateRangeSheet({ value, onChange, onClose }: DateRangeProps & { onClose
         {t('range.hint')}
       </Text>
       <Row gap="sm">
-        <Button variant="plain" label={t('common:clear')} onPress={() => applyRange({ startDate: undefined, endDate: undefined })} />
+        <Button
+          variant="plain"
+          label={t('common:clear')}
+          onPress={() => applyRange({ startDate: undefined, endDate: undefined })}
+        />
         <Column flex={1}>
-          <Button label={t('range.apply')} isDisabled={startDate === undefined} onPress={() => applyRange({ startDate, endDate: endDate ?? startDate })} />
+          <Button
+            label={t('range.apply')}
+            isDisabled={startDate === undefined}
+            onPress={() => applyRange({ startDate, endDate: endDate ?? startDate })}
+          />
         </Column>
       </Row>
     </>
@@ -62,7 +70,9 @@ export function DateRangeChip({ value, onChange }: DateRangeProps): ReactNode {
 
   function formatRange({ startDate, endDate }: DateRange): string | undefined {
     if (startDate === undefined || endDate === undefined) return undefined;
-    return startDate === endDate ? formatDay(startDate) : t('range.value', { start: formatDay(startDate), end: formatDay(endDate) });
+    return startDate === endDate
+      ? formatDay(startDate)
+      : t('range.value', { start: formatDay(startDate), end: formatDay(endDate) });
   }
 
   return (

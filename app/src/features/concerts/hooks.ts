@@ -1,5 +1,11 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { CONCERT_TYPES, type Concert, type ConcertFilters, type ConcertSubmission, type ConcertType } from '@wind-band/contract/concerts';
+import {
+  CONCERT_TYPES,
+  type Concert,
+  type ConcertFilters,
+  type ConcertSubmission,
+  type ConcertType,
+} from '@wind-band/contract/concerts';
 import { useTranslation } from 'react-i18next';
 import { CURSOR_PAGING, type PageCursor, type PagedQuery } from '../../api/paging';
 import { useFormatters } from '../../i18n/use-formatters';

@@ -62,6 +62,7 @@ export const en = {
     empty: 'No concerts here',
     create: 'New concert',
     edit: 'Edit concert',
+    loadChanges: 'Load their changes',
     publish: 'Publish',
     published: 'Published',
     withdraw: 'Withdraw',
@@ -72,7 +73,7 @@ export const en = {
   },
   review: {
     title: 'Review concert',
-    submittedBy: 'Sent by {{name}}, {{time}}',
+    submittedBy: 'From {{name}} · {{time}}',
     organizerNotice: 'The sender registered this concert as its organizer and will manage it once it is published.',
     duplicates: 'This may already be listed',
     attach: 'Accept for this concert',
@@ -88,7 +89,11 @@ export const en = {
     rejected: 'Rejected',
     reviewed: 'This submission has been reviewed',
   },
-  errors: { CONCERT_ALREADY_REVIEWED: 'This submission has already been reviewed.' },
+  errors: {
+    CONCERT_ALREADY_REVIEWED: 'This submission has already been reviewed.',
+    CONCERT_REVISION_STALE:
+      'Not saved: someone else changed this concert. Load their changes and check the form. Your edits are kept.',
+  },
 };
 
 export const ja: typeof en = {
@@ -155,6 +160,7 @@ export const ja: typeof en = {
     empty: '該当する演奏会はありません',
     create: '演奏会を登録',
     edit: '演奏会を編集',
+    loadChanges: '最新の内容を読み込む',
     publish: '公開する',
     published: '公開しました',
     withdraw: '取り下げる',
@@ -165,21 +171,25 @@ export const ja: typeof en = {
   },
   review: {
     title: '演奏会の確認',
-    submittedBy: '{{name}}さんの投稿 · {{time}}',
+    submittedBy: '投稿：{{name}} · {{time}}',
     organizerNotice: '投稿者が主催者として登録した演奏会です。公開後は投稿者が管理します。',
     duplicates: 'すでに掲載されている可能性があります',
-    attach: '同じ演奏会として承認',
-    attachTitle: '「{{title}}」のチラシとして承認しますか？',
+    attach: '同じ演奏会として採用',
+    attachTitle: '「{{title}}」のチラシとして採用しますか？',
     attachMessage: '演奏会は重複して掲載されません。チラシが未登録なら、この写真が使われます。',
-    accept: '承認する',
-    accepted: '承認しました',
+    accept: '採用する',
+    accepted: '採用しました',
     duplicateTitle: '別の演奏会として公開しますか？',
     duplicateMessage: '同じ日に「{{title}}」が掲載されています。フォームの先頭で確認できます。',
-    reject: '却下する',
+    reject: '不採用にする',
     reason: '理由',
     reasonHint: '投稿者に伝えられます。',
-    rejected: '却下しました',
+    rejected: '不採用にしました',
     reviewed: 'この投稿は確認済みです',
   },
-  errors: { CONCERT_ALREADY_REVIEWED: 'この投稿はすでに確認済みです。' },
+  errors: {
+    CONCERT_ALREADY_REVIEWED: 'この投稿はすでに確認済みです。',
+    CONCERT_REVISION_STALE:
+      'この演奏会がほかで更新されたため、保存できませんでした。最新の内容を読み込んで確認してください。編集した項目は残ります。',
+  },
 };

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, typeText } from '../../../../test/app/actions';
 import { renderApp } from '../../../../test/app/render-app';
-import { buildPerformance } from '../../../../test/factories/competitions';
+import { buildPerformance, reviseFirstRow } from '../../../../test/factories/competitions';
 import {
   createPendingCompetition,
   reportCompetition,
@@ -68,6 +68,20 @@ describe('a contributor', () => {
     ]);
   });
 
+  test('submits a result when a program is pasted after the awards', async () => {
+    const device = await openForm({ user });
+
+    for (const text of ['1 青葉高校 金賞', '出演順\t団体名\t自由曲\n1\t青葉高校\t宝島']) {
+      await pressButton('Paste a sheet or program');
+      await typeText('Sheet text', text);
+      await pressButton('Read sheet');
+      await pressButton('Use 1 entry');
+    }
+    await typeText('Link to the announcement', SOURCE_URL);
+
+    expect(await submitAndGetReview(device)).toMatchObject({ kind: 'result' });
+  });
+
   test('returns from sign-in with the photo kept', async () => {
     const device = await openForm({});
     await pressButton('Choose from gallery');
@@ -126,6 +140,31 @@ describe('an editor', () => {
     await pressButton('Done');
 
     expect(await acceptAndListAwards(device)).toEqual(['silver', 'pending']);
+  });
+
+  test('keeps the other changes when one conflicts with an edit made during the review', async () => {
+    await submitRowValues(user, competition, [{ award: 'gold' }, { award: 'bronze' }]);
+    const device = await openReview();
+    await screen.findByText('2 changes');
+    await reviseFirstRow(server, competition, { award: 'silver' });
+
+    await pressButton('Accept');
+    await pressButton('Load their changes');
+    await screen.findByText('Not applied');
+
+    expect(await acceptAndListAwards(device)).toEqual(['silver', 'bronze']);
+  });
+
+  test('is warned before accepting a photo that is not transcribed', async () => {
+    const photo = await createImage(server, user);
+    await submitContribution(user, { competitionId: competition.id, sourceImageId: photo.id });
+    const device = await openReview();
+
+    await acceptAndListAwards(device);
+
+    expect(device.dialogs.confirm).toHaveBeenCalledWith(
+      expect.objectContaining({ message: expect.stringMatching(/^No entry changes/) }),
+    );
   });
 
   test('transcribes a photo', async () => {

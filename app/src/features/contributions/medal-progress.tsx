@@ -3,8 +3,9 @@ import { findNextMedal, MIN_POINTS_BY_MEDAL } from '@wind-band/contract/points';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type BadgeTone } from '../../ui/badge';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
+import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 
 const MEDAL_TONES: Record<Medal, BadgeTone> = {
@@ -19,21 +20,10 @@ function NextMedalProgress({ points, nextMedal }: { points: number; nextMedal: M
   const { t } = useTranslation('contributions');
   const requiredPoints = MIN_POINTS_BY_MEDAL[nextMedal];
   return (
-    <Column
-      accessible
-      role="progressbar"
-      aria-valuemin={0}
-      aria-valuemax={requiredPoints}
-      aria-valuenow={points}
-      gap="xs"
-    >
-      <Column background="pressed">
-        <Column background="accent" style={{ width: `${(points / requiredPoints) * 100}%`, height: 6 }} />
-      </Column>
-      <Text variant="caption">
-        {t('pointsToNextMedal', { count: requiredPoints - points, medal: t(`medals.${nextMedal}`) })}
-      </Text>
-    </Column>
+    <ProgressBar
+      fraction={points / requiredPoints}
+      label={t('pointsToNextMedal', { count: requiredPoints - points, medal: t(`medals.${nextMedal}`) })}
+    />
   );
 }
 

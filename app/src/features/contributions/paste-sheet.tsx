@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { mergePerformances } from '@wind-band/contract/merge-performances';
-import { PerformanceFields, sortPerformances } from '@wind-band/contract/performances';
+import { BLANK_PERFORMANCE_FIELDS, PerformanceFields, sortPerformances } from '@wind-band/contract/performances';
 import { SheetPreviewInput, type SheetRow } from '@wind-band/contract/result-import';
+import { listRowEdits, type RowEdit } from '@wind-band/contract/row-changes';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,11 @@ interface PasteSheetProps {
   onClose: () => void;
 }
 
+function changesOutcome({ before, after }: RowEdit): boolean {
+  const { award, representative } = before ?? BLANK_PERFORMANCE_FIELDS;
+  return after !== null && (after.award !== award || after.representative !== representative);
+}
+
 /** Reads a pasted or typed sheet and merges its rows into those of the enclosing form. */
 export function PasteSheet({ title, source, onClose }: PasteSheetProps): ReactNode {
   const { t } = useTranslation('resultImport');
@@ -38,9 +44,12 @@ export function PasteSheet({ title, source, onClose }: PasteSheetProps): ReactNo
 
   function applyRows(sheetRows: SheetRow[]): void {
     const rows = sheetRows.map((row) => ({ ...PerformanceFields.assert(row), id: null, groups: row.groups }));
-    const hasOutcome = rows.some((row) => row.award !== 'pending' || row.representative);
-    setValue('kind', hasOutcome ? 'result' : 'program');
-    setValue('rows', sortPerformances(mergePerformances(getValues('rows'), rows)), { shouldDirty: true });
+    const mergedRows = sortPerformances(mergePerformances(getValues('rows'), rows));
+    const isResult =
+      rows.some((row) => row.award !== 'pending') ||
+      listRowEdits(getValues('baseRows'), mergedRows).some(changesOutcome);
+    setValue('kind', isResult ? 'result' : 'program');
+    setValue('rows', mergedRows, { shouldDirty: true });
     onClose();
   }
 

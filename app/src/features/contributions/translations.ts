@@ -72,6 +72,8 @@ export const en = {
     accept: 'Accept',
     confirmAccept: 'Accept this contribution?',
     confirmAcceptMessage: 'The changes are published, and followers are notified of new or changed results.',
+    confirmUnchangedMessage: 'No entry changes. If the source shows anything new, transcribe it first.',
+    loadChanges: 'Load their changes',
     accepted_zero: 'Accepted as a duplicate, without points',
     accepted_other: 'Accepted: {{count}} points awarded',
     reject: 'Reject',
@@ -85,7 +87,8 @@ export const en = {
     CONTRIBUTION_EMPTY: 'A link alone is not enough. Edit or paste entries, or add a photo.',
     CONTRIBUTION_ROW_UNLINKED: 'An entry is not linked to a group. Tap it to choose one or to delete it.',
     CONTRIBUTION_ALREADY_REVIEWED: 'This contribution has already been reviewed.',
-    CONTRIBUTION_REVIEW_STALE: 'Someone changed these entries after you opened the review. Go back and open it again.',
+    CONTRIBUTION_REVIEW_STALE:
+      'Someone changed these entries after you opened the review. Load their changes and check the list. Your edits are kept.',
   },
 };
 
@@ -115,7 +118,7 @@ export const ja: typeof en = {
   changeCount_other: '{{count}}件の変更',
   form: {
     title: '結果・訂正の投稿',
-    reportTitle: '未掲載の大会を報告',
+    reportTitle: '未掲載の大会を知らせる',
     rows: '出演団体',
     correctRow: '1件ずつ訂正・追加する',
     enterRows: '1件ずつ入力する',
@@ -156,7 +159,9 @@ export const ja: typeof en = {
       '投稿のあとに変更・削除された出演団体は、現在の内容のままになります。投稿が正しい場合は「全出演団体」で編集してください。',
     accept: '採用する',
     confirmAccept: 'この投稿を採用しますか？',
-    confirmAcceptMessage: '変更が公開され、結果が追加・変更された団体のフォロワーに通知されます。',
+    confirmAcceptMessage: '変更が公開され、結果が追加・変更された団体のお気に入り登録者に通知されます。',
+    confirmUnchangedMessage: '大会の内容は変わりません。出典に未掲載の内容があれば、先に書き起こしてください。',
+    loadChanges: '最新の内容を読み込む',
     accepted_zero: '採用しました（重複のためポイントなし）',
     accepted_other: '採用しました（{{count}}ポイント付与）',
     reject: '不採用にする',
@@ -170,6 +175,7 @@ export const ja: typeof en = {
     CONTRIBUTION_EMPTY: 'URLだけでは投稿できません。出演団体を入力するか、写真を追加してください。',
     CONTRIBUTION_ROW_UNLINKED: '団体がひも付いていない行があります。タップして団体を選ぶか、削除してください。',
     CONTRIBUTION_ALREADY_REVIEWED: 'この投稿はすでに確認済みです。',
-    CONTRIBUTION_REVIEW_STALE: '確認中に、同じ出演団体がほかで変更されました。前の画面に戻って開き直してください。',
+    CONTRIBUTION_REVIEW_STALE:
+      '確認中に、同じ出演団体がほかで変更されました。最新の内容を読み込んで確認してください。編集した内容は残ります。',
   },
 };

@@ -34,7 +34,12 @@ export function FavoriteEntry({ favorite: { group, latestResult, nextConcert } }
       ) : (
         <GroupResultRow result={latestResult} />
       )}
- {nextConcert !== null && <ConcertRow concert={nextConcert} onPress={() => navigation.navigate('ConcertDetail', { concertId: nextConcert.id })} />}
+      {nextConcert !== null && (
+        <ConcertRow
+          concert={nextConcert}
+          onPress={() => navigation.navigate('ConcertDetail', { concertId: nextConcert.id })}
+        />
+      )}
     </Column>
   );
 }

@@ -63,7 +63,7 @@ export function ImageField<Values extends FieldValues>({
     return (await requestPermission()) === 'granted' ? camera.openSystemCamera() : [];
   }
 
-  const addition = useMutation({
+  const addPhotos = useMutation({
     meta: { hasInlineError: true, invalidates: 'none' },
     async mutationFn(source: 'camera' | 'gallery') {
       const photos = await pickPhotos(source);
@@ -74,7 +74,7 @@ export function ImageField<Values extends FieldValues>({
   });
 
   return (
-    <FieldFrame {...frame} errorMessage={addition.isError ? t('preparationFailed') : fieldState.error?.message}>
+    <FieldFrame {...frame} errorMessage={addPhotos.isError ? t('preparationFailed') : fieldState.error?.message}>
       {formImages.length > 0 && (
         <Row wrap gap="sm">
           {formImages.map((image, imageIndex) => (
@@ -95,15 +95,15 @@ export function ImageField<Values extends FieldValues>({
                 variant="secondary"
                 icon={source === 'camera' ? 'camera-outline' : 'images-outline'}
                 label={t(source === 'camera' ? 'takePhoto' : 'chooseFromGallery')}
-                isDisabled={addition.isPending}
-                isPending={addition.isPending && addition.variables === source}
-                onPress={() => addition.mutate(source)}
+                isDisabled={addPhotos.isPending}
+                isPending={addPhotos.isPending && addPhotos.variables === source}
+                onPress={() => addPhotos.mutate(source)}
               />
             </Column>
           ))}
         </Row>
       )}
-      {addition.variables === 'camera' && permission === 'denied' && (
+      {addPhotos.variables === 'camera' && permission === 'denied' && (
         <>
           <Notice message={t('cameraDeniedHint')} />
           <Button variant="plain" label={t('openSettings')} onPress={() => links.openSettings()} />

@@ -13,7 +13,9 @@ const NORMALIZED_VENUE = sql`nullif(split_part(concert.search_text, ' ', 2), '')
 /** One name may contain the other, because flyers add or omit the room: 市民会館 and 市民会館 大ホール. */
 function hasSimilarVenue(venue: string): RawBuilder<boolean> {
   const text = normalizeSearchText(venue);
-  return text === '' ? sql`false` : sql`strpos(${NORMALIZED_VENUE}, ${text}) > 0 or strpos(${text}, ${NORMALIZED_VENUE}) > 0`;
+  return text === ''
+    ? sql`false`
+    : sql`strpos(${NORMALIZED_VENUE}, ${text}) > 0 or strpos(${text}, ${NORMALIZED_VENUE}) > 0`;
 }
 
 /** Lists the listed or withdrawn concerts on the same date that share the group, the venue or the title, best match first. */

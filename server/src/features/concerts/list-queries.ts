@@ -17,8 +17,17 @@ const END_OF_DAY = '24:00';
 const START_TIME_KEY = sql`coalesce(concert.start_time, ${sql.lit(END_OF_DAY)})`;
 const SORT_KEYS = ['concert.date', START_TIME_KEY, 'concert.id'];
 
+const SEARCH_TEXT = sql`concert.search_text || ' ' || concert.group_search_text`;
+
 function getSortValues(concert: Concert): string[] {
   return [concert.date, concert.startTime ?? END_OF_DAY, concert.id];
+}
+
+function matchesWord(word: string): RawBuilder<boolean> {
+  // The @> condition is implied by strpos; it lets PostgreSQL use the index concert_search_ngrams for a rare word.
+  // With every n-gram of the word, or with LIKE, the planner would estimate a common word to be rare too.
+  return sql`strpos(${SEARCH_TEXT}, ${word}) > 0
+    and list_ngrams(${SEARCH_TEXT}) @> array[left(${word}, 2), right(${word}, 2)]`;
 }
 
 function matchesEveryWord(text = ''): RawBuilder<boolean> {
@@ -29,15 +38,7 @@ function matchesEveryWord(text = ''): RawBuilder<boolean> {
     .slice(0, MAX_CONCERT_SEARCH_WORD_COUNT);
   if (words.length === 0) return sql`true`;
 
-  const conditions = words.map((word) => {
-    // A normalized word has only letters and digits, so it contains no wildcard.
-    const pattern = `%${word}%`;
-    return sql`(
-      concert.search_text like ${pattern}
-      or concert.group_id in (select id from band_group where band_group.search_text like ${pattern})
-    )`;
-  });
-  return sql`${sql.join(conditions, sql` and `)}`;
+  return sql`${sql.join(words.map(matchesWord), sql` and `)}`;
 }
 
 /** Selects the published concerts on or after `startDate`, soonest first. */

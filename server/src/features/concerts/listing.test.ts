@@ -2,7 +2,7 @@ import { getConcertCalendarPath, type ConcertListInput } from '@wind-band/contra
 import { PAGE_SIZE } from '@wind-band/contract/fields';
 import { createConcert } from '../../../../test/factories/concerts';
 import { createGroup } from '../../../../test/factories/groups';
-import { createFollower } from '../../../../test/factories/users';
+import { createEditor, createFollower } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
 const server = setUpTestServer();
@@ -42,12 +42,36 @@ describe('the list', () => {
     expect(await listConcerts(filter)).toEqual([concert]);
   });
 
-  test.each(['ｼﾝﾌｫﾆｰ', 'さまー', '白波高等学校', '長野　ホール'])('finds a concert by the text %s', async (text) => {
-    const group = await createGroup(server, { name: '白波高等学校' });
-    const concert = await createConcert(server, { groupId: group.id, title: 'サマーコンサート', venue: 'シンフォニーホール', prefecture: '長野県' });
-    await createConcert(server, { title: '定期演奏会', venue: '市民ホール', prefecture: '大阪府' });
+  test.each(['ｼﾝﾌｫﾆｰ', 'さまー', '波', '白波高等学校', '長野　ホール'])(
+    'finds a concert by the text %s',
+    async (text) => {
+      const group = await createGroup(server, { name: '白波高等学校' });
+      const concert = await createConcert(server, {
+        groupId: group.id,
+        title: 'サマーコンサート',
+        venue: 'シンフォニーホール',
+        prefecture: '長野県',
+      });
+      await createConcert(server, { title: '定期演奏会', venue: '市民ホール', prefecture: '大阪府' });
 
-    expect(await listConcerts({ text })).toEqual([concert]);
+      expect(await listConcerts({ text })).toEqual([concert]);
+    },
+  );
+
+  test('does not match a word whose first and last characters occur separately', async () => {
+    await createConcert(server, { title: '市民まつり', venue: '文化会館' });
+
+    expect(await listConcerts({ text: '市民会館' })).toEqual([]);
+  });
+
+  test("finds a concert by its group's new name", async () => {
+    const group = await createGroup(server, { name: '淀川工業高等学校' });
+    const concert = await createConcert(server, { groupId: group.id });
+    const editor = await createEditor(server);
+
+    await editor.client.groups.update({ ...group, groupId: group.id, name: '淀川工科高等学校', kana: null });
+
+    expect(await listConcerts({ text: '淀川工科' })).toMatchObject([{ id: concert.id }]);
   });
 
   test('pages through concerts of one date without a gap or a repeat', async () => {

@@ -1,4 +1,10 @@
-import { getConcertCalendarPath, getConcertPeriod, type Concert } from '@wind-band/contract/concerts';
+import {
+  formatCalendarTitle,
+  formatConcertLocation,
+  getConcertCalendarPath,
+  getConcertPeriod,
+  type Concert,
+} from '@wind-band/contract/concerts';
 import { Hono } from 'hono';
 import { ICalCalendar } from 'ical-generator';
 import type { HttpEnvironment } from '../../http/request-context';
@@ -7,14 +13,16 @@ import { getPublishedConcert } from './queries';
 function buildCalendarFile(concert: Concert, publicUrl: string): string {
   const url = `${publicUrl}/concerts/${concert.id}`;
   const period =
-    concert.startTime === null ? { start: new Date(concert.date), allDay: true } : getConcertPeriod(concert.date, concert.startTime);
+    concert.startTime === null
+      ? { start: new Date(concert.date), allDay: true }
+      : getConcertPeriod(concert.date, concert.startTime);
 
   const calendar = new ICalCalendar();
   calendar.createEvent({
     ...period,
     id: concert.id,
-    summary: `${concert.group?.name ?? ''} ${concert.title}`.trim(),
-    location: `${concert.prefecture} ${concert.venue}`,
+    summary: formatCalendarTitle(concert),
+    location: formatConcertLocation(concert),
     description: `${concert.admissionNote}\n${url}`.trim(),
     url,
   });

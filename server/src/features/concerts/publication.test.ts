@@ -12,7 +12,11 @@ async function setUpConcert({ locale = 'ja' } = {}) {
   const group = await createGroup(server, { name: '青葉高等学校' });
   const follower = await createFollower(server, [group], { locale });
   const { client } = await createEditor(server);
-  const input = { concertId: randomUUID(), ...buildConcertFields({ groupId: group.id, date: '2026-09-20' }) };
+  const input = {
+    concertId: randomUUID(),
+    expectedRevision: 0,
+    ...buildConcertFields({ groupId: group.id, date: '2026-09-20' }),
+  };
   return { concerts: client.concerts, follower, input };
 }
 
@@ -36,9 +40,30 @@ describe('saving', () => {
     const { concerts, input } = await setUpConcert();
     const { id: concertId } = await createConcert(server, { status: 'withdrawn' });
 
-    await concerts.save({ ...input, concertId });
+    await concerts.save({ ...input, concertId, expectedRevision: 1 });
 
     expect(await concerts.getForEditor({ concertId })).toMatchObject({ status: 'withdrawn' });
+  });
+
+  test('refuses one of two simultaneous edits of the same revision', async () => {
+    const { concerts, input } = await setUpConcert();
+    const { id: concertId, revision: expectedRevision } = await createConcert(server);
+
+    const results = await Promise.allSettled(
+      ['大ホール', '小ホール'].map((venue) => concerts.save({ ...input, concertId, expectedRevision, venue })),
+    );
+
+    expect(results.filter((result) => result.status === 'rejected')).toMatchObject([
+      { reason: { code: 'CONCERT_REVISION_STALE' } },
+    ]);
+  });
+
+  test('accepts a retried edit', async () => {
+    const { concerts, input } = await setUpConcert();
+    const { id: concertId, revision: expectedRevision } = await createConcert(server);
+    await concerts.save({ ...input, concertId, expectedRevision });
+
+    await expect(concerts.save({ ...input, concertId, expectedRevision })).resolves.toBeUndefined();
   });
 
   test('refuses a concert that awaits review', async () => {
@@ -60,16 +85,19 @@ describe('saving', () => {
     const flyer = await createImage(server, await createUser(server));
     const { id: concertId } = await createConcert(server, { flyerMediaId: flyer.id });
 
-    await concerts.save({ ...input, concertId, flyerMediaId: flyer.id });
+    await concerts.save({ ...input, concertId, expectedRevision: 1, flyerMediaId: flyer.id });
 
     expect(await concerts.get({ concertId })).toMatchObject({ flyer });
   });
 
-  test.each([{ title: ' ' }, { date: '2026-02-30' }, { startTime: '24:00' }, { venue: 'a\0' }])('refuses %j', async (values) => {
-    const { concerts, input } = await setUpConcert();
+  test.each([{ title: ' ' }, { date: '2026-02-30' }, { startTime: '24:00' }, { venue: 'a\0' }])(
+    'refuses %j',
+    async (values) => {
+      const { concerts, input } = await setUpConcert();
 
-    await expect(concerts.save({ ...input, ...values })).rejects.toMatchObject({ code: 'INVALID_INPUT' });
-  });
+      await expect(concerts.save({ ...input, ...values })).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+    },
+  );
 });
 
 describe('the push', () => {
@@ -106,8 +134,9 @@ describe('the push', () => {
   test('is sent when the group is added after publication', async () => {
     const { concerts, input } = await setUpConcert();
     await concerts.save({ ...input, groupId: null });
+    const { revision } = await concerts.getForEditor({ concertId: input.concertId });
 
-    await concerts.save(input);
+    await concerts.save({ ...input, expectedRevision: revision });
 
     expect(await listSentPushes()).toHaveLength(1);
   });

@@ -26,6 +26,7 @@ const CONCERT_COLUMNS = [
   'concert.prefecture',
   'concert.admissionNote',
   'concert.status',
+  'concert.revision',
   sql<boolean>`concert.organizer_id is not null`.as('hasOrganizer'),
   selectImage('concert.flyerMediaId').as('flyer'),
   sql<GroupSummary | null>`(

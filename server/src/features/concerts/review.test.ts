@@ -13,7 +13,13 @@ async function setUpReview() {
   const flyer = await submitFlyer(server, sender);
   const { concertId, flyerMediaId } = flyer;
   const { client } = await createEditor(server);
-  return { concerts: client.concerts, sender, flyer, concertId, input: { concertId, ...buildConcertFields({ flyerMediaId }) } };
+  return {
+    concerts: client.concerts,
+    sender,
+    flyer,
+    concertId,
+    input: { concertId, expectedRevision: 1, ...buildConcertFields({ flyerMediaId }) },
+  };
 }
 
 function listStoredConcerts() {
@@ -33,6 +39,14 @@ describe('submitting a flyer', () => {
     await sender.client.concerts.submitFlyer({ ...flyer, title: '春の演奏会' });
 
     expect(await listStoredConcerts()).toMatchObject([{ title: '春の演奏会' }]);
+  });
+
+  test('again updates the title of the contribution', async () => {
+    const { sender, flyer } = await setUpReview();
+
+    await sender.client.concerts.submitFlyer({ ...flyer, title: '春の演奏会' });
+
+    expect((await sender.client.contributions.list({})).items).toMatchObject([{ title: '春の演奏会' }]);
   });
 
   test('again does not change the published concert', async () => {
@@ -94,6 +108,13 @@ describe('accepting a flyer', () => {
     expect(await sender.client.account.get()).toMatchObject({ points: 5 });
   });
 
+  test('is refused if its sender changed it during the review', async () => {
+    const { concerts, sender, flyer, input } = await setUpReview();
+    await sender.client.concerts.submitFlyer({ ...flyer, venue: '白波ホール' });
+
+    await expect(concerts.accept(input)).rejects.toMatchObject({ code: 'CONCERT_REVISION_STALE' });
+  });
+
   test('is refused after a rejection', async () => {
     const { concerts, concertId, input } = await setUpReview();
     await concerts.reject({ concertId, reason: '文字が読めません' });
@@ -104,10 +125,10 @@ describe('accepting a flyer', () => {
 
 describe('attaching a flyer to a listed concert', () => {
   test('leaves one concert, with the photo as its flyer', async () => {
-    const { concerts, concertId, flyer } = await setUpReview();
+    const { concerts, flyer } = await setUpReview();
     const existingConcert = await createConcert(server);
 
-    await concerts.attach({ concertId, existingConcertId: existingConcert.id });
+    await concerts.attach({ ...flyer, existingConcertId: existingConcert.id });
 
     expect(await listStoredConcerts()).toMatchObject([{ id: existingConcert.id, flyerMediaId: flyer.flyerMediaId }]);
   });
@@ -117,7 +138,7 @@ describe('attaching a flyer to a listed concert', () => {
     const second = await setUpReview();
     await first.concerts.accept(first.input);
 
-    await second.concerts.attach({ concertId: second.concertId, existingConcertId: first.concertId });
+    await second.concerts.attach({ ...second.flyer, existingConcertId: first.concertId });
 
     expect(await listStoredConcerts()).toMatchObject([{ flyerMediaId: first.flyer.flyerMediaId }]);
   });
@@ -126,7 +147,7 @@ describe('attaching a flyer to a listed concert', () => {
     const reviews = [await setUpReview(), await setUpReview()];
     const { id: existingConcertId } = await createConcert(server);
 
-    await Promise.all(reviews.map(({ concerts, concertId }) => concerts.attach({ concertId, existingConcertId })));
+    await Promise.all(reviews.map(({ concerts, flyer }) => concerts.attach({ ...flyer, existingConcertId })));
 
     const accounts = await Promise.all(reviews.map(({ sender }) => sender.client.account.get()));
     expect(accounts.map((account) => account.points).sort()).toEqual([0, 5]);
@@ -134,7 +155,7 @@ describe('attaching a flyer to a listed concert', () => {
 
   test('is not undone by a late retry of the submission', async () => {
     const { concerts, concertId, sender, flyer } = await setUpReview();
-    await concerts.attach({ concertId, existingConcertId: (await createConcert(server)).id });
+    await concerts.attach({ concertId, flyerMediaId: null, existingConcertId: (await createConcert(server)).id });
 
     await sender.client.concerts.submitFlyer(flyer);
 
@@ -144,7 +165,11 @@ describe('attaching a flyer to a listed concert', () => {
   test('refuses the submitted concert itself', async () => {
     const { concerts, concertId } = await setUpReview();
 
-    await expect(concerts.attach({ concertId, existingConcertId: concertId })).rejects.toMatchObject({ code: 'CONFLICT' });
+    await expect(
+      concerts.attach({ concertId, flyerMediaId: null, existingConcertId: concertId }),
+    ).rejects.toMatchObject({
+      code: 'CONFLICT',
+    });
   });
 });
 
@@ -167,7 +192,7 @@ describe("an organizer's submitted concert", () => {
   test('is accepted with a mail that links to it', async () => {
     const { concerts, concertId } = await setUpOrganizerReview();
 
-    await concerts.accept({ concertId, ...buildConcertFields() });
+    await concerts.accept({ concertId, expectedRevision: 1, ...buildConcertFields() });
     await server.waitForJobs();
 
     expect(server.mails).toMatchObject([{ text: expect.stringContaining(`/concerts/${concertId}`) }]);
@@ -185,7 +210,11 @@ describe("an organizer's submitted concert", () => {
   test('cannot be attached to another concert', async () => {
     const { concerts, concertId } = await setUpOrganizerReview();
 
-    const response = concerts.attach({ concertId, existingConcertId: (await createConcert(server)).id });
+    const response = concerts.attach({
+      concertId,
+      flyerMediaId: null,
+      existingConcertId: (await createConcert(server)).id,
+    });
 
     await expect(response).rejects.toMatchObject({ code: 'CONFLICT' });
   });

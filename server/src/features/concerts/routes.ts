@@ -13,15 +13,23 @@ export const concertsRoutes = {
   ),
   get: forAnyone.concerts.get.handler(({ context, input }) => getPublishedConcert(context.database, input.concertId)),
   submitFlyer: forUser.concerts.submitFlyer.handler(({ context, input }) => submitFlyer(context, input)),
-  listForEditor: forEditor.concerts.listForEditor.handler(({ context, input }) => listConcertsForEditor(context.database, input)),
-  getForEditor: forEditor.concerts.getForEditor.handler(({ context, input }) => getConcertSubmission(context.database, input.concertId)),
+  listForEditor: forEditor.concerts.listForEditor.handler(({ context, input }) =>
+    listConcertsForEditor(context.database, input),
+  ),
+  getForEditor: forEditor.concerts.getForEditor.handler(({ context, input }) =>
+    getConcertSubmission(context.database, input.concertId),
+  ),
   save: forEditor.concerts.save.handler(({ context, input }) => saveConcert(context, input)),
   withdraw: forEditor.concerts.withdraw.handler(({ context, input }) =>
     context.database.transaction().execute((transaction) => withdrawConcert(transaction, input.concertId)),
   ),
   republish: forEditor.concerts.republish.handler(({ context, input }) => republishConcert(context, input.concertId)),
-  listDuplicates: forEditor.concerts.listDuplicates.handler(({ context, input }) => listLikelyDuplicates(context.database, input)),
+  listDuplicates: forEditor.concerts.listDuplicates.handler(({ context, input }) =>
+    listLikelyDuplicates(context.database, input),
+  ),
   accept: forEditor.concerts.accept.handler(({ context, input }) => acceptConcert(context, input)),
-  attach: forEditor.concerts.attach.handler(({ context, input }) => attachFlyer(context, input.concertId, input.existingConcertId)),
-  reject: forEditor.concerts.reject.handler(({ context, input }) => rejectConcert(context, input.concertId, input.reason)),
+  attach: forEditor.concerts.attach.handler(({ context, input }) => attachFlyer(context, input)),
+  reject: forEditor.concerts.reject.handler(({ context, input }) =>
+    rejectConcert(context, input.concertId, input.reason),
+  ),
 };

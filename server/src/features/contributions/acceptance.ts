@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { applyRowChanges } from '@wind-band/contract/apply-row-changes';
 import type { Competition, CompetitionFields } from '@wind-band/contract/competitions';
 import type { AcceptanceInput } from '@wind-band/contract/contributions';
 import { toPerformanceInput, type Performance } from '@wind-band/contract/performances';
@@ -8,7 +9,6 @@ import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { lockCompetition } from '../competitions/queries';
 import { writeRevision } from '../competitions/revision-writer';
-import { applyRowChanges } from './apply-row-changes';
 import { recordAcceptance, type Review } from './decisions';
 import { loadRowChanges, readPayload } from './payload';
 import { lockContribution, updateContribution } from './queries';

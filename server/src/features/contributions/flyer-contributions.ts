@@ -1,6 +1,6 @@
 import type { Database } from '../../database/connection';
 import { recordAcceptance, recordRejection, type Review } from './decisions';
-import { insertContribution, lockContribution, updateContribution, type StoredContribution } from './queries';
+import { lockContribution, updateContribution, type StoredContribution } from './queries';
 
 // A flyer contribution has the id of the concert that it submitted.
 
@@ -31,50 +31,47 @@ async function hasAcceptedFlyer(database: Database, concertId: string): Promise<
   return contribution !== undefined;
 }
 
-/** Call after inserting the submitted concert. A repeated call changes nothing. */
+/** Call after inserting the submitted concert. A repeated call only updates the title. */
 export async function recordFlyerContribution(
   transaction: Database,
   { userId, concertId, submittedAt }: { userId: string; concertId: string; submittedAt: Date },
 ): Promise<void> {
   const title = await lockConcertTitle(transaction, concertId);
-  await insertContribution(transaction, {
-    id: concertId,
-    userId,
-    kind: 'flyer',
-    concertId,
-    title,
-    createdAt: submittedAt,
-  });
+  await transaction
+    .insertInto('contribution')
+    .values({ id: concertId, userId, kind: 'flyer', concertId, title, createdAt: submittedAt })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({ title }).where('contribution.concertId', '=', concertId),
+    )
+    .execute();
 }
 
 /**
  * Accepts the flyer of `submittedConcertId`. `publishedConcertId` differs from it if the flyer shows a concert that is
- * already listed. Returns false if the concert has no pending flyer contribution.
+ * already listed. Does nothing if the concert has no pending flyer contribution.
  */
 export async function acceptFlyerContribution(
   transaction: Database,
   { submittedConcertId, publishedConcertId }: { submittedConcertId: string; publishedConcertId: string },
   review: Review,
-): Promise<boolean> {
+): Promise<void> {
   const contribution = await lockPendingFlyer(transaction, submittedConcertId);
-  if (contribution === undefined) return false;
+  if (contribution === undefined) return;
 
   const title = await lockConcertTitle(transaction, publishedConcertId);
   const isDuplicate = await hasAcceptedFlyer(transaction, publishedConcertId);
   await updateContribution(transaction, contribution.id, { concertId: publishedConcertId, title });
   await recordAcceptance(transaction, { ...contribution, title }, { ...review, isDuplicate });
-  return true;
 }
 
-/** Returns false if the concert has no pending flyer contribution. */
+/** Does nothing if the concert has no pending flyer contribution. */
 export async function rejectFlyerContribution(
   transaction: Database,
   { concertId, reason }: { concertId: string; reason: string },
   review: Review,
-): Promise<boolean> {
+): Promise<void> {
   const contribution = await lockPendingFlyer(transaction, concertId);
-  if (contribution === undefined) return false;
+  if (contribution === undefined) return;
 
   await recordRejection(transaction, contribution, { ...review, reason });
-  return true;
 }

@@ -1,3 +1,4 @@
+import { applyRowChanges } from '@wind-band/contract/apply-row-changes';
 import {
   CompetitionContributionKind,
   type ContributionReview,
@@ -7,7 +8,6 @@ import {
 import type { ServerContext, UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { getCompetition } from '../competitions/service';
-import { applyRowChanges } from './apply-row-changes';
 import { recordRejection } from './decisions';
 import { loadRowChanges, readPayload } from './payload';
 import { lockContribution, type StoredContribution } from './queries';

@@ -18,7 +18,9 @@ export async function listFavorites(database: Database, userId: string, today: s
         type: builder.ref('type'),
       }).as('group'),
       jsonObjectFrom(selectGroupResults(database, builder.ref('favorite.groupId')).limit(1)).as('latestResult'),
- jsonObjectFrom(selectConcertSchedule(database, today).where('concert.groupId', '=', builder.ref('favorite.groupId')).limit(1)).as('nextConcert'),
+      jsonObjectFrom(
+        selectConcertSchedule(database, today).where('concert.groupId', '=', builder.ref('favorite.groupId')).limit(1),
+      ).as('nextConcert'),
     ])
     .where('userId', '=', userId)
     .orderBy('favorite.createdAt')

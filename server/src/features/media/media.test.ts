@@ -49,7 +49,9 @@ describe('reading', () => {
   test('forbids caching a private image', async () => {
     const { owner, image } = await createUpload();
 
-    const response = await fetch(server.url + image.thumbnailUrl, { headers: { authorization: `Bearer ${owner.token}` } });
+    const response = await fetch(server.url + image.thumbnailUrl, {
+      headers: { authorization: `Bearer ${owner.token}` },
+    });
 
     expect(response.headers.get('cache-control')).toBe('private, no-store');
   });

@@ -18,16 +18,18 @@ export async function listQueuedContributions(
 ): Promise<Page<QueuedContribution>> {
   const { rows } = await sql<Row>`
     with pending as (
-      select contribution.*,
-        coalesce(competition_id, contribution.id) as section_id,
-        min(contribution.created_at) over (partition by coalesce(competition_id, contribution.id)) as section_created_at,
-        (
-          coalesce(competition.date, (payload #>> '{reportedCompetition,date}')::date) = ${today}
-          or competition.published_at >= ${getTokyoDayStart(today)}
-        ) is true as is_today
+      select id, kind, title, competition_id, user_id, payload, source_image_id, created_at,
+        coalesce(competition_id, id) as section_id,
+        min(created_at) over (partition by coalesce(competition_id, id)) as section_created_at,
+        case
+          when competition_id is null then payload #>> '{reportedCompetition,date}' = ${today}
+          else (
+            select date = ${today} or published_at >= ${getTokyoDayStart(today)}
+            from competition where competition.id = competition_id
+          )
+        end is true as is_today
       from contribution
-      left join competition on competition.id = competition_id
-      where contribution.status = 'pending' and kind != 'flyer'
+      where status = 'pending' and kind != 'flyer'
     )
     select id, kind, title, competition_id, created_at, section_id, section_created_at, is_today,
       (select display_name from app_user where app_user.id = user_id) as submitter_name,

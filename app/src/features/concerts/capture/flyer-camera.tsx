@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewfinderHandle } from '../../../ports/camera';
 import { useServices } from '../../../services-context';
@@ -48,13 +48,16 @@ export function FlyerCamera({ onCapture }: { onCapture: (photo: FormImage) => vo
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const isAvailable = permission !== 'denied' && cameraState !== 'failed';
 
+  // The viewfinder unmounts when the screen loses focus, and has to start again on return.
+  useFocusEffect(useCallback(() => () => setCameraState('starting'), []));
+
   // Android reports an expired one-time permission as denied, but still shows its prompt.
   const needsPermission = permission === 'undetermined' || permission === 'denied';
   useEffect(() => {
     if (needsPermission) void requestPermission();
   }, [needsPermission, requestPermission]);
 
-  const capture = useMutation({
+  const capturePhoto = useMutation({
     meta: { hasInlineError: true, invalidates: 'none' },
     async mutationFn(source: 'camera' | 'gallery') {
       const photo =
@@ -83,7 +86,7 @@ export function FlyerCamera({ onCapture }: { onCapture: (photo: FormImage) => vo
         <CameraUnavailable isDenied={permission === 'denied'} />
       )}
       <Footer>
-        {capture.isError && <Notice tone="danger" message={t('media:preparationFailed')} />}
+        {capturePhoto.isError && <Notice tone="danger" message={t('media:preparationFailed')} />}
         {isAvailable && (
           <>
             <Text variant="caption" align="center">
@@ -92,9 +95,9 @@ export function FlyerCamera({ onCapture }: { onCapture: (photo: FormImage) => vo
             <Button
               icon="camera"
               label={t('media:takePhoto')}
-              isDisabled={cameraState !== 'ready' || capture.isPending}
-              isPending={capture.isPending && capture.variables === 'camera'}
-              onPress={() => capture.mutate('camera')}
+              isDisabled={cameraState !== 'ready' || capturePhoto.isPending}
+              isPending={capturePhoto.isPending && capturePhoto.variables === 'camera'}
+              onPress={() => capturePhoto.mutate('camera')}
             />
           </>
         )}
@@ -102,9 +105,9 @@ export function FlyerCamera({ onCapture }: { onCapture: (photo: FormImage) => vo
           variant={isAvailable ? 'plain' : 'primary'}
           icon="images-outline"
           label={t('media:chooseFromGallery')}
-          isDisabled={capture.isPending}
-          isPending={capture.isPending && capture.variables === 'gallery'}
-          onPress={() => capture.mutate('gallery')}
+          isDisabled={capturePhoto.isPending}
+          isPending={capturePhoto.isPending && capturePhoto.variables === 'gallery'}
+          onPress={() => capturePhoto.mutate('gallery')}
         />
       </Footer>
     </>

@@ -35,7 +35,7 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
   const { field: photoField } = useController({ control, name: 'photo' });
   const { discardDraft } = useFormDraft(FLYER_DRAFT_NAME, form);
 
-  const submission = useMutation({
+  const submitFlyer = useMutation({
     meta: { hasInlineError: true, invalidates: 'personal' },
     async mutationFn({ photo, ...fields }: FlyerDraft & { photo: FormImage }) {
       const [flyerMediaId = ''] = await uploadImages([photo]);
@@ -44,7 +44,7 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
     onSuccess: discardDraft,
   });
 
-  if (submission.isSuccess) {
+  if (submitFlyer.isSuccess) {
     return (
       <EmptyState
         icon="checkmark-circle-outline"
@@ -59,7 +59,7 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
   if (photo === null) return <FlyerCamera onCapture={photoField.onChange} />;
 
   function removePhoto(): void {
-    submission.reset();
+    submitFlyer.reset();
     photoField.onChange(null);
   }
 
@@ -68,9 +68,9 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
       <UploadProgress progress={progress} />
       <SubmitButton
         label={t(isSignedIn ? 'capture.submit' : 'capture.signInToSubmit')}
-        error={submission.error}
-        isPending={submission.isPending}
-        onPress={form.handleSubmit((draft) => requireSignIn(() => submission.mutate({ ...draft, photo })))}
+        error={submitFlyer.error}
+        isPending={submitFlyer.isPending}
+        onPress={form.handleSubmit((draft) => requireSignIn(() => submitFlyer.mutate({ ...draft, photo })))}
       />
     </>
   );
@@ -79,7 +79,13 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
     <FormBody footer={footer}>
       <Column>
         <ZoomableImage image={photo} label={t('detail.flyer')} maxHeight={200} />
-        <Button variant="plain" icon="camera-outline" label={t('capture.retake')} isDisabled={submission.isPending} onPress={removePhoto} />
+        <Button
+          variant="plain"
+          icon="camera-outline"
+          label={t('capture.retake')}
+          isDisabled={submitFlyer.isPending}
+          onPress={removePhoto}
+        />
         <Notice message={t('capture.formHint')} />
       </Column>
       <TextField control={control} name="title" label={t('capture.title')} />

@@ -22,7 +22,9 @@ export function ConcertEditScreen({ route }: ScreenProps<'ConcertEdit'>): ReactN
   const concertQuery = useConcertForEditor(route.params.concertId);
   return (
     <Screen title={t('editor.edit')}>
-      <FreshQueryContent query={concertQuery}>{(concert) => <ConcertForm concertId={concert.id} concert={concert} />}</FreshQueryContent>
+      <FreshQueryContent query={concertQuery}>
+        {(concert) => <ConcertForm concertId={concert.id} concert={concert} />}
+      </FreshQueryContent>
     </Screen>
   );
 }

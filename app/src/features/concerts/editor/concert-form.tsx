@@ -15,6 +15,7 @@ import { UploadProgress } from '../../media/upload-progress';
 import { useImageUpload } from '../../media/use-image-upload';
 import { ConcertFormFields } from '../form/concert-form-fields';
 import { ConcertFormValues, toConcertFormValues, toConcertSaveInput } from '../form/form-values';
+import { RebaseButton } from '../form/rebase-button';
 
 interface ConcertFormProps {
   concertId: string;
@@ -39,7 +40,7 @@ export function ConcertForm({ concertId, concert }: ConcertFormProps): ReactNode
     navigation.goBack();
   }
 
-  const saving = useMutation({
+  const saveConcert = useMutation({
     meta: { hasInlineError: true },
     async mutationFn(values: ConcertFormValues) {
       await api.concerts.save.call(toConcertSaveInput(values, await uploadImages(values.flyers)));
@@ -47,27 +48,30 @@ export function ConcertForm({ concertId, concert }: ConcertFormProps): ReactNode
     },
     onSuccess: () => closeForm(t(isPublished ? 'common:saved' : 'editor.published')),
   });
-  const withdrawal = useMutation(api.concerts.withdraw.mutationOptions({ onSuccess: () => closeForm(t('editor.withdrawn')) }));
+  const withdrawConcert = useMutation(
+    api.concerts.withdraw.mutationOptions({ onSuccess: () => closeForm(t('editor.withdrawn')) }),
+  );
 
-  async function withdrawConcert(): Promise<void> {
+  async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('editor.withdrawTitle'),
       message: t('editor.withdrawMessage'),
       confirmLabel: t('editor.withdraw'),
       isDestructive: true,
     });
-    if (isConfirmed) withdrawal.mutate({ concertId });
+    if (isConfirmed) withdrawConcert.mutate({ concertId });
   }
 
   const footer = (
     <>
       <UploadProgress progress={progress} />
+      <RebaseButton form={form} saveMutation={saveConcert} fetchConcert={api.concerts.getForEditor.call} />
       <SubmitButton
         label={t(isPublished ? 'common:save' : 'editor.publish')}
-        error={saving.error}
+        error={saveConcert.error}
         hasFieldErrors={Object.keys(form.formState.errors).length > 0}
-        isPending={saving.isPending}
-        onPress={form.handleSubmit((values) => saving.mutate(values))}
+        isPending={saveConcert.isPending}
+        onPress={form.handleSubmit((values) => saveConcert.mutate(values))}
       />
     </>
   );
@@ -77,7 +81,13 @@ export function ConcertForm({ concertId, concert }: ConcertFormProps): ReactNode
       {isWithdrawn && <Notice message={t('editor.withdrawnNotice')} />}
       <ConcertFormFields control={form.control} />
       {isPublished && (
-        <Button variant="destructive" icon="eye-off-outline" label={t('editor.withdraw')} isPending={withdrawal.isPending} onPress={withdrawConcert} />
+        <Button
+          variant="destructive"
+          icon="eye-off-outline"
+          label={t('editor.withdraw')}
+          isPending={withdrawConcert.isPending}
+          onPress={confirmWithdrawal}
+        />
       )}
     </FormBody>
   );

@@ -21,17 +21,26 @@ export function EditorConcertListScreen({ navigation }: ScreenProps<'EditorConce
   const [status, setStatus] = useState<EditorConcertListInput['status']>('published');
   const [text, setText] = useState('');
   const concertsQuery = useInfiniteQuery(
-    api.concerts.listForEditor.infiniteOptions({ ...CURSOR_PAGING, input: (cursor: PageCursor) => ({ status, text, cursor }) }),
+    api.concerts.listForEditor.infiniteOptions({
+      ...CURSOR_PAGING,
+      input: (cursor: PageCursor) => ({ status, text, cursor }),
+    }),
   );
 
   return (
     <Screen title={t('editor.listTitle')}>
       <SearchField label={t('search')} onSearch={setText} />
-      <SegmentedTabs options={STATUSES.map((value) => ({ value, label: t(`editor.statuses.${value}`) }))} value={status} onChange={setStatus} />
+      <SegmentedTabs
+        options={STATUSES.map((value) => ({ value, label: t(`editor.statuses.${value}`) }))}
+        value={status}
+        onChange={setStatus}
+      />
       <PagedList
         query={concertsQuery}
         getKey={(concert) => concert.id}
-        renderItem={(concert) => <ConcertRow concert={concert} onPress={() => navigation.navigate('ConcertEdit', { concertId: concert.id })} />}
+        renderItem={(concert) => (
+          <ConcertRow concert={concert} onPress={() => navigation.navigate('ConcertEdit', { concertId: concert.id })} />
+        )}
         emptyState={<EmptyState icon="musical-notes-outline" title={t('editor.empty')} />}
       />
       <Footer>

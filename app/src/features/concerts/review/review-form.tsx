@@ -19,6 +19,7 @@ import { UploadProgress } from '../../media/upload-progress';
 import { useImageUpload } from '../../media/use-image-upload';
 import { ConcertFormFields } from '../form/concert-form-fields';
 import { ConcertFormValues, toConcertFormValues, toConcertSaveInput } from '../form/form-values';
+import { RebaseButton } from '../form/rebase-button';
 import { DuplicateList } from './duplicate-list';
 import { useLikelyDuplicates } from './use-likely-duplicates';
 
@@ -54,7 +55,7 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
     });
   }
 
-  const acceptance = useMutation({
+  const acceptConcert = useMutation({
     meta: { hasInlineError: true },
     async mutationFn(values: ConcertFormValues) {
       if (!(await confirmSeparateConcert(values))) return;
@@ -63,7 +64,15 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
     },
   });
 
-  const rejection = useMutation(
+  const attachFlyer = useMutation({
+    async mutationFn(existingConcertId: string) {
+      const [flyerMediaId = null] = await uploadImages(form.getValues('flyers'));
+      await api.concerts.attach.call({ concertId: concert.id, existingConcertId, flyerMediaId });
+    },
+    onSuccess: () => closeReview(t('review.accepted')),
+  });
+
+  const rejectConcert = useMutation(
     api.concerts.reject.mutationOptions({
       meta: { hasInlineError: true },
       onSuccess: () => closeReview(t('review.rejected')),
@@ -73,12 +82,13 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
   const footer = (
     <>
       <UploadProgress progress={progress} />
+      <RebaseButton form={form} saveMutation={acceptConcert} fetchConcert={api.concerts.getForEditor.call} />
       <SubmitButton
         label={t('editor.publish')}
-        error={acceptance.error}
+        error={acceptConcert.error}
         hasFieldErrors={Object.keys(form.formState.errors).length > 0}
-        isPending={acceptance.isPending}
-        onPress={form.handleSubmit((values) => acceptance.mutate(values))}
+        isPending={acceptConcert.isPending}
+        onPress={form.handleSubmit((values) => acceptConcert.mutate(values))}
         secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
       />
     </>
@@ -92,9 +102,9 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
         </Text>
         {concert.hasOrganizer && <Notice message={t('review.organizerNotice')} />}
         <DuplicateList
-          submission={concert}
           duplicates={duplicates}
-          onAttached={() => closeReview(t('review.accepted'))}
+          isAttaching={attachFlyer.isPending}
+          onAttach={concert.hasOrganizer ? undefined : attachFlyer.mutate}
         />
         <ConcertFormFields control={form.control} />
       </FormBody>
@@ -105,9 +115,9 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
           hint={t('review.reasonHint')}
           maxLength={MAX_REJECTION_REASON_LENGTH}
           submitLabel={t('review.reject')}
-          error={rejection.error}
-          isPending={rejection.isPending}
-          onSubmit={(reason) => rejection.mutate({ concertId: concert.id, reason })}
+          error={rejectConcert.error}
+          isPending={rejectConcert.isPending}
+          onSubmit={(reason) => rejectConcert.mutate({ concertId: concert.id, reason })}
           onClose={() => setIsRejecting(false)}
         />
       )}

@@ -11,8 +11,8 @@ import { SectionHeader } from '../../../ui/section-header';
 import { PerformanceSheet } from '../../competitions/editor/performance-sheet';
 import { PasteSheet } from '../paste-sheet';
 import { RowEditRow } from '../row-edit-row';
-import type { RowFormValues } from '../row-form-values';
 import { ConflictList } from './conflict-list';
+import type { ReviewFormValues } from './form-values';
 import { SourcePanel } from './source-panel';
 
 /** What acceptance would change. A tap amends a change or, for a removed row, restores the row. */
@@ -20,9 +20,9 @@ export function ChangeList({ review, header }: { review: ContributionReview; hea
   const { t } = useTranslation(['contributions', 'competitionEditor']);
   const [isTranscribing, setIsTranscribing] = useState(false);
   const [editIndex, setEditIndex] = useState<number | null>(null);
-  const { control } = useFormContext<RowFormValues>();
+  const { control } = useFormContext<ReviewFormValues>();
   const rowsField = useController({ control, name: 'rows' }).field;
-  const [baseRows, prefectures] = useWatch({ control, name: ['baseRows', 'prefectures'] });
+  const [baseRows, conflicts, prefectures] = useWatch({ control, name: ['baseRows', 'conflicts', 'prefectures'] });
   const edits = listRowEdits(baseRows, rowsField.value);
   const openEdit = editIndex === null ? undefined : edits[editIndex];
   const openRow = openEdit?.after ?? openEdit?.before;
@@ -59,7 +59,7 @@ export function ChangeList({ review, header }: { review: ContributionReview; hea
               title={t('review.transcribe')}
               onPress={() => setIsTranscribing(true)}
             />
-            <ConflictList conflicts={review.conflicts} />
+            <ConflictList conflicts={conflicts} />
           </>
         }
       />

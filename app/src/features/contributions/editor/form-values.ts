@@ -1,15 +1,19 @@
+import { applyRowChanges } from '@wind-band/contract/apply-row-changes';
 import { CompetitionFields } from '@wind-band/contract/competitions';
 import type { AcceptanceInput, ContributionReview } from '@wind-band/contract/contributions';
-import { sortPerformances } from '@wind-band/contract/performances';
-import { buildRowChangesInput } from '@wind-band/contract/row-changes';
+import { sortPerformances, type Performance } from '@wind-band/contract/performances';
+import { buildRowChanges, buildRowChangesInput, type RowEdit } from '@wind-band/contract/row-changes';
+import { type } from '@wind-band/contract/schema';
 import { createEmptyReport, RowFormValues } from '../row-form-values';
 
-export const ReviewFormValues = RowFormValues.merge(CompetitionFields);
+export const ReviewFormValues = RowFormValues.merge(CompetitionFields).merge({
+  conflicts: type('object[]').as<RowEdit[]>(),
+});
 export type ReviewFormValues = typeof ReviewFormValues.infer;
 
 /** `photoSourceNote` is the source that a new competition names if the contribution has a photo. */
 export function createInitialValues(review: ContributionReview, photoSourceNote: string): ReviewFormValues {
-  const { competition, reportedCompetition, sourceImage, sourceUrl, kind, proposedRows } = review;
+  const { competition, reportedCompetition, sourceImage, sourceUrl, kind, proposedRows, conflicts } = review;
   const newCompetition = {
     ...(reportedCompetition ?? createEmptyReport()),
     sourceNote: sourceImage === null ? '' : photoSourceNote,
@@ -20,12 +24,24 @@ export function createInitialValues(review: ContributionReview, photoSourceNote:
     kind,
     baseRows: competition?.performances ?? [],
     rows: sortPerformances(proposedRows),
+    conflicts,
+  };
+}
+
+/** Applies the form's edits to `latestRows`. Those that would undo a later change join `conflicts`. */
+export function rebaseReviewFormValues(values: ReviewFormValues, latestRows: Performance[]): ReviewFormValues {
+  const { rows, conflicts } = applyRowChanges(latestRows, buildRowChanges(values.baseRows, values.rows));
+  return {
+    ...values,
+    baseRows: latestRows,
+    rows: sortPerformances(rows),
+    conflicts: [...values.conflicts, ...conflicts],
   };
 }
 
 export function toAcceptanceInput(
   { id, competition }: ContributionReview,
-  { kind, baseRows, rows, ...fields }: ReviewFormValues,
+  { kind, baseRows, rows, conflicts, ...fields }: ReviewFormValues,
 ): AcceptanceInput {
   return {
     contributionId: id,

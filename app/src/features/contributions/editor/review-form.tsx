@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ContributionReview } from '@wind-band/contract/contributions';
+import type { AcceptanceInput, ContributionReview } from '@wind-band/contract/contributions';
 import { MAX_REJECTION_REASON_LENGTH } from '@wind-band/contract/review';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../../api/errors';
 import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { FormBody } from '../../../ui/form/form-screen';
@@ -18,6 +19,7 @@ import { CompetitionDetailFields } from '../../competitions/editor/competition-d
 import { PerformanceListEditor } from '../../competitions/editor/performance-list-editor';
 import { ChangeList } from './change-list';
 import { createInitialValues, ReviewFormValues, toAcceptanceInput } from './form-values';
+import { RebaseButton } from './rebase-button';
 import { ReviewHeader } from './review-header';
 import { SourcePanel } from './source-panel';
 
@@ -60,25 +62,36 @@ export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNo
     }),
   );
 
+  function describeAcceptance({ newCompetition, changes }: AcceptanceInput): string {
+    if (newCompetition === null && changes.edits.length === 0) return t('review.confirmUnchangedMessage');
+    return review.competition?.status === 'draft' ? t('review.staysDraft') : t('review.confirmAcceptMessage');
+  }
+
   async function confirmAcceptance(values: ReviewFormValues): Promise<void> {
+    const input = toAcceptanceInput(review, values);
     const isConfirmed = await confirmAction({
       title: t('review.confirmAccept'),
-      message: review.competition?.status === 'draft' ? t('review.staysDraft') : t('review.confirmAcceptMessage'),
+      message: describeAcceptance(input),
       confirmLabel: t('review.accept'),
       isDestructive: false,
     });
-    if (isConfirmed) acceptContribution.mutate(toAcceptanceInput(review, values));
+    if (isConfirmed) acceptContribution.mutate(input);
   }
 
   const footer = (
-    <SubmitButton
-      label={t('review.accept')}
-      error={acceptContribution.error}
-      hasFieldErrors={Object.keys(form.formState.errors).length > 0}
-      isPending={acceptContribution.isPending}
-      onPress={form.handleSubmit(confirmAcceptance, () => setTab('details'))}
-      secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
-    />
+    <>
+      {getErrorCode(acceptContribution.error) === 'CONTRIBUTION_REVIEW_STALE' && (
+        <RebaseButton review={review} onRebased={acceptContribution.reset} />
+      )}
+      <SubmitButton
+        label={t('review.accept')}
+        error={acceptContribution.error}
+        hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+        isPending={acceptContribution.isPending}
+        onPress={form.handleSubmit(confirmAcceptance, () => setTab('details'))}
+        secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
+      />
+    </>
   );
 
   return (

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Competition } from '@wind-band/contract/competitions';
-import { findContributionError, ReportedCompetition } from '@wind-band/contract/contributions';
-import { buildRowChangesInput, listRowEdits, MAX_ROW_EDIT_COUNT } from '@wind-band/contract/row-changes';
-import { useEffect, useState, type ReactNode } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { ReportedCompetition } from '@wind-band/contract/contributions';
+import { buildRowChangesInput } from '@wind-band/contract/row-changes';
+import { useState, type ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../../i18n/use-formatters';
 import { useStackNavigation } from '../../../navigation/types';
@@ -15,6 +15,7 @@ import { TextField } from '../../../ui/form/text-field';
 import { useFormDraft } from '../../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
 import { Text } from '../../../ui/text';
 import { useIsSignedIn, useRequireSignIn } from '../../auth/hooks';
 import { CompetitionBasicFields } from '../../competitions/editor/competition-detail-fields';
@@ -24,6 +25,7 @@ import { useImageUpload } from '../../media/use-image-upload';
 import { useKindOptions } from '../hooks';
 import { ContributionFormValues, createInitialValues } from './form-values';
 import { RowsField } from './rows-field';
+import { useContentError } from './use-content-error';
 
 /** `competition` is null for the report of one that is not listed. */
 export function ContributionForm({ competition }: { competition: Competition | null }): ReactNode {
@@ -38,11 +40,8 @@ export function ContributionForm({ competition }: { competition: Competition | n
   const [initialValues] = useState(() => createInitialValues(generateId(), competition));
   const form = useSchemaForm(ContributionFormValues, initialValues);
   const { discardDraft } = useFormDraft(`contribution:${competition?.id ?? 'report'}`, form);
-  const { control, clearErrors } = form;
-
-  // A photo makes the link optional.
-  const photoCount = useWatch({ control, name: 'photos' }).length;
-  useEffect(() => clearErrors('sourceUrl'), [clearErrors, photoCount]);
+  const { control, formState } = form;
+  const contentError = useContentError(control, competition);
 
   const submitContribution = useMutation({
     meta: { hasInlineError: true, invalidates: 'personal' },
@@ -64,25 +63,17 @@ export function ContributionForm({ competition }: { competition: Competition | n
   });
 
   function submitValues(values: ContributionFormValues): void {
-    const editCount = listRowEdits(values.baseRows, values.rows).length;
-    const errorCode = findContributionError({
-      hasPhoto: values.photos.length > 0,
-      hasLink: values.sourceUrl !== null,
-      hasContent: editCount > 0 || competition === null,
-    });
-    if (errorCode !== null) form.setError('sourceUrl', { message: t(`errors.${errorCode}`) });
-    else if (editCount > MAX_ROW_EDIT_COUNT)
-      form.setError('rows', { message: t('form.tooManyChanges', { limit: MAX_ROW_EDIT_COUNT }) });
-    else requireSignIn(() => submitContribution.mutate(values));
+    if (contentError === null) requireSignIn(() => submitContribution.mutate(values));
   }
 
   const footer = (
     <>
       <UploadProgress progress={upload.progress} />
+      {formState.isSubmitted && contentError !== null && <Notice tone="danger" message={contentError} />}
       <SubmitButton
         label={isSignedIn ? t('form.submit') : t('form.signInToSubmit')}
         error={submitContribution.error}
-        hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+        hasFieldErrors={Object.keys(formState.errors).length > 0}
         isPending={submitContribution.isPending}
         onPress={form.handleSubmit(submitValues)}
       />

@@ -1,4 +1,4 @@
-import type { EditablePerformance } from '@wind-band/contract/performances';
+import { BLANK_PERFORMANCE_FIELDS, type EditablePerformance } from './performances';
 import {
   hasSameValue,
   isSameRow,
@@ -7,25 +7,9 @@ import {
   type RowChanges,
   type RowEdit,
   type RowField,
-} from '@wind-band/contract/row-changes';
+} from './row-changes';
 
 type Row = EditablePerformance;
-
-/** What a row holds before anything but its group is known. */
-const BLANK_FIELDS = {
-  order: null,
-  blockLabel: null,
-  award: 'pending',
-  awardLabel: null,
-  representative: false,
-  runnerUp: false,
-  requiredPieceNumber: null,
-  requiredPiece: null,
-  freePiece: null,
-  composer: null,
-  arranger: null,
-  instrumentation: null,
-} satisfies Partial<Row>;
 
 interface AppliedChanges {
   rows: Row[];
@@ -68,7 +52,7 @@ export function applyRowChanges(currentRows: Row[], changes: RowChanges): Applie
       if (before === null) addedRows.push({ ...after, id: null });
       else conflicts.push({ before: null, after: { ...after, id: null } });
     } else {
-      const blankRow = { ...current, ...BLANK_FIELDS, groups: after.groups, groupName: after.groupName };
+      const blankRow = { ...current, ...BLANK_PERFORMANCE_FIELDS, groups: after.groups, groupName: after.groupName };
       const { row, conflict } = mergeRow(current, before ?? blankRow, after);
       rowsById.set(current.id, row);
       if (conflict !== null) conflicts.push(conflict);

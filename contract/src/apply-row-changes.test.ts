@@ -1,7 +1,7 @@
-import { AWARDS, type EditablePerformance } from '@wind-band/contract/performances';
-import { listRowEdits } from '@wind-band/contract/row-changes';
+import { AWARDS, type EditablePerformance } from './performances';
+import { listRowEdits } from './row-changes';
 import fc from 'fast-check';
-import { buildPerformance } from '../../../../test/factories/competitions';
+import { buildPerformance } from '../../test/factories/competitions';
 import { applyRowChanges } from './apply-row-changes';
 
 function buildRow(name: string, values: Partial<EditablePerformance> = {}): EditablePerformance {
