@@ -8,7 +8,6 @@ const ES_MODULE_PACKAGES = [
   'jose',
   'json-schema-typed',
   'p-limit',
-  'p-map',
   'p-timeout',
   'rou3',
   'unpdf',

@@ -10,7 +10,6 @@ import { favoritesContract } from './favorites';
 import { flyerGeneratorContract } from './flyer-generator';
 import { groupRepresentativesContract } from './group-representatives';
 import { groupsContract } from './groups';
-import { mediaContract } from './media';
 import { moderationContract } from './moderation';
 import { notificationsContract } from './notifications';
 import { organizersContract } from './organizers';
@@ -32,7 +31,6 @@ export const apiContract = {
   notifications: notificationsContract,
   resultImport: resultImportContract,
   pieces: piecesContract,
-  media: mediaContract,
   concerts: concertsContract,
   contributions: contributionsContract,
   reviewQueue: reviewQueueContract,

@@ -6,8 +6,6 @@ import { Cursor, Id, NoContent, Timestamp } from './fields';
 import { RichText, RichTextInput } from './rich-text';
 import { type } from './schema';
 
-export const COLUMNS_ERRORS = {} as const;
-
 /** A column whose `minPlan` is `free` is an announcement. */
 export const ColumnSummary = type({
   id: Id,

@@ -1,6 +1,5 @@
 import { ARTICLES_ERRORS } from './articles';
 import { AUTH_ERRORS } from './auth';
-import { COLUMNS_ERRORS } from './columns';
 import { COMPETITIONS_ERRORS } from './competitions';
 import { CONCERTS_ERRORS } from './concerts';
 import { CONTRIBUTIONS_ERRORS } from './contributions';
@@ -11,11 +10,9 @@ import { GROUPS_ERRORS } from './groups';
 import { MEDIA_ERRORS } from './media';
 import { MODERATION_ERRORS } from './moderation';
 import { ORGANIZERS_ERRORS } from './organizers';
-import { PIECES_ERRORS } from './pieces';
 import { PLANS_ERRORS } from './plans';
 import { PROGRAMS_ERRORS } from './programs';
 import { RESULT_IMPORT_ERRORS } from './result-import';
-import { REVIEW_QUEUE_ERRORS } from './review-queue';
 import { SUPPORT_MESSAGES_ERRORS } from './support-messages';
 import { SURVEYS_ERRORS } from './surveys';
 import { TICKETS_ERRORS } from './tickets';
@@ -38,14 +35,11 @@ export const ERROR_STATUSES = {
   ...FAVORITES_ERRORS,
   ...GROUPS_ERRORS,
   ...RESULT_IMPORT_ERRORS,
-  ...PIECES_ERRORS,
   ...MEDIA_ERRORS,
   ...CONCERTS_ERRORS,
   ...CONTRIBUTIONS_ERRORS,
-  ...REVIEW_QUEUE_ERRORS,
   ...GROUP_REPRESENTATIVES_ERRORS,
   ...ARTICLES_ERRORS,
-  ...COLUMNS_ERRORS,
   ...SUPPORT_MESSAGES_ERRORS,
   ...MODERATION_ERRORS,
   ...PLANS_ERRORS,

@@ -19,5 +19,3 @@ export const MEDIA_PATH = `${API_PREFIX}/media`;
 /** A stored image. Its URLs are paths on the server, and need the session token while the image is private. */
 export const Image = type({ id: Id, url: 'string', thumbnailUrl: 'string', width: 'number', height: 'number' });
 export type Image = typeof Image.infer;
-
-export const mediaContract = {};

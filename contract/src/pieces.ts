@@ -5,8 +5,6 @@ import { SearchText } from './groups';
 import { MAX_PIECE_TEXT_LENGTH, MAX_REQUIRED_PIECE_NUMBER } from './performances';
 import { type } from './schema';
 
-export const PIECES_ERRORS = {} as const;
-
 const PieceText = Text.to(`string <= ${MAX_PIECE_TEXT_LENGTH}`);
 
 /** Identifies a piece by its printed title and composer, a required piece also (or only) by its year and number. */

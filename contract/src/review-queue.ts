@@ -3,8 +3,6 @@ import { CompetitionContributionKind } from './contributions';
 import { Cursor, Id, Timestamp } from './fields';
 import { type } from './schema';
 
-export const REVIEW_QUEUE_ERRORS = {} as const;
-
 export const QUEUE_NAMES = ['contributions', 'concerts', 'applications', 'reports', 'claims'] as const;
 export const QueueName = type.enumerated(...QUEUE_NAMES);
 export type QueueName = typeof QueueName.infer;

@@ -1,7 +1,6 @@
 import type { AppErrorCode } from '../api/errors';
 import * as articles from '../features/articles/translations';
 import * as auth from '../features/auth/translations';
-import * as columns from '../features/columns/translations';
 import * as competitionEditor from '../features/competitions/editor/translations';
 import * as concerts from '../features/concerts/translations';
 import * as contributions from '../features/contributions/translations';
@@ -12,11 +11,9 @@ import * as groups from '../features/groups/translations';
 import * as media from '../features/media/translations';
 import * as moderation from '../features/moderation/translations';
 import * as organizers from '../features/organizers/translations';
-import * as pieces from '../features/pieces/translations';
 import * as plans from '../features/plans/translations';
 import * as programs from '../features/programs/translations';
 import * as resultImport from '../features/result-import/translations';
-import * as reviewQueue from '../features/review-queue/translations';
 import * as supportMessages from '../features/support-messages/translations';
 import * as surveys from '../features/surveys/translations';
 import * as tickets from '../features/tickets/translations';
@@ -39,14 +36,11 @@ export const en: Record<AppErrorCode, string> = {
   ...favorites.en.errors,
   ...groups.en.errors,
   ...resultImport.en.errors,
-  ...pieces.en.errors,
   ...media.en.errors,
   ...concerts.en.errors,
   ...contributions.en.errors,
-  ...reviewQueue.en.errors,
   ...groupRepresentatives.en.errors,
   ...articles.en.errors,
-  ...columns.en.errors,
   ...supportMessages.en.errors,
   ...moderation.en.errors,
   ...plans.en.errors,
@@ -75,14 +69,11 @@ export const ja: Record<AppErrorCode, string> = {
   ...favorites.ja.errors,
   ...groups.ja.errors,
   ...resultImport.ja.errors,
-  ...pieces.ja.errors,
   ...media.ja.errors,
   ...concerts.ja.errors,
   ...contributions.ja.errors,
-  ...reviewQueue.ja.errors,
   ...groupRepresentatives.ja.errors,
   ...articles.ja.errors,
-  ...columns.ja.errors,
   ...supportMessages.ja.errors,
   ...moderation.ja.errors,
   ...plans.ja.errors,

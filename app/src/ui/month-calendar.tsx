@@ -1,13 +1,12 @@
-import { getTokyoDate } from '@wind-band/contract/tokyo-time';
+import { addDays, getTokyoDate } from '@wind-band/contract/tokyo-time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
 import { useFormatters, useLocale } from '../i18n/use-formatters';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { CORNER_RADIUS, useColors } from './theme';
+import { CORNER_RADIUS, MIN_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
 
 // 2023-01-01 was a Sunday.
@@ -58,29 +57,41 @@ function MonthHeader({ month, onChange }: { month: Date; onChange: (month: Date)
   );
 }
 
-function Day({ date, startDate, endDate, onSelect }: MonthCalendarProps & { date: DateData }): ReactNode {
+function Day({ date, startDate, endDate, onSelect }: MonthCalendarProps & { date: string }): ReactNode {
   const colors = useColors();
   const { formatDate } = useFormatters();
-  const { dateString } = date;
-  const isSelected = dateString === startDate || dateString === endDate;
-  const isInRange = startDate !== undefined && endDate !== undefined && dateString > startDate && dateString < endDate;
+  const isSelected = date === startDate || date === endDate;
+  const isInRange = startDate !== undefined && endDate !== undefined && date > startDate && date < endDate;
 
   return (
     <Touchable
-      aria-label={formatDate(dateString)}
+      aria-label={formatDate(date)}
       aria-selected={isSelected || isInRange}
-      onPress={() => onSelect(dateString)}
+      onPress={() => onSelect(date)}
       style={[
         styles.day,
-        dateString === getTokyoDate(new Date()) && { borderWidth: 1, borderColor: colors.accent },
+        date === getTokyoDate(new Date()) && { borderWidth: 1, borderColor: colors.accent },
         isInRange && { backgroundColor: colors.accentSurface },
         isSelected && { backgroundColor: colors.primary },
       ]}
     >
       <Text color={isSelected ? 'onPrimary' : 'text'} align="center" maxFontSizeMultiplier={1.6}>
-        {date.day}
+        {Number(date.slice(-2))}
       </Text>
     </Touchable>
+  );
+}
+
+/** Always returns six weeks, so that the month buttons stay in place. Days of other months are null. */
+function listWeeks(month: Date): (string | null)[][] {
+  const monthPrefix = month.toISOString().slice(0, 7);
+  const firstDate = `${monthPrefix}-01`;
+  const firstSunday = addDays(firstDate, -new Date(firstDate).getUTCDay());
+  return Array.from({ length: 6 }, (_week, weekIndex) =>
+    Array.from({ length: 7 }, (_day, dayIndex) => {
+      const date = addDays(firstSunday, weekIndex * 7 + dayIndex);
+      return date.startsWith(monthPrefix) ? date : null;
+    }),
   );
 }
 
@@ -90,14 +101,15 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   return (
     <Column padding="sm">
       <MonthHeader month={month} onChange={setMonth} />
-      <Calendar
-        initialDate={month.toISOString().slice(0, 10)}
-        hideExtraDays
-        customHeader={() => null}
-        dayComponent={({ date }) => date && <Day {...props} date={date} />}
-        theme={{ calendarBackground: 'transparent', weekVerticalMargin: 1 }}
-        style={styles.grid}
-      />
+      {listWeeks(month).map((dates, weekIndex) => (
+        <Row key={weekIndex} style={styles.week}>
+          {dates.map((date, dayIndex) => (
+            <Column key={dayIndex} flex={1} align="center">
+              {date !== null && <Day {...props} date={date} />}
+            </Column>
+          ))}
+        </Row>
+      ))}
     </Column>
   );
 }
@@ -105,6 +117,5 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
 const styles = StyleSheet.create({
   cell: { flex: 1 },
   day: { borderRadius: CORNER_RADIUS },
-  // The height of six weeks, so that the month buttons stay in place.
-  grid: { minHeight: 276, paddingLeft: 0, paddingRight: 0 },
+  week: { minHeight: MIN_TARGET_SIZE + 2 },
 });

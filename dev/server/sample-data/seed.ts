@@ -11,7 +11,6 @@ import { insertGroups } from './groups';
 import { insertOrganizerConcert } from './organizer-concert';
 import { insertPlans } from './plans';
 import { createSample } from './sample';
-import { insertSchools } from './schools';
 import { insertSupportMessages } from './support-messages';
 import { insertSurveys } from './surveys';
 import { insertTickets } from './tickets';
@@ -36,7 +35,6 @@ export function seedSampleData(serverContext: ServerContext): Promise<void> {
     const sample = createSample(context, await insertAccounts(context.database), await insertGroups(context.database));
     await insertCompetitions(sample);
     await insertFavorites(sample);
-    await insertSchools(sample);
     await insertGroupRepresentatives(sample);
     await insertPlans(sample);
     await insertConcerts(sample);

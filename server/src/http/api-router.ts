@@ -9,7 +9,6 @@ import { favoritesRoutes } from '../features/favorites/routes';
 import { flyerGeneratorRoutes } from '../features/flyer-generator/routes';
 import { groupRepresentativesRoutes } from '../features/group-representatives/routes';
 import { groupsRoutes } from '../features/groups/routes';
-import { mediaRoutes } from '../features/media/routes';
 import { moderationRoutes } from '../features/moderation/routes';
 import { notificationsRoutes } from '../features/notifications/routes';
 import { organizersRoutes } from '../features/organizers/routes';
@@ -32,7 +31,6 @@ export const apiRouter = forAnyone.router({
   notifications: notificationsRoutes,
   resultImport: resultImportRoutes,
   pieces: piecesRoutes,
-  media: mediaRoutes,
   concerts: concertsRoutes,
   contributions: contributionsRoutes,
   reviewQueue: reviewQueueRoutes,

@@ -1,16 +1,10 @@
-import { accountJobs } from '../features/account/jobs';
 import { authJobs } from '../features/auth/jobs';
 import { columnsJobs } from '../features/columns/jobs';
 import { competitionsJobs } from '../features/competitions/jobs';
 import { concertsJobs } from '../features/concerts/jobs';
-import { contributionsJobs } from '../features/contributions/jobs';
-import { groupRepresentativesJobs } from '../features/group-representatives/jobs';
 import { mediaJobs } from '../features/media/jobs';
 import { sendUserMailJob } from '../features/notifications/user-mail';
-import { organizersJobs } from '../features/organizers/jobs';
 import { plansJobs } from '../features/plans/jobs';
-import { supportMessagesJobs } from '../features/support-messages/jobs';
-import { ticketsJobs } from '../features/tickets/jobs';
 import type { Job, ScheduledJob } from './job';
 import { maintenanceJobs } from './maintenance';
 
@@ -20,12 +14,6 @@ export const GENERAL_JOBS: (Job<unknown> | ScheduledJob)[] = [
   ...maintenanceJobs,
   sendUserMailJob,
   ...authJobs,
-  ...ticketsJobs,
-  ...organizersJobs,
   ...plansJobs,
-  ...supportMessagesJobs,
-  ...groupRepresentativesJobs,
-  ...contributionsJobs,
   ...mediaJobs,
-  ...accountJobs,
 ];

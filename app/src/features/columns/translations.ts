@@ -13,7 +13,6 @@ export const en = {
   confirmPublish: 'Publish now?',
   confirmPublishMessage: 'Everyone with “Other” notifications on is notified.',
   confirmDelete: 'Delete this column?',
-  errors: {},
 };
 
 export const ja: typeof en = {
@@ -31,5 +30,4 @@ export const ja: typeof en = {
   confirmPublish: '公開しますか？',
   confirmPublishMessage: '「その他」の通知をオンにしている全員に通知されます。',
   confirmDelete: 'このコラムを削除しますか？',
-  errors: {},
 };

@@ -15,6 +15,7 @@ import { SignOutRow } from '../auth/sign-out-row';
 import { ContributionSection } from '../contributions/contribution-section';
 import { ApplicationSection } from '../group-representatives/application-section';
 import { NotificationSettings } from '../notifications/notification-settings';
+import { TicketRows } from '../tickets/ticket-rows';
 
 function AccountSection({ account: { email, displayName } }: { account: Account }): ReactNode {
   const { t } = useTranslation(['myPage', 'account']);
@@ -61,7 +62,7 @@ export function MyPageScreen({ navigation }: ScreenProps<'MyPage'>): ReactNode {
         <ContributionSection />
         <NotificationSettings />
         <SectionHeader title={t('concerts')} />
-        <ListRow icon="ticket-outline" title={t('tickets')} onPress={() => navigation.navigate('MyTickets')} />
+        <TicketRows />
         <ListRow
           icon="construct-outline"
           title={t('organizerTools')}

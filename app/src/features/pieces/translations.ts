@@ -10,7 +10,6 @@ export const en = {
   performanceCount_one: '{{count}} performance',
   performanceCount_other: '{{count}} performances',
   noPerformances: 'No published performances',
-  errors: {},
 };
 
 export const ja: typeof en = {
@@ -25,5 +24,4 @@ export const ja: typeof en = {
   performanceCount_one: '演奏 {{count}}回',
   performanceCount_other: '演奏 {{count}}回',
   noPerformances: '公開中の演奏記録はありません',
-  errors: {},
 };

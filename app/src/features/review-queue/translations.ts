@@ -14,7 +14,6 @@ export const en = {
   photoOnly: 'Photo only',
   empty: 'Nothing to review',
   emptyHint: 'Pull down to check again.',
-  errors: {},
 };
 
 export const ja: typeof en = {
@@ -33,5 +32,4 @@ export const ja: typeof en = {
   photoOnly: '写真のみ',
   empty: '確認待ちはありません',
   emptyHint: '下に引くと更新できます。',
-  errors: {},
 };

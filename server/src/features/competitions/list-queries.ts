@@ -6,7 +6,7 @@ import type {
   CompetitionStatus,
   CompetitionSummary,
 } from '@wind-band/contract/competitions';
-import type { Page } from '@wind-band/contract/fields';
+import { MIN_YEAR, type Page } from '@wind-band/contract/fields';
 import { getTokyoDayStart } from '@wind-band/contract/tokyo-time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
@@ -54,15 +54,26 @@ export async function listPublishedCompetitions(
   return { today, ...buildPage(rows, (row) => [row.isToday, row.date, row.level, row.name, row.id]) };
 }
 
+/** Probes an index once per year and per division, because SELECT DISTINCT would read every competition. */
 export async function getFilterOptions(database: Database): Promise<CompetitionFilterOptions> {
-  const published = database.selectFrom('competition').where('status', '=', 'published').distinct();
-  const years = await published.select('year').orderBy('year', 'desc').execute();
-  const divisions = await published
-    .select(['groupType', 'normalizedDivision as division'])
-    .orderBy('groupType')
-    .orderBy('division')
-    .execute();
-  return { years: years.map((row) => row.year), divisions };
+  const years = await sql<{ year: number }>`
+    select published.year
+    from generate_series((select max(year) from competition where status = 'published'), ${MIN_YEAR - 1}, -1) as candidate,
+      lateral (select year from competition where status = 'published' and year = candidate order by date limit 1) as published
+    order by 1 desc`.execute(database);
+
+  const divisions = await sql<CompetitionFilterOptions['divisions'][number]>`
+    with recursive listed (group_type, division) as (
+      (select group_type, normalized_division from competition where status = 'published' order by 1, 2 limit 1)
+      union all
+      select successor.* from listed, lateral (
+        select group_type, normalized_division from competition
+        where status = 'published' and (group_type, normalized_division) > (listed.group_type, listed.division)
+        order by 1, 2 limit 1
+      ) as successor
+    )
+    select * from listed`.execute(database);
+  return { years: years.rows.map((row) => row.year), divisions: divisions.rows };
 }
 
 /** Lists the most recently saved competitions first. */

@@ -1,3 +1,0 @@
-import type { Sample } from './sample';
-
-export async function insertSchools(sample: Sample): Promise<void> {}
