@@ -13,7 +13,9 @@ const DEFAULT_CELLS = {
 };
 
 /** Returns an archive CSV file. Each of `rows` overrides cells of a valid default row. */
-export function buildArchiveFile(rows: Record<string, string>[]): Buffer {
+export function buildArchiveFile(rows: Record<string, string>[], delimiter = ','): Buffer {
   const records = rows.map((cells) => ({ ...DEFAULT_CELLS, ...cells }));
-  return Buffer.from(stringify(records, { header: true, columns: [...new Set(records.flatMap(Object.keys))] }));
+  return Buffer.from(
+    stringify(records, { delimiter, header: true, columns: [...new Set(records.flatMap(Object.keys))] }),
+  );
 }

@@ -18,6 +18,10 @@ import { useDescribeGroup, useGroupSearch, useGroupTypeOptions } from './hooks';
 interface GroupPickerSheetProps {
   initialText?: string;
   initialPrefecture?: Prefecture;
+  /** False hides an editor's New group button. */
+  canCreate?: boolean;
+  /** Runs while the sheet is open: iOS can drop a dialog that opens as a modal closes. False cancels the choice. */
+  confirmSelection?: (group: GroupSummary) => Promise<boolean>;
   onSelect: (group: GroupSummary) => void;
   onClose: () => void;
 }
@@ -26,6 +30,8 @@ interface GroupPickerSheetProps {
 export function GroupPickerSheet({
   initialText = '',
   initialPrefecture,
+  canCreate = true,
+  confirmSelection,
   onSelect,
   onClose,
 }: GroupPickerSheetProps): ReactNode {
@@ -39,7 +45,8 @@ export function GroupPickerSheet({
   const [isCreating, setIsCreating] = useState(false);
   const groupsQuery = useGroupSearch({ text, prefecture, type });
 
-  function selectGroup(group: GroupSummary): void {
+  async function selectGroup(group: GroupSummary): Promise<void> {
+    if (confirmSelection !== undefined && !(await confirmSelection(group))) return;
     onClose();
     onSelect(group);
   }
@@ -47,7 +54,10 @@ export function GroupPickerSheet({
   if (isCreating) {
     return (
       <Sheet title={t('create')} height="full" onClose={() => setIsCreating(false)}>
-        <GroupCreationForm initialValues={{ name: text, prefecture, type }} onCreated={selectGroup} />
+        <GroupCreationForm
+          initialValues={{ name: text, prefecture, type }}
+          onCreated={(group) => void selectGroup(group)}
+        />
       </Sheet>
     );
   }
@@ -67,7 +77,7 @@ export function GroupPickerSheet({
         )}
         emptyState={<EmptyState icon="search-outline" title={t('noMatch')} message={t('noMatchHint')} />}
       />
-      {isEditor && (
+      {isEditor && canCreate && (
         <Footer>
           <Button variant="secondary" icon="add" label={t('create')} onPress={() => setIsCreating(true)} />
         </Footer>

@@ -47,6 +47,17 @@ test('an editor merges a duplicate', async () => {
   expect(await server.client.groups.get({ groupId: duplicate.id })).toMatchObject({ id: group.id });
 });
 
+test('the picker stays open until the merge is confirmed', async () => {
+  await createGroup(server, { name: '青葉ウインズ' });
+  const device = await openGroupEditor(await createGroup(server));
+  device.dialogs.confirm.mockResolvedValueOnce(false);
+
+  await pressButton('Merge a duplicate');
+  await pressButton('青葉ウインズ');
+
+  expect(screen.getByRole('heading', { name: 'Choose a group' })).toBeOnTheScreen();
+});
+
 test('the Recruiting filter hides groups without a recruitment article', async () => {
   const group = await createGroup(server, { name: '青葉ウインズ' });
   await createGroup(server, { name: '若葉ウインズ' });

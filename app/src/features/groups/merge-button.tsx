@@ -17,16 +17,17 @@ export function MergeButton({ group }: { group: GroupSummary }): ReactNode {
     api.groups.merge.mutationOptions({ onSuccess: () => dialogs.showToast(t('merge.done')) }),
   );
 
-  async function confirmMerge(duplicate: GroupSummary): Promise<void> {
-    if (duplicate.id === group.id) return dialogs.showAlert(t('errors.SAME_GROUP'));
-
-    const isConfirmed = await confirmAction({
+  async function confirmMerge(duplicate: GroupSummary): Promise<boolean> {
+    if (duplicate.id === group.id) {
+      dialogs.showAlert(t('errors.SAME_GROUP'));
+      return false;
+    }
+    return confirmAction({
       title: t('merge.confirmTitle', { duplicate: duplicate.name, name: group.name }),
       message: t('merge.confirmMessage'),
       confirmLabel: t('merge.submit'),
       isDestructive: true,
     });
-    if (isConfirmed) mergeGroups.mutate({ groupId: group.id, duplicateGroupId: duplicate.id });
   }
 
   return (
@@ -41,7 +42,9 @@ export function MergeButton({ group }: { group: GroupSummary }): ReactNode {
       {isPickerOpen && (
         <GroupPickerSheet
           initialPrefecture={group.prefecture}
-          onSelect={(duplicate) => void confirmMerge(duplicate)}
+          canCreate={false}
+          confirmSelection={confirmMerge}
+          onSelect={(duplicate) => mergeGroups.mutate({ groupId: group.id, duplicateGroupId: duplicate.id })}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -5,6 +5,7 @@ import { buildPerformance, createCompetition } from '../../../../test/factories/
 import { buildGroupInput, createGroup } from '../../../../test/factories/groups';
 import { createEditor, createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
+import { insertGroupAlias } from './queries';
 import { insertAliases } from './alias-queries';
 
 const server = setUpTestServer();
@@ -23,6 +24,25 @@ test.each(['青葉', '青工', 'アオバ'])('search finds a group by %s', async
   await createGroup(server, { name: '若葉高等学校' });
 
   expect(await searchNames({ text })).toEqual(['青葉工科高等学校']);
+});
+
+test("search finds a school by its club's name", async () => {
+  const group = await createGroup(server, { name: '若鮎工科高等学校' });
+
+  const { items } = await server.client.groups.search({ text: '若鮎工科高校吹奏楽部' });
+
+  expect(items).toMatchObject([{ id: group.id }]);
+});
+
+test('search ranks an alias, then a substring, then a subsequence, and lists each group once', async () => {
+  const subsequenceMatch = await createGroup(server, { name: '桜川工科高等学校' });
+  const substringMatch = await createGroup(server, { name: '西桜工業高等学校' });
+  const aliasMatch = await createGroup(server, { name: '青桜台工科高等学校' });
+  await insertGroupAlias(server.database, aliasMatch.id, '桜工');
+
+  const { items } = await server.client.groups.search({ text: '桜工' });
+
+  expect(items.map((group) => group.id)).toEqual([aliasMatch.id, substringMatch.id, subsequenceMatch.id]);
 });
 
 test('search lists a group with results first', async () => {

@@ -28,7 +28,8 @@ export async function searchGroups(database: Database, input: GroupSearchInput):
   if (input.recruitment === 'open') query = query.where(IS_RECRUITING);
 
   if (!input.text) return listByName(query, input.cursor);
-  const searchText = normalizeSearchText(input.text);
+  // A school's group has the school's name, without its club.
+  const searchText = normalizeSearchText(input.text).replace(/(?<=.)吹奏楽部$/, '');
   return searchText === '' ? { items: [], nextCursor: null } : listByMatchRank(query, searchText, input.cursor);
 }
 

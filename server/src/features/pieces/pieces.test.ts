@@ -25,7 +25,7 @@ async function countPerformances(piece) {
   return (await server.client.pieces.listPerformances(piece)).items.length;
 }
 
-test.each(['星の', 'らべる', 'ﾜﾙﾂ', 'ラヴェル 星'])('search finds a piece by %s', async (text) => {
+test.each(['星の', 'らべる', 'ﾜﾙﾂ', 'ラヴェル 星', 'J.M.ラヴェル'])('search finds a piece by %s', async (text) => {
   await publishRows([{ freePiece: '星のワルツ', composer: 'M.ラヴェル' }, { freePiece: '海の序曲' }]);
 
   expect(await searchTitles(text)).toEqual(['星のワルツ']);

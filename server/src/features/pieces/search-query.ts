@@ -8,6 +8,9 @@ import { buildTitleKey, normalizePieceText } from './piece-keys';
 
 type PieceRow = PieceSummary & { matchRank: number; titleKey: string; composerKey: string };
 
+/** The P. of P.スパーク, which most sheets leave out. */
+const INITIALS_PATTERN = /(?<![a-z])(?:[a-z]\.\s*)+(?=[ァ-ヶ])/gi;
+
 /** The latest performance of `piece`. A free piece without a composer has none if another row names its composer. */
 const LATEST_PERFORMANCE = sql`
   select performance_id, is_required from piece_performance
@@ -24,7 +27,7 @@ export async function searchPieces(
   database: Database,
   { text, cursor }: { text: string; cursor?: string },
 ): Promise<Page<PieceSummary>> {
-  const words = text.split(/\s+/).map(normalizePieceText);
+  const words = text.normalize('NFKC').replace(INITIALS_PATTERN, '').split(/\s+/).map(normalizePieceText);
   if (words.join('') === '') return { items: [], nextCursor: null };
 
   // Normalized text has only letters and digits, so it needs no escaping in a pattern.

@@ -48,6 +48,7 @@ test.each([
   ['桜川市立白波中学校', null, '桜川市白波中学校'],
   ['朝凪学園（後期課程）', 'junior_high', '桜川市立朝凪学園'],
   ['県立桜川高校', null, '埼玉県立桜川高等学校'],
+  ['県桜川', 'high', '埼玉県立桜川高等学校'],
   ['市立桜川', 'high', '桜川市立桜川高等学校'],
   ['市立若鮎', 'high', '若鮎市立高等学校'],
   ['若鮎商高', null, '埼玉県立若鮎商業高等学校'],
@@ -68,6 +69,7 @@ test.each([
 test.each([
   ['桜川市立東・緑ヶ丘中学校', ['桜川市立東中学校', '桜川市立緑ケ丘中学校']],
   ['緑ケ丘中学校・東中学校合同バンド', ['桜川市立緑ケ丘中学校', '桜川市立東中学校']],
+  ['合同バンド（緑ケ丘中・桜川一中）', ['桜川市立緑ケ丘中学校', '桜川市立第一中学校']],
   ['埼玉県立青嶺高等学校・附属中学校', ['埼玉県立青嶺高等学校', '埼玉県立青嶺高等学校附属中学校']],
   ['埼玉県立青嶺高等学校埼玉県立白波高等学校', ['埼玉県立青嶺高等学校', '埼玉県立白波高等学校']],
   ['サン・ミシェル中・高等学校', ['サン・ミシェル中学校', 'サン・ミシェル高等学校']],
@@ -86,6 +88,7 @@ test.each([
   ['the authority differs', '市立青嶺高校'],
   ['the campus is not listed', '星浜工業大学熊谷校吹奏楽団'],
   ['it is an alumni band', '青嶺高校OB吹奏楽団'],
+  ['it is an alumni band in katakana', '青嶺高校オービー吹奏楽団'],
   ['one school of a joint band is unknown', '桜川市立東・紅葉谷中学校'],
   ['the junior high school has another founder', '白波中学校・高等学校'],
   ['it can be one school or two', '桜川・東中学校'],
@@ -129,6 +132,38 @@ test('an open school is preferred to the closed school whose name it continues',
   const [{ targets }] = await matchGroupNames(server.database, [buildQuery('桜川市立東中学校')]);
 
   expect(targets).toMatchObject([{ schoolCode: 'C100000000009' }]);
+});
+
+test('a bare ordinal also fits a school that is listed with its city', async () => {
+  await createSchools(server, [{ name: '桜川市立第一中学校' }, { name: '若鮎市立若鮎第一中学校' }]);
+
+  expect(await matchName('市立第一中')).toMatchObject({ status: 'ambiguous' });
+});
+
+test('a bare direction in a joint name shares the place before it', async () => {
+  await createSchools(
+    server,
+    ['桜川西', '桜川東', '東'].map((name) => ({ name: `埼玉県立${name}高等学校` })),
+  );
+
+  expect(await matchName('県立桜川西・東高校')).toEqual({
+    status: 'matched',
+    names: ['埼玉県立桜川西高等学校', '埼玉県立桜川東高等学校'],
+  });
+});
+
+test("a corporation's school is not taken for the private school named after the same city", async () => {
+  await createSchools(server, [{ name: '桜川高等学校', isPrivate: true }]);
+
+  expect(await matchName('山田学園桜川高等学校')).toMatchObject({ status: 'ambiguous' });
+});
+
+test("a community band that starts with a school's name is not that school", async () => {
+  await createDirectory();
+
+  expect(await matchName('青嶺高校フレンズ吹奏楽団', { groupType: 'community' })).toMatchObject({
+    status: 'ambiguous',
+  });
 });
 
 test('a regional club matches in a junior high division', async () => {

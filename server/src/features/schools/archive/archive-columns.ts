@@ -6,11 +6,17 @@ const AWARDS_BY_WORD = new Map<string, Award>([
   ['gold', 'gold'], ['silver', 'silver'], ['bronze', 'bronze'], ['none', 'none'],
 ]);
 // prettier-ignore
-const BOOLEANS_BY_WORD = new Map([['', false], ['false', false], ['0', false], ['true', true], ['1', true]]);
+const BOOLEANS_BY_WORD = new Map([
+  ['', false], ['false', false], ['0', false], ['true', true], ['1', true], ['○', true], ['〇', true],
+]);
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v'];
 
+/** Data tools save the integers of a column with empty cells as 2.0. */
 function toKeyword(cell: string): string {
-  return cell.normalize('NFKC').toLowerCase();
+  return cell
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/(?<=^\d+)\.0+$/, '');
 }
 
 function toBoolean(cell: string): boolean | undefined {
@@ -21,16 +27,17 @@ function toList(cell: string): string[] {
   return cell.split(/[\s,、・]+/).filter((item) => item !== '');
 }
 
-/** Japanese Excel saves 2016-08-05 as 2016/8/5. */
+/** Japanese Excel saves 2016-08-05 as 2016/8/5 or 2016年8月5日. */
 function toIsoDate(cell: string): string {
   return toKeyword(cell)
-    .split(/[-/]/)
+    .replace(/日$/, '')
+    .split(/[-/.年月]/)
     .map((part) => part.padStart(2, '0'))
     .join('-');
 }
 
 function toPieceNumber(cell: string): number | string {
-  return ROMAN_NUMERALS.indexOf(toKeyword(cell)) + 1 || cell;
+  return ROMAN_NUMERALS.indexOf(toKeyword(cell)) + 1 || toKeyword(cell);
 }
 
 /** Each column with the field that it fills. A schema validates what `convert` returns. */
@@ -46,7 +53,7 @@ export const ARCHIVE_COLUMNS: { column: string; field: string; convert: (cell: s
   { column: 'source_note', field: 'sourceNote', convert: String },
   { column: 'source_url', field: 'sourceUrl', convert: String },
   { column: 'block', field: 'blockLabel', convert: String },
-  { column: 'order', field: 'order', convert: String },
+  { column: 'order', field: 'order', convert: toKeyword },
   { column: 'group_name', field: 'groupName', convert: String },
   { column: 'prefecture', field: 'prefecture', convert: (cell) => cell || null },
   { column: 'school_codes', field: 'schoolCodes', convert: toList },

@@ -13,13 +13,20 @@ test.each([
   ],
   [{ representative: 'TRUE' }, { representative: true }],
   [{ required_piece_number: 'Ⅳ' }, { requiredPieceNumber: 4 }],
+  [{ order: '3.0' }, { order: 3 }],
   [{ order: '１２' }, { order: 12 }],
 ])('reads the cells %j', (cells, expectedFields) => {
   expect(parseRow(cells).performance).toMatchObject(expectedFields);
 });
 
-test('reads a date as Japanese Excel saves it', () => {
-  expect(parseRow({ date: '2016/8/5' })).toMatchObject({ hasDate: true, competition: { date: '2016-08-05' } });
+test.each(['\t', ';'])('a file separated by %j gives the same rows', (delimiter) => {
+  const rows = [{ free_piece: '序曲, 間奏曲; 終曲' }];
+
+  expect(parseArchive(buildArchiveFile(rows, delimiter), '2026-08-10')).toEqual(rows.map(parseRow));
+});
+
+test.each(['2016/8/5', '2016.8.5', '2016年8月5日'])('reads the date %s', (date) => {
+  expect(parseRow({ date })).toMatchObject({ hasDate: true, competition: { date: '2016-08-05' } });
 });
 
 test.each([

@@ -58,7 +58,8 @@ export function parseArchive(bytes: Uint8Array, today: string): ArchiveRow[] {
   const unknownColumn = Object.keys(csvRows[0]?.cells ?? {}).find(
     (name) => name !== '' && !ARCHIVE_COLUMNS.some(({ column }) => column === name),
   );
-  if (unknownColumn !== undefined) throw new Error(`the header has the unknown column "${unknownColumn}"`);
+  if (unknownColumn !== undefined)
+    throw new Error(`the header has the unknown column "${unknownColumn}"; rename or delete it`);
 
   return csvRows.map((csvRow) => {
     const row = { ...parseValues(csvRow), lineNumber: csvRow.lineNumber, hasDate: Boolean(csvRow.cells.date) };

@@ -38,6 +38,15 @@ test("a row without a date appears in the group's history with its year only", a
   });
 });
 
+test("an imported row appears on its piece's page", async () => {
+  await createDefaultGroup();
+
+  await runImport([{ required_piece_number: 'Ⅱ' }]);
+
+  const { items } = await server.client.pieces.listPerformances({ year: 2016, requiredPieceNumber: 2 });
+  expect(items).toMatchObject([{ groupName: '青葉高等学校' }]);
+});
+
 test('notifies no follower', async () => {
   await createFollower(server, [await createDefaultGroup()]);
 

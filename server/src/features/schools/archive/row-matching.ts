@@ -24,6 +24,8 @@ function matchNames(database: Database, rows: ArchiveRow[]): Promise<NameMatch[]
 }
 
 async function getGroupIdsByCode(database: Database, schoolCodes: string[]): Promise<Map<string, string>> {
+  if (schoolCodes.length === 0) return new Map();
+
   const schools = await database
     .selectFrom('school')
     .select(['code', 'id', 'groupId'])

@@ -43,11 +43,15 @@ function hasFounder(founder: Founder, listed: ListedName, entry: DirectoryEntry)
   );
 }
 
+function isLocationOf(text: string, entry: DirectoryEntry): boolean {
+  const locations = [entry.prefecture, normalizeName(entry.municipality ?? '')];
+  return locations.some((location) => text === location || text === getPlaceName(location));
+}
+
 /** A location after the name, as in 東中学校(川口市), is not a campus. */
 function hasBranch(branch: string, listed: ListedName, entry: DirectoryEntry): boolean {
   if (branch === '' || listed.branch !== '') return branch === listed.branch;
-  const locations = [entry.prefecture, normalizeName(entry.municipality ?? '')];
-  return locations.some((location) => branch === location || branch === getPlaceName(location));
+  return isLocationOf(branch, entry);
 }
 
 function shareDivision(leftKinds: SchoolKind[], rightKind: SchoolKind): boolean {
@@ -68,7 +72,12 @@ function compareProperNames(printed: Interpretation, listed: ListedName, entry: 
   if (printed.abbreviations.some((text) => abbreviations.includes(text))) return FIT.abbreviated;
 
   if (entry.isPublic || listed.founder.authority !== '') return FIT.none;
-  if (abbreviations.includes(printed.withoutCorporation)) return FIT.abbreviated;
+  const { withoutCorporation } = printed;
+  if (abbreviations.includes(withoutCorporation)) {
+    // Any corporation can name a school after its city: ○○学園横浜 need not be 横浜高等学校.
+    const isGeneric = isLocationOf(withoutCorporation, entry) && !printed.properName.startsWith(withoutCorporation);
+    return isGeneric ? FIT.conflicting : FIT.abbreviated;
+  }
   const partialNames = listPartialNames(listed.properName, entry.municipality);
   return printed.abbreviations.some((text) => partialNames.includes(text)) ? FIT.partial : FIT.none;
 }
@@ -101,7 +110,12 @@ interface Comparison {
 
 /** Returns the FIT value of a printed name for `listed`, which is the name or an alias of `entry`. */
 export function calculateFit({ printed, groupType, listed, entry }: Comparison): number {
-  const fits = printed.interpretations.map((interpretation) => compareInterpretation(interpretation, listed, entry));
+  // Among adult bands, a name that only starts with a school's belongs to its alumni or parents.
+  const isAdultDivision = groupType === 'workplace' || groupType === 'community';
+  const maxFit = isAdultDivision && entry.type !== 'university' ? FIT.conflicting : FIT.sameFounderAndName;
+  const fits = printed.interpretations.map((interpretation) =>
+    Math.min(maxFit, compareInterpretation(interpretation, listed, entry)),
+  );
   if (printed.fullText === listed.fullText) {
     fits.push(printed.hasKindWord || canEnterDivision(entry, groupType) ? FIT.sameProperName : FIT.conflicting);
   }

@@ -22,6 +22,8 @@ const PREFECTURAL_PATTERN = new RegExp(`^(?:(${PREFECTURE_SOURCE})|[都道府県
 const MUNICIPAL_PATTERN = new RegExp(
   `^(${PREFECTURE_SOURCE})?(?:.{1,4}郡(?=.+[町村]立))?(.*?)([市区町村]|組合|連合)立(.*)$`,
 );
+/** Newspapers leave out the 立 of 県立 and 市立: 県岐阜商. 市原 is too short to be read that way. */
+const AUTHORITY_PREFIX_PATTERN = /^[国私]立|^[県市](?=..)/;
 const MAX_MUNICIPALITY_NAME_LENGTH = 7;
 
 /** Splits off a prefecture or municipality that is followed by 立. */
@@ -44,8 +46,8 @@ export function listFounderSplits(text: string): FounderSplit[] {
   if (publicSplit !== null) return [publicSplit];
 
   const splits = [{ founder: NO_FOUNDER, properName: text }];
-  if (/^[国私]立./.test(text))
-    splits.push({ founder: { ...NO_FOUNDER, authority: text.charAt(0) }, properName: text.slice(2) });
+  const properName = text.replace(AUTHORITY_PREFIX_PATTERN, '');
+  if (properName !== text) splits.push({ founder: { ...NO_FOUNDER, authority: text.charAt(0) }, properName });
 
   const prefecture = PREFECTURE_PATTERN.exec(text)?.[0] ?? '';
   const remainder = text.slice(prefecture.length);

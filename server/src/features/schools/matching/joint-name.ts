@@ -1,7 +1,13 @@
 import { MAX_GROUPS_PER_PERFORMANCE } from '@wind-band/contract/performances';
 import { splitPublicFounder } from './founder';
 import { splitAtKindWord } from './kind-word';
-import { FINAL_KIND_WORD_PATTERN, KIND_WORD_SOURCE, SEPARATOR, splitAfterKindWords } from './name-text';
+import {
+  FINAL_KIND_WORD_PATTERN,
+  KIND_WORD_SOURCE,
+  SEPARATOR,
+  splitAfterKindWords,
+  splitSeriesWord,
+} from './name-text';
 import { KIND_WORDS, SHORT_KIND_WORDS } from './vocabulary';
 
 /** One school of a joint name. */
@@ -19,7 +25,7 @@ interface Segment {
 }
 
 const AFFILIATE_PATTERN = /^(?:付属?)?$/;
-const JOINT_SUFFIX_PATTERN = /・?(?:[二三四五六]校)?合同(?:ばんど|ちーむ|吹奏楽[部団])?$/;
+const JOINT_WORD_PATTERN = /^合同(?:ばんど|ちーむ)・?|・?(?:[二三四五六]校)?合同(?:ばんど|ちーむ|吹奏楽[部団])?$/;
 
 /** The position between two schools that have no separator: 盈進中学|高等学校, 土佐女子中|高. */
 const IMPLICIT_SEPARATOR_PATTERN = new RegExp(
@@ -52,6 +58,15 @@ function findPrecedingFounder(precedingSegments: Segment[]): string {
   return '';
 }
 
+/** Returns the 札幌 of 札幌東・西, which a segment that is only a direction or ordinal shares. Otherwise empty. */
+function findSharedPlaceName(segment: Segment, preceding: Segment[]): string {
+  const isSeriesWord = ({ stem }: Segment): boolean => splitSeriesWord(stem)?.placeName === '';
+  const { stem = '' } = preceding.findLast((other) => !isSeriesWord(other)) ?? {};
+  // The 城 of 城西 is not a place.
+  const hasPlaceName = (splitPublicFounder(stem)?.properName ?? stem).length > 2;
+  return isSeriesWord(segment) && hasPlaceName ? (splitSeriesWord(stem)?.placeName ?? '') : '';
+}
+
 /** The first segment takes its kind word, or else its campus, from the segments that follow it. */
 function completeFirstSegment({ stem, ending }: Segment, following: Segment[]): string[] {
   const nextEnding = findEnding(following);
@@ -73,6 +88,9 @@ function completeSegment(segment: Segment, preceding: Segment[], following: Segm
   if (segment.stem === '') return [affiliateName, siblingName, `${previous.stem}${previous.ending}付属${name}`];
   if (AFFILIATE_PATTERN.test(segment.stem)) return [siblingName, affiliateName];
 
+  const sharedPlaceName = findSharedPlaceName(segment, preceding);
+  if (sharedPlaceName !== '') return [sharedPlaceName + name];
+
   const ownNames = [...new Set([name, segment.stem + ending])];
   if (splitPublicFounder(segment.stem) !== null) return ownNames;
   const founder = findPrecedingFounder(preceding);
@@ -84,7 +102,7 @@ function completeSegment(segment: Segment, preceding: Segment[], following: Segm
  * schools; any other can be part of a name (ラ・サール中学校・高等学校) or not (中部・浜の宮中学校).
  */
 export function splitJointName(normalizedName: string): JointMember[][] {
-  const text = normalizedName.replace(JOINT_SUFFIX_PATTERN, '').replace(IMPLICIT_SEPARATOR_PATTERN, SEPARATOR);
+  const text = normalizedName.replace(JOINT_WORD_PATTERN, '').replace(IMPLICIT_SEPARATOR_PATTERN, SEPARATOR);
   const coarseParts = splitAfterKindWords(text);
   const fineParts = text.split(SEPARATOR);
 

@@ -1,7 +1,7 @@
 import type { SchoolKind } from '../../../database/schema';
 import { getPlaceName, NO_FOUNDER, splitPublicFounder, type Founder, type FounderSplit } from './founder';
 import { removeLegalTerms, splitAtKindWord } from './kind-word';
-import { getFullText, normalizeName, SEPARATOR } from './name-text';
+import { getFullText, normalizeName, SEPARATOR, splitSeriesWord } from './name-text';
 
 export interface Location {
   prefecture: string;
@@ -36,8 +36,11 @@ function splitListedFounder(stem: string, location: Location): FounderSplit {
 }
 
 function listSpellings({ founder, properName }: FounderSplit): string[] {
-  const spellings = [properName, properName.replace(/^第/, '')];
-  if (founder.municipality !== '') spellings.push(getPlaceName(founder.municipality) + properName);
+  const placeName = getPlaceName(founder.municipality);
+  const spellings = [properName, properName.replace(/^第/, ''), placeName + properName];
+  // In its own city, 富士宮第一 is 第一.
+  const series = splitSeriesWord(properName);
+  if (series?.placeName === placeName) spellings.push(series.seriesWord);
   if (founder.authority === '') spellings.push(founder.prefecture + founder.municipality + properName);
 
   // Where a name repeats its owner's, as in 江戸川学園江戸川取手, either occurrence can be left out.

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../groups/search-text';
-import { KIND_WORDS, SHORT_KIND_WORDS } from './vocabulary';
+import { KIND_WORDS, SERIES_WORD_SOURCE, SHORT_KIND_WORDS } from './vocabulary';
 
 export const SEPARATOR = '・';
 
@@ -17,6 +17,8 @@ export const KIND_WORD_SOURCE = `${buildAlternation(Object.keys(KIND_WORDS))}(?!
 export const FINAL_KIND_WORD_PATTERN = new RegExp(
   `${buildAlternation([...Object.keys(KIND_WORDS), ...Object.keys(SHORT_KIND_WORDS)])}$`,
 );
+
+const SERIES_NAME_PATTERN = new RegExp(`^(.*?)(${SERIES_WORD_SOURCE})$`);
 
 function formatKanjiNumber(digits: string): string {
   const tens = Math.floor(Number(digits) / 10);
@@ -50,4 +52,10 @@ export function splitAfterKindWords(text: string): string[] {
 /** The form in which whole names are compared. A高等学校・附属中学校 (two schools) differs from A高等学校附属中学校. */
 export function getFullText(text: string): string {
   return text.includes(SEPARATOR) ? splitAfterKindWords(text).join(SEPARATOR) : text;
+}
+
+/** Splits 札幌東 into 札幌 and 東, and 平第一 into 平 and 第一. */
+export function splitSeriesWord(properName: string): { placeName: string; seriesWord: string } | null {
+  const [, placeName = '', seriesWord] = SERIES_NAME_PATTERN.exec(properName) ?? [];
+  return seriesWord === undefined ? null : { placeName, seriesWord };
 }

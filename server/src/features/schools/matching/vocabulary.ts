@@ -43,7 +43,7 @@ export const COURSE_WORDS = [
 // prettier-ignore
 export const ASSOCIATION_WORDS = [
   '応援団', '応援部', '応援指導部', '文化会', '学友会', '体育会', '文化総部', '文化部', '学術文化局', '文化団体連合会',
-  '文化連盟', '音楽研究会', '学生会',
+  '文化連盟', '音楽研究会', '学生会', '総部',
 ];
 
 // prettier-ignore
@@ -54,7 +54,13 @@ export const CLUB_WORDS = [
 ];
 
 /** A name with one of these words belongs to a band of adults, even if it starts with a school's name. */
-export const ALUMNI_WORDS = ['ob', 'og', 'pta', 'alumni', 'まま', '卒業', '同窓', '保護者', '職員'];
+// prettier-ignore
+export const ALUMNI_WORDS = [
+  'ob', 'og', 'pta', 'alumni', 'おーびー', 'おーじー', 'あるむない', 'まま', '卒業', '同窓', '保護者', '職員',
+];
+
+/** The source of a regular expression for the direction or ordinal that tells the schools of one place apart. */
+export const SERIES_WORD_SOURCE = '(?:[東西南北]|中央|第?[一二三四五六七八九十]+)';
 
 /** Applied in order to both sides of a comparison, so that a name and its abbreviation become equal. */
 export const ABBREVIATIONS: [pattern: RegExp, replacement: string][] = [
