@@ -25,10 +25,7 @@ function listEventBounds({ date, startTime }: Concert): string[] {
   return [start.toISOString(), end.toISOString()];
 }
 
-/** iOS offers to add an iCalendar file to the calendar. Android would only download it, so it gets a prefilled event. */
-export function getCalendarUrl(serverUrl: string, concert: Concert): string {
-  if (Platform.OS !== 'android') return serverUrl + getConcertCalendarPath(concert.id);
-
+export function getGoogleCalendarUrl(serverUrl: string, concert: Concert): string {
   const parameters = new URLSearchParams({
     action: 'TEMPLATE',
     text: formatCalendarTitle(concert),
@@ -39,4 +36,10 @@ export function getCalendarUrl(serverUrl: string, concert: Concert): string {
     details: getConcertPageUrl(serverUrl, concert.id),
   });
   return `https://calendar.google.com/calendar/render?${parameters.toString()}`;
+}
+
+/** iOS offers to add an iCalendar file to the calendar. Android would only download it, so it gets a prefilled event. */
+export function getCalendarUrl(serverUrl: string, concert: Concert): string {
+  if (Platform.OS === 'android') return getGoogleCalendarUrl(serverUrl, concert);
+  return serverUrl + getConcertCalendarPath(concert.id);
 }

@@ -7,6 +7,7 @@ import { createGroup } from '../../../../test/factories/groups';
 import { createImage } from '../../../../test/factories/media';
 import { createEditor, createFollower, createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
+import { getGoogleCalendarUrl } from './concert-links';
 
 const server = setUpTestServer();
 
@@ -41,6 +42,15 @@ test('"Add to calendar" opens a file that holds the concert', async () => {
 
   const response = await fetch(device.links.openUrl.mock.calls[0][0]);
   expect(await response.text()).toContain('SUMMARY:春の演奏会');
+});
+
+test.each([
+  ['14:00', '20990320T050000Z/20990320T070000Z'],
+  [null, '20990320/20990321'],
+])('the calendar link on Android for startTime=%s has dates=%s', async (startTime, expectedDates) => {
+  const concert = await createConcert(server, { date: '2099-03-20', startTime });
+
+  expect(new URL(getGoogleCalendarUrl(server.url, concert)).searchParams.get('dates')).toBe(expectedDates);
 });
 
 test('"Open in Maps" searches for the venue in its prefecture', async () => {

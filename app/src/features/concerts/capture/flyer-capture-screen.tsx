@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { isOfflineAtom } from '../../../api/state';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { Button } from '../../../ui/button';
@@ -27,13 +29,14 @@ import { FLYER_DRAFT_NAME, FlyerDraft } from './flyer-draft';
 function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation(['concerts', 'common']);
   const { api, generateId } = useServices();
+  const isOffline = useAtomValue(isOfflineAtom);
   const isSignedIn = useIsSignedIn();
   const requireSignIn = useRequireSignIn();
   const { uploadImages, progress } = useImageUpload();
   const form = useSchemaForm(FlyerDraft, { concertId: generateId(), photo: null, title: '', date: null, venue: '' });
   const { control } = form;
   const { field: photoField } = useController({ control, name: 'photo' });
-  const { discardDraft } = useFormDraft(FLYER_DRAFT_NAME, form);
+  const { discardDraft, keepDraft } = useFormDraft(FLYER_DRAFT_NAME, form);
 
   const submitFlyer = useMutation({
     meta: { hasInlineError: true, invalidates: 'personal' },
@@ -63,6 +66,11 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
     photoField.onChange(null);
   }
 
+  function closeWithDraft(): void {
+    keepDraft();
+    onDone();
+  }
+
   const footer = (
     <>
       <UploadProgress progress={progress} />
@@ -72,6 +80,9 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
         isPending={submitFlyer.isPending}
         onPress={form.handleSubmit((draft) => requireSignIn(() => submitFlyer.mutate({ ...draft, photo })))}
       />
+      {(isOffline || submitFlyer.isError) && (
+        <Button variant="plain" label={t('capture.sendLater')} onPress={closeWithDraft} />
+      )}
     </>
   );
 

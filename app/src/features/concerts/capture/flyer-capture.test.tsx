@@ -113,6 +113,18 @@ test('sends the draft of a failed upload after a restart', async () => {
   expect(await listConcertTitles()).toEqual([{ title: '春の演奏会' }]);
 });
 
+test('"Send later" keeps the draft for the next visit', async () => {
+  const device = await openForm();
+  await typeText('Title (optional)', '春の演奏会');
+  device.images.uploadDraftFile.mockRejectedValueOnce(new Error('the connection was lost'));
+  await pressButton('Send for review');
+
+  await pressButton('Send later');
+  await pressButton('You have an unsent flyer');
+
+  expect(await screen.findByDisplayValue('春の演奏会')).toBeOnTheScreen();
+});
+
 test('creates one concert when a submission whose response was lost is sent again', async () => {
   const device = await openForm();
   const uploadFile = device.images.uploadDraftFile.getMockImplementation();
