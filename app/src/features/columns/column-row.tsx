@@ -5,6 +5,7 @@ import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { useIsEditor } from '../account/hooks';
 import { useFormatPostDate } from '../articles/hooks';
 import { useHasPlan } from '../plans/hooks';
 
@@ -12,7 +13,8 @@ export function ColumnRow({ column, onPress }: { column: ColumnSummary; onPress:
   const { title, minPlan, status } = column;
   const { t } = useTranslation(['columns', 'articles', 'plans']);
   const formatPostDate = useFormatPostDate();
-  const canRead = useHasPlan(minPlan);
+  const isEditor = useIsEditor();
+  const canRead = useHasPlan(minPlan) || isEditor;
 
   return (
     <RowContainer onPress={onPress}>

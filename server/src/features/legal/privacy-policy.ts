@@ -25,7 +25,7 @@ export const PRIVACY_POLICY: LocalizedDocument = {
       ],
       外部のサービス: [
         '通知の配信のためAppleとGoogleに、メールの配信のためメール配信事業者に、宛先と本文を送ります。',
-        '購入の管理には、RevenueCat（米国）を利用します。中断された購入を完了できるよう、RevenueCatのSDKは、登録や購入をしていない方も含め、すべての方の端末でアプリの起動時に動作します。このとき、SDKが作る匿名のID、IPアドレス、端末の機種、OSとアプリのバージョン、言語、ストアの国がRevenueCatに送られます。',
+        '購入の管理には、RevenueCat（米国）を利用します。中断された購入を完了できるよう、RevenueCatのSDKは、登録や購入をしていない方も含め、すべての方の端末でアプリの起動時に動作します。このとき、SDKが作る匿名のID、IPアドレス、端末の機種（iOSではベンダー識別子も）、OSとアプリのバージョン、言語、ストアの国がRevenueCatに送られます。',
         '購入や購入の復元をすると、RevenueCatはこの匿名のIDを購入専用のIDと結びつけ、購入履歴を保存します。メールアドレスや表示名は送りません。',
         'チラシの背景をAIで作るときは、入力した説明文を画像生成サービスに送ります。',
         'これらの事業者は、米国など日本国外で情報を処理することがあります。このほかには、法令に基づく場合を除き、第三者に提供しません。',
@@ -61,7 +61,7 @@ export const PRIVACY_POLICY: LocalizedDocument = {
       ],
       'Other companies': [
         'Apple and Google receive the recipient and text of notifications, and our mail provider those of mails, in order to deliver them.',
-        'RevenueCat (United States) manages purchases. So that an interrupted purchase can complete, its SDK starts with the app for every user, including those who never sign up or buy. RevenueCat then receives an anonymous id that the SDK creates, your IP address, phone model, system and app versions, language and store country.',
+        'RevenueCat (United States) manages purchases. So that an interrupted purchase can complete, its SDK starts with the app for every user, including those who never sign up or buy. RevenueCat then receives an anonymous id that the SDK creates, your IP address, phone model (on iOS also the identifier for vendors), system and app versions, language and store country.',
         'When you buy or restore a plan, RevenueCat links that anonymous id to an id used only for billing, and keeps your purchase history. It does not receive your email address or display name.',
         'If you create a flyer background with AI, your description is sent to an image generation service.',
         'These companies may process data outside Japan, including in the United States. We disclose nothing else to third parties unless the law requires it.',
