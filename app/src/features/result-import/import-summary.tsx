@@ -1,3 +1,4 @@
+import { hasSource } from '@wind-band/contract/competitions';
 import type { EventFields } from '@wind-band/contract/result-import';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +51,7 @@ export function ImportSummary({ event, plans, onEditDetails, onChooseCompetition
                 event.venue,
               ])}
             </Text>
-            <Text variant="caption">
+            <Text variant="caption" color={hasSource(event) ? 'textSecondary' : 'danger'}>
               {t('source', { source: joinDetails([event.sourceNote, event.sourceUrl]) || t('noSource') })}
             </Text>
           </Column>

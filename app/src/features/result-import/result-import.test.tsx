@@ -97,7 +97,7 @@ test('remembers the group that the editor finds for an unknown name', async () =
   const group = await createGroup(server, { name: '青葉高等学校' });
   await pasteSheet(HEADING, '1 アオスイ 金賞');
 
-  await pressButton('Search groups');
+  await pressButton('Find or create the group');
   fireEvent.changeText(await screen.findByDisplayValue('アオスイ'), '青葉');
   await pressButton('青葉高等学校');
   await publishSheet();

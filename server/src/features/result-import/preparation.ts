@@ -14,8 +14,12 @@ import { normalizeDivision } from '../competitions/division';
 import { getCompetition } from '../competitions/service';
 import { inferTitleFacts } from './event-title';
 import type { ParsedSheet } from './parser/parse-result-sheet';
+import { compactText } from './parser/text';
+import { INSTRUMENTATION_PATTERN } from './parser/vocabulary/names';
 import { findSingleGroupType, matchRows, parseSheetWithinLimits, type MatchedRow } from './preview';
+import { listMergeTargets } from './publication';
 import { findLastEditedCompetition } from './queries';
+import { applyStoredGroups, demoteMatchedCandidates } from './row-groups';
 
 type Division = PreparedImport['divisions'][number];
 
@@ -73,12 +77,13 @@ function buildEventFields(
 ): EventFields {
   const name = sheet.title ?? previous?.name ?? '';
   const { category, level } = inferTitleFacts(sheet.title ?? '');
+  const isEnsemble = sheet.rows.some((row) => INSTRUMENTATION_PATTERN.test(compactText(row.instrumentation ?? '')));
   const printedSource = sheet.organizer === null ? undefined : `${sheet.organizer} 発表`;
   return {
     name,
     prefectures,
-    category: category ?? previous?.category ?? 'concours',
-    level: level ?? previous?.level ?? 'district',
+    category: category ?? (isEnsemble ? 'ensemble' : previous?.category) ?? 'concours',
+    level: level ?? previous?.level ?? (prefectures.length > 1 ? 'regional' : 'district'),
     venue: sheet.venue ?? previous?.venue ?? '',
     sourceNote: printedSource ?? previous?.sourceNote ?? (name && `${name} 主催者発表`),
     sourceUrl: previous?.sourceUrl ?? null,
@@ -110,15 +115,7 @@ async function prepareNewImport(
   };
 }
 
-/** Reads a sheet and prefills the editor's form: from `competitionId` if given, else from headings and the last competition. */
-export async function prepareImport(
-  context: UserContext,
-  { text, competitionId }: ImportPreparationInput,
-): Promise<PreparedImport> {
-  const today = getTokyoDate(context.clock.getCurrentTime());
-  const sheet = parseSheetWithinLimits(text, today);
-  if (competitionId === undefined) return prepareNewImport(context, sheet, today);
-
+async function prepareMerge(context: UserContext, sheet: ParsedSheet, competitionId: string): Promise<PreparedImport> {
   const competition = await getCompetition(context, competitionId);
   const scope = { prefectures: competition.prefectures, groupType: findSingleGroupType(competition.division) };
   const rows = await matchRows(context.database, sheet.rows, scope);
@@ -128,4 +125,24 @@ export async function prepareImport(
     divisions.length === 1 && !areDivisionsDistinct(divisions[0]?.division ?? '', competition.division);
   const sheetRows = isThisCompetition ? rows.map((row) => ({ ...row, division: null, date: null })) : rows;
   return { ...sheet, event: competition, ...assignDivisions(sheetRows, competition) };
+}
+
+/** Reads a sheet and prefills the editor's form: from `competitionId` if given, else from headings and the last competition. */
+export async function prepareImport(
+  context: UserContext,
+  { text, competitionId }: ImportPreparationInput,
+): Promise<PreparedImport> {
+  const today = getTokyoDate(context.clock.getCurrentTime());
+  const sheet = parseSheetWithinLimits(text, today);
+  const preparedImport = await (competitionId === undefined
+    ? prepareNewImport(context, sheet, today)
+    : prepareMerge(context, sheet, competitionId));
+
+  const { event, divisions } = preparedImport;
+  const mergeTargetsByDivision = await listMergeTargets(context, { ...event, divisions });
+  const rows = divisions.flatMap(({ division, date }, divisionIndex) => {
+    const divisionRows = preparedImport.rows.filter((row) => row.division === division && row.date === date);
+    return demoteMatchedCandidates(applyStoredGroups(divisionRows, mergeTargetsByDivision[divisionIndex] ?? []));
+  });
+  return { ...preparedImport, rows };
 }

@@ -122,6 +122,12 @@ describe('prepare', () => {
     expect(event).toMatchObject({ venue: '', prefectures: ['宮城県'] });
   });
 
+  test('takes an untitled sheet with instrumentations for an ensemble contest', async () => {
+    const client = await createImportClient();
+
+    expect((await client.prepare({ text: '1 青葉高校 金管八重奏 金賞' })).event.category).toBe('ensemble');
+  });
+
   test('assigns a sheet of one division to the given competition', async () => {
     const competition = await createCompetition(server, { division: '高等学校A', date: '2026-08-10' });
     const client = await createImportClient();
@@ -145,6 +151,45 @@ describe('prepare', () => {
       expect(divisions).toMatchObject([{ division }]);
     },
   );
+});
+
+describe('an ambiguous name', () => {
+  async function createSchools() {
+    return {
+      prefectural: await createGroup(server, { name: '大阪府立青葉高等学校' }),
+      municipal: await createGroup(server, { name: '堺市立青葉高等学校' }),
+      other: await createGroup(server, { name: '若松高等学校' }),
+    };
+  }
+
+  async function prepareFirstRow(...lines: string[]) {
+    const client = await createImportClient();
+    const text = ['大阪府吹奏楽コンクール', '2026年8月10日 高等学校A', ...lines].join('\n');
+    return (await client.prepare({ text })).rows[0];
+  }
+
+  test('takes the group that the running order has at its number', async () => {
+    const { municipal, other } = await createSchools();
+    const performances = [buildPerformance(municipal, { order: 1 }), buildPerformance(other, { order: 2 })];
+    await createCompetition(server, { performances });
+
+    expect(await prepareFirstRow('1 青葉高校 金', '2 若松高校 銀')).toMatchObject({ groups: [{ id: municipal.id }] });
+  });
+
+  test('stays ambiguous if the running order shares no other group with the sheet', async () => {
+    const { municipal } = await createSchools();
+    await createCompetition(server, { performances: [buildPerformance(municipal, { order: 1 })] });
+
+    expect(await prepareFirstRow('1 青葉高校 金', '2 若松高校 銀')).toMatchObject({ matchStatus: 'ambiguous' });
+  });
+
+  test.each(['大阪府立青葉高等学校', '堺市立青葉高等学校'])('lists %s last if another row names it', async (name) => {
+    await createSchools();
+
+    const { candidates } = await prepareFirstRow('1 青葉高校 金', `2 ${name} 銀`);
+
+    expect(candidates.at(-1).name).toBe(name);
+  });
 });
 
 test.each([

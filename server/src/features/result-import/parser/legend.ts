@@ -44,6 +44,7 @@ function isBareLegend(line: Line, sheetText: string): boolean {
   const definitions = [...line.text.matchAll(BARE_DEFINITION_PATTERN)];
   if (
     definitions.length === 0 ||
+    line.text.search(DEFINITION_PATTERN) >= 0 ||
     /[\p{L}\p{N}]/u.test(line.text.replace(BARE_DEFINITION_PATTERN, '').replace('凡例', ''))
   ) {
     return false;

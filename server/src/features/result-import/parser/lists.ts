@@ -82,12 +82,15 @@ function expandRangeRemarks(items: string[]): string[] {
   return expandedItems;
 }
 
+/** ／ after a prefecture separates no items. In 青葉（長野）若松（岐阜）, each closing bracket does. */
+function normalizeSeparators(list: string): string {
+  const text = list.replace(/。$/, '').replace(/(?<=[^\s、]{2}[府県]|東京都|北海道)／/g, '・');
+  return /^[^\s、]+[)）]$/.test(text) ? text.replace(/(?<=[)）])(?=[◎○☆★\p{L}])/gu, '、') : text;
+}
+
 /** Returns the tokens of each item listed under an outcome heading. Newspapers omit 中学校, so any word is a name. */
 export function splitListItems(text: string): Token[][] {
-  const items = splitOutsideBrackets(
-    text.replace(/。$/, '').replace(/(?<=[^\s、]{2}[府県]|東京都|北海道)／/g, '・'),
-    '、，,▽／',
-  );
+  const items = splitOutsideBrackets(normalizeSeparators(text), '、，,▽／');
   const [firstItem = ''] = items;
   const tokens = splitTokens(firstItem);
   // A piece after the name can contain 、 itself.

@@ -7,7 +7,7 @@ import { buildEntry } from './entry';
 import { findColumnRole, parseHeader } from './header';
 import { isDivision, isFiller, parseHeading } from './heading';
 import { splitLeadingLabel, splitListItems, splitParagraph, splitRows } from './lists';
-import { hasMainAward, parseOutcomeHeading, parseOutcomeWords } from './outcome';
+import { hasMainAward, normalizeMark, parseOutcomeHeading, parseOutcomeWords } from './outcome';
 import { addEntry, applyHeader, applyHeading, applyOutcomeHeading, type SheetState } from './sheet-state';
 import { compactText, REPLACEMENT_CHARACTER, splitWords } from './text';
 import type { Token } from './tokens';
@@ -124,7 +124,10 @@ function readSegment(state: SheetState, line: Line, text: string): ErrorCode | n
   }
 
   const labelledText = splitLeadingLabel(text);
-  if (labelledText !== null) return readLabelledText(state, line, labelledText.label, labelledText.rest);
+  // In ○金賞 青葉中学校, a mark that the legend defines belongs to the row and is not a bullet.
+  const isMarkedRow = hasAward && state.legend.has(normalizeMark(text.charAt(0))) && !text.includes('、');
+  if (labelledText !== null && !isMarkedRow)
+    return readLabelledText(state, line, labelledText.label, labelledText.rest);
 
   const isRow = hasAward || parseOrder(firstWord) !== null || (isGroupName(firstWord) && !/[はがを。]/.test(firstWord));
   const isListEnd = state.outcomeHeading !== null && /^[^※*]*[^\p{sc=Hira}]。$/u.test(text) && !/[はがを]/.test(text);

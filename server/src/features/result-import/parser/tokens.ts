@@ -62,7 +62,9 @@ export function closeSpacedLetters(text: string): string {
 
 /** Puts a space after the number in 1.青葉中学校 or ①青葉中学校. */
 export function detachOrder(text: string): string {
-  return text.replace(ATTACHED_ORDER_PATTERN, '$1 ');
+  return text.replace(/\S+/g, (word, offset: number) =>
+    offset === 0 || /学校|高校/.test(word) ? word.replace(ATTACHED_ORDER_PATTERN, '$1 ') : word,
+  );
 }
 
 /** Splits a line into its words and finds what each one is. */
