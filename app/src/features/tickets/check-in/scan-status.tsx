@@ -17,8 +17,8 @@ const TONES = {
   error: { background: 'danger', content: 'surface', icon: 'close-circle' },
 } as const;
 
-// The title is already large, and the camera needs the rest of the screen.
-const MAX_TITLE_SCALE = 1.3;
+// The panel does not scroll, and the camera needs the rest of the screen.
+const MAX_FONT_SCALE = 1.3;
 
 /** A panel that stayed green would seem to admit the next guest, whose code the camera may not have read. */
 const SUCCESS_DURATION_MS = 4000;
@@ -38,13 +38,13 @@ function StatusPanel({ tone, title, detail, action }: StatusPanelProps): ReactNo
       <Text
         color={content}
         align="center"
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={tone !== 'neutral' && styles.title}
       >
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="strong" color={content} align="center">
+        <Text variant="strong" color={content} align="center" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {detail}
         </Text>
       )}

@@ -35,8 +35,9 @@ export function TicketIssueScreen({ navigation, route }: ScreenProps<'TicketIssu
   );
 
   function findListError(): string | null {
-    if (holderNames.length > MAX_HOLDER_NAME_COUNT)
+    if (holderNames.length > MAX_HOLDER_NAME_COUNT) {
       return t('common:validation.maxCount', { limit: MAX_HOLDER_NAME_COUNT });
+    }
     const longName = holderNames.find((holderName) => holderName.length > MAX_HOLDER_NAME_LENGTH);
     if (longName === undefined) return null;
     return t('organizer.issue.nameTooLong', {
