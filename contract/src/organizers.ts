@@ -1,5 +1,5 @@
 import { oc } from '@orpc/contract';
-import { Concert, ConcertSaveInput } from './concerts';
+import { Concert, ConcertInput } from './concerts';
 import { Cursor, Id, NoContent, Text, Timestamp } from './fields';
 import { API_PREFIX } from './route';
 import { type } from './schema';
@@ -69,7 +69,7 @@ export const organizersContract = {
     .output(OrganizedConcert),
   saveConcert: oc
     .route({ method: 'PUT', path: '/organizer/concerts/{concertId}' })
-    .input(ConcertSaveInput)
+    .input(ConcertInput)
     .output(OrganizedConcert),
   withdrawConcert: oc
     .route({ method: 'POST', path: '/organizer/concerts/{concertId}/withdrawal' })

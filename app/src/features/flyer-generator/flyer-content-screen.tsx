@@ -15,7 +15,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { FreshQueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { useHasPlan } from '../plans/hooks';
-import { ReadOnlyNotice } from '../plans/read-only-notice';
+import { UpgradePrompt } from '../plans/upgrade-prompt';
 
 function pickEditedFields(content: FlyerContent, defaultContent: FlyerContent): Partial<FlyerContent> {
   const defaultValues: Record<string, unknown> = defaultContent;
@@ -30,7 +30,6 @@ interface FlyerContentFormProps {
 function FlyerContentForm({ concertId, defaultContent }: FlyerContentFormProps): ReactNode {
   const { t } = useTranslation('flyerGenerator');
   const navigation = useStackNavigation();
-  const isPlanActive = useHasPlan('concertmaster');
   // Edited fields are kept for the next flyer. The others follow the concert and its program.
   const editedFields = useDraftStorage<Partial<FlyerContent>>(`flyer-edits:${concertId}`);
   const form = useSchemaForm(FlyerContent, { ...defaultContent, ...editedFields.read() });
@@ -50,7 +49,6 @@ function FlyerContentForm({ concertId, defaultContent }: FlyerContentFormProps):
           label={t('chooseDesign')}
           error={null}
           hasFieldErrors={Object.keys(form.formState.errors).length > 0}
-          isDisabled={!isPlanActive}
           onPress={form.handleSubmit(openDesign)}
         />
       }
@@ -85,14 +83,18 @@ export function FlyerContentScreen({ route }: ScreenProps<'FlyerGenerator'>): Re
   const { concertId } = route.params;
   const { t } = useTranslation('flyerGenerator');
   const { api } = useServices();
+  const hasOrganizerPlan = useHasPlan('concertmaster');
   const setupQuery = useQuery(api.flyerGenerator.getSetup.queryOptions({ input: { concertId }, staleTime: 0 }));
 
   return (
     <Screen title={t('title')}>
-      <ReadOnlyNotice />
-      <FreshQueryContent query={setupQuery}>
-        {({ content }) => <FlyerContentForm concertId={concertId} defaultContent={content} />}
-      </FreshQueryContent>
+      {hasOrganizerPlan ? (
+        <FreshQueryContent query={setupQuery}>
+          {({ content }) => <FlyerContentForm concertId={concertId} defaultContent={content} />}
+        </FreshQueryContent>
+      ) : (
+        <UpgradePrompt minPlan="concertmaster" />
+      )}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { FreshQueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { ConcertFormFields } from '../concerts/form/concert-form-fields';
 import { ConcertFormValues, toConcertFormValues, toConcertSaveInput } from '../concerts/form/form-values';
+import { RebaseButton } from '../concerts/form/rebase-button';
 import { UploadProgress } from '../media/upload-progress';
 import { useImageUpload } from '../media/use-image-upload';
 
@@ -46,6 +47,7 @@ function OrganizerConcertForm({ concert, submitLabel, onSaved }: OrganizerConcer
       footer={
         <>
           <UploadProgress progress={progress} />
+          <RebaseButton form={form} saveMutation={saveConcert} fetchConcert={api.organizers.getConcert.call} />
           <SubmitButton
             label={submitLabel}
             error={saveConcert.error}

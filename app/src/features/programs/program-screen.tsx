@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../i18n/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Button } from '../../ui/button';
@@ -26,7 +25,7 @@ function ConcertMasthead({ concertId }: { concertId: string }): ReactNode {
   return (
     <Masthead overline={concert.group?.name} title={concert.title}>
       <Text variant="caption" align="center">
-        {joinDetails([formatSchedule(concert), concert.venue])}
+        {`${formatSchedule(concert)}\n${concert.venue}`}
       </Text>
     </Masthead>
   );
@@ -47,8 +46,9 @@ function PublishedMembers({ concertId }: { concertId: string }): ReactNode {
     }),
   );
 
-  if (hasSession)
+  if (hasSession) {
     return <QueryContent query={membersQuery}>{(members) => <MemberList members={members} />}</QueryContent>;
+  }
   return (
     <Column padding="lg">
       <Button

@@ -1,4 +1,4 @@
-import type { ConcertFields, ConcertSaveInput } from '@wind-band/contract/concerts';
+import type { ConcertInput } from '@wind-band/contract/concerts';
 import { MAX_DAILY_CONCERT_SAVE_COUNT, type OrganizedConcert } from '@wind-band/contract/organizers';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
@@ -6,6 +6,7 @@ import type { RateLimit } from '../../http/rate-limiter';
 import { renderInChildProcess } from '../../rendering/renderer-process';
 import { publishConcert, withdrawConcert } from '../concerts/publication';
 import { insertConcert, lockConcert, updateConcertFields } from '../concerts/queries';
+import { requireCurrentRevision } from '../concerts/service';
 import { isGroupRepresentative } from '../group-representatives/access';
 import { requireOwnImages } from '../media/service';
 import { requirePlan } from '../plans/access';
@@ -23,8 +24,9 @@ const CONCERT_SAVES_PER_USER: RateLimit = {
 type TransactionContext = Pick<UserContext, 'database' | 'user' | 'clock'>;
 
 /** Returns false, and changes nothing, if `concertId` exists. Only the group's representative skips the review. */
-async function createConcert(context: TransactionContext, concertId: string, fields: ConcertFields): Promise<boolean> {
+async function createConcert(context: TransactionContext, input: ConcertInput): Promise<boolean> {
   const { database, user, clock } = context;
+  const { concertId, expectedRevision, ...fields } = input;
   const createdAt = clock.getCurrentTime();
   const concert = { ...fields, id: concertId, submittedBy: user.id, organizerId: user.id, createdAt };
   if (!(await insertConcert(database, concert))) return false;
@@ -37,11 +39,15 @@ async function createConcert(context: TransactionContext, concertId: string, fie
 }
 
 /** A rejected or withdrawn concert goes back to review, so that no organizer can reverse an editor's decision. */
-async function updateConcert(context: TransactionContext, concertId: string, fields: ConcertFields): Promise<void> {
-  await requireOrganizer(context, concertId);
+async function updateConcert(context: TransactionContext, input: ConcertInput): Promise<void> {
+  await requireOrganizer(context, input.concertId);
 
   const { database, user, clock } = context;
-  const { status, groupId, flyerMediaId } = await lockConcert(database, concertId);
+  const { concertId, expectedRevision, ...fields } = input;
+  const concert = await lockConcert(database, concertId);
+  requireCurrentRevision(concert, expectedRevision, fields);
+
+  const { status, groupId, flyerMediaId } = concert;
   await requireOwnImages(database, user.id, [fields.flyerMediaId], [flyerMediaId]);
   const newGroupId = fields.groupId === groupId ? null : fields.groupId;
   if (status === 'published' && newGroupId !== null && !(await isGroupRepresentative(database, user.id, newGroupId))) {
@@ -53,16 +59,15 @@ async function updateConcert(context: TransactionContext, concertId: string, fie
   else await resubmitConcert(database, concertId, user.id);
 }
 
-export async function saveOwnConcert(context: UserContext, input: ConcertSaveInput): Promise<OrganizedConcert> {
+export async function saveOwnConcert(context: UserContext, input: ConcertInput): Promise<OrganizedConcert> {
   requirePlan(context, 'concertmaster');
   await context.rateLimiter.consume(CONCERT_SAVES_PER_USER, context.user.id);
 
-  const { concertId, ...fields } = input;
   return context.database.transaction().execute(async (transaction) => {
     const transactionContext = { ...context, database: transaction };
-    const isCreated = await createConcert(transactionContext, concertId, fields);
-    if (!isCreated) await updateConcert(transactionContext, concertId, fields);
-    return getOrganizedConcert(transaction, concertId);
+    const isCreated = await createConcert(transactionContext, input);
+    if (!isCreated) await updateConcert(transactionContext, input);
+    return getOrganizedConcert(transaction, input.concertId);
   });
 }
 

@@ -1,8 +1,8 @@
 import type { Concert } from '@wind-band/contract/concerts';
-import { formatDate } from '@wind-band/contract/date-format';
 import { PageSizes, PDFDocument } from 'pdf-lib';
 import { drawQrCode } from '../../rendering/pdf-qr-code';
 import { createPdfTextWriter } from '../../rendering/pdf-text';
+import { formatSchedule } from './schedule';
 
 const MARGIN = 56;
 const QR_CODE_SIZE = 300;
@@ -26,7 +26,7 @@ export async function renderPoster({ concert, pageUrl }: Poster): Promise<Uint8A
   const textBlocks = [
     { text: concert.group?.name ?? '', y: 770, fontSize: 20, maxLineCount: 1 },
     { text: concert.title, y: 725, fontSize: 36, maxLineCount: 2 },
-    { text: `${formatDate(concert.date, 'ja')} ${concert.startTime ?? ''}`, y: 620, fontSize: 16, maxLineCount: 1 },
+    { text: formatSchedule(concert, 'ja'), y: 620, fontSize: 16, maxLineCount: 1 },
     { text: concert.venue, y: 595, fontSize: 16, maxLineCount: 1 },
     { text: '演奏会のご案内・プログラムはこちら', y: 155, fontSize: 22, maxLineCount: 1 },
     { text: 'カメラで読み取れます（アプリ不要） / Scan with your camera', y: 118, fontSize: 13, maxLineCount: 1 },

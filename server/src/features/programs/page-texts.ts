@@ -1,5 +1,4 @@
 const en = {
-  formatStartTime: (time: string): string => `, ${time}`,
   addToCalendar: 'Add to calendar',
   openMap: 'Open the map',
   flyer: 'Flyer',
@@ -14,7 +13,6 @@ const en = {
 };
 
 const ja: typeof en = {
-  formatStartTime: (time) => ` ${time}開演`,
   addToCalendar: 'カレンダーに追加',
   openMap: '地図で見る',
   flyer: 'チラシ',

@@ -1,5 +1,4 @@
 import { getConcertCalendarPath, getVenueMapUrl, type Concert } from '@wind-band/contract/concerts';
-import { formatDate } from '@wind-band/contract/date-format';
 import { Id, type Locale } from '@wind-band/contract/fields';
 import type { Image } from '@wind-band/contract/media';
 import { getTokyoDate } from '@wind-band/contract/tokyo-time';
@@ -7,6 +6,7 @@ import { html } from 'hono/html';
 import { getPageLocale, renderPage, type Markup } from '../../web/page';
 import { createPageRoutes, parsePathParameter } from '../../web/page-routes';
 import { getPublishedConcert } from '../concerts/queries';
+import { formatSchedule } from '../organizers/schedule';
 import { findOpenSurvey } from '../surveys/queries';
 import { findBookingAvailability } from '../tickets/booking-service';
 import { CONCERT_PAGE_TEXTS } from './page-texts';
@@ -18,10 +18,6 @@ const CONCERT_STYLES = `
 .links a { padding: .7rem 0; }
 .flyer { display: block; margin: 0 auto; border: 1px solid var(--border); }
 `;
-
-function formatSchedule({ date, startTime }: Concert, locale: Locale): string {
-  return formatDate(date, locale) + (startTime === null ? '' : CONCERT_PAGE_TEXTS[locale].formatStartTime(startTime));
-}
 
 function renderMasthead(concert: Concert, locale: Locale): Markup {
   const texts = CONCERT_PAGE_TEXTS[locale];

@@ -1,13 +1,11 @@
-import { formatDate } from '@wind-band/contract/date-format';
 import type { Locale } from '@wind-band/contract/fields';
 import type { TicketConcert } from '@wind-band/contract/tickets';
 import { html } from 'hono/html';
 import type { Markup } from '../../web/page';
+import { formatSchedule } from '../organizers/schedule';
 
 export function describeConcert(concert: TicketConcert, locale: Locale): string {
-  return [concert.groupName, formatDate(concert.date, locale), concert.startTime, concert.venue]
-    .filter(Boolean)
-    .join(' ');
+  return [concert.groupName, formatSchedule(concert, locale), concert.venue].filter(Boolean).join(' ');
 }
 
 export function renderConcertMasthead(overline: string, concert: TicketConcert, locale: Locale): Markup {
@@ -15,7 +13,7 @@ export function renderConcertMasthead(overline: string, concert: TicketConcert, 
     <p class="overline">${overline}</p>
     <h1>${concert.title}</h1>
     ${concert.groupName && html`<p>${concert.groupName}</p>`}
-    <p>${formatDate(concert.date, locale)} ${concert.startTime}</p>
+    <p>${formatSchedule(concert, locale)}</p>
     <p class="caption">${concert.venue}</p>
   </header>`;
 }

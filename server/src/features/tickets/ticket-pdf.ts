@@ -1,9 +1,9 @@
-import { formatDate } from '@wind-band/contract/date-format';
 import type { TicketConcert } from '@wind-band/contract/tickets';
 import { grayscale, PageSizes, PDFDocument, type PDFEmbeddedPage } from 'pdf-lib';
 import { drawQrCode } from '../../rendering/pdf-qr-code';
 import type { PdfPosition } from '../../rendering/pdf-shape';
 import { createPdfTextWriter } from '../../rendering/pdf-text';
+import { formatSchedule } from '../organizers/schedule';
 
 // All lengths are in points.
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
@@ -29,11 +29,10 @@ async function embedCardTemplate(document: PDFDocument, concert: TicketConcert):
   const card = templateDocument.addPage([CARD_WIDTH, CARD_HEIGHT]);
   const drawText = createPdfTextWriter(templateDocument);
   const column = { x: CARD_PADDING, width: TEXT_WIDTH };
-  const schedule = `${formatDate(concert.date, 'ja')} ${concert.startTime ?? ''}`;
 
   drawText(card, concert.groupName ?? '', { ...column, y: 148, fontSize: 7.5, maxLineCount: 1 });
   drawText(card, concert.title, { ...column, y: 137, fontSize: 11, maxLineCount: 2 });
-  drawText(card, schedule, { ...column, y: 104, fontSize: 8, maxLineCount: 1 });
+  drawText(card, formatSchedule(concert, 'ja'), { ...column, y: 104, fontSize: 8, maxLineCount: 1 });
   drawText(card, concert.venue, { ...column, y: 92, fontSize: 7.5, maxLineCount: 2 });
   card.drawLine({ start: { x: column.x, y: RULE_Y }, end: { x: column.x + TEXT_WIDTH, y: RULE_Y }, thickness: 0.5 });
   card.drawRectangle({ width: CARD_WIDTH, height: CARD_HEIGHT, borderColor: grayscale(0.7), borderWidth: 0.5 });

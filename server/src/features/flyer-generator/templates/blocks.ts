@@ -41,6 +41,12 @@ export function getTitleFontSize(title: PhrasedText, width: number): number {
   return Math.max(MIN_TITLE_FONT_SIZE, Math.min(MAX_TITLE_FONT_SIZE, Math.floor(width / Math.max(...phraseWidths))));
 }
 
+export function createGroupName({ groupName }: FlyerText, style: BlockStyle): Box {
+  return createColumn({ ...style.displayFont, color: style.textColor }, [
+    createPhrasedText({ textAlign: style.alignment, letterSpacing: '0.12em', lineHeight: 1.25 }, groupName),
+  ]);
+}
+
 export function createTitle({ title, subtitle }: FlyerText, style: BlockStyle): Box {
   const textAlign = style.alignment;
   return createColumn({ ...style.displayFont, lineHeight: 1.18, gap: '0.14em' }, [

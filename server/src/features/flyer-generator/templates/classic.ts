@@ -1,6 +1,7 @@
 import { SERIF } from '../rendering/fonts';
-import { createColumn, createPhrasedText, PAGE_HEIGHT } from '../rendering/layout';
+import { PAGE_HEIGHT } from '../rendering/layout';
 import {
+  createGroupName,
   createPieceList,
   createSchedule,
   createTitle,
@@ -81,9 +82,7 @@ export const classicTemplate: FlyerTemplate = {
       top: 66,
       height: 64,
       maxFontSize: 32,
-      content: createColumn({ ...SERIF, color: IVORY }, [
-        createPhrasedText({ textAlign: 'center', letterSpacing: '0.12em', lineHeight: 1.25 }, text.groupName),
-      ]),
+      content: createGroupName(text, STYLE),
     },
     {
       ...TEXT_AREA,

@@ -1,6 +1,7 @@
 import { SERIF } from '../rendering/fonts';
-import { createColumn, createPhrasedText, PAGE_HEIGHT } from '../rendering/layout';
+import { PAGE_HEIGHT } from '../rendering/layout';
 import {
+  createGroupName,
   createPieceList,
   createSchedule,
   createTitle,
@@ -100,9 +101,7 @@ export const sakuraTemplate: FlyerTemplate = {
       top: 228,
       height: 60,
       maxFontSize: 30,
-      content: createColumn({ ...SERIF, color: PLUM }, [
-        createPhrasedText({ textAlign: 'center', letterSpacing: '0.12em', lineHeight: 1.25 }, text.groupName),
-      ]),
+      content: createGroupName(text, STYLE),
     },
     {
       ...TEXT_AREA,
