@@ -6,13 +6,14 @@ import {
   type RichText,
 } from '@wind-band/contract/rich-text';
 import type { TFunction } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import { Suspense, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useServices } from '../../services-context';
 import { FieldFrame, useInputBoxStyle, type FieldProps } from '../../ui/form/field';
 import { Sheet } from '../../ui/sheet';
+import { Skeleton } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { EditorToolbar } from './editor-toolbar';
@@ -60,12 +61,14 @@ export function RichTextField<Values extends FieldValues>({ control, name, ...fr
       </Touchable>
       {isEditing && (
         <Sheet title={frame.label} height="full" closeLabel={t('common:done')} onClose={() => setIsEditing(false)}>
-          <EditorView
-            label={frame.label}
-            initialContent={document}
-            onChange={(content) => field.onChange(removeUnsupportedLinks(content))}
-            renderToolbar={(controls) => <EditorToolbar controls={controls} />}
-          />
+          <Suspense fallback={<Skeleton />}>
+            <EditorView
+              label={frame.label}
+              initialContent={document}
+              onChange={(content) => field.onChange(removeUnsupportedLinks(content))}
+              renderToolbar={(controls) => <EditorToolbar controls={controls} />}
+            />
+          </Suspense>
         </Sheet>
       )}
     </FieldFrame>

@@ -19,7 +19,7 @@ import {
 import { HEADING_LEVELS, type RichText } from '@wind-band/contract/rich-text';
 import { useMemo, useState, type ReactNode } from 'react';
 import { buildEditorCss } from '../features/rich-text/editor-css';
-import type { EditorViewProps, RichTextEditor } from '../ports/rich-text-editor';
+import type { EditorViewProps } from '../ports/rich-text-editor';
 import { useColors } from '../ui/theme';
 
 // Only the nodes and marks that the contract allows, so that pasted text loses all other formatting.
@@ -63,7 +63,12 @@ function Toolbar({
   });
 }
 
-function EditorView({ label, initialContent, onChange, renderToolbar }: EditorViewProps): ReactNode {
+export default function TentapEditorView({
+  label,
+  initialContent,
+  onChange,
+  renderToolbar,
+}: EditorViewProps): ReactNode {
   const colors = useColors();
   const [mountedContent] = useState(initialContent);
   const bridgeExtensions = useMemo(
@@ -85,8 +90,4 @@ function EditorView({ label, initialContent, onChange, renderToolbar }: EditorVi
       <Toolbar editor={editor} renderToolbar={renderToolbar} />
     </>
   );
-}
-
-export function createNativeRichTextEditor(): RichTextEditor {
-  return { EditorView };
 }
