@@ -142,6 +142,16 @@ describe('an editor', () => {
     expect(await acceptAndListAwards(device)).toEqual(['silver', 'pending']);
   });
 
+  test('sees a conflict above the changes', async () => {
+    await submitRowValues(user, competition, [{ award: 'gold' }, { award: 'bronze' }]);
+    await reviseFirstRow(server, competition, { award: 'silver' });
+
+    await openReview();
+
+    const headings = await screen.findAllByText(/^(Not applied|1 change)$/);
+    expect(headings.map((heading) => heading.props.children)).toEqual(['Not applied', '1 change']);
+  });
+
   test('keeps the other changes when one conflicts with an edit made during the review', async () => {
     await submitRowValues(user, competition, [{ award: 'gold' }, { award: 'bronze' }]);
     const device = await openReview();

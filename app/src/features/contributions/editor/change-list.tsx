@@ -48,19 +48,17 @@ export function ChangeList({ review, header }: { review: ContributionReview; hea
         header={
           <>
             {header}
+            <ConflictList conflicts={conflicts} />
             <SectionHeader title={t('changeCount', { count: edits.length })} />
           </>
         }
         footer={
-          <>
-            <ListRow
-              icon="create-outline"
-              color="accent"
-              title={t('review.transcribe')}
-              onPress={() => setIsTranscribing(true)}
-            />
-            <ConflictList conflicts={conflicts} />
-          </>
+          <ListRow
+            icon="create-outline"
+            color="accent"
+            title={t('review.transcribe')}
+            onPress={() => setIsTranscribing(true)}
+          />
         }
       />
       {openEdit && openRow && (

@@ -23,7 +23,7 @@ export function RowsField(): ReactNode {
   const confirmDiscard = useConfirmDiscard();
   const [openSheet, setOpenSheet] = useState<'rows' | 'paste' | null>(null);
   const { control } = useFormContext<RowFormValues>();
-  const { field, fieldState } = useController({ control, name: 'rows' });
+  const { field } = useController({ control, name: 'rows' });
   const [baseRows, prefectures] = useWatch({ control, name: ['baseRows', 'prefectures'] });
   const edits = listRowEdits(baseRows, field.value);
   const hasUnlinkedRow = field.value.some((row) => row.groups.length === 0);
@@ -38,7 +38,7 @@ export function RowsField(): ReactNode {
     <FieldFrame
       label={t('form.rows')}
       hint={hasUnlinkedRow ? t('form.unlinkedHint') : undefined}
-      errorMessage={fieldState.error?.message}
+      errorMessage={undefined}
     >
       {edits.length > 0 && (
         <Column>
