@@ -64,12 +64,12 @@ export const ConcertFields = type({
 });
 export type ConcertFields = typeof ConcertFields.infer;
 
-/** The client chooses `concertId` for a new concert, so that a retried request cannot create a second one. */
-export const ConcertSaveInput = ConcertFields.merge({ concertId: Id });
-export type ConcertSaveInput = typeof ConcertSaveInput.infer;
-
-/** `expectedRevision` is the revision that the form was filled from, or 0 for a new concert. */
-export const ConcertInput = ConcertSaveInput.merge({ expectedRevision: 'number.integer >= 0' });
+export const ConcertInput = ConcertFields.merge({
+  /** Chosen by the client for a new concert, so that a retried request cannot create a second one. */
+  concertId: Id,
+  /** The revision that the form was filled from, or 0 for a new concert. */
+  expectedRevision: 'number.integer >= 0',
+});
 export type ConcertInput = typeof ConcertInput.infer;
 
 /** `flyerMediaId` is the photo as the editor left it, who may have removed or replaced it. */

@@ -105,7 +105,7 @@ export const ja: typeof en = {
   pointsToNextMedal_other: '{{medal}}まであと{{count}}ポイント',
   highestMedal: '最高のメダルです。いつもありがとうございます！',
   medals: { none: 'メダルなし', participation: '参加メダル', bronze: '銅メダル', silver: '銀メダル', gold: '金メダル' },
-  kind: '種類',
+  kind: '投稿の種類',
   kinds: { result: '結果', program: 'プログラム', flyer: 'チラシ' },
   kindWithPoints: '{{kind}}（{{points}}pt）',
   statuses: { pending: '確認中', accepted: '採用', rejected: '不採用' },

@@ -1,9 +1,4 @@
-import {
-  ConcertSaveInput,
-  type Concert,
-  type ConcertInput,
-  type ConcertSubmission,
-} from '@wind-band/contract/concerts';
+import { ConcertInput, type Concert, type ConcertSubmission } from '@wind-band/contract/concerts';
 import { GroupSummary } from '@wind-band/contract/groups';
 import { type } from '@wind-band/contract/schema';
 import type { DefaultValues } from 'react-hook-form';
@@ -15,7 +10,7 @@ export type StoredConcert = Concert | ConcertSubmission;
  * ConcertInput with the group and the flyer themselves, which the form shows, in place of their ids. `baseConcert` is
  * what the form was filled from, so that a restored draft still tells which fields its author edited.
  */
-export const ConcertFormValues = ConcertSaveInput.omit('groupId', 'flyerMediaId').merge({
+export const ConcertFormValues = ConcertInput.omit('expectedRevision', 'groupId', 'flyerMediaId').merge({
   baseConcert: type('object').as<StoredConcert>().or('null'),
   group: GroupSummary.or('null'),
   flyers: FormImage.array().atMostLength(1),
