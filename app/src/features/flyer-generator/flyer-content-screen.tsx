@@ -1,26 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
-import { FlyerContent, MAX_FLYER_LINE_COUNT, MAX_FLYER_PIECE_COUNT } from '@wind-band/contract/flyer-generator';
+import { MAX_FLYER_LINE_COUNT, MAX_FLYER_PIECE_COUNT, type FlyerContent } from '@wind-band/contract/flyer-generator';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation, type ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
+import { Button } from '../../ui/button';
 import { DateField } from '../../ui/form/date-field';
-import { useDraftStorage } from '../../ui/form/draft-storage';
 import { FormBody } from '../../ui/form/form-screen';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { TimeField } from '../../ui/form/time-field';
-import { useFormDraft } from '../../ui/form/use-form-draft';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { FreshQueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
+import { useConfirmDiscard } from '../../ui/use-confirm';
 import { useHasPlan } from '../plans/hooks';
 import { UpgradePrompt } from '../plans/upgrade-prompt';
-
-function pickEditedFields(content: FlyerContent, defaultContent: FlyerContent): Partial<FlyerContent> {
-  const defaultValues: Record<string, unknown> = defaultContent;
-  return Object.fromEntries(Object.entries(content).filter(([name, value]) => value !== defaultValues[name]));
-}
+import { useFlyerForm } from './use-flyer-form';
 
 interface FlyerContentFormProps {
   concertId: string;
@@ -30,16 +25,12 @@ interface FlyerContentFormProps {
 function FlyerContentForm({ concertId, defaultContent }: FlyerContentFormProps): ReactNode {
   const { t } = useTranslation('flyerGenerator');
   const navigation = useStackNavigation();
-  // Edited fields are kept for the next flyer. The others follow the concert and its program.
-  const editedFields = useDraftStorage<Partial<FlyerContent>>(`flyer-edits:${concertId}`);
-  const form = useSchemaForm(FlyerContent, { ...defaultContent, ...editedFields.read() });
+  const confirmDiscard = useConfirmDiscard();
+  const form = useFlyerForm(concertId, defaultContent);
   const { control } = form;
-  useFormDraft(`flyer-generator:${concertId}`, form);
 
-  function openDesign(content: FlyerContent): void {
-    editedFields.write(pickEditedFields(content, defaultContent));
-    form.reset(content);
-    navigation.navigate('FlyerDesign', { concertId, content });
+  async function discardEdits(): Promise<void> {
+    if (await confirmDiscard()) form.reset(defaultContent);
   }
 
   return (
@@ -49,7 +40,7 @@ function FlyerContentForm({ concertId, defaultContent }: FlyerContentFormProps):
           label={t('chooseDesign')}
           error={null}
           hasFieldErrors={Object.keys(form.formState.errors).length > 0}
-          onPress={form.handleSubmit(openDesign)}
+          onPress={form.handleSubmit((content) => navigation.navigate('FlyerDesign', { concertId, content }))}
         />
       }
     >
@@ -75,6 +66,7 @@ function FlyerContentForm({ concertId, defaultContent }: FlyerContentFormProps):
         hint={t('noteHint', { limit: MAX_FLYER_LINE_COUNT })}
         multiline
       />
+      <Button variant="plain" icon="refresh" label={t('discardEdits')} onPress={discardEdits} />
     </FormBody>
   );
 }
