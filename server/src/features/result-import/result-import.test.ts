@@ -241,6 +241,19 @@ describe('publish', () => {
     expect((await previewAfterChoice('アオコー', group)).rows).toMatchObject([{ groups: [{ id: group.id }] }]);
   });
 
+  test('does not remember a name that the editor linked to two groups', async () => {
+    const groups = [await createGroup(server), await createGroup(server)];
+    const client = await createImportClient();
+    await client.publish({
+      competitions: [buildCompetitionInput({ performances: groups.map((group) => buildPerformance(group)) })],
+      aliases: groups.map((group) => ({ name: 'アオコー', groupId: group.id })),
+    });
+
+    const { rows } = await client.preview({ text: '1 アオコー 金賞', prefectures: ['大阪府'] });
+
+    expect(rows).toMatchObject([{ matchStatus: 'unmatched' }]);
+  });
+
   test('does not remember the choice for a name that fits several schools', async () => {
     await createGroup(server, { name: '大阪府立青葉高等学校' });
     const group = await createGroup(server, { name: '堺市立青葉高等学校' });
