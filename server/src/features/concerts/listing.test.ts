@@ -92,6 +92,16 @@ describe('the list', () => {
   });
 });
 
+test("the editors' list has the past and future concerts of one status, latest first", async () => {
+  for (const date of ['2026-07-01', '2026-09-01']) await createConcert(server, { date, status: 'withdrawn' });
+  await createConcert(server, { status: 'published' });
+  const editor = await createEditor(server);
+
+  const { items } = await editor.client.concerts.listForEditor({ status: 'withdrawn' });
+
+  expect(items).toMatchObject([{ date: '2026-09-01' }, { date: '2026-07-01' }]);
+});
+
 describe.each(['submitted', 'rejected', 'withdrawn'] as const)('a %s concert', (status) => {
   test('is not listed', async () => {
     await createConcert(server, { status });

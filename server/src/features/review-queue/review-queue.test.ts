@@ -80,6 +80,27 @@ test("lists today's competitions first, then the others by their oldest contribu
   expect(items.map((item) => item.competitionId)).toEqual([today.id, first.id, first.id, second.id]);
 });
 
+test("counts an earlier competition that was published today as today's", async () => {
+  server.clock.setTime('2026-08-10T00:00:00+09:00');
+  const performances = [buildPerformance(await createGroup(server))];
+  const competition = await createCompetition(server, { date: '2026-08-09', performances });
+
+  await submitRowValues(user, competition, [{ award: 'silver' }]);
+
+  expect((await editor.client.reviewQueue.listContributions({})).items).toMatchObject([{ isToday: true }]);
+});
+
+test.each([
+  ['2026-08-10', true],
+  ['2026-08-09', false],
+])('on August 10, a reported competition of %s has isToday=%s', async (date, isToday) => {
+  server.clock.setTime('2026-08-10T00:00:00+09:00');
+
+  await reportCompetition(user, [], { date });
+
+  expect((await editor.client.reviewQueue.listContributions({})).items).toMatchObject([{ isToday }]);
+});
+
 test('pages through contributions without repeating one', async () => {
   const ids = await Promise.all(Array.from({ length: PAGE_SIZE + 2 }, () => reportCompetition(user, [])));
 
