@@ -24,7 +24,7 @@ export const QueuedContribution = QueueItem.merge({
   kind: CompetitionContributionKind,
   /** Null for a competition that is not listed. */
   competitionId: Id.or('null'),
-  /** True if the competition is held, or was published, today. */
+  /** True if the competition is held, or was published, today, and is not withdrawn. */
   isToday: 'boolean',
   editCount: 'number',
   hasPhoto: 'boolean',

@@ -5,6 +5,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { buildPage, isAboveCursor, PAGE_QUERY_LIMIT } from '../../database/pagination';
 
+const SORT_KEYS = [sql`not is_today`, sql`section_created_at`, sql`section_id`, sql`created_at`, sql`id`];
+
 type Row = QueuedContribution & { sectionId: string; sectionCreatedAt: string };
 
 /**
@@ -16,28 +18,32 @@ export async function listQueuedContributions(
   today: string,
   cursor: string | undefined,
 ): Promise<Page<QueuedContribution>> {
+  // "materialized" computes is_today once per row. Payloads are large, so edits are counted only for the page.
   const { rows } = await sql<Row>`
-    with pending as (
-      select id, kind, title, competition_id, user_id, payload, source_image_id, created_at,
+    with pending as materialized (
+      select id, created_at,
         coalesce(competition_id, id) as section_id,
         min(created_at) over (partition by coalesce(competition_id, id)) as section_created_at,
         case
           when competition_id is null then payload #>> '{reportedCompetition,date}' = ${today}
-          else (
-            select date = ${today} or published_at >= ${getTokyoDayStart(today)}
-            from competition where competition.id = competition_id
+          else competition_id in (
+            select id from competition
+            where status = 'published' and (date = ${today} or published_at >= ${getTokyoDayStart(today)})
           )
-        end is true as is_today
+        end as is_today
       from contribution
       where status = 'pending' and kind != 'flyer'
+    ), page as (
+      select * from pending
+      where ${isAboveCursor(SORT_KEYS, cursor)}
+      order by ${sql.join(SORT_KEYS)}
+      limit ${PAGE_QUERY_LIMIT}
     )
-    select id, kind, title, competition_id, created_at, section_id, section_created_at, is_today,
+    select page.*, kind, title, competition_id,
       (select display_name from app_user where app_user.id = user_id) as submitter_name,
       jsonb_array_length(payload #> '{changes,edits}') as edit_count,
       source_image_id is not null as has_photo
-    from pending
-    where ${isAboveCursor([sql`not is_today`, 'sectionCreatedAt', 'sectionId', 'createdAt', 'id'], cursor)}
-    order by not is_today, section_created_at, section_id, created_at, id
-    limit ${PAGE_QUERY_LIMIT}`.execute(database);
+    from page join contribution using (id, created_at)
+    order by ${sql.join(SORT_KEYS)}`.execute(database);
   return buildPage(rows, (row) => [!row.isToday, row.sectionCreatedAt, row.sectionId, row.createdAt, row.id]);
 }
