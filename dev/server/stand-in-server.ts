@@ -1,4 +1,4 @@
-import { startHttpServer, type HttpServer } from '@wind-band/server/http/http-server';
+import { startHttpServer, toRequestListener, type HttpServer } from '@wind-band/server/http/http-server';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { proxy } from 'hono/proxy';
@@ -24,5 +24,5 @@ export function startStandInServer(
     const { pathname, search } = new URL(http.req.url);
     return proxy(`http://127.0.0.1:${ports.api}${pathname}${search}`, { raw: http.req.raw, redirect: 'manual' });
   });
-  return startHttpServer(app, { host: '0.0.0.0', port: ports.standIns });
+  return startHttpServer(toRequestListener(app), { host: '0.0.0.0', port: ports.standIns });
 }

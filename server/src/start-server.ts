@@ -1,6 +1,6 @@
 import type { ServerConfig, ServerContext, ServerDependencies } from './context';
 import { connectDatabase, type DatabaseConnection } from './database/connection';
-import { createHttpApp } from './http/http-app';
+import { createRequestListener } from './http/http-app';
 import { startHttpServer } from './http/http-server';
 import { createRateLimiter } from './http/rate-limiter';
 import { startWorker } from './jobs/worker';
@@ -23,7 +23,7 @@ export async function startServer(config: ServerConfig, dependencies: ServerDepe
   const context = createContext(requestConnection);
 
   const worker = await startWorker(createContext(workerConnection), workerConnection.pool);
-  const httpServer = await startHttpServer(createHttpApp(context), config);
+  const httpServer = await startHttpServer(createRequestListener(context), config);
 
   return {
     port: httpServer.port,

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 
@@ -12,12 +12,16 @@ export interface HttpServer {
   stop(): Promise<void>;
 }
 
+export function toRequestListener(app: { fetch: Parameters<typeof getRequestListener>[0] }): RequestListener {
+  const handleRequest = getRequestListener(app.fetch, { overrideGlobalObjects: false });
+  return (request, response) => void handleRequest(request, response);
+}
+
 export async function startHttpServer(
-  app: { fetch: Parameters<typeof getRequestListener>[0] },
+  requestListener: RequestListener,
   { host, port }: { host: string; port: number },
 ): Promise<HttpServer> {
-  const handleRequest = getRequestListener(app.fetch, { overrideGlobalObjects: false });
-  const server = createServer((request, response) => void handleRequest(request, response));
+  const server = createServer(requestListener);
   await once(server.listen(port, host), 'listening');
 
   return {

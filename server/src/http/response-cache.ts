@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
+import type { IncomingMessage, OutgoingHttpHeaders, RequestListener } from 'node:http';
 import { gzipSync } from 'node:zlib';
-import type { Context, Handler } from 'hono';
 import { LRUCache } from 'lru-cache';
 
 /** Short enough that a change is visible on every instance within one second. */
@@ -8,54 +8,72 @@ export const DEFAULT_RESPONSE_CACHE_TTL_MS = 750;
 
 const MAX_ENTRY_COUNT = 1000;
 
-/** A response with its compressed form and ETag, computed once however many requests it answers. */
-interface PreparedResponse {
+interface Reply {
   status: number;
-  body: Buffer;
-  gzipBody: Buffer;
-  etag: string;
+  headers: OutgoingHttpHeaders;
+  body?: Buffer;
+}
+
+/** Every form in which one response can be sent, computed once however many requests it answers. */
+interface PreparedResponse {
+  /** Null for an error. */
+  etag: string | null;
+  plain: Reply;
+  gzip: Reply;
+  notModified: Reply;
 }
 
 async function prepareResponse(response: Response): Promise<PreparedResponse> {
   const body = Buffer.from(await response.arrayBuffer());
-  const etag = `W/"${createHash('sha1').update(body).digest('base64url')}"`;
-  return { status: response.status, body, gzipBody: gzipSync(body), etag };
+  const etag = response.ok ? `W/"${createHash('sha1').update(body).digest('base64url')}"` : null;
+  const cacheHeaders =
+    etag === null
+      ? { 'cache-control': 'no-store' }
+      : { 'cache-control': 'public, max-age=0, s-maxage=1', vary: 'accept-encoding', etag };
+
+  function buildReply(content: Buffer, encodingHeaders: OutgoingHttpHeaders): Reply {
+    const headers = {
+      ...cacheHeaders,
+      ...encodingHeaders,
+      'content-type': 'application/json',
+      'content-length': content.length,
+    };
+    return { status: response.status, headers, body: content };
+  }
+
+  return {
+    etag,
+    plain: buildReply(body, {}),
+    gzip: buildReply(gzipSync(body), { 'content-encoding': 'gzip' }),
+    notModified: { status: 304, headers: cacheHeaders },
+  };
 }
 
-function sendResponse(http: Context, { status, body, gzipBody, etag }: PreparedResponse): Response {
-  if (status !== 200) {
-    return new Response(body, { status, headers: { 'content-type': 'application/json', 'cache-control': 'no-store' } });
-  }
-  const headers = {
-    'content-type': 'application/json',
-    'cache-control': 'public, max-age=0, s-maxage=1',
-    vary: 'accept-encoding',
-    etag,
-  };
-  if (http.req.header('if-none-match') === etag) return new Response(null, { status: 304, headers });
-  if (!http.req.header('accept-encoding')?.includes('gzip')) return new Response(body, { headers });
-  return new Response(gzipBody, { headers: { ...headers, 'content-encoding': 'gzip' } });
+function selectReply({ headers }: IncomingMessage, prepared: PreparedResponse): Reply {
+  if (headers['if-none-match'] === prepared.etag) return prepared.notModified;
+  return headers['accept-encoding']?.includes('gzip') ? prepared.gzip : prepared.plain;
 }
 
 /**
- * Answers requests for one URL from a single call of `handleRequest` for `ttlMs`, counted from the start of that call.
- * Concurrent requests share the pending call.
+ * Answers requests for one URL from a single call of `loadResponse` for `ttlMs`, counted from the start of that call.
+ * Concurrent requests share the pending call. `loadResponse` receives the path and query only, and must not reject.
  */
-export function cacheResponses(ttlMs: number, handleRequest: (request: Request) => Promise<Response>): Handler {
-  if (ttlMs === 0) return async (http) => sendResponse(http, await handleRequest(http.req.raw).then(prepareResponse));
+export function cacheResponses(ttlMs: number, loadResponse: (url: string) => Promise<Response>): RequestListener {
+  const cache =
+    ttlMs === 0
+      ? null
+      : new LRUCache<string, Promise<PreparedResponse>>({ max: MAX_ENTRY_COUNT, ttl: ttlMs, ttlAutopurge: true });
 
-  const cache = new LRUCache<string, Promise<PreparedResponse>>({
-    max: MAX_ENTRY_COUNT,
-    ttl: ttlMs,
-    ttlAutopurge: true,
-  });
-  return async (http) => {
-    let response = cache.get(http.req.url);
-    if (response === undefined) {
-      // A new GET request, because Hono routes HEAD here too and the entry must not depend on the first caller.
-      response = handleRequest(new Request(http.req.url)).then(prepareResponse);
-      cache.set(http.req.url, response);
+  return (request, response) => {
+    const url = request.url ?? '/';
+    let preparation = cache?.get(url);
+    if (preparation === undefined) {
+      preparation = loadResponse(url).then(prepareResponse);
+      cache?.set(url, preparation);
     }
-    return sendResponse(http, await response);
+    void preparation.then((prepared) => {
+      const { status, headers, body } = selectReply(request, prepared);
+      response.writeHead(status, headers).end(body);
+    });
   };
 }
