@@ -1,4 +1,5 @@
 import type { Locale } from '@wind-band/contract/fields';
+import type { Performance } from '@wind-band/contract/performances';
 import { sql } from 'kysely';
 import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
@@ -17,27 +18,43 @@ export interface ResultPublication {
   correctedPerformanceIds: string[];
 }
 
+interface Recipient extends PushDevice {
+  locale: Locale;
+  /** The groups that the device's user follows. */
+  groupIds: string[];
+}
+
 /** Devices that receive the same text, because they share a language and their users follow the same rows. */
 interface Audience {
   locale: Locale;
-  performanceIds: string[];
+  performances: Performance[];
   devices: PushDevice[];
 }
 
-async function listAudiences(database: Database, performanceIds: string[], deviceIds: string[]): Promise<Audience[]> {
-  const { rows } = await sql<Audience>`
-    select locale, performance_ids, json_agg(json_build_object('id', id, 'platform', platform, 'token', token)) as devices
-    from (
-      select device.*, array_agg(distinct performance_id order by performance_id) as performance_ids
-      from device
-      join app_user on app_user.id = device.user_id and app_user.notify_groups
-      join favorite on favorite.user_id = device.user_id
-      join performance_group on performance_group.group_id = favorite.group_id
-      where device.id = ${matchAnyId(deviceIds)} and performance_id = ${matchAnyId(performanceIds)}
-      group by device.id
-    ) as recipient
-    group by locale, performance_ids`.execute(database);
-  return rows;
+// The subquery reads each user's few favorites. As a join, PostgreSQL reads every follower of the groups for each batch.
+function listRecipients(database: Database, deviceIds: string[]): Promise<Recipient[]> {
+  return database
+    .selectFrom('device')
+    .innerJoin('appUser', 'appUser.id', 'device.userId')
+    .select(['device.id', 'platform', 'token', 'device.locale'])
+    .select(sql<string[]>`to_json(array(select group_id from favorite where user_id = device.user_id))`.as('groupIds'))
+    .where('device.id', '=', matchAnyId(deviceIds))
+    .where('notifyGroups', '=', true)
+    .execute();
+}
+
+function groupRecipients(recipients: Recipient[], notifiedPerformances: Performance[]): Audience[] {
+  const audiences = new Map<string, Audience>();
+  for (const { locale, groupIds, ...device } of recipients) {
+    const performances = notifiedPerformances.filter(({ groups }) => groups.some(({ id }) => groupIds.includes(id)));
+    if (performances.length === 0) continue;
+
+    const key = [locale, ...performances.map(({ id }) => id)].join();
+    const audience = audiences.get(key) ?? { locale, performances, devices: [] };
+    audience.devices.push(device);
+    audiences.set(key, audience);
+  }
+  return [...audiences.values()];
 }
 
 export const resultPushTopic: PushTopic<ResultPublication> = {
@@ -51,8 +68,9 @@ export const resultPushTopic: PushTopic<ResultPublication> = {
     const competition = await findCompetition(database, publication.competitionId);
     if (competition?.status !== 'published') return [];
 
-    const audiences = await listAudiences(database, publication.performanceIds, deviceIds);
-    return audiences.map(({ locale, performanceIds, devices }) => ({
+    const notifiedPerformances = competition.performances.filter(({ id }) => publication.performanceIds.includes(id));
+    const audiences = groupRecipients(await listRecipients(database, deviceIds), notifiedPerformances);
+    return audiences.map(({ locale, performances, devices }) => ({
       type: 'result',
       targetId: competition.id,
       revision: competition.revision,
@@ -61,8 +79,8 @@ export const resultPushTopic: PushTopic<ResultPublication> = {
       ...buildResultPushText({
         locale,
         competition,
-        performances: competition.performances.filter((performance) => performanceIds.includes(performance.id)),
-        isCorrection: performanceIds.some((id) => publication.correctedPerformanceIds.includes(id)),
+        performances,
+        isCorrection: performances.some(({ id }) => publication.correctedPerformanceIds.includes(id)),
       }),
     }));
   },
