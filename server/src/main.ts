@@ -5,6 +5,7 @@ import type { ServerConfig } from './context';
 import { describeCommandError } from './database/connection-errors';
 import { migrateDatabaseAt } from './database/migrate';
 import { readEnvironment } from './environment';
+import { prepareMediaDirectory } from './features/media/files';
 import { DEFAULT_RESPONSE_CACHE_TTL_MS } from './http/response-cache';
 import { createLogger } from './logger';
 import { parseProductionSettings, type ProductionSettings } from './production-settings';
@@ -38,11 +39,13 @@ async function main(): Promise<void> {
   // graphile-worker reports a dropped database connection as an unhandled rejection, then reconnects.
   process.on('unhandledRejection', (error) => logger.error({ err: error }, 'unhandled rejection'));
 
+  await prepareMediaDirectory(settings.MEDIA_DIRECTORY);
   const migrationNames = await migrateDatabaseAt(settings.DATABASE_URL, logger);
   const server = await startServer(toServerConfig(settings), createProductionDependencies(settings, logger));
   logger.info({ port: server.port, migrationNames }, 'server started');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  logger.info('server stopping');
   await server.stop();
   logger.info({ peakRssMb: Math.round(process.resourceUsage().maxRSS / 1024) }, 'server stopped');
 }

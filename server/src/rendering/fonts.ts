@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import path from 'node:path';
 import type { Font } from 'satori';
+import { resolvePackageFile } from '../package-files';
 
 const FONT_FACES = {
   sans: { name: 'Noto Sans JP', weight: 400, file: 'noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf' },
@@ -13,12 +12,12 @@ type FontFaceName = keyof typeof FONT_FACES;
 
 export async function readFont(faceName: FontFaceName): Promise<Font> {
   const { file, ...face } = FONT_FACES[faceName];
-  const filePath = createRequire(path.resolve('package.json')).resolve(`@expo-google-fonts/${file}`);
+  const filePath = resolvePackageFile(`@expo-google-fonts/${file}`);
   return { ...face, data: await readFile(filePath) };
 }
 
 /**
- * Returns a function that reads the fonts for satori on its first call, from the working directory's node_modules.
+ * Returns a function that reads the fonts for satori on its first call.
  * Every call resolves with the same array, which is the key of satori's cache of parsed fonts.
  */
 export function createFontLoader(faceNames: FontFaceName[]): () => Promise<Font[]> {

@@ -3,15 +3,15 @@ import type { Database } from '../../database/connection';
 import type { EmailChallenge } from '../../database/schema';
 
 export type StoredChallenge = Selectable<EmailChallenge>;
-export type ChallengeRequest = Pick<
+export type NewChallenge = Pick<
   Insertable<EmailChallenge>,
   'email' | 'purpose' | 'locale' | 'passwordHash' | 'displayName'
 >;
 
-export async function insertChallenge(database: Database, request: ChallengeRequest, expiresAt: Date): Promise<string> {
+export async function insertChallenge(database: Database, challenge: NewChallenge, expiresAt: Date): Promise<string> {
   const { id } = await database
     .insertInto('emailChallenge')
-    .values({ ...request, expiresAt })
+    .values({ ...challenge, expiresAt })
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;

@@ -8,28 +8,39 @@ import {
   findChallenge,
   insertChallenge,
   updateChallenge,
-  type ChallengeRequest,
+  type NewChallenge,
   type StoredChallenge,
 } from './challenge-queries';
 import { hashCode } from './email-code';
 import { sendCodeMailJob } from './jobs';
+import { hashPassword } from './password-hash';
 import { CODE_ATTEMPTS_PER_EMAIL, CODE_REQUESTS_PER_EMAIL, SIGN_IN_REQUESTS_PER_ADDRESS } from './rate-limits';
+
+interface ChallengeRequest extends Omit<NewChallenge, 'passwordHash'> {
+  /** The password that the code will set. */
+  password?: string | null;
+}
 
 function getExpiryTime({ clock }: ServerContext): Date {
   return new Date(clock.getCurrentTime().getTime() + CODE_LIFETIME_MINUTES * 60_000);
 }
 
 async function limitCodeRequests({ rateLimiter, clientAddress }: RequestContext, email: string): Promise<void> {
-  await rateLimiter.consume(CODE_REQUESTS_PER_EMAIL, email);
   await rateLimiter.consume(SIGN_IN_REQUESTS_PER_ADDRESS, clientAddress);
+  await rateLimiter.consume(CODE_REQUESTS_PER_EMAIL, email);
 }
 
 /** Mails a code to `request.email`. The response is the same whether or not the address has an account. */
-export async function createChallenge(context: RequestContext, request: ChallengeRequest): Promise<Challenge> {
+export async function createChallenge(
+  context: RequestContext,
+  { password, ...request }: ChallengeRequest,
+): Promise<Challenge> {
   await limitCodeRequests(context, request.email);
+  // Hashing is expensive, so it follows the rate limits.
+  const passwordHash = password ? await hashPassword(password) : null;
 
   return context.database.transaction().execute(async (transaction) => {
-    const challengeId = await insertChallenge(transaction, request, getExpiryTime(context));
+    const challengeId = await insertChallenge(transaction, { ...request, passwordHash }, getExpiryTime(context));
     await enqueueJob(transaction, sendCodeMailJob, { challengeId });
     return { challengeId };
   });

@@ -14,7 +14,7 @@ import { signSessionToken } from '../../http/session-token';
 import { requireAcceptableDisplayName } from '../moderation/display-name';
 import { consumeChallenge, createChallenge } from './challenges';
 import { mergeGuest } from './guest-merge';
-import { hashPassword, verifyPassword } from './password-hash';
+import { verifyPassword } from './password-hash';
 import {
   deleteUserSessions,
   findCredentials,
@@ -40,8 +40,7 @@ export async function signUp(
   { email, password, displayName, locale }: SignUpInput,
 ): Promise<Challenge> {
   await requireAcceptableDisplayName(context.database, displayName);
-  const passwordHash = password === null ? null : await hashPassword(password);
-  return createChallenge(context, { purpose: 'sign_up', email, locale, displayName, passwordHash });
+  return createChallenge(context, { purpose: 'sign_up', email, locale, displayName, password });
 }
 
 export function requestSignInCode(context: RequestContext, { email, locale }: CodeRequestInput): Promise<Challenge> {
@@ -52,20 +51,15 @@ export async function requestPasswordReset(
   context: RequestContext,
   { email, password, locale }: PasswordResetInput,
 ): Promise<Challenge> {
-  return createChallenge(context, {
-    purpose: 'password_reset',
-    email,
-    locale,
-    passwordHash: await hashPassword(password),
-  });
+  return createChallenge(context, { purpose: 'password_reset', email, locale, password });
 }
 
 export async function signInWithPassword(
   context: RequestContext,
   { email, password }: PasswordSignInInput,
 ): Promise<Session> {
-  await context.rateLimiter.consume(PASSWORD_ATTEMPTS_PER_EMAIL, email);
   await context.rateLimiter.consume(SIGN_IN_REQUESTS_PER_ADDRESS, context.clientAddress);
+  await context.rateLimiter.consume(PASSWORD_ATTEMPTS_PER_EMAIL, email);
 
   const user = await findCredentials(context.database, email);
   const isPasswordCorrect = await verifyPassword(password, user?.passwordHash ?? null);

@@ -28,6 +28,13 @@ test('has a link-preview title and an open-in-app link', async () => {
   expect(pageText).toContain(`href="windband://competitions/${competition.id}"`);
 });
 
+test('shows only the year of a competition whose day is unknown', async () => {
+  const competition = await createCompetition(server, { date: '2016-04-01' });
+  await server.database.updateTable('competition').set({ hasDate: false }).execute();
+
+  expect(await fetchPageText(competition)).toContain('2016年度');
+});
+
 test('shows markup in a field as text', async () => {
   const performances = [buildPerformance(await createGroup(server), { freePiece: '<b>海</b>' })];
 

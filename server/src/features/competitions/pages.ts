@@ -1,5 +1,5 @@
 import type { Competition } from '@wind-band/contract/competitions';
-import { formatDate, formatTimestamp } from '@wind-band/contract/date-format';
+import { formatCompetitionDate, formatTimestamp } from '@wind-band/contract/date-format';
 import { Id, type Locale } from '@wind-band/contract/fields';
 import type { Performance } from '@wind-band/contract/performances';
 import { html } from 'hono/html';
@@ -52,8 +52,8 @@ function buildBlocks(performances: Performance[], locale: Locale): Markup[] {
   );
 }
 
-function formatDateAndVenue({ date, venue }: Competition, locale: Locale): string {
-  return [formatDate(date, locale), venue].filter(Boolean).join(' · ');
+function formatDateAndVenue(competition: Competition, locale: Locale): string {
+  return [formatCompetitionDate(competition, locale), competition.venue].filter(Boolean).join(' · ');
 }
 
 function buildBody(competition: Competition, locale: Locale): Markup {

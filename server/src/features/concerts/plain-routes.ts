@@ -5,9 +5,11 @@ import {
   getConcertPeriod,
   type Concert,
 } from '@wind-band/contract/concerts';
+import { Id } from '@wind-band/contract/fields';
 import { Hono } from 'hono';
 import { ICalCalendar } from 'ical-generator';
 import type { HttpEnvironment } from '../../http/request-context';
+import { parsePathParameter } from '../../web/page-routes';
 import { getPublishedConcert } from './queries';
 
 function buildCalendarFile(concert: Concert, publicUrl: string): string {
@@ -33,7 +35,7 @@ export const concertsPlainRoutes = new Hono<HttpEnvironment>();
 
 concertsPlainRoutes.get(getConcertCalendarPath(':concertId'), async (http) => {
   const { config, database } = http.var.context;
-  const concert = await getPublishedConcert(database, http.req.param('concertId') ?? '');
+  const concert = await getPublishedConcert(database, parsePathParameter(Id, http.req.param('concertId') ?? ''));
   return http.body(buildCalendarFile(concert, config.publicUrl), 200, {
     'content-type': 'text/calendar; charset=utf-8',
     'cache-control': 'no-cache',

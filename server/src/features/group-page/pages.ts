@@ -1,7 +1,7 @@
 import { APP_LINK_PREFIX } from '@wind-band/contract/app-identity';
 import type { GroupResult } from '@wind-band/contract/competitions';
 import type { Concert } from '@wind-band/contract/concerts';
-import { formatDate } from '@wind-band/contract/date-format';
+import { formatCompetitionDate, formatDate } from '@wind-band/contract/date-format';
 import { Id, type Locale } from '@wind-band/contract/fields';
 import { formatOutcome } from '@wind-band/contract/outcome-labels';
 import { getTokyoDate } from '@wind-band/contract/tokyo-time';
@@ -46,9 +46,9 @@ function buildConcertSection(concerts: Concert[], locale: Locale): Markup {
 }
 
 function buildResultRow(result: GroupResult, locale: Locale): Markup {
-  const { id, name, date, division } = result.competition;
+  const { id, name, division } = result.competition;
   const heading = html`<a href="/competitions/${id}">${name}</a>
-    <p class="caption">${formatDate(date, locale)} · ${division}</p>`;
+    <p class="caption">${formatCompetitionDate(result.competition, locale)} · ${division}</p>`;
   return html`<li>${buildPerformanceMarkup(result, heading, locale)}</li>`;
 }
 

@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ServerConfig } from '../../context';
 import type { EncodedImage } from './encode-image';
@@ -11,6 +11,16 @@ export type MediaConfig = Pick<ServerConfig, 'mediaDirectory'>;
 // The id's first two digits spread the files over 256 directories.
 function getImagePath({ mediaDirectory }: MediaConfig, mediaId: string, variant: ImageVariant): string {
   return path.join(mediaDirectory, mediaId.slice(0, 2), `${mediaId}-${variant}.jpg`);
+}
+
+/** Creates the directory if it is missing, and throws unless this process can write to it. */
+export async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
+  try {
+    await mkdir(mediaDirectory, { recursive: true });
+    await access(mediaDirectory, constants.W_OK);
+  } catch (error) {
+    throw new Error(`MEDIA_DIRECTORY=${mediaDirectory} must be a writable directory.`, { cause: error });
+  }
 }
 
 export async function writeImageFiles(config: MediaConfig, mediaId: string, image: EncodedImage): Promise<void> {

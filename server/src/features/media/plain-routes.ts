@@ -3,11 +3,11 @@ import { MAX_UPLOAD_BYTES, MEDIA_PATH } from '@wind-band/contract/media';
 import { type } from '@wind-band/contract/schema';
 import { Hono } from 'hono';
 import { createMiddleware } from 'hono/factory';
-import { ApiError } from '../../http/api-error';
 import { requireUser } from '../../http/authentication';
 import { limitBodySize } from '../../http/body-limit';
 import type { RateLimit } from '../../http/rate-limiter';
 import type { HttpEnvironment } from '../../http/request-context';
+import { parsePathParameter } from '../../web/page-routes';
 import { IMAGE_VARIANTS, readImageFile } from './files';
 import { requireReadableImage, storeImage } from './service';
 
@@ -30,8 +30,7 @@ mediaPlainRoutes.post(MEDIA_PATH, requireUploader, limitBodySize(MAX_UPLOAD_BYTE
 
 for (const variant of IMAGE_VARIANTS) {
   mediaPlainRoutes.get(`${MEDIA_PATH}/:mediaId/${variant}.jpg`, async (http) => {
-    const mediaId = Id(http.req.param('mediaId'));
-    if (mediaId instanceof type.errors) throw new ApiError('NOT_FOUND', 'mediaId must be a UUID');
+    const mediaId = parsePathParameter(Id, http.req.param('mediaId'));
     const { isPublic } = await requireReadableImage(http.var.context, mediaId);
 
     // no-cache makes a CDN revalidate each request, so that a withdrawal takes effect at once.

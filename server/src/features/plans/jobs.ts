@@ -20,7 +20,7 @@ export const syncExpiredSubscriptionsJob: ScheduledJob = {
   },
 };
 
-const deleteOldPaymentEventsJob: ScheduledJob = {
+export const deleteOldPaymentEventsJob: ScheduledJob = {
   name: 'delete_old_payment_events',
   schedule: '45 18 * * *',
   run: ({ database, clock }) =>

@@ -1,8 +1,8 @@
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { MAX_SHEET_PAGE_COUNT } from '@wind-band/contract/result-import';
 import { getDocumentProxy } from 'unpdf';
 import { ApiError } from '../../../http/api-error';
+import { resolvePackageFile } from '../../../package-files';
 import { REPLACEMENT_CHARACTER } from '../parser/text';
 import { requireBoundedPdf } from './expansion-limits';
 import { layOutPage, type TextBox } from './pdf-layout';
@@ -11,8 +11,7 @@ type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 
 /** Many Japanese PDFs refer to Adobe's character maps, which pdfjs-dist ships and unpdf does not. */
 function findCharacterMapDirectory(): string {
-  const entryPointRequire = createRequire(path.resolve(process.argv[1] ?? 'package.json'));
-  return `${path.dirname(entryPointRequire.resolve('pdfjs-dist/package.json'))}/cmaps/`;
+  return `${path.dirname(resolvePackageFile('pdfjs-dist/package.json'))}/cmaps/`;
 }
 
 async function readPageBoxes(document: PdfDocument, pageNumber: number): Promise<TextBox[]> {
