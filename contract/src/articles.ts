@@ -1,6 +1,5 @@
 import { oc } from '@orpc/contract';
-import { Revision } from './competitions';
-import { Cursor, Id, NoContent, Text, Timestamp } from './fields';
+import { Cursor, Id, NoContent, Revision, Text, Timestamp } from './fields';
 import { Image } from './media';
 import { RichText, RichTextInput } from './rich-text';
 import { type } from './schema';

@@ -1,8 +1,7 @@
 import { oc } from '@orpc/contract';
 import { Plan } from './account';
 import { ArticleStatus, ArticleTitle } from './articles';
-import { Revision } from './competitions';
-import { Cursor, Id, NoContent, Timestamp } from './fields';
+import { Cursor, Id, NoContent, Revision, Timestamp } from './fields';
 import { RichText, RichTextInput } from './rich-text';
 import { type } from './schema';
 

@@ -7,6 +7,7 @@ import {
   MAX_YEAR,
   NoContent,
   NullableText,
+  Revision,
   Text,
   Timestamp,
   WebUrl,
@@ -31,8 +32,6 @@ export type Level = typeof Level.infer;
 
 export const CompetitionStatus = type("'draft' | 'published'");
 export type CompetitionStatus = typeof CompetitionStatus.infer;
-
-export const Revision = Integer.to('0 <= number.integer <= 1000000');
 
 export const CompetitionSummary = type({
   id: Id,
@@ -171,7 +170,7 @@ export const competitionsContract = {
   get: oc
     .route({ method: 'GET', path: '/public/competitions/{competitionId}' })
     // `revision` comes from a push. It only changes the URL, so that no cache can answer with an older revision.
-    .input(type({ competitionId: Id, 'revision?': Revision }))
+    .input(type({ competitionId: Id, 'revision?': Integer.to(Revision) }))
     .output(Competition),
   listGroupResults: oc
     .route({ method: 'GET', path: '/public/groups/{groupId}/results' })

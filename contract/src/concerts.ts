@@ -1,10 +1,11 @@
 import { oc } from '@orpc/contract';
-import { CalendarDate, Cursor, Id, NoContent, NullableText, Text, Timestamp } from './fields';
+import { CalendarDate, Cursor, Id, NoContent, NullableText, Revision, Text, Timestamp } from './fields';
 import { GroupSummary, SearchText } from './groups';
 import { Image } from './media';
 import { Prefecture } from './prefectures';
 import { RejectionReason } from './review';
 import { type } from './schema';
+import { HOUR_MS } from './tokyo-time';
 
 export const MAX_CONCERT_TEXT_LENGTH = 200;
 export const MAX_ADMISSION_NOTE_LENGTH = 500;
@@ -68,7 +69,7 @@ export const ConcertInput = ConcertFields.merge({
   /** Chosen by the client for a new concert, so that a retried request cannot create a second one. */
   concertId: Id,
   /** The revision that the form was filled from, or 0 for a new concert. */
-  expectedRevision: 'number.integer >= 0',
+  expectedRevision: Revision,
 });
 export type ConcertInput = typeof ConcertInput.infer;
 
@@ -118,10 +119,10 @@ export const DuplicateSearchInput = type({
 });
 export type DuplicateSearchInput = typeof DuplicateSearchInput.infer;
 
-const ConcertReference = type({ concertId: Id });
+export const ConcertReference = type({ concertId: Id });
 const ConcertPage = type({ items: Concert.array(), nextCursor: 'string | null' });
 
-const CALENDAR_EVENT_DURATION_MS = 2 * 60 * 60 * 1000;
+const CALENDAR_EVENT_DURATION_MS = 2 * HOUR_MS;
 
 /** Returns the period of a concert's calendar event. No end time is recorded, so the event lasts two hours. */
 export function getConcertPeriod(date: string, startTime: string): { start: Date; end: Date } {

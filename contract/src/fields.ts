@@ -51,6 +51,9 @@ export const NullableText = Text.or('null').pipe((text) => (text === '' ? null :
 
 export const WebUrl = type(/^https?:\/\/[^\s/]\S*$/).atMostLength(MAX_URL_LENGTH);
 
+/** A counter of a record's saves. A save names the revision that it started from, or 0 for a new record. */
+export const Revision = type('0 <= number.integer <= 1000000');
+
 export const LOCALES = ['ja', 'en'] as const;
 export const Locale = type.enumerated(...LOCALES);
 export type Locale = typeof Locale.infer;

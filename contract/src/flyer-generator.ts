@@ -1,8 +1,7 @@
 import { oc } from '@orpc/contract';
-import { MAX_ADMISSION_NOTE_LENGTH, MAX_CONCERT_TEXT_LENGTH, TimeOfDay } from './concerts';
+import { ConcertReference, MAX_ADMISSION_NOTE_LENGTH, MAX_CONCERT_TEXT_LENGTH, TimeOfDay } from './concerts';
 import { CalendarDate, Id, Locale, NoContent, NullableText, Text } from './fields';
 import { Image } from './media';
-import { ConcertKey } from './organizers';
 import { API_PREFIX } from './route';
 import { type } from './schema';
 
@@ -91,7 +90,7 @@ export type BackgroundInput = typeof BackgroundInput.infer;
 export const flyerGeneratorContract = {
   getSetup: oc
     .route({ method: 'GET', path: '/organizer/concerts/{concertId}/flyer-setup' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(FlyerSetup),
   generateBackground: oc
     .route({ method: 'POST', path: '/organizer/concerts/{concertId}/flyer-backgrounds' })

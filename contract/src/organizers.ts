@@ -1,5 +1,5 @@
 import { oc } from '@orpc/contract';
-import { Concert, ConcertInput } from './concerts';
+import { Concert, ConcertInput, ConcertReference } from './concerts';
 import { Cursor, Id, NoContent, Text, Timestamp } from './fields';
 import { API_PREFIX } from './route';
 import { type } from './schema';
@@ -44,9 +44,6 @@ export const Claim = type({
 });
 export type Claim = typeof Claim.infer;
 
-/** The revision that a form was loaded from, or 0 before the first save. Any other gives EDIT_CONFLICT. */
-export const ExpectedRevision = type('number.integer >= 0');
-
 /** Returns the path from which a concert's organizer downloads one of its files. */
 export function getOrganizerFilePath(
   concertId: string,
@@ -55,7 +52,6 @@ export function getOrganizerFilePath(
   return `${API_PREFIX}/organizer/concerts/${concertId}/${fileName}`;
 }
 
-export const ConcertKey = type({ concertId: Id });
 const ClaimKey = type({ claimId: Id });
 
 export const organizersContract = {
@@ -65,7 +61,7 @@ export const organizersContract = {
     .output(type({ items: Concert.array(), nextCursor: 'string | null' })),
   getConcert: oc
     .route({ method: 'GET', path: '/organizer/concerts/{concertId}' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(OrganizedConcert),
   saveConcert: oc
     .route({ method: 'PUT', path: '/organizer/concerts/{concertId}' })
@@ -73,20 +69,20 @@ export const organizersContract = {
     .output(OrganizedConcert),
   withdrawConcert: oc
     .route({ method: 'POST', path: '/organizer/concerts/{concertId}/withdrawal' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(NoContent),
 
   getClaimState: oc
     .route({ method: 'GET', path: '/me/concert-claims/{concertId}' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(ClaimState),
   claimAsRepresentative: oc
     .route({ method: 'POST', path: '/me/concert-claims/{concertId}/as-representative' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(NoContent),
   submitClaim: oc
     .route({ method: 'PUT', path: '/me/concert-claims/{concertId}' })
-    .input(ConcertKey.merge(ClaimNote))
+    .input(ConcertReference.merge(ClaimNote))
     .output(NoContent),
 
   getClaim: oc.route({ method: 'GET', path: '/editor/concert-claims/{claimId}' }).input(ClaimKey).output(Claim),

@@ -1,6 +1,6 @@
 import { oc } from '@orpc/contract';
-import { Id, NoContent, Text, type Locale } from './fields';
-import { ConcertKey, ExpectedRevision } from './organizers';
+import { ConcertReference } from './concerts';
+import { Id, NoContent, Revision, Text, type Locale } from './fields';
 import { type } from './schema';
 
 export const MAX_PROGRAM_ITEM_COUNT = 100;
@@ -43,7 +43,7 @@ export type ProgramFields = typeof ProgramFields.infer;
 
 export const ProgramSaveInput = ProgramFields.merge({
   concertId: Id,
-  expectedRevision: ExpectedRevision,
+  expectedRevision: Revision,
   published: 'boolean',
 });
 export type ProgramSaveInput = typeof ProgramSaveInput.infer;
@@ -74,33 +74,36 @@ export function formatCredits({ composer, arranger }: ProgramItem, locale: Local
 export const programsContract = {
   getPublished: oc
     .route({ method: 'GET', path: '/public/concerts/{concertId}/program' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(type({ program: PublicProgram.or('null') })),
   listMembers: oc
     .route({ method: 'GET', path: '/concerts/{concertId}/program/members' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(InstrumentSection.array()),
 
-  get: oc.route({ method: 'GET', path: '/organizer/concerts/{concertId}/program' }).input(ConcertKey).output(Program),
+  get: oc
+    .route({ method: 'GET', path: '/organizer/concerts/{concertId}/program' })
+    .input(ConcertReference)
+    .output(Program),
   save: oc
     .route({ method: 'PUT', path: '/organizer/concerts/{concertId}/program' })
     .input(ProgramSaveInput)
     .output(NoContent),
   unpublish: oc
     .route({ method: 'POST', path: '/organizer/concerts/{concertId}/program/withdrawal' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(NoContent),
 
   getTakedown: oc
     .route({ method: 'GET', path: '/editor/concerts/{concertId}/program/takedown' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(type({ reason: 'string | null' })),
   takeDown: oc
     .route({ method: 'PUT', path: '/editor/concerts/{concertId}/program/takedown' })
-    .input(ConcertKey.merge(ProgramTakedown))
+    .input(ConcertReference.merge(ProgramTakedown))
     .output(NoContent),
   removeTakedown: oc
     .route({ method: 'DELETE', path: '/editor/concerts/{concertId}/program/takedown' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(NoContent),
 };

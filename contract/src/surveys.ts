@@ -1,6 +1,6 @@
 import { oc } from '@orpc/contract';
-import { Cursor, Id, Integer, NoContent, Text, Timestamp } from './fields';
-import { ConcertKey, ExpectedRevision } from './organizers';
+import { ConcertReference } from './concerts';
+import { Cursor, Id, Integer, NoContent, Revision, Text, Timestamp } from './fields';
 import { type } from './schema';
 
 export const MAX_QUESTION_COUNT = 10;
@@ -78,7 +78,7 @@ export function findAnswerError(question: SurveyQuestion, answer: QuestionAnswer
 
 export const SurveyInput = type({
   concertId: Id,
-  expectedRevision: ExpectedRevision,
+  expectedRevision: Revision,
   questions: SurveyQuestion.array().atLeastLength(1).atMostLength(MAX_QUESTION_COUNT),
 });
 export type SurveyInput = typeof SurveyInput.infer;
@@ -124,21 +124,21 @@ const ORGANIZER_PATH = '/organizer/concerts/{concertId}/survey';
 export const surveysContract = {
   getOpen: oc
     .route({ method: 'GET', path: '/public/concerts/{concertId}/survey' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(type({ survey: OpenSurvey.or('null') })),
   answer: oc
     .route({ method: 'POST', path: '/concerts/{concertId}/survey/answers' })
     .input(SurveyAnswerInput)
     .output(NoContent),
-  getOverview: oc.route({ method: 'GET', path: ORGANIZER_PATH }).input(ConcertKey).output(SurveyOverview),
+  getOverview: oc.route({ method: 'GET', path: ORGANIZER_PATH }).input(ConcertReference).output(SurveyOverview),
   save: oc.route({ method: 'PUT', path: ORGANIZER_PATH }).input(SurveyInput).output(NoContent),
   open: oc
     .route({ method: 'POST', path: `${ORGANIZER_PATH}/open` })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(NoContent),
   close: oc
     .route({ method: 'POST', path: `${ORGANIZER_PATH}/close` })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(NoContent),
   listTextAnswers: oc
     .route({ method: 'GET', path: `${ORGANIZER_PATH}/text-answers` })
@@ -146,6 +146,6 @@ export const surveysContract = {
     .output(type({ items: TextAnswer.array(), nextCursor: 'string | null' })),
   deleteAnswers: oc
     .route({ method: 'DELETE', path: `${ORGANIZER_PATH}/answers` })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(NoContent),
 };

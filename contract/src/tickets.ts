@@ -1,7 +1,7 @@
 import { oc } from '@orpc/contract';
+import { ConcertReference } from './concerts';
 import { Cursor, Id, Integer, NoContent, Text, Timestamp } from './fields';
 import { SearchText } from './groups';
-import { ConcertKey } from './organizers';
 import { type } from './schema';
 
 export const MAX_CAPACITY = 3000;
@@ -151,7 +151,7 @@ const ORGANIZER_PATH = '/organizer/concerts/{concertId}';
 const audienceContract = {
   getAvailability: oc
     .route({ method: 'GET', path: '/public/concerts/{concertId}/booking' })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(BookingAvailability),
   book: oc.route({ method: 'POST', path: '/me/bookings' }).input(BookingInput).output(Booking),
   getBooking: oc
@@ -170,7 +170,7 @@ const audienceContract = {
 const organizerContract = {
   getOverview: oc
     .route({ method: 'GET', path: `${ORGANIZER_PATH}/ticket-overview` })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(TicketOverview),
   saveSettings: oc
     .route({ method: 'PUT', path: `${ORGANIZER_PATH}/ticket-settings` })
@@ -178,11 +178,11 @@ const organizerContract = {
     .output(NoContent),
   openBooking: oc
     .route({ method: 'POST', path: `${ORGANIZER_PATH}/booking/open` })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(NoContent),
   closeBooking: oc
     .route({ method: 'POST', path: `${ORGANIZER_PATH}/booking/close` })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(NoContent),
   issue: oc
     .route({ method: 'POST', path: `${ORGANIZER_PATH}/tickets` })
@@ -190,7 +190,7 @@ const organizerContract = {
     .output(NoContent),
   listIssued: oc
     .route({ method: 'GET', path: `${ORGANIZER_PATH}/tickets` })
-    .input(ConcertKey.merge({ 'searchText?': SearchText, 'cursor?': Cursor }))
+    .input(ConcertReference.merge({ 'searchText?': SearchText, 'cursor?': Cursor }))
     .output(type({ items: Ticket.array(), nextCursor: 'string | null' })),
   cancelIssued: oc
     .route({ method: 'POST', path: `${ORGANIZER_PATH}/tickets/{ticketId}/cancel` })
@@ -198,7 +198,7 @@ const organizerContract = {
     .output(NoContent),
   checkIn: oc
     .route({ method: 'POST', path: `${ORGANIZER_PATH}/check-ins` })
-    .input(ConcertKey.merge(Scan))
+    .input(ConcertReference.merge(Scan))
     .output(ScanResult),
   undoCheckIn: oc
     .route({ method: 'DELETE', path: `${ORGANIZER_PATH}/check-ins/{ticketId}` })
@@ -206,7 +206,7 @@ const organizerContract = {
     .output(NoContent),
   listInvitations: oc
     .route({ method: 'GET', path: `${ORGANIZER_PATH}/door-invitations` })
-    .input(ConcertKey)
+    .input(ConcertReference)
     .output(DoorInvitation.array()),
   createInvitation: oc
     .route({ method: 'PUT', path: `${ORGANIZER_PATH}/door-invitations/{invitationId}` })
@@ -214,7 +214,7 @@ const organizerContract = {
     .output(NoContent),
   revokeInvitation: oc
     .route({ method: 'DELETE', path: `${ORGANIZER_PATH}/door-invitations/{invitationId}` })
-    .input(ConcertKey.merge({ invitationId: Id }))
+    .input(ConcertReference.merge({ invitationId: Id }))
     .output(NoContent),
 };
 

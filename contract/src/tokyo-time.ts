@@ -1,7 +1,8 @@
-export const DAY_MS = 24 * 60 * 60 * 1000;
+export const HOUR_MS = 60 * 60 * 1000;
+export const DAY_MS = 24 * HOUR_MS;
 
 // Asia/Tokyo has had no daylight saving time since 1951.
-const TOKYO_OFFSET_MS = 9 * 60 * 60 * 1000;
+const TOKYO_OFFSET_MS = 9 * HOUR_MS;
 
 function formatTokyoIsoString(instant: Date): string {
   return new Date(instant.getTime() + TOKYO_OFFSET_MS).toISOString();

@@ -4,7 +4,7 @@ import { ReportedCompetition, type AcceptanceInput, type ContributionInput } fro
 import type { EditablePerformance } from '@wind-band/contract/performances';
 import { buildRowChangesInput } from '@wind-band/contract/row-changes';
 import { awardPoints } from '@wind-band/server/features/contributions/points-ledger';
-import { insertContribution } from '@wind-band/server/features/contributions/queries';
+import { upsertSubmission } from '@wind-band/server/features/contributions/queries';
 import type { TestServer } from '../server/test-server';
 import { buildCompetitionInput, buildPerformance, createCompetition } from './competitions';
 import { createGroup } from './groups';
@@ -89,7 +89,7 @@ export async function createContributor(server: TestServer, points: number): Pro
   const id = randomUUID();
   const createdAt = server.clock.getCurrentTime();
   const review = { status: 'accepted', pointsAwarded: points, reviewedAt: createdAt } as const;
-  await insertContribution(server.database, {
+  await upsertSubmission(server.database, {
     ...review,
     id,
     userId: user.id,

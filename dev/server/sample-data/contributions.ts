@@ -7,7 +7,7 @@ import type { Contribution } from '@wind-band/server/database/schema';
 import { getStoredCompetition } from '@wind-band/server/features/competitions/queries';
 import { recordAcceptance, recordRejection } from '@wind-band/server/features/contributions/decisions';
 import { formatCompetitionTitle } from '@wind-band/server/features/contributions/payload';
-import { insertContribution } from '@wind-band/server/features/contributions/queries';
+import { upsertSubmission } from '@wind-band/server/features/contributions/queries';
 import { storeImage } from '@wind-band/server/features/media/service';
 import type { Insertable } from 'kysely';
 import { drawResultSheetPhoto } from './result-sheet-photo';
@@ -46,7 +46,7 @@ async function insertReviewedContributions({ database, userIds }: Sample, compet
       performanceIds: competition.performances.map((row) => row.id),
       createdAt,
     } as const;
-    await insertContribution(database, contribution);
+    await upsertSubmission(database, contribution);
     await (acceptedKind === undefined
       ? recordRejection(database, contribution, { ...review, reason: 'リンク先が前年度の結果でした。' })
       : recordAcceptance(database, contribution, { ...review, isDuplicate: false }));
@@ -84,8 +84,8 @@ async function insertTodaysResults(sample: Sample, competition: Competition): Pr
     await drawResultSheetPhoto(`審査結果 ${competition.division}`, rows),
   );
 
-  await insertContribution(database, buildPendingContribution(sample, competition, rows));
-  await insertContribution(database, {
+  await upsertSubmission(database, buildPendingContribution(sample, competition, rows));
+  await upsertSubmission(database, {
     ...buildPendingContribution(sample, competition, competition.performances),
     userId: userIds.fan,
     sourceUrl: null,
@@ -101,7 +101,7 @@ async function insertUnlistedCompetition(sample: Sample, template: Competition):
     date: sample.getDateFromToday(-2),
   });
   const rows = template.performances.slice(0, 3).map((row) => ({ ...row, id: null }));
-  await insertContribution(sample.database, {
+  await upsertSubmission(sample.database, {
     ...buildPendingContribution(sample, template, []),
     competitionId: null,
     title: formatCompetitionTitle(reportedCompetition),

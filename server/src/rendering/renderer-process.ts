@@ -4,13 +4,13 @@ import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import type { RendererName, UserContext } from '../context';
 import { ApiError } from '../http/api-error';
-import type { RateLimit } from '../http/rate-limiter';
+import { HOUR_SECONDS, type RateLimit } from '../http/rate-limiter';
 
 const RENDER_TIMEOUT_MS = 60_000;
 const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
 const MAX_QUEUE_LENGTH = 8;
 
-const RENDERS_PER_USER: RateLimit = { name: 'renders_per_user', maxCount: 120, windowSeconds: 60 * 60 };
+const RENDERS_PER_USER: RateLimit = { name: 'renders_per_user', maxCount: 120, windowSeconds: HOUR_SECONDS };
 
 // A small heap makes V8 collect garbage early, which keeps the process below 400 MB for the longest text.
 const HEAP_ARGUMENTS = ['--max-old-space-size=200', '--max-semi-space-size=2'];

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Article, ArticleListInput, ArticleSaveInput, ArticleSummary } from '@wind-band/contract/articles';
 import type { Page } from '@wind-band/contract/fields';
 import type { ServerContext, UserContext } from '../../context';
@@ -14,6 +13,7 @@ import {
   replaceArticlePhotos,
   updateArticle,
 } from './queries';
+import { requireRetry } from './stale-save';
 
 async function getArticle(database: Database, articleId: string): Promise<Article> {
   const article = await findArticle(database, articleId);
@@ -60,17 +60,17 @@ export async function saveArticle({ database, clock, user }: UserContext, input:
         ? await insertArticle(transaction, input, { authorId: user.id, updatedAt })
         : await updateArticle(transaction, input, updatedAt);
 
-    const { group, revision, kind, title, body, status, photos } = await getArticle(transaction, articleId);
-    if (group.id !== groupId) {
+    const article = await getArticle(transaction, articleId);
+    if (article.group.id !== groupId) {
       throw new ApiError('FORBIDDEN', `articleId=${articleId} does not belong to groupId=${groupId}`);
     }
 
-    const attachedPhotoIds = photos.map((photo) => photo.id);
+    const attachedPhotoIds = article.photos.map((photo) => photo.id);
     if (isWritten) {
       await requireOwnImages(transaction, user.id, content.photoIds, attachedPhotoIds);
       await replaceArticlePhotos(transaction, articleId, content.photoIds);
-    } else if (!isDeepStrictEqual(content, { kind, title, body, status, photoIds: attachedPhotoIds })) {
-      throw new ApiError('STALE_POST', `articleId=${articleId} has revision=${revision}, expected ${expectedRevision}`);
+    } else {
+      requireRetry({ ...article, photoIds: attachedPhotoIds }, content, expectedRevision);
     }
   });
 }

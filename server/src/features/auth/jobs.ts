@@ -1,3 +1,4 @@
+import { DAY_MS } from '@wind-band/contract/tokyo-time';
 import type { Job, ScheduledJob } from '../../jobs/job';
 import { deleteChallengesExpiredBefore, findChallenge, updateChallenge } from './challenge-queries';
 import { generateCode, hashCode } from './email-code';
@@ -5,7 +6,7 @@ import { buildCodeMail, buildUnknownAddressMail } from './mails';
 import { findCredentials } from './queries';
 
 // An expired challenge is kept this long so that its code can still be resent.
-const EXPIRED_CHALLENGE_RETENTION_MS = 24 * 60 * 60 * 1000;
+const EXPIRED_CHALLENGE_RETENTION_MS = DAY_MS;
 
 /** Generates the code itself, so that the job queue never holds a code in plain text. */
 export const sendCodeMailJob: Job<{ challengeId: string }> = {

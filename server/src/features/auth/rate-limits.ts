@@ -1,6 +1,4 @@
-import type { RateLimit } from '../../http/rate-limiter';
-
-const HOUR_SECONDS = 60 * 60;
+import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 
 export const CODE_REQUESTS_PER_EMAIL: RateLimit = {
   name: 'code_requests_per_email',

@@ -1,10 +1,10 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Column, ColumnSaveInput, ReaderColumn } from '@wind-band/contract/columns';
 import { hasPlan } from '@wind-band/contract/plans';
 import type { ServerContext, UserContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { enqueueJob } from '../../jobs/job';
+import { requireRetry } from '../articles/stale-save';
 import { columnPushJobs } from './jobs';
 import { findColumn, insertColumn, recordFirstPublication, updateColumn } from './queries';
 
@@ -34,24 +34,17 @@ export async function getColumn(database: Database, columnId: string): Promise<C
   return column;
 }
 
-/** Throws STALE_POST unless `input` is a retry: a save whose content is already stored. */
-async function requireRetry(database: Database, input: ColumnSaveInput): Promise<void> {
-  const { columnId, expectedRevision, ...content } = input;
-  const { revision, title, minPlan, body, status } = await getColumn(database, columnId);
-  if (!isDeepStrictEqual(content, { title, minPlan, body, status })) {
-    throw new ApiError('STALE_POST', `columnId=${columnId} has revision=${revision}, expected ${expectedRevision}`);
-  }
-}
-
 export async function saveColumn({ database, clock }: ServerContext, input: ColumnSaveInput): Promise<void> {
-  const { columnId, expectedRevision, status } = input;
+  const { columnId, expectedRevision, ...content } = input;
   const currentTime = clock.getCurrentTime();
 
   await database.transaction().execute(async (transaction) => {
     const writeColumn = expectedRevision === 0 ? insertColumn : updateColumn;
-    if (!(await writeColumn(transaction, input, currentTime))) return requireRetry(transaction, input);
+    if (!(await writeColumn(transaction, input, currentTime))) {
+      return requireRetry(await getColumn(transaction, columnId), content, expectedRevision);
+    }
 
-    if (status === 'published' && (await recordFirstPublication(transaction, columnId, currentTime))) {
+    if (content.status === 'published' && (await recordFirstPublication(transaction, columnId, currentTime))) {
       await enqueueJob(transaction, columnPushJobs.fanOut, { columnId });
     }
   });

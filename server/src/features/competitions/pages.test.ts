@@ -19,13 +19,18 @@ test('lists the performances in order with their outcomes', async () => {
   expect(pageText).toMatch(/南高校.*金賞.*代表.*北高校.*銀賞/s);
 });
 
-test('has a link-preview title and an open-in-app link', async () => {
+test('previews the link with the name and division', async () => {
   const competition = await createCompetition(server, { name: '関西大会', division: '高校A' });
 
   const pageText = await fetchPageText(competition);
 
   expect(pageText).toContain('<meta property="og:title" content="関西大会 高校A" />');
-  expect(pageText).toContain(`href="windband://competitions/${competition.id}"`);
+});
+
+test('has an open-in-app link', async () => {
+  const competition = await createCompetition(server);
+
+  expect(await fetchPageText(competition)).toContain(`href="windband://competitions/${competition.id}"`);
 });
 
 test('shows only the year of a competition whose day is unknown', async () => {

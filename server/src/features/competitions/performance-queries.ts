@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
 import type { PerformanceRow } from './changes';
+import { findDivisionGroupType } from './division';
 
 export const PERFORMANCE_COLUMNS = ['performance.id', ...PERFORMANCE_FIELD_NAMES] as const;
 
@@ -48,13 +49,17 @@ export async function listPerformanceGroupIds(database: Database, performanceIds
   return links.map((link) => link.groupId);
 }
 
-export async function findMostCommonGroupType(database: Database, groupIds: string[]): Promise<GroupType | null> {
+/** Returns the type that `division` names, or else the most common type of the groups. */
+export async function inferGroupType(database: Database, division: string, groupIds: string[]): Promise<GroupType> {
+  const divisionGroupType = findDivisionGroupType(division);
+  if (divisionGroupType !== null) return divisionGroupType;
+
   const { groupType } = await database
     .selectFrom('bandGroup')
     .select(sql<GroupType | null>`mode() within group (order by type)`.as('groupType'))
     .where('id', '=', matchAnyId(groupIds))
     .executeTakeFirstOrThrow();
-  return groupType;
+  return groupType ?? 'other';
 }
 
 export async function listGroupPrefectures(database: Database, groupIds: string[]): Promise<Prefecture[]> {

@@ -64,7 +64,7 @@ export function getLastPublishedRows(stored: StoredCompetition | undefined): Per
     : (stored?.withdrawnPerformances ?? null);
 }
 
-function toPerformanceRow(performance: Performance): PerformanceRow {
+export function toPerformanceRow(performance: Performance): PerformanceRow {
   return { ...toPerformanceInput(performance), id: performance.id };
 }
 

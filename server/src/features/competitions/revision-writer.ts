@@ -6,9 +6,9 @@ import { markGroupsActive } from '../groups/queries';
 import { replacePiecePerformances } from '../pieces/index-queries';
 import { ensureSchoolGroups } from '../schools/school-groups';
 import { isCorrection, isNotifiedChange, listFieldChanges } from './changes';
-import { findDivisionGroupType, normalizeDivision } from './division';
+import { normalizeDivision } from './division';
 import { resultPushJobs } from './jobs';
-import { findMostCommonGroupType, listGroupPrefectures, replacePerformances } from './performance-queries';
+import { inferGroupType, listGroupPrefectures, replacePerformances } from './performance-queries';
 import { getStoredCompetition, lockCompetition, upsertCompetition, type StoredCompetition } from './queries';
 import { getLastPublishedRows, planRevision, type RevisionPlan } from './revision-plan';
 import { insertRevision } from './revision-queries';
@@ -82,8 +82,7 @@ async function writeCompetitionRow(
     level: input.level,
     division: input.division,
     normalizedDivision: normalizeDivision(input.division),
-    groupType:
-      findDivisionGroupType(input.division) ?? (await findMostCommonGroupType(transaction, groupIds)) ?? 'other',
+    groupType: await inferGroupType(transaction, input.division, groupIds),
     date: input.date,
     hasDate: stored?.date === input.date ? stored.hasDate : true,
     year: getSchoolYear(input.date),

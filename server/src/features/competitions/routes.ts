@@ -35,7 +35,7 @@ export const competitionsRoutes = {
     listRevisions(context.database, input),
   ),
   previewPublication: forEditor.competitions.previewPublication.handler(({ context, input }) =>
-    previewPublication(context, input),
+    previewPublication(context, [input]),
   ),
   save: forEditor.competitions.save.handler(({ context, input }) => saveCompetition(context, input)),
   withdraw: forEditor.competitions.withdraw.handler(({ context, input }) => withdrawCompetition(context, input)),

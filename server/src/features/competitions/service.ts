@@ -2,6 +2,7 @@ import type {
   Competition,
   CompetitionReference,
   CompetitionSaveInput,
+  PerformanceChange,
   PublicationPreview,
 } from '@wind-band/contract/competitions';
 import { toPerformanceInput } from '@wind-band/contract/performances';
@@ -30,15 +31,19 @@ export async function getPublishedCompetition(
   return competition;
 }
 
+/** A user who follows groups in several of the competitions is counted once. */
 export async function previewPublication(
   { database }: ServerContext,
-  input: CompetitionSaveInput,
+  inputs: CompetitionSaveInput[],
 ): Promise<PublicationPreview> {
-  const { publishedChanges } = planRevision(await findCompetition(database, input.competitionId), input);
-  const groupIds = publishedChanges.filter(isNotifiedChange).flatMap((change) => change.after?.groupIds ?? []);
+  const changes: PerformanceChange[] = [];
+  for (const input of inputs) {
+    changes.push(...planRevision(await findCompetition(database, input.competitionId), input).publishedChanges);
+  }
+  const groupIds = changes.filter(isNotifiedChange).flatMap((change) => change.after?.groupIds ?? []);
   return {
-    changes: publishedChanges,
-    isCorrection: publishedChanges.some(isCorrection),
+    changes,
+    isCorrection: changes.some(isCorrection),
     followerCount: await countNotifiedFollowers(database, groupIds),
   };
 }

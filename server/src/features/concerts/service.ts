@@ -7,7 +7,7 @@ import {
 } from '@wind-band/contract/concerts';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { DAY_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { recordFlyerContribution } from '../contributions/flyer-contributions';
 import { requireOwnImages } from '../media/service';
 import { publishConcert } from './publication';
@@ -20,10 +20,10 @@ import {
   type ConcertRow,
 } from './queries';
 
-const FLYER_LIMIT: RateLimit = {
-  name: 'flyer_submission',
+const FLYERS_PER_USER: RateLimit = {
+  name: 'flyers_per_user',
   maxCount: MAX_DAILY_FLYER_COUNT,
-  windowSeconds: 24 * 60 * 60,
+  windowSeconds: DAY_SECONDS,
 };
 
 /** A submitted concert must pass the review, which settles its contribution and tells its sender. */
@@ -46,7 +46,7 @@ export async function submitFlyer(
   { database, clock, rateLimiter, user }: UserContext,
   flyer: FlyerInput,
 ): Promise<void> {
-  await rateLimiter.consume(FLYER_LIMIT, user.id);
+  await rateLimiter.consume(FLYERS_PER_USER, user.id);
   const { concertId } = flyer;
   const submittedAt = clock.getCurrentTime();
 

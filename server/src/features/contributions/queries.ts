@@ -4,15 +4,6 @@ import type { Contribution } from '../../database/schema';
 
 export type StoredContribution = Selectable<Contribution>;
 
-/** Does nothing if the id exists, so a retried submission creates one contribution. */
-export async function insertContribution(database: Database, contribution: Insertable<Contribution>): Promise<void> {
-  await database
-    .insertInto('contribution')
-    .values(contribution)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
-}
-
 /** A retry can carry further edits, so it replaces the same user's result or program while that is pending. */
 export async function upsertSubmission(database: Database, submission: Insertable<Contribution>): Promise<void> {
   await database

@@ -5,7 +5,7 @@ import {
 } from '@wind-band/contract/contributions';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { DAY_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { getPublishedCompetition } from '../competitions/service';
 import { requireOwnImages } from '../media/service';
 import { formatCompetitionTitle, type ContributionPayload } from './payload';
@@ -14,7 +14,7 @@ import { upsertSubmission } from './queries';
 const CONTRIBUTIONS_PER_USER: RateLimit = {
   name: 'contributions_per_user',
   maxCount: MAX_DAILY_CONTRIBUTION_COUNT,
-  windowSeconds: 24 * 60 * 60,
+  windowSeconds: DAY_SECONDS,
 };
 
 async function getTarget(

@@ -3,7 +3,7 @@ import type { Image } from '@wind-band/contract/media';
 import { getTokyoDate, getTokyoDayStart } from '@wind-band/contract/tokyo-time';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { PromptRefusedError } from '../../ports/image-generator';
 import { lockUser } from '../account/queries';
 import { storeImage } from '../media/service';
@@ -16,7 +16,11 @@ import {
 } from './queries';
 
 // Bounds failed attempts, which do not count against the daily limit but can still be billed.
-const ATTEMPTS_PER_USER: RateLimit = { name: 'flyer_background_attempts', maxCount: 30, windowSeconds: 60 * 60 };
+const ATTEMPTS_PER_USER: RateLimit = {
+  name: 'background_attempts_per_user',
+  maxCount: 30,
+  windowSeconds: HOUR_SECONDS,
+};
 
 // Image models garble Japanese text, so they draw the background only.
 function buildBackgroundPrompt(theme: string): string {

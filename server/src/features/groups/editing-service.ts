@@ -4,7 +4,8 @@ import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { deleteAlias, insertAliases, listAliases } from './alias-queries';
 import { replaceGroup, type GroupMerge } from './merge-queries';
-import { buildGroupIndexColumns, hasIdenticalGroup, lockGroups, updateGroupColumns, type LockedGroup } from './queries';
+import { buildGroupIndexColumns, lockGroups, updateGroupColumns, type LockedGroup } from './queries';
+import { requireUniqueGroup } from './service';
 
 function requireGroup(groups: LockedGroup[], groupId: string): LockedGroup {
   const group = groups.find(({ id }) => id === groupId);
@@ -25,12 +26,7 @@ export function updateGroup({ database }: ServerContext, { groupId, ...fields }:
     const isSameIdentity = (['name', 'type', 'prefecture', 'municipality'] as const).every(
       (field) => fields[field] === stored[field],
     );
-    if (!isSameIdentity && (await hasIdenticalGroup(transaction, fields, groupId))) {
-      throw new ApiError(
-        'DUPLICATE_GROUP',
-        `a group with name=${fields.name} exists in prefecture=${fields.prefecture}`,
-      );
-    }
+    if (!isSameIdentity) await requireUniqueGroup(transaction, fields, groupId);
 
     const group = await updateGroupColumns(transaction, groupId, { ...fields, ...buildGroupIndexColumns(fields) });
     await keepFormerName(transaction, group, stored.name);

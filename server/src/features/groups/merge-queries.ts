@@ -62,21 +62,11 @@ async function updateWithdrawnPerformances(
   }
 }
 
-async function updatePendingContributions(
-  transaction: Database,
-  { groupId, duplicateGroupId }: GroupMerge,
-): Promise<void> {
-  await sql`
-    update contribution set payload = replace(payload::text, ${duplicateGroupId}, ${groupId})::jsonb
-    where status = 'pending' and strpos(payload::text, ${duplicateGroupId}) > 0`.execute(transaction);
-}
-
 /** Moves every reference from the duplicate to the group that remains, and deletes the duplicate. */
 export async function replaceGroup(transaction: Database, merge: GroupMerge): Promise<void> {
   const { groupId, duplicateGroupId } = merge;
   await deleteDuplicateApplications(transaction, merge);
   await updateWithdrawnPerformances(transaction, merge);
-  await updatePendingContributions(transaction, merge);
 
   for (const { table, uniqueWith } of GROUP_REFERENCES) {
     if (uniqueWith !== undefined) {

@@ -13,14 +13,19 @@ const CHARACTER_VARIANTS: Record<string, string> = {
 };
 const VARIANT_PATTERN = new RegExp(`[${Object.keys(CHARACTER_VARIANTS).join('')}]`, 'gu');
 
+export function convertToHiragana(text: string): string {
+  return text.replace(/[ァ-ヶ]/g, (katakana) =>
+    String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
+  );
+}
+
 /** Returns the form in which text is compared: hiragana, lower case, one width, letters and digits only. */
 export function normalizeSearchText(text: string): string {
-  return text
+  const letters = text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[^\p{Letter}\p{Number}]/gu, '')
-    .replace(/[ァ-ヶ]/g, (katakana) => String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET))
-    .replace(VARIANT_PATTERN, (variant) => CHARACTER_VARIANTS[variant] ?? variant);
+    .replace(/[^\p{Letter}\p{Number}]/gu, '');
+  return convertToHiragana(letters).replace(VARIANT_PATTERN, (variant) => CHARACTER_VARIANTS[variant] ?? variant);
 }
 
 /** Returns the value of band_group.search_text: the normalized name and reading, separated by a space. */

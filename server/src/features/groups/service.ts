@@ -1,5 +1,6 @@
 import type { Group, GroupInput } from '@wind-band/contract/groups';
 import type { ServerContext } from '../../context';
+import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { findGroup, hasIdenticalGroup, insertGroup } from './queries';
 
@@ -9,9 +10,13 @@ export async function getGroup({ database }: ServerContext, groupId: string): Pr
   return group;
 }
 
-export async function createGroup({ database }: ServerContext, input: GroupInput): Promise<Group> {
-  if (await hasIdenticalGroup(database, input)) {
-    throw new ApiError('DUPLICATE_GROUP', `a group with name=${input.name} exists in prefecture=${input.prefecture}`);
+export async function requireUniqueGroup(database: Database, group: GroupInput, excludedId?: string): Promise<void> {
+  if (await hasIdenticalGroup(database, group, excludedId)) {
+    throw new ApiError('DUPLICATE_GROUP', `a group with name=${group.name} exists in prefecture=${group.prefecture}`);
   }
+}
+
+export async function createGroup({ database }: ServerContext, input: GroupInput): Promise<Group> {
+  await requireUniqueGroup(database, input);
   return insertGroup(database, input);
 }

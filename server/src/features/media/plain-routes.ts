@@ -5,18 +5,18 @@ import { Hono } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import { requireUser } from '../../http/authentication';
 import { limitBodySize } from '../../http/body-limit';
-import type { RateLimit } from '../../http/rate-limiter';
+import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import type { HttpEnvironment } from '../../http/request-context';
 import { parsePathParameter } from '../../web/page-routes';
 import { IMAGE_VARIANTS, readImageFile } from './files';
 import { requireReadableImage, storeImage } from './service';
 
-const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxCount: 100, windowSeconds: 60 * 60 };
+const UPLOADS_PER_USER: RateLimit = { name: 'uploads_per_user', maxCount: 100, windowSeconds: HOUR_SECONDS };
 
 // Runs before limitBodySize, which buffers a body that has no Content-Length.
 const requireUploader = createMiddleware<HttpEnvironment & { Variables: { userId: string } }>(async (http, next) => {
   const user = await requireUser(http.var.context);
-  await http.var.context.rateLimiter.consume(UPLOAD_LIMIT, user.id);
+  await http.var.context.rateLimiter.consume(UPLOADS_PER_USER, user.id);
   http.set('userId', user.id);
   await next();
 });

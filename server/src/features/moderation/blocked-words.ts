@@ -1,6 +1,6 @@
 import type { WordList } from '@wind-band/contract/moderation';
+import { convertToHiragana } from '../groups/search-text';
 import {
-  convertToHiragana,
   extractLetters,
   foldKana,
   isInsideHiragana,

@@ -1,3 +1,5 @@
+import { convertToHiragana } from '../groups/search-text';
+
 /** The letters and digits of a text, with what the removed spacing told about them. Indexes refer to `letters`. */
 export interface LetterSequence {
   letters: string;
@@ -9,7 +11,6 @@ export interface LetterSequence {
   okuriganaIndexes: Set<number>;
 }
 
-const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
 const HIRAGANA_PAIR_PATTERN = /^[ぁ-ゖ]{2}$/;
 const KATAKANA_PAIR_PATTERN = /^[ァ-ヶー]{2}$/;
 const INFLECTED_KANJI_PATTERN = /^\p{Script=Han}[ぁ-ゖ]$/u;
@@ -35,10 +36,6 @@ function removeElongation(text: string): string {
     .replace(/([a-z])\1{2,}/g, '$1')
     .replace(/ー+/g, 'ー')
     .replace(/(?<![ァ-ヶ])ー|ー(?![ァ-ヶ])/g, ' ');
-}
-
-export function convertToHiragana(letters: string): string {
-  return letters.replace(/[ァ-ヶ]/g, (katakana) => String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_OFFSET));
 }
 
 /** Converts katakana to hiragana and small vowels to full size. Every character keeps its index. */

@@ -7,7 +7,7 @@ import {
 } from '@wind-band/contract/moderation';
 import type { ServerContext, UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { lockUser } from '../account/queries';
 import { insertBlock, listBlockedUsers } from './block-queries';
 import { findContent, updateContentStatus } from './content-queries';
@@ -15,7 +15,7 @@ import { getWordKey } from './letters';
 import { closeOpenReports, countOpenReports, findReportTarget, insertReport } from './report-queries';
 import { getWordLists, insertWord } from './word-queries';
 
-const REPORTS_PER_USER: RateLimit = { name: 'reports_per_user', maxCount: 30, windowSeconds: 60 * 60 };
+const REPORTS_PER_USER: RateLimit = { name: 'reports_per_user', maxCount: 30, windowSeconds: HOUR_SECONDS };
 
 export async function reportContent(
   { database, clock, rateLimiter, user }: UserContext,

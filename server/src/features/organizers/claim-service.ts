@@ -2,7 +2,7 @@ import { MAX_DAILY_CLAIM_COUNT, type Claim, type ClaimState } from '@wind-band/c
 import type { UserContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { DAY_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { getConcert, getPublishedConcert, lockConcert, updateConcertState, type ConcertRow } from '../concerts/queries';
 import { isGroupRepresentative } from '../group-representatives/access';
 import { enqueueUserMail } from '../notifications/user-mail';
@@ -22,7 +22,7 @@ import { buildClaimApprovalMail, buildClaimRejectionMail, buildOtherOrganizerMai
 const CLAIMS_PER_USER: RateLimit = {
   name: 'claims_per_user',
   maxCount: MAX_DAILY_CLAIM_COUNT,
-  windowSeconds: 24 * 60 * 60,
+  windowSeconds: DAY_SECONDS,
 };
 
 async function lockClaimableConcert(transaction: Database, concertId: string, userId: string): Promise<ConcertRow> {

@@ -2,7 +2,7 @@ import type { ConcertInput } from '@wind-band/contract/concerts';
 import { MAX_DAILY_CONCERT_SAVE_COUNT, type OrganizedConcert } from '@wind-band/contract/organizers';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { DAY_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { renderInChildProcess } from '../../rendering/renderer-process';
 import { publishConcert, withdrawConcert } from '../concerts/publication';
 import { insertConcert, lockConcert, updateConcertFields } from '../concerts/queries';
@@ -17,7 +17,7 @@ import type { Poster } from './poster';
 const CONCERT_SAVES_PER_USER: RateLimit = {
   name: 'concert_saves_per_user',
   maxCount: MAX_DAILY_CONCERT_SAVE_COUNT,
-  windowSeconds: 24 * 60 * 60,
+  windowSeconds: DAY_SECONDS,
 };
 
 /** `database` is an open transaction. */

@@ -1,8 +1,9 @@
+import { DAY_MS } from '@wind-band/contract/tokyo-time';
 import { enqueueJob, type Job, type ScheduledJob } from '../../jobs/job';
 import { deletePaymentEventsBefore, listExpiredBillingIds } from './queries';
 import { syncSubscription } from './subscription-sync';
 
-const PAYMENT_EVENT_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const PAYMENT_EVENT_RETENTION_MS = 30 * DAY_MS;
 
 export const syncSubscriptionJob: Job<{ billingId: string }> = {
   name: 'sync_subscription',

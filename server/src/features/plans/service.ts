@@ -1,7 +1,7 @@
 import { getActivePlan, type Checkout, type PaidPlan, type Subscription } from '@wind-band/contract/plans';
 import type { ServerContext, UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { enqueueJob } from '../../jobs/job';
 import { syncSubscriptionJob } from './jobs';
 import { callPaymentProvider, requirePaymentProvider } from './provider-calls';
@@ -11,7 +11,7 @@ import { syncSubscription } from './subscription-sync';
 export const BILLING_REQUESTS_PER_USER: RateLimit = {
   name: 'billing_requests_per_user',
   maxCount: 60,
-  windowSeconds: 60 * 60,
+  windowSeconds: HOUR_SECONDS,
 };
 
 /** Counts the request against the user's limit and returns the user's billing id. */

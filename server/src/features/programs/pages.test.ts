@@ -15,7 +15,7 @@ async function fetchPageHtml(concertId: string): Promise<string> {
   return (await fetch(`${server.url}/concerts/${concertId}`)).text();
 }
 
-test('shows a concert without an organizer, with its link preview and app link', async () => {
+test('previews the link with the title and flyer', async () => {
   const flyer = await createImage(server, await createUser(server));
   const concert = await createConcert(server, { title: '春の演奏会', flyerMediaId: flyer.id });
 
@@ -23,7 +23,12 @@ test('shows a concert without an organizer, with its link preview and app link',
 
   expect(pageHtml).toContain('<meta property="og:title" content="春の演奏会"');
   expect(pageHtml).toContain(`<meta property="og:image" content="https://windband.example${flyer.url}"`);
-  expect(pageHtml).toContain(`windband://concerts/${concert.id}`);
+});
+
+test('has an open-in-app link', async () => {
+  const concert = await createConcert(server);
+
+  expect(await fetchPageHtml(concert.id)).toContain(`windband://concerts/${concert.id}`);
 });
 
 test.each(['submitted', 'rejected', 'withdrawn'])('answers 404 for a %s concert', async (status) => {

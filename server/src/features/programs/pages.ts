@@ -8,7 +8,7 @@ import { createPageRoutes, parsePathParameter } from '../../web/page-routes';
 import { getPublishedConcert } from '../concerts/queries';
 import { formatSchedule } from '../organizers/schedule';
 import { findOpenSurvey } from '../surveys/queries';
-import { findBookingAvailability } from '../tickets/booking-service';
+import { getBookingAvailability } from '../tickets/booking-service';
 import { CONCERT_PAGE_TEXTS } from './page-texts';
 import { PROGRAM_STYLES, renderProgram } from './program-markup';
 import { findPublishedProgram } from './queries';
@@ -49,7 +49,7 @@ programsPages.get('/concerts/:concertId', async (http) => {
   const concert = await getPublishedConcert(context.database, parsePathParameter(Id, http.req.param('concertId')));
   const [program, booking, survey] = await Promise.all([
     findPublishedProgram(context.database, concert.id),
-    findBookingAvailability(context, concert.id),
+    getBookingAvailability(context, concert.id),
     findOpenSurvey(context.database, concert.id),
   ]);
   const hasEnded = concert.date < getTokyoDate(context.clock.getCurrentTime());

@@ -12,13 +12,13 @@ import { getTokyoDate } from '@wind-band/contract/tokyo-time';
 import type { UserContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { findDivisionGroupType } from '../competitions/division';
 import { matchGroupNames } from '../schools/name-matcher';
 import { parseResultSheet, type ParsedSheet } from './parser/parse-result-sheet';
 import type { ParsedRow } from './parser/types';
 
-const PREVIEWS_PER_USER: RateLimit = { name: 'sheet_previews_per_user', maxCount: 60, windowSeconds: 60 * 60 };
+const PREVIEWS_PER_USER: RateLimit = { name: 'sheet_previews_per_user', maxCount: 60, windowSeconds: HOUR_SECONDS };
 /** A longer run of characters counts as several words. */
 const WORD_PATTERN = /[^\s,;|、。]{1,12}/g;
 

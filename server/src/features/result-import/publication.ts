@@ -1,13 +1,9 @@
-import type { Competition, PerformanceChange, PublicationPreview } from '@wind-band/contract/competitions';
+import type { Competition } from '@wind-band/contract/competitions';
 import type { ImportInput, MergeTargetQuery } from '@wind-band/contract/result-import';
 import type { ServerContext, UserContext } from '../../context';
-import { isCorrection, isNotifiedChange } from '../competitions/changes';
 import { normalizeDivision } from '../competitions/division';
-import { findCompetition } from '../competitions/queries';
-import { planRevision } from '../competitions/revision-plan';
 import { writeRevision } from '../competitions/revision-writer';
 import { getCompetition } from '../competitions/service';
-import { countNotifiedFollowers } from '../notifications/queries';
 import { rememberAlias } from '../schools/name-matcher';
 import { findSingleGroupType } from './preview';
 import { listCompetitionsInArea } from './queries';
@@ -22,23 +18,6 @@ export async function listMergeTargets(context: ServerContext, query: MergeTarge
       return Promise.all(targets.map(({ id }) => getCompetition(context, id)));
     }),
   );
-}
-
-/** A user who follows groups in several of the competitions is counted once. */
-export async function previewImport(
-  { database }: ServerContext,
-  { competitions }: ImportInput,
-): Promise<PublicationPreview> {
-  const changes: PerformanceChange[] = [];
-  for (const input of competitions) {
-    changes.push(...planRevision(await findCompetition(database, input.competitionId), input).publishedChanges);
-  }
-  const groupIds = changes.filter(isNotifiedChange).flatMap((change) => change.after?.groupIds ?? []);
-  return {
-    changes,
-    isCorrection: changes.some(isCorrection),
-    followerCount: await countNotifiedFollowers(database, groupIds),
-  };
 }
 
 /** Saves all competitions and aliases of a sheet, or none. */

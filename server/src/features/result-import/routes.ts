@@ -1,7 +1,8 @@
 import { forEditor, forUser } from '../../http/access';
+import { previewPublication } from '../competitions/service';
 import { prepareImport } from './preparation';
 import { previewSheet } from './preview';
-import { listMergeTargets, previewImport, publishImport } from './publication';
+import { listMergeTargets, publishImport } from './publication';
 
 export const resultImportRoutes = {
   preview: forUser.resultImport.preview.handler(({ context, input }) => previewSheet(context, input)),
@@ -10,7 +11,7 @@ export const resultImportRoutes = {
     listMergeTargets(context, input),
   ),
   previewPublication: forEditor.resultImport.previewPublication.handler(({ context, input }) =>
-    previewImport(context, input),
+    previewPublication(context, input.competitions),
   ),
   publish: forEditor.resultImport.publish.handler(({ context, input }) => publishImport(context, input)),
 };

@@ -9,12 +9,16 @@ import {
 } from '@wind-band/contract/surveys';
 import type { RequestContext } from '../../context';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { countAnswers, hasAnswer, insertAnswer } from './answer-queries';
 import { lockSurvey } from './queries';
 
 /** Counted per concert. An audience answers within minutes, and many share the hall's network. */
-const ANSWERS_PER_ADDRESS: RateLimit = { name: 'survey_answers_per_address', maxCount: 500, windowSeconds: 60 * 60 };
+const ANSWERS_PER_ADDRESS: RateLimit = {
+  name: 'survey_answers_per_address',
+  maxCount: 500,
+  windowSeconds: HOUR_SECONDS,
+};
 
 function validateAnswers(questions: SurveyQuestion[], answers: QuestionAnswer[]): void {
   if (answers.length !== questions.length) {

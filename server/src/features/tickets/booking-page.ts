@@ -8,7 +8,7 @@ import { html } from 'hono/html';
 import { ApiError } from '../../http/api-error';
 import type { HttpEnvironment } from '../../http/request-context';
 import { getPageLocale, renderPage, type Markup } from '../../web/page';
-import { bookTickets, findBookingAvailability, getConcertTicketing } from './booking-service';
+import { bookTickets, getBookingAvailability, getConcertTicketing } from './booking-service';
 import { describeConcert, renderConcertMasthead } from './concert-masthead';
 import { PAGE_TEXTS } from './page-texts';
 
@@ -65,7 +65,7 @@ async function renderBookingPage(
   form: BookingForm,
 ): Promise<Response> {
   const { context } = http.var;
-  const availability = await findBookingAvailability(context, concertId);
+  const availability = await getBookingAvailability(context, concertId);
   const { status } = availability;
   if (status === 'notOffered') throw new ApiError('NOT_FOUND', `concertId=${concertId} offers no tickets`);
 

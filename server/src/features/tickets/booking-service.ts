@@ -10,14 +10,18 @@ import { getTokyoDate } from '@wind-band/contract/tokyo-time';
 import type { RequestContext, ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
-import type { RateLimit } from '../../http/rate-limiter';
+import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { generateSecretCode } from './codes';
 import { findRetriedBooking, insertTicketBatch } from './issuance';
 import { cancelUnusedTickets, countTickets, findHeldTicket, listBookingTickets } from './queries';
 import { findConcertTicketing, lockSettings, type ConcertTicketing } from './settings-queries';
 
 /** Counted per concert. It is high enough for a class that books from one school network. */
-export const BOOKINGS_PER_ADDRESS: RateLimit = { name: 'bookings_per_address', maxCount: 60, windowSeconds: 60 * 60 };
+export const BOOKINGS_PER_ADDRESS: RateLimit = {
+  name: 'bookings_per_address',
+  maxCount: 60,
+  windowSeconds: HOUR_SECONDS,
+};
 
 export function isConcertBookable(concert: TicketConcert, now: Date): boolean {
   return concert.isPublished && concert.date >= getTokyoDate(now);
@@ -29,7 +33,7 @@ export async function getConcertTicketing(database: Database, concertId: string)
   return ticketing;
 }
 
-export async function findBookingAvailability(
+export async function getBookingAvailability(
   { database, clock }: ServerContext,
   concertId: string,
 ): Promise<BookingAvailability> {

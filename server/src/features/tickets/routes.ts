@@ -1,12 +1,6 @@
 import { getTokyoDate } from '@wind-band/contract/tokyo-time';
 import { forAnyone, forGuestOrUser, forUser } from '../../http/access';
-import {
-  bookTickets,
-  cancelTicket,
-  findBookingAvailability,
-  getBookingTickets,
-  getHeldTicket,
-} from './booking-service';
+import { bookTickets, cancelTicket, getBookingAvailability, getBookingTickets, getHeldTicket } from './booking-service';
 import { checkInAsOrganizer, checkInAtDoor, undoCheckIn } from './check-in-service';
 import { createInvitation, getDoorAssignment, listInvitations, revokeInvitation } from './invitation-service';
 import {
@@ -23,7 +17,7 @@ import { assignTickets, listUserTickets } from './queries';
 // On the forAnyone routes that take a code, knowing the code is the authorization.
 export const ticketsRoutes = {
   getAvailability: forAnyone.tickets.getAvailability.handler(({ context, input }) =>
-    findBookingAvailability(context, input.concertId),
+    getBookingAvailability(context, input.concertId),
   ),
   book: forGuestOrUser.tickets.book.handler(({ context, input }) => bookTickets(context, input, context.user.id)),
   getBooking: forAnyone.tickets.getBooking.handler(({ context, input }) =>

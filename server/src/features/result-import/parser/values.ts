@@ -1,5 +1,6 @@
 import { CalendarDate } from '@wind-band/contract/fields';
 import type { Prefecture } from '@wind-band/contract/prefectures';
+import { DAY_MS } from '@wind-band/contract/tokyo-time';
 import { compactText } from './text';
 import { MARKS } from './vocabulary/outcomes';
 import { DIVISION_PATTERN } from './vocabulary/headings';
@@ -13,7 +14,6 @@ const FULL_DATE_PATTERN = /(?:\d{4}|[RHS]\d{1,2})[./-](\d{1,2})[./-](\d{1,2})/;
 const MONTH_DAY_PATTERN = /(\d{1,2})(?:月|\/(?=\d{1,2}\([日月火水木金土]))(\d{1,2})/;
 const MARKS_PATTERN = new RegExp(`[${MARKS}]`, 'g');
 const MAX_DAYS_AHEAD = 120;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Reads 12, １２, ⑫, No.12, 12番, (12) and A-12. */
 export function parseOrder(text: string): number | null {

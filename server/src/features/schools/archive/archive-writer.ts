@@ -3,8 +3,8 @@ import type { FieldChange, PerformanceChange } from '@wind-band/contract/competi
 import { getTokyoDayStart } from '@wind-band/contract/tokyo-time';
 import type { Database } from '../../../database/connection';
 import type { PerformanceRow } from '../../competitions/changes';
-import { findDivisionGroupType, normalizeDivision } from '../../competitions/division';
-import { findMostCommonGroupType, replacePerformances } from '../../competitions/performance-queries';
+import { normalizeDivision } from '../../competitions/division';
+import { inferGroupType, replacePerformances } from '../../competitions/performance-queries';
 import { upsertCompetition, type StoredCompetition } from '../../competitions/queries';
 import { insertRevision } from '../../competitions/revision-queries';
 import { markGroupsActive } from '../../groups/queries';
@@ -38,8 +38,7 @@ export async function writeArchiveRevision(
     year,
     hasDate,
     normalizedDivision: normalizeDivision(fields.division),
-    groupType:
-      findDivisionGroupType(fields.division) ?? (await findMostCommonGroupType(transaction, groupIds)) ?? 'other',
+    groupType: await inferGroupType(transaction, fields.division, groupIds),
     status: 'published',
     revision,
     performanceCount: rows.length,

@@ -1,7 +1,7 @@
-import { toPerformanceInput } from '@wind-band/contract/performances';
 import type { Database } from '../../../database/connection';
 import { listFieldChanges, listPerformanceChanges } from '../../competitions/changes';
 import { lockCompetition } from '../../competitions/queries';
+import { toPerformanceRow } from '../../competitions/revision-plan';
 import { groupByCompetition, type ArchiveCompetition } from './archive-competitions';
 import type { ArchiveRow } from './archive-file';
 import { hasOverlappingCompetition, lockArchiveImport } from './archive-queries';
@@ -33,7 +33,7 @@ async function importCompetition(
   if (stored?.revision !== earlierImport?.revision) return { competition, status: 'edited', unmatchedRows: [] };
 
   await createMissingGroups(transaction, competition.rows);
-  const storedRows = (stored?.performances ?? []).map((row) => ({ ...toPerformanceInput(row), id: row.id }));
+  const storedRows = stored?.performances.map(toPerformanceRow) ?? [];
   const { rows, unmatchedRows } = mergeArchiveRows(storedRows, await matchRows(transaction, competition.rows));
 
   const groupIds = rows.flatMap((row) => row.groupIds);

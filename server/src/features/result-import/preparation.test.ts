@@ -1,0 +1,120 @@
+import { buildCompetitionInput, buildPerformance, createCompetition } from '../../../../test/factories/competitions';
+import { createGroup } from '../../../../test/factories/groups';
+import { createEditor } from '../../../../test/factories/users';
+import { setUpTestServer } from '../../../../test/server/test-server';
+
+const server = setUpTestServer();
+
+async function createImportClient() {
+  return (await createEditor(server)).client.resultImport;
+}
+
+describe('prepare', () => {
+  test("prefills the form from the sheet's headings", async () => {
+    const client = await createImportClient();
+    const text =
+      '第50回 奈良県アンサンブルコンテスト 審査結果\n令和7年12月21日 会場：青葉ホール\n主催：奈良県吹奏楽連盟\n高校の部\n1 青葉高校 金賞';
+
+    expect(await client.prepare({ text })).toMatchObject({
+      event: {
+        name: '第50回 奈良県アンサンブルコンテスト',
+        category: 'ensemble',
+        level: 'prefectural',
+        prefectures: ['奈良県'],
+        venue: '青葉ホール',
+        sourceNote: '奈良県吹奏楽連盟 発表',
+      },
+      divisions: [{ division: '高校の部', date: '2025-12-21' }],
+    });
+  });
+
+  test("prefills the rest from the editor's last competition", async () => {
+    const { client } = await createEditor(server);
+    await client.competitions.save(
+      buildCompetitionInput({ name: '北地区大会', venue: '北ホール', prefectures: ['大阪府'] }),
+    );
+
+    const { event } = await client.resultImport.prepare({ text: '1 青葉高校 金賞' });
+
+    expect(event).toMatchObject({ name: '北地区大会', venue: '北ホール', prefectures: ['大阪府'] });
+  });
+
+  test("ignores the last competition if the sheet's groups are in another prefecture", async () => {
+    const { client } = await createEditor(server);
+    await client.competitions.save(buildCompetitionInput({ venue: '北ホール', prefectures: ['大阪府'] }));
+    await createGroup(server, { name: '青葉高等学校', prefecture: '宮城県' });
+
+    const { event } = await client.resultImport.prepare({ text: '1 青葉高校 金賞' });
+
+    expect(event).toMatchObject({ venue: '', prefectures: ['宮城県'] });
+  });
+
+  test('takes an untitled sheet with instrumentations for an ensemble contest', async () => {
+    const client = await createImportClient();
+
+    expect((await client.prepare({ text: '1 青葉高校 金管八重奏 金賞' })).event.category).toBe('ensemble');
+  });
+
+  test('assigns a sheet of one division to the given competition', async () => {
+    const competition = await createCompetition(server, { division: '高等学校A', date: '2026-08-10' });
+    const client = await createImportClient();
+
+    const { divisions } = await client.prepare({
+      text: '8月11日 大編成の部\n1 青葉高校 金賞',
+      competitionId: competition.id,
+    });
+
+    expect(divisions).toEqual([{ division: '高等学校A', date: '2026-08-10' }]);
+  });
+
+  test.each(['高校B', '中学校A'])(
+    'keeps a sheet of %s apart from the given competition of 高等学校A',
+    async (division) => {
+      const competition = await createCompetition(server, { division: '高等学校A' });
+      const client = await createImportClient();
+
+      const { divisions } = await client.prepare({ text: `${division}\n1 青葉 金賞`, competitionId: competition.id });
+
+      expect(divisions).toMatchObject([{ division }]);
+    },
+  );
+});
+
+describe('an ambiguous name', () => {
+  async function createSchools() {
+    return {
+      prefectural: await createGroup(server, { name: '大阪府立青葉高等学校' }),
+      municipal: await createGroup(server, { name: '堺市立青葉高等学校' }),
+      other: await createGroup(server, { name: '若松高等学校' }),
+    };
+  }
+
+  async function prepareFirstRow(...lines: string[]) {
+    const client = await createImportClient();
+    const text = ['大阪府吹奏楽コンクール', '2026年8月10日 高等学校A', ...lines].join('\n');
+    return (await client.prepare({ text })).rows[0];
+  }
+
+  test('takes the group that the running order has at its number', async () => {
+    const { municipal, other } = await createSchools();
+    const performances = [buildPerformance(municipal, { order: 1 }), buildPerformance(other, { order: 2 })];
+    await createCompetition(server, { performances });
+
+    expect(await prepareFirstRow('1 青葉高校 金', '2 若松高校 銀')).toMatchObject({ groups: [{ id: municipal.id }] });
+  });
+
+  test('stays ambiguous if the running order shares no other group with the sheet', async () => {
+    const { municipal } = await createSchools();
+    await createCompetition(server, { performances: [buildPerformance(municipal, { order: 1 })] });
+
+    expect(await prepareFirstRow('1 青葉高校 金', '2 若松高校 銀')).toMatchObject({ matchStatus: 'ambiguous' });
+  });
+
+  test.each(['大阪府立青葉高等学校', '堺市立青葉高等学校'])('lists %s last if another row names it', async (name) => {
+    await createSchools();
+
+    const { candidates } = await prepareFirstRow('1 青葉高校 金', `2 ${name} 銀`);
+
+    expect(candidates.at(-1).name).toBe(name);
+  });
+});
