@@ -1,6 +1,5 @@
 import { Id } from '@wind-band/contract/fields';
 import { MAX_UPLOAD_BYTES, MEDIA_PATH } from '@wind-band/contract/media';
-import { type } from '@wind-band/contract/schema';
 import { Hono } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import { requireUser } from '../../http/authentication';
