@@ -5,6 +5,7 @@ export const en = {
   clear: 'Clear',
   close: 'Close',
   delete: 'Delete',
+  deleted: 'Deleted',
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
@@ -20,6 +21,12 @@ export const en = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     nextYear: 'Next year',
+  },
+  conflict: {
+    merge: 'Load their changes',
+    load: 'Load the latest',
+    keep: 'Keep my version',
+    confirmKeep: 'Replace their changes with yours when you save?',
   },
   discard: { title: 'Discard your changes?', confirm: 'Discard' },
   validation: {
@@ -41,6 +48,7 @@ export const ja: typeof en = {
   clear: 'クリア',
   close: '閉じる',
   delete: '削除',
+  deleted: '削除しました',
   done: '完了',
   edit: '編集',
   loading: '読み込み中',
@@ -52,6 +60,12 @@ export const ja: typeof en = {
   offlineBanner: 'オフライン：保存済みのデータを表示中',
   offlineSubmit: 'オフラインのため送信できません。接続が戻ると送信できます。',
   calendar: { previousYear: '前の年', previousMonth: '前の月', nextMonth: '次の月', nextYear: '次の年' },
+  conflict: {
+    merge: '最新の内容を読み込む',
+    load: '最新版を開く',
+    keep: '自分の内容を使う',
+    confirmKeep: '保存するときに、ほかで行われた変更を上書きしますか？',
+  },
   discard: { title: '入力内容を破棄しますか？', confirm: '破棄する' },
   validation: {
     summary: '赤く表示された項目を確認してください。',

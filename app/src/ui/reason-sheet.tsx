@@ -1,11 +1,10 @@
 import { Text } from '@wind-band/contract/fields';
 import { type } from '@wind-band/contract/schema';
 import { useMemo, type ReactNode } from 'react';
+import { FormSheet } from './form/form-sheet';
 import { SubmitButton } from './form/submit-button';
 import { TextField } from './form/text-field';
 import { useSchemaForm } from './form/use-schema-form';
-import { Sheet, SheetBody } from './sheet';
-import { useConfirmDiscard } from './use-confirm';
 
 interface ReasonSheetProps {
   title: string;
@@ -32,19 +31,14 @@ export function ReasonSheet({
   onSubmit,
   onClose,
 }: ReasonSheetProps): ReactNode {
-  const confirmDiscard = useConfirmDiscard();
   const schema = useMemo(() => type({ reason: Text.to(type('string > 0').atMostLength(maxLength)) }), [maxLength]);
   const form = useSchemaForm(schema, { reason: '' });
-  const { isDirty } = form.formState;
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      onClose={requestClose}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
       footer={
         <SubmitButton
           label={submitLabel}
@@ -54,9 +48,7 @@ export function ReasonSheet({
         />
       }
     >
-      <SheetBody>
-        <TextField control={form.control} name="reason" label={label} hint={hint} multiline />
-      </SheetBody>
-    </Sheet>
+      <TextField control={form.control} name="reason" label={label} hint={hint} multiline />
+    </FormSheet>
   );
 }

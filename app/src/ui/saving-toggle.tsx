@@ -16,14 +16,14 @@ interface SavingToggleProps {
 /** A switch that saves at once. It shows the new value until the query has it, and returns to the old one on failure. */
 export function SavingToggle({ label, value, queryKey, isDisabled, saveValue }: SavingToggleProps): ReactNode {
   const { queryClient } = useServices();
-  const save = useMutation({ mutationFn: saveValue, onSuccess: () => refreshQueries(queryClient, { queryKey }) });
+  const saveToggle = useMutation({ mutationFn: saveValue, onSuccess: () => refreshQueries(queryClient, { queryKey }) });
 
   return (
     <Toggle
       label={label}
-      value={save.isPending ? save.variables : value}
-      isDisabled={isDisabled || save.isPending}
-      onChange={(newValue) => save.mutate(newValue)}
+      value={saveToggle.isPending ? saveToggle.variables : value}
+      isDisabled={isDisabled || saveToggle.isPending}
+      onChange={(newValue) => saveToggle.mutate(newValue)}
     />
   );
 }

@@ -8,11 +8,14 @@ import { Column, Divider, Row } from './layout';
 import { Footer } from './screen';
 import { Text } from './text';
 import { SPACING, useColors } from './theme';
+import { useConfirmDiscard } from './use-confirm';
 
 interface SheetProps {
   title: string;
   /** Called for the close button, the backdrop and Android's back button. */
-  onClose: () => unknown;
+  onClose: () => void;
+  /** While true, closing asks whether the input may be discarded. */
+  isDirty?: boolean;
   /** `full` suits a list, which needs a fixed height. */
   height?: 'content' | 'full';
   /** Replaces the close icon with a word, where closing keeps the input. */
@@ -22,11 +25,24 @@ interface SheetProps {
 }
 
 /** A bottom sheet that is open while it is mounted. */
-export function Sheet({ title, onClose, height = 'content', closeLabel, footer, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  isDirty = false,
+  height = 'content',
+  closeLabel,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const requestClose = (): void => void onClose();
+  const confirmDiscard = useConfirmDiscard();
+  const requestClose = (): void => void confirmAndClose();
+
+  async function confirmAndClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={requestClose}>
@@ -49,9 +65,9 @@ export function Sheet({ title, onClose, height = 'content', closeLabel, footer, 
               {title}
             </Text>
             {closeLabel === undefined ? (
-              <IconButton label={t('close')} icon="close" onPress={onClose} />
+              <IconButton label={t('close')} icon="close" onPress={requestClose} />
             ) : (
-              <Button variant="plain" label={closeLabel} onPress={onClose} />
+              <Button variant="plain" label={closeLabel} onPress={requestClose} />
             )}
           </Row>
           <Divider />

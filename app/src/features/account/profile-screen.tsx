@@ -10,19 +10,15 @@ import { TextField } from '../../ui/form/text-field';
 import { useFormDraft } from '../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 
-export function ProfileScreen({ navigation, route }: ScreenProps<'Profile'>): ReactNode {
+export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactNode {
   const { t } = useTranslation(['account', 'auth', 'common']);
-  const { api, dialogs } = useServices();
+  const { api } = useServices();
   const form = useSchemaForm(ProfileInput, { displayName: route.params.displayName });
-  const { discardDraft } = useFormDraft('profile', form);
+  const { closeForm } = useFormDraft('profile', form);
   const updateProfile = useMutation(
     api.account.updateProfile.mutationOptions({
       meta: { hasInlineError: true },
-      onSuccess() {
-        discardDraft();
-        dialogs.showToast(t('common:saved'));
-        navigation.goBack();
-      },
+      onSuccess: () => closeForm(t('common:saved')),
     }),
   );
 

@@ -11,7 +11,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
-import { useStackNavigation } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { ChoiceField } from '../../ui/form/choice-fields';
 import { FormBody } from '../../ui/form/form-screen';
@@ -36,8 +35,7 @@ type ArticleSubmission = typeof ArticleFormValues.infer & { status: ArticleStatu
 /** Edits `article`, or writes a new article if it is undefined. */
 export function ArticleForm({ groupId, article }: { groupId: string; article?: Article }): ReactNode {
   const { t } = useTranslation(['articles', 'common']);
-  const { api, dialogs, generateId } = useServices();
-  const navigation = useStackNavigation();
+  const { api, generateId } = useServices();
   const { uploadImages, progress } = useImageUpload();
   const form = useSchemaForm(ArticleFormValues, {
     groupId,
@@ -50,13 +48,7 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
   });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
-  const { discardDraft } = useFormDraft(`article:${groupId}:${article?.id ?? 'new'}`, form);
-
-  function closeForm(toast: string): void {
-    discardDraft();
-    dialogs.showToast(toast);
-    navigation.goBack();
-  }
+  const { closeForm } = useFormDraft(`article:${groupId}:${article?.id ?? 'new'}`, form);
 
   const saveArticle = useMutation({
     meta: { hasInlineError: true },
@@ -84,16 +76,19 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
       footer={
         <>
           <UploadProgress progress={progress} />
-          {saveArticle.isError && getErrorCode(saveArticle.error) === 'STALE_POST' && (
-            <SavedVersionButton
-              fetchPost={() => api.articles.getForRepresentative.call({ articleId: form.getValues('articleId') })}
-              onOverwrite={(savedArticle) => overwriteArticle(savedArticle, saveArticle.variables.status)}
-            />
-          )}
           <PublishButtons
             savedStatus={article?.status}
             pendingStatus={saveArticle.isPending ? saveArticle.variables.status : undefined}
             error={saveArticle.error}
+            errorActions={
+              saveArticle.isError &&
+              getErrorCode(saveArticle.error) === 'STALE_POST' && (
+                <SavedVersionButton
+                  fetchPost={() => api.articles.getForRepresentative.call({ articleId: form.getValues('articleId') })}
+                  onOverwrite={(savedArticle) => overwriteArticle(savedArticle, saveArticle.variables.status)}
+                />
+              )
+            }
             onSave={submitForm}
           />
         </>

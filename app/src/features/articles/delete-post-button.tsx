@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
-import { useConfirm } from '../../ui/use-confirm';
+import { DestructiveButton } from '../../ui/destructive-button';
 
 interface DeletePostButtonProps {
   question: string;
@@ -13,20 +12,15 @@ interface DeletePostButtonProps {
 /** Deletes an article or a column after asking `question`. */
 export function DeletePostButton({ question, deletePost, onDeleted }: DeletePostButtonProps): ReactNode {
   const { t } = useTranslation();
-  const confirmAction = useConfirm();
   const { mutate, isPending } = useMutation({ mutationFn: deletePost, onSuccess: onDeleted });
 
-  async function confirmDeletion(): Promise<void> {
-    if (await confirmAction({ title: question, confirmLabel: t('delete'), isDestructive: true })) mutate();
-  }
-
   return (
-    <Button
-      variant="destructive"
+    <DestructiveButton
       icon="trash-outline"
       label={t('delete')}
       isPending={isPending}
-      onPress={confirmDeletion}
+      confirmation={{ title: question }}
+      onConfirm={() => mutate()}
     />
   );
 }

@@ -9,11 +9,18 @@ interface PublishButtonsProps {
   /** The status of the save in progress. */
   pendingStatus: ArticleStatus | undefined;
   error: Error | null;
+  errorActions: ReactNode;
   onSave: (status: ArticleStatus) => unknown;
 }
 
 /** The two ways to save an article or a column: as a draft, or published. */
-export function PublishButtons({ savedStatus, pendingStatus, error, onSave }: PublishButtonsProps): ReactNode {
+export function PublishButtons({
+  savedStatus,
+  pendingStatus,
+  error,
+  errorActions,
+  onSave,
+}: PublishButtonsProps): ReactNode {
   const { t } = useTranslation('articles');
   const isPublished = savedStatus === 'published';
 
@@ -21,6 +28,7 @@ export function PublishButtons({ savedStatus, pendingStatus, error, onSave }: Pu
     <SubmitButton
       label={t(isPublished ? 'update' : 'publish')}
       error={error}
+      errorActions={errorActions}
       isPending={pendingStatus === 'published'}
       onPress={() => onSave('published')}
       secondaryAction={{

@@ -11,7 +11,6 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Footer } from '../../ui/screen';
 import { Sheet, SheetBody } from '../../ui/sheet';
-import { useConfirmDiscard } from '../../ui/use-confirm';
 import { SheetInput } from '../result-import/sheet-input';
 import { PastePreview } from './paste-preview';
 import type { RowFormValues } from './row-form-values';
@@ -32,7 +31,6 @@ function changesOutcome({ before, after }: RowEdit): boolean {
 export function PasteSheet({ title, source, onClose }: PasteSheetProps): ReactNode {
   const { t } = useTranslation('resultImport');
   const { api } = useServices();
-  const confirmDiscard = useConfirmDiscard();
   const { getValues, setValue } = useFormContext<RowFormValues>();
   const { prefectures, division } = getValues();
   const textForm = useSchemaForm(SheetPreviewInput, { text: '', prefectures, division });
@@ -53,12 +51,8 @@ export function PasteSheet({ title, source, onClose }: PasteSheetProps): ReactNo
     onClose();
   }
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet title={title} height="full" onClose={requestClose}>
+    <Sheet title={title} height="full" isDirty={isDirty} onClose={onClose}>
       {source}
       {previewSheet.isSuccess ? (
         <PastePreview

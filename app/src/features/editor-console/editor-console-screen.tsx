@@ -5,10 +5,9 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ScrollBody } from '../../ui/scroll-body';
 import { SectionHeader } from '../../ui/section-header';
-import { Sheet } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
 import { useIsEditor } from '../account/hooks';
-import { GroupCreationForm } from '../groups/group-creation-form';
+import { GroupCreationSheet } from '../groups/group-creation-form';
 import { GroupPickerSheet } from '../groups/group-picker-sheet';
 
 export function EditorConsoleScreen({ navigation }: ScreenProps<'EditorConsole'>): ReactNode {
@@ -79,11 +78,7 @@ export function EditorConsoleScreen({ navigation }: ScreenProps<'EditorConsole'>
           onClose={() => setIsPickingGroup(false)}
         />
       )}
-      {isCreatingGroup && (
-        <Sheet title={t('groups:create')} height="full" onClose={() => setIsCreatingGroup(false)}>
-          <GroupCreationForm onCreated={() => setIsCreatingGroup(false)} />
-        </Sheet>
-      )}
+      {isCreatingGroup && <GroupCreationSheet onClose={() => setIsCreatingGroup(false)} />}
     </Screen>
   );
 }

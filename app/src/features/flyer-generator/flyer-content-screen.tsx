@@ -39,7 +39,7 @@ function FlyerContentForm({ concertId, defaultContent }: FlyerContentFormProps):
         <SubmitButton
           label={t('chooseDesign')}
           error={null}
-          hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+          fieldErrors={form.formState.errors}
           onPress={form.handleSubmit((content) => navigation.navigate('FlyerDesign', { concertId, content }))}
         />
       }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { GroupSummary } from '@wind-band/contract/groups';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStackNavigation, type ScreenProps } from '../../navigation/types';
+import { type ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { FormBody } from '../../ui/form/form-screen';
 import { SubmitButton } from '../../ui/form/submit-button';
@@ -22,23 +22,18 @@ import { ApplicationGroupFields } from './application-group-fields';
 
 function ApplicationForm({ group }: { group?: GroupSummary }): ReactNode {
   const { t } = useTranslation('groupRepresentatives');
-  const { api, dialogs, generateId } = useServices();
-  const navigation = useStackNavigation();
+  const { api, generateId } = useServices();
   const requireSignIn = useRequireSignIn();
   const { uploadImages, progress } = useImageUpload();
   const form = useSchemaForm(ApplicationFormValues, { ...EMPTY_FORM_VALUES, applicationId: generateId(), group });
-  const { discardDraft } = useFormDraft(`application:${group?.id ?? 'any'}`, form);
+  const { closeForm } = useFormDraft(`application:${group?.id ?? 'any'}`, form);
   const submitApplication = useMutation({
     meta: { hasInlineError: true },
     async mutationFn(values: ApplicationFormValues) {
       const [proofId] = await uploadImages(values.proofPhotos);
       await api.groupRepresentatives.submitApplication.call(toApplicationInput(values, proofId));
     },
-    onSuccess() {
-      discardDraft();
-      dialogs.showToast(t('submitted'));
-      navigation.goBack();
-    },
+    onSuccess: () => closeForm(t('submitted')),
   });
 
   return (
@@ -49,7 +44,7 @@ function ApplicationForm({ group }: { group?: GroupSummary }): ReactNode {
           <SubmitButton
             label={t('submit')}
             error={submitApplication.error}
-            hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+            fieldErrors={form.formState.errors}
             isPending={submitApplication.isPending}
             onPress={form.handleSubmit((values) => requireSignIn(() => submitApplication.mutate(values)))}
           />

@@ -3,7 +3,7 @@ import { GroupProfileInput } from '@wind-band/contract/group-representatives';
 import type { Group } from '@wind-band/contract/groups';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStackNavigation, type ScreenProps } from '../../navigation/types';
+import { type ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { FormBody } from '../../ui/form/form-screen';
 import { SubmitButton } from '../../ui/form/submit-button';
@@ -16,22 +16,17 @@ import { Text } from '../../ui/text';
 
 function GroupProfileForm({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation(['groupRepresentatives', 'groups', 'common']);
-  const { api, dialogs } = useServices();
-  const navigation = useStackNavigation();
+  const { api } = useServices();
   const form = useSchemaForm(GroupProfileInput, {
     groupId: group.id,
     kana: group.kana ?? '',
     intro: group.intro ?? '',
   });
-  const { discardDraft } = useFormDraft(`group-profile:${group.id}`, form);
+  const { closeForm } = useFormDraft(`group-profile:${group.id}`, form);
   const updateProfile = useMutation(
     api.groupRepresentatives.updateGroupProfile.mutationOptions({
       meta: { hasInlineError: true },
-      onSuccess() {
-        discardDraft();
-        dialogs.showToast(t('common:saved'));
-        navigation.goBack();
-      },
+      onSuccess: () => closeForm(t('common:saved')),
     }),
   );
 

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { GroupInput, type Group } from '@wind-band/contract/groups';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStackNavigation, type ScreenProps } from '../../navigation/types';
+import { type ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Button } from '../../ui/button';
 import { FormBody } from '../../ui/form/form-screen';
@@ -19,20 +19,15 @@ import { MergeButton } from './merge-button';
 
 function GroupEditForm({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation(['groups', 'common']);
-  const { api, dialogs } = useServices();
-  const navigation = useStackNavigation();
+  const { api } = useServices();
   const [isAliasSheetOpen, setIsAliasSheetOpen] = useState(false);
   const { id: groupId, name, kana, prefecture, municipality, type } = group;
   const form = useSchemaForm(GroupInput, { name, kana, prefecture, municipality, type });
-  const { discardDraft } = useFormDraft(`group-edit-${groupId}`, form);
+  const { closeForm } = useFormDraft(`group-edit:${groupId}`, form);
   const updateGroup = useMutation(
     api.groups.update.mutationOptions({
       meta: { hasInlineError: true },
-      onSuccess() {
-        discardDraft();
-        dialogs.showToast(t('common:saved'));
-        navigation.goBack();
-      },
+      onSuccess: () => closeForm(t('common:saved')),
     }),
   );
 

@@ -1,10 +1,11 @@
-import type { GroupSummary, GroupType } from '@wind-band/contract/groups';
+import { GroupInput, type GroupSummary, type GroupType } from '@wind-band/contract/groups';
 import type { Prefecture } from '@wind-band/contract/prefectures';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { ChipBar } from '../../ui/chip';
 import { FilterChip, PrefectureFilterChip } from '../../ui/filter-chip';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { PagedList } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Footer } from '../../ui/screen';
@@ -12,7 +13,7 @@ import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
 import { useIsEditor } from '../account/hooks';
-import { GroupCreationForm } from './group-creation-form';
+import { BLANK_GROUP_VALUES, GroupCreationForm } from './group-creation-form';
 import { useDescribeGroup, useGroupSearch, useGroupTypeOptions } from './hooks';
 
 interface GroupPickerSheetProps {
@@ -43,6 +44,8 @@ export function GroupPickerSheet({
   const [prefecture, setPrefecture] = useState(initialPrefecture);
   const [type, setType] = useState<GroupType>();
   const [isCreating, setIsCreating] = useState(false);
+  const creationForm = useSchemaForm(GroupInput, BLANK_GROUP_VALUES);
+  const { isDirty } = creationForm.formState;
   const groupsQuery = useGroupSearch({ text, prefecture, type });
 
   async function selectGroup(group: GroupSummary): Promise<void> {
@@ -51,13 +54,16 @@ export function GroupPickerSheet({
     onSelect(group);
   }
 
+  function startCreation(): void {
+    creationForm.reset({ ...BLANK_GROUP_VALUES, name: text, prefecture, type });
+    setIsCreating(true);
+  }
+
+  // Both branches return a Sheet, so that React keeps one native modal open.
   if (isCreating) {
     return (
-      <Sheet title={t('create')} height="full" onClose={() => setIsCreating(false)}>
-        <GroupCreationForm
-          initialValues={{ name: text, prefecture, type }}
-          onCreated={(group) => void selectGroup(group)}
-        />
+      <Sheet title={t('create')} height="full" isDirty={isDirty} onClose={() => setIsCreating(false)}>
+        <GroupCreationForm form={creationForm} onCreated={(group) => void selectGroup(group)} />
       </Sheet>
     );
   }
@@ -79,7 +85,7 @@ export function GroupPickerSheet({
       />
       {isEditor && canCreate && (
         <Footer>
-          <Button variant="secondary" icon="add" label={t('create')} onPress={() => setIsCreating(true)} />
+          <Button variant="secondary" icon="add" label={t('create')} onPress={startCreation} />
         </Footer>
       )}
     </Sheet>

@@ -21,9 +21,8 @@ export const en = {
     hint: 'A nickname or former name. Search and sheet import find the group by it.',
     add: 'Add alias',
     empty: 'This group has no aliases yet.',
-    remove: 'Remove',
     removeName: 'Remove {{name}}',
-    confirmRemoval: 'Remove the alias {{name}}?',
+    confirmRemoval: 'Delete the alias {{name}}?',
   },
   merge: {
     choose: 'Merge a duplicate',
@@ -73,7 +72,6 @@ export const ja: typeof en = {
     hint: '登録した略称や旧名は、検索と結果の取り込みで使われます。',
     add: '別名を追加',
     empty: '別名はまだありません。',
-    remove: '削除する',
     removeName: '{{name}}を削除',
     confirmRemoval: '別名「{{name}}」を削除しますか？',
   },

@@ -3,10 +3,10 @@ import { WordInput, type WordList } from '@wind-band/contract/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services-context';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Sheet, SheetBody } from '../../ui/sheet';
 
 interface AddWordSheetProps {
   list: WordList;
@@ -29,8 +29,9 @@ export function AddWordSheet({ list, initialWord, onClose }: AddWordSheetProps):
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t(`addTitles.${list}`)}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
         <SubmitButton
@@ -41,16 +42,14 @@ export function AddWordSheet({ list, initialWord, onClose }: AddWordSheetProps):
         />
       }
     >
-      <SheetBody>
-        <TextField
-          control={form.control}
-          name="word"
-          label={t('word')}
-          hint={t(`listHints.${list}`)}
-          autoCapitalize="none"
-          autoFocus
-        />
-      </SheetBody>
-    </Sheet>
+      <TextField
+        control={form.control}
+        name="word"
+        label={t('word')}
+        hint={t(`listHints.${list}`)}
+        autoCapitalize="none"
+        autoFocus
+      />
+    </FormSheet>
   );
 }

@@ -4,7 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CURSOR_PAGING, type PageCursor } from '../../api/paging';
 import { useServices } from '../../services-context';
-import { Button, IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
+import { DeleteIconButton } from '../../ui/destructive-button';
 import { Column } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
@@ -13,33 +14,21 @@ import { SearchField } from '../../ui/search-field';
 import { SegmentedTabs } from '../../ui/segmented-tabs';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
-import { useConfirm } from '../../ui/use-confirm';
 import { AddWordSheet } from './add-word-sheet';
 
 function WordRow({ id, word }: ListedWord): ReactNode {
-  const { t } = useTranslation(['moderation', 'common']);
+  const { t } = useTranslation('moderation');
   const { api } = useServices();
-  const confirmAction = useConfirm();
   const removeWord = useMutation(api.moderation.removeWord.mutationOptions({ meta: { invalidates: 'personal' } }));
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('confirmRemoveWord', { word }),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) removeWord.mutate({ wordId: id });
-  }
 
   return (
     <ListRow
       title={word}
       trailing={
-        <IconButton
+        <DeleteIconButton
           label={t('removeWord', { word })}
-          icon="trash-outline"
-          color="textSecondary"
-          onPress={confirmRemoval}
+          confirmation={{ title: t('confirmRemoveWord', { word }) }}
+          onConfirm={() => removeWord.mutate({ wordId: id })}
         />
       }
     />

@@ -3,31 +3,19 @@ import { getOrganizerFilePath } from '@wind-band/contract/organizers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services-context';
-import { Button } from '../../ui/button';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { FileShareRow } from '../../ui/file-share-row';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
-import { useConfirm } from '../../ui/use-confirm';
 import { getConcertPageUrl } from '../concerts/concert-links';
 
 /** What an organizer can do with a published concert, with or without a plan. */
 export function ListingRows({ concertId }: { concertId: string }): ReactNode {
   const { t } = useTranslation('organizerTools');
   const { api, links, serverUrl } = useServices();
-  const confirmAction = useConfirm();
   const withdrawConcert = useMutation(api.organizers.withdrawConcert.mutationOptions());
   const pageUrl = getConcertPageUrl(serverUrl, concertId);
-
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('withdrawal.title'),
-      message: t('withdrawal.message'),
-      confirmLabel: t('withdrawal.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) withdrawConcert.mutate({ concertId });
-  }
 
   return (
     <>
@@ -50,12 +38,12 @@ export function ListingRows({ concertId }: { concertId: string }): ReactNode {
       />
       <ListRow icon="globe-outline" title={t('sharing.openPage')} onPress={() => links.openUrl(pageUrl)} />
       <Column padding="lg">
-        <Button
-          variant="destructive"
+        <DestructiveButton
           icon="eye-off-outline"
           label={t('withdrawal.confirm')}
           isPending={withdrawConcert.isPending}
-          onPress={confirmWithdrawal}
+          confirmation={{ title: t('withdrawal.title'), message: t('withdrawal.message') }}
+          onConfirm={() => withdrawConcert.mutate({ concertId })}
         />
       </Column>
     </>

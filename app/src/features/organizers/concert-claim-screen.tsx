@@ -55,19 +55,14 @@ function ClaimRequestForm({
   rejectionReason: string | null;
 }): ReactNode {
   const { t } = useTranslation('organizers');
-  const { api, dialogs } = useServices();
-  const navigation = useStackNavigation();
+  const { api } = useServices();
   const concert = useConcert(concertId).data;
   const form = useSchemaForm(ClaimNote, { note: '' });
-  const { discardDraft } = useFormDraft(`concert-claim:${concertId}`, form);
+  const { closeForm } = useFormDraft(`concert-claim:${concertId}`, form);
   const submitClaim = useMutation(
     api.organizers.submitClaim.mutationOptions({
       meta: { hasInlineError: true, invalidates: 'personal' },
-      onSuccess() {
-        discardDraft();
-        dialogs.showToast(t('claim.sent'));
-        navigation.goBack();
-      },
+      onSuccess: () => closeForm(t('claim.sent')),
     }),
   );
 

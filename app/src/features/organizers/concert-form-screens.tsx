@@ -47,11 +47,13 @@ function OrganizerConcertForm({ concert, submitLabel, onSaved }: OrganizerConcer
       footer={
         <>
           <UploadProgress progress={progress} />
-          <RebaseButton form={form} saveMutation={saveConcert} fetchConcert={api.organizers.getConcert.call} />
           <SubmitButton
             label={submitLabel}
             error={saveConcert.error}
-            hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+            errorActions={
+              <RebaseButton form={form} saveMutation={saveConcert} fetchConcert={api.organizers.getConcert.call} />
+            }
+            fieldErrors={form.formState.errors}
             isPending={saveConcert.isPending}
             onPress={form.handleSubmit((values) => saveConcert.mutate(values))}
           />

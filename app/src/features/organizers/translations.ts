@@ -42,11 +42,6 @@ export const en = {
     reasonHint: 'The applicant reads this.',
     rejected: 'Rejected',
   },
-  conflict: {
-    load: 'Load the latest',
-    keep: 'Keep my version',
-    keepTitle: 'Replace the other phone’s changes with yours when you save?',
-  },
   errors: {
     EDIT_CONFLICT: 'This was changed on another phone after you opened it. Your input is kept.',
     CONCERT_HAS_ORGANIZER: 'This concert already has an organizer.',
@@ -96,11 +91,6 @@ export const ja: typeof en = {
     reason: '理由',
     reasonHint: '申請者に伝えられます。',
     rejected: '却下しました',
-  },
-  conflict: {
-    load: '最新版を開く',
-    keep: 'この内容を残す',
-    keepTitle: '保存すると、別の端末での変更を上書きします。よろしいですか？',
   },
   errors: {
     EDIT_CONFLICT: '編集中に別の端末で変更されたため、保存していません。入力内容は残っています。',

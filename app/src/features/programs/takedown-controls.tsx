@@ -13,7 +13,7 @@ export function TakedownRow({ concertId }: { concertId: string }): ReactNode {
   const { t } = useTranslation('programs');
   const { api } = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const takeDown = useMutation(
+  const takeDownProgram = useMutation(
     api.programs.takeDown.mutationOptions({ meta: { hasInlineError: true }, onSuccess: () => setIsSheetOpen(false) }),
   );
 
@@ -27,9 +27,9 @@ export function TakedownRow({ concertId }: { concertId: string }): ReactNode {
           hint={t('takedown.reasonHint')}
           maxLength={MAX_TAKEDOWN_REASON_LENGTH}
           submitLabel={t('takedown.confirm')}
-          error={takeDown.error}
-          isPending={takeDown.isPending}
-          onSubmit={(reason) => takeDown.mutate({ concertId, reason })}
+          error={takeDownProgram.error}
+          isPending={takeDownProgram.isPending}
+          onSubmit={(reason) => takeDownProgram.mutate({ concertId, reason })}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -2,31 +2,24 @@ import { Fragment, type ReactNode } from 'react';
 import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { DateField } from '../../ui/form/date-field';
+import { FieldErrorSummary } from '../../ui/form/field';
 import { FormBody } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { Divider } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
-import { useConfirm } from '../../ui/use-confirm';
 import { CompetitionDetailFields } from '../competitions/editor/competition-detail-fields';
 import { getRowKey, type ImportFormValues } from './form-values';
 
 /** The division and date of each competition on the sheet, then the fields that they share. */
 export function DetailsTab({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation(['competitionEditor', 'resultImport', 'common']);
-  const confirmAction = useConfirm();
   const form = useFormContext<ImportFormValues>();
   const { control } = form;
   const { errors } = useFormState({ control });
   const { fields: divisions, remove } = useFieldArray({ control, name: 'divisions' });
 
-  async function omitDivision(index: number, rowKey: string): Promise<void> {
-    const confirmation = {
-      title: t('resultImport:confirmOmitDivision'),
-      confirmLabel: t('resultImport:omitDivision'),
-      isDestructive: true,
-    };
-    if (!(await confirmAction(confirmation))) return;
+  function omitDivision(index: number, rowKey: string): void {
     remove(index);
     form.setValue(
       'rows',
@@ -38,7 +31,7 @@ export function DetailsTab({ onDone }: { onDone: () => void }): ReactNode {
     <FormBody
       footer={
         <>
-          {Object.keys(errors).length > 0 && <Notice tone="danger" message={t('common:validation.summary')} />}
+          <FieldErrorSummary errors={errors} />
           <Button label={t('common:done')} onPress={form.handleSubmit(onDone)} />
         </>
       }
@@ -48,10 +41,10 @@ export function DetailsTab({ onDone }: { onDone: () => void }): ReactNode {
           <TextField control={control} name={`divisions.${index}.division`} label={t('fields.division')} />
           <DateField control={control} name={`divisions.${index}.date`} label={t('fields.date')} />
           {divisions.length > 1 && (
-            <Button
-              variant="destructive"
+            <DestructiveButton
               label={t('resultImport:omitDivision')}
-              onPress={() => omitDivision(index, rowKey)}
+              confirmation={{ title: t('resultImport:confirmOmitDivision') }}
+              onConfirm={() => omitDivision(index, rowKey)}
             />
           )}
           <Divider />

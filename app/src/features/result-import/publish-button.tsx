@@ -22,7 +22,7 @@ interface PublishButtonProps {
 /** Validates the form, shows the changes and the follower count, and publishes on confirmation. */
 export function PublishButton({ fetchMergeTargets, onInvalidDetails, onPublished }: PublishButtonProps): ReactNode {
   const { t } = useTranslation(['resultImport', 'competitionEditor']);
-  const { api, dialogs } = useServices();
+  const { api } = useServices();
   const confirmAction = useConfirm();
   const form = useFormContext<ImportFormValues>();
   const rows = useWatch({ control: form.control, name: 'rows' });
@@ -39,10 +39,7 @@ export function PublishButton({ fetchMergeTargets, onInvalidDetails, onPublished
     api.resultImport.publish.mutationOptions({
       meta: { hasInlineError: true },
       onMutate: () => previewImport.reset(),
-      onSuccess() {
-        dialogs.showToast(t('competitionEditor:published'));
-        onPublished();
-      },
+      onSuccess: onPublished,
     }),
   );
 

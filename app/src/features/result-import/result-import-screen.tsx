@@ -11,20 +11,15 @@ import { EMPTY_FORM_VALUES, ImportFormValues } from './form-values';
 import { ReviewTab } from './review-tab';
 import { TextTab } from './text-tab';
 
-export function ResultImportScreen({ navigation, route }: ScreenProps<'ResultImport'>): ReactNode {
+export function ResultImportScreen({ route }: ScreenProps<'ResultImport'>): ReactNode {
   const { competitionId } = route.params;
   const { t } = useTranslation(['resultImport', 'competitionEditor']);
   const form = useSchemaForm(ImportFormValues, EMPTY_FORM_VALUES);
-  const { discardDraft } = useFormDraft(`result-import:${competitionId ?? 'new'}`, form);
+  const { closeForm } = useFormDraft(`result-import:${competitionId ?? 'new'}`, form);
   const isRead = useWatch({ control: form.control, name: 'reading' }) !== null;
   const [selectedTab, setSelectedTab] = useState<'text' | 'details' | 'review'>('review');
   const tab = isRead ? selectedTab : 'text';
   const showReview = (): void => setSelectedTab('review');
-
-  function closeScreen(): void {
-    discardDraft();
-    navigation.goBack();
-  }
 
   return (
     <Screen title={t('title')}>
@@ -42,7 +37,12 @@ export function ResultImportScreen({ navigation, route }: ScreenProps<'ResultImp
         )}
         {tab === 'text' && <TextTab competitionId={competitionId} onRead={showReview} />}
         {tab === 'details' && <DetailsTab onDone={showReview} />}
-        {tab === 'review' && <ReviewTab onEditDetails={() => setSelectedTab('details')} onPublished={closeScreen} />}
+        {tab === 'review' && (
+          <ReviewTab
+            onEditDetails={() => setSelectedTab('details')}
+            onPublished={() => closeForm(t('competitionEditor:published'))}
+          />
+        )}
       </FormProvider>
     </Screen>
   );

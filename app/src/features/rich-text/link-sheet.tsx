@@ -4,9 +4,9 @@ import { type } from '@wind-band/contract/schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Sheet, SheetBody } from '../../ui/sheet';
 
 const LinkInput = type({ url: HalfWidthText.to(LinkUrl) });
 
@@ -27,24 +27,23 @@ export function LinkSheet({ url, onChange, onClose }: LinkSheetProps): ReactNode
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('link')}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={<Button label={t('setLink')} onPress={form.handleSubmit((input) => applyLink(input.url))} />}
     >
-      <SheetBody>
-        <TextField
-          control={form.control}
-          name="url"
-          label={t('linkUrl')}
-          hint={t('linkUrlHint')}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoFocus
-        />
-        {url !== undefined && <Button variant="destructive" label={t('removeLink')} onPress={() => applyLink('')} />}
-      </SheetBody>
-    </Sheet>
+      <TextField
+        control={form.control}
+        name="url"
+        label={t('linkUrl')}
+        hint={t('linkUrlHint')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+      />
+      {url !== undefined && <Button variant="destructive" label={t('removeLink')} onPress={() => applyLink('')} />}
+    </FormSheet>
   );
 }

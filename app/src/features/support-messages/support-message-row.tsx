@@ -8,34 +8,28 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Badge } from '../../ui/badge';
-import { IconButton } from '../../ui/button';
+import { DeleteIconButton } from '../../ui/destructive-button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { useConfirm } from '../../ui/use-confirm';
 import { ContentMenuButton } from '../moderation/content-menu';
 
 function DeleteMessageButton({ messageId }: { messageId: string }): ReactNode {
-  const { t } = useTranslation(['supportMessages', 'common']);
+  const { t } = useTranslation('supportMessages');
   const { api, dialogs } = useServices();
-  const confirmAction = useConfirm();
   const removeMessage = useMutation(
     api.supportMessages.remove.mutationOptions({ onSuccess: () => dialogs.showToast(t('deleted')) }),
   );
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('confirmDelete'),
-      message: t('confirmDeleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) removeMessage.mutate({ messageId });
-  }
-
-  return <IconButton label={t('deleteMessage')} icon="trash-outline" color="textSecondary" onPress={confirmDeletion} />;
+  return (
+    <DeleteIconButton
+      label={t('deleteMessage')}
+      confirmation={{ title: t('confirmDelete'), message: t('confirmDeleteMessage') }}
+      onConfirm={() => removeMessage.mutate({ messageId })}
+    />
+  );
 }
 
 export function SupportMessageRow({ message }: { message: SupportMessage }): ReactNode {

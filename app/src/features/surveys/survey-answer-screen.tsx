@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
-import { useStackNavigation, type ScreenProps } from '../../navigation/types';
+import { type ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { FormBody } from '../../ui/form/form-screen';
 import { SubmitButton } from '../../ui/form/submit-button';
@@ -24,34 +24,29 @@ interface AnswerFormProps {
 
 function AnswerForm({ concertId, survey, onReload }: AnswerFormProps): ReactNode {
   const { t } = useTranslation('surveys');
-  const { api, dialogs, generateId } = useServices();
-  const navigation = useStackNavigation();
+  const { api, generateId } = useServices();
   const { questions, revision } = survey;
   const form = useForm<SurveyAnswerInput>({
     defaultValues: { concertId, revision, requestId: generateId(), answers: questions.map(() => SKIPPED_ANSWER) },
   });
-  const { discardDraft } = useFormDraft(`survey-answer:${concertId}:${revision}`, form);
-  const answer = useMutation(
+  const { closeForm } = useFormDraft(`survey-answer:${concertId}:${revision}`, form);
+  const sendAnswers = useMutation(
     api.surveys.answer.mutationOptions({
       meta: { hasInlineError: true, invalidates: 'none' },
-      onSuccess() {
-        discardDraft();
-        dialogs.showToast(t('answer.thanks'));
-        navigation.goBack();
-      },
+      onSuccess: () => closeForm(t('answer.thanks')),
     }),
   );
-  const hasChanged = getErrorCode(answer.error) === 'SURVEY_CHANGED';
+  const hasChanged = getErrorCode(sendAnswers.error) === 'SURVEY_CHANGED';
 
   return (
     <FormBody
       footer={
         <SubmitButton
           label={t(hasChanged ? 'answer.reload' : 'answer.send')}
-          error={answer.error}
-          hasFieldErrors={form.formState.errors.answers !== undefined}
-          isPending={answer.isPending}
-          onPress={hasChanged ? onReload : form.handleSubmit((input) => answer.mutate(input))}
+          error={sendAnswers.error}
+          fieldErrors={form.formState.errors}
+          isPending={sendAnswers.isPending}
+          onPress={hasChanged ? onReload : form.handleSubmit((input) => sendAnswers.mutate(input))}
         />
       }
     >

@@ -45,7 +45,7 @@ function BookingForm({ concertId, availability }: { concertId: string; availabil
   const ensureSession = useEnsureSession();
   const form = useSchemaForm(BookingInput, { concertId, requestId: generateId(), holderName: '', partySize: 1 });
   const { discardDraft } = useFormDraft(`booking:${concertId}`, form);
-  const book = useMutation({
+  const bookTickets = useMutation({
     meta: { hasInlineError: true },
     async mutationFn(input: BookingInput) {
       await ensureSession();
@@ -75,9 +75,9 @@ function BookingForm({ concertId, availability }: { concertId: string; availabil
       footer={
         <SubmitButton
           label={t('booking.submit')}
-          error={book.error}
-          isPending={book.isPending}
-          onPress={form.handleSubmit((input) => book.mutate(input))}
+          error={bookTickets.error}
+          isPending={bookTickets.isPending}
+          onPress={form.handleSubmit((input) => bookTickets.mutate(input))}
         />
       }
     >

@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { BookingAvailability, HeldTicket } from '@wind-band/contract/tickets';
-import { useTranslation } from 'react-i18next';
 import { STALE_TIME_MS } from '../../api/query-client';
 import { useServices } from '../../services-context';
 import { useHasSession } from '../auth/hooks';
@@ -15,18 +14,4 @@ export function useMyTickets(staleTime: number = STALE_TIME_MS): UseQueryResult<
 export function useBookingAvailability(concertId: string): UseQueryResult<BookingAvailability> {
   const { api } = useServices();
   return useQuery(api.tickets.getAvailability.queryOptions({ input: { concertId } }));
-}
-
-/** Unlike useConfirm, it labels the dismissing button with a word other than "Cancel". */
-export function useConfirmCancellation(): () => Promise<boolean> {
-  const { t } = useTranslation('tickets');
-  const { dialogs } = useServices();
-  return () =>
-    dialogs.confirm({
-      title: t('cancel.title'),
-      message: t('cancel.message'),
-      confirmLabel: t('cancel.action'),
-      cancelLabel: t('cancel.keep'),
-      isDestructive: true,
-    });
 }

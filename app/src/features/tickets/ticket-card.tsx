@@ -8,19 +8,14 @@ import { Column, Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { QrCode } from '../../ui/qr-code';
 import { Text } from '../../ui/text';
-import { useConfirmCancellation } from './hooks';
+import { CancelTicketButton } from './cancel-ticket-button';
 import { TicketStatusBadge } from './ticket-status-badge';
 
 export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
   const { t } = useTranslation('tickets');
   const { api, links, serverUrl } = useServices();
-  const confirmCancellation = useConfirmCancellation();
-  const cancel = useMutation(api.tickets.cancel.mutationOptions());
+  const cancelTicket = useMutation(api.tickets.cancel.mutationOptions());
   const url = buildTicketUrl(serverUrl, ticket.code);
-
-  async function cancelTicket(): Promise<void> {
-    if (await confirmCancellation()) cancel.mutate({ code: ticket.code });
-  }
 
   return (
     <RowContainer>
@@ -37,11 +32,9 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
       {isTicketUnused(ticket) && (
         <Row wrap justify="center">
           <Button variant="plain" icon="share-outline" label={t('shareLink')} onPress={() => links.shareText(url)} />
-          <Button
-            variant="destructive"
-            label={t('cancel.action')}
-            isPending={cancel.isPending}
-            onPress={cancelTicket}
+          <CancelTicketButton
+            isPending={cancelTicket.isPending}
+            onConfirm={() => cancelTicket.mutate({ code: ticket.code })}
           />
         </Row>
       )}

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { Control, FieldErrors, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '../icon';
 import { Column } from '../layout';
+import { Notice } from '../notice';
 import { Text } from '../text';
 import { CORNER_RADIUS, SPACING, useColors } from '../theme';
 import { Touchable } from '../touchable';
@@ -29,6 +30,12 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
       {message}
     </Text>
   );
+}
+
+export function FieldErrorSummary({ errors }: { errors: FieldErrors }): ReactNode {
+  const { t } = useTranslation();
+  if (Object.keys(errors).length === 0) return null;
+  return <Notice tone="danger" message={t('validation.summary')} />;
 }
 
 /** A label above a control, and its error or hint below. */

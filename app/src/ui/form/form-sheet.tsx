@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Sheet, SheetBody } from '../sheet';
-import { useConfirmDiscard } from '../use-confirm';
 
 interface FormSheetProps {
   title: string;
@@ -12,15 +11,9 @@ interface FormSheetProps {
 }
 
 /** A sheet of scrolling fields that asks before it is dismissed with unsaved input. */
-export function FormSheet({ isDirty, onClose, children, ...sheet }: FormSheetProps): ReactNode {
-  const confirmDiscard = useConfirmDiscard();
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
+export function FormSheet({ children, ...sheet }: FormSheetProps): ReactNode {
   return (
-    <Sheet {...sheet} onClose={requestClose}>
+    <Sheet {...sheet}>
       <SheetBody>{children}</SheetBody>
     </Sheet>
   );

@@ -1,17 +1,21 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isOfflineAtom } from '../../api/state';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Button, type ButtonProps } from '../button';
 import { Column, Row } from '../layout';
 import { Notice } from '../notice';
+import { FieldErrorSummary } from './field';
 
 interface SubmitButtonProps extends ButtonProps {
   /** The error of the mutation that the button starts. Give that mutation `meta.hasInlineError`. */
   error: Error | null;
+  /** Shown below the error: the controls that resolve it, such as those of an edit conflict. */
+  errorActions?: ReactNode;
   /** For a long form, where an invalid field can be out of view. */
-  hasFieldErrors?: boolean;
+  fieldErrors?: FieldErrors;
   /** A second way to submit, shown on the left: save as draft, reject. */
   secondaryAction?: ButtonProps;
 }
@@ -19,7 +23,8 @@ interface SubmitButtonProps extends ButtonProps {
 /** Shows why the last submit failed. Offline, it is disabled with an explanation. */
 export function SubmitButton({
   error,
-  hasFieldErrors = false,
+  errorActions,
+  fieldErrors = {},
   secondaryAction,
   ...button
 }: SubmitButtonProps): ReactNode {
@@ -32,7 +37,8 @@ export function SubmitButton({
     <Column gap="sm">
       {isOffline && <Notice message={t('offlineSubmit')} />}
       {!isOffline && error !== null && <Notice tone="danger" message={formatError(error)} />}
-      {hasFieldErrors && <Notice tone="danger" message={t('validation.summary')} />}
+      {errorActions}
+      <FieldErrorSummary errors={fieldErrors} />
       <Row gap="sm" align="stretch">
         {secondaryAction && (
           <Column flex={1}>

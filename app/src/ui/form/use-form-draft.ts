@@ -1,11 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useServices } from '../../services-context';
 import { useConfirmDiscard } from '../use-confirm';
 import { useDraftStorage } from './draft-storage';
 
 interface FormDraft {
-  /** Call after a successful submit, before leaving the screen. */
+  /** After a successful submit: discards the draft, shows the toast and returns to the previous screen. */
+  closeForm: (toastTitle: string) => void;
+  /** Call after a successful submit that does not return to the previous screen. */
   discardDraft: () => void;
   /** Call before leaving the screen, to keep the draft for the next visit without a confirmation. */
   keepDraft: () => void;
@@ -19,6 +22,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
   draftName: string,
   form: UseFormReturn<Values, unknown, Output>,
 ): FormDraft {
+  const { dialogs } = useServices();
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const draftStorage = useDraftStorage<Values>(draftName);
@@ -42,6 +46,12 @@ export function useFormDraft<Values extends FieldValues, Output>(
     draftStorage.remove();
   }
 
+  function closeForm(toastTitle: string): void {
+    discardDraft();
+    dialogs.showToast(toastTitle);
+    navigation.goBack();
+  }
+
   function keepDraft(): void {
     isClosedRef.current = true;
   }
@@ -61,5 +71,5 @@ export function useFormDraft<Values extends FieldValues, Output>(
     });
   });
 
-  return { discardDraft, keepDraft };
+  return { closeForm, discardDraft, keepDraft };
 }

@@ -6,7 +6,6 @@ import { buildRichText } from '@wind-band/contract/rich-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
-import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { ChoiceField } from '../../../ui/form/choice-fields';
 import { FormBody } from '../../../ui/form/form-screen';
@@ -22,8 +21,7 @@ import { RichTextField } from '../../rich-text/rich-text-field';
 /** Edits `column`, or writes a new column if it is undefined. */
 export function ColumnForm({ column }: { column?: Column }): ReactNode {
   const { t } = useTranslation(['columns', 'articles', 'plans']);
-  const { api, dialogs, generateId } = useServices();
-  const navigation = useStackNavigation();
+  const { api, generateId } = useServices();
   const confirmAction = useConfirm();
   const form = useSchemaForm(ColumnFields, {
     columnId: column?.id ?? generateId(),
@@ -32,13 +30,7 @@ export function ColumnForm({ column }: { column?: Column }): ReactNode {
     minPlan: column?.minPlan ?? 'partLeader',
     body: column?.body ?? buildRichText(''),
   });
-  const { discardDraft } = useFormDraft(`column:${column?.id ?? 'new'}`, form);
-
-  function closeForm(toast: string): void {
-    discardDraft();
-    dialogs.showToast(toast);
-    navigation.goBack();
-  }
+  const { closeForm } = useFormDraft(`column:${column?.id ?? 'new'}`, form);
 
   const saveColumn = useMutation(
     api.columns.save.mutationOptions({
@@ -66,20 +58,21 @@ export function ColumnForm({ column }: { column?: Column }): ReactNode {
   return (
     <FormBody
       footer={
-        <>
-          {saveColumn.isError && getErrorCode(saveColumn.error) === 'STALE_POST' && (
-            <SavedVersionButton
-              fetchPost={() => api.columns.getForEditor.call({ columnId: form.getValues('columnId') })}
-              onOverwrite={(savedColumn) => overwriteColumn(savedColumn, saveColumn.variables.status)}
-            />
-          )}
-          <PublishButtons
-            savedStatus={column?.status}
-            pendingStatus={saveColumn.isPending ? saveColumn.variables.status : undefined}
-            error={saveColumn.error}
-            onSave={(status) => form.handleSubmit((fields) => confirmAndSave({ ...fields, status }))()}
-          />
-        </>
+        <PublishButtons
+          savedStatus={column?.status}
+          pendingStatus={saveColumn.isPending ? saveColumn.variables.status : undefined}
+          error={saveColumn.error}
+          errorActions={
+            saveColumn.isError &&
+            getErrorCode(saveColumn.error) === 'STALE_POST' && (
+              <SavedVersionButton
+                fetchPost={() => api.columns.getForEditor.call({ columnId: form.getValues('columnId') })}
+                onOverwrite={(savedColumn) => overwriteColumn(savedColumn, saveColumn.variables.status)}
+              />
+            )
+          }
+          onSave={(status) => form.handleSubmit((fields) => confirmAndSave({ ...fields, status }))()}
+        />
       }
     >
       <TextField control={form.control} name="title" label={t('articles:title')} />

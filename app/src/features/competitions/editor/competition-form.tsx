@@ -5,7 +5,6 @@ import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
 import { joinDetails, useFormatters } from '../../../i18n/use-formatters';
-import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { FormBody } from '../../../ui/form/form-screen';
 import { SubmitButton } from '../../../ui/form/submit-button';
@@ -29,18 +28,12 @@ interface CompetitionFormProps {
 
 export function CompetitionForm({ draftName, initialValues, savedStatus }: CompetitionFormProps): ReactNode {
   const { t } = useTranslation(['competitionEditor', 'common']);
-  const { api, dialogs } = useServices();
+  const { api } = useServices();
   const { formatDate } = useFormatters();
-  const navigation = useStackNavigation();
   const [tab, setTab] = useState<'details' | 'rows'>(savedStatus === null ? 'details' : 'rows');
   const form = useSchemaForm(CompetitionFormValues, initialValues);
   const rowsField = useController({ control: form.control, name: 'performances' }).field;
-  const { discardDraft } = useFormDraft(draftName, form);
-
-  function closeForm(): void {
-    discardDraft();
-    navigation.goBack();
-  }
+  const { closeForm } = useFormDraft(draftName, form);
 
   const previewPublication = useMutation(
     api.competitions.previewPublication.mutationOptions({ meta: { hasInlineError: true, invalidates: 'none' } }),
@@ -49,10 +42,7 @@ export function CompetitionForm({ draftName, initialValues, savedStatus }: Compe
     api.competitions.save.mutationOptions({
       meta: { hasInlineError: true },
       onMutate: () => previewPublication.reset(),
-      onSuccess({ status }) {
-        dialogs.showToast(status === 'published' ? t('published') : t('common:saved'));
-        closeForm();
-      },
+      onSuccess: ({ status }) => closeForm(status === 'published' ? t('published') : t('common:saved')),
     }),
   );
   const error = previewPublication.error ?? saveCompetition.error;
@@ -76,17 +66,17 @@ export function CompetitionForm({ draftName, initialValues, savedStatus }: Compe
   }, showDetails);
 
   const footer = (
-    <>
-      <SubmitButton
-        label={t('review')}
-        error={error}
-        hasFieldErrors={Object.keys(form.formState.errors).length > 0}
-        isPending={previewPublication.isPending || saveCompetition.isPending}
-        onPress={submitForPreview}
-        secondaryAction={savedStatus === 'published' ? undefined : { label: t('saveDraft'), onPress: submitDraft }}
-      />
-      {getErrorCode(error) === 'STALE_REVISION' && <StaleRevisionActions form={form} onRebased={clearErrors} />}
-    </>
+    <SubmitButton
+      label={t('review')}
+      error={error}
+      errorActions={
+        getErrorCode(error) === 'STALE_REVISION' && <StaleRevisionActions form={form} onRebased={clearErrors} />
+      }
+      fieldErrors={form.formState.errors}
+      isPending={previewPublication.isPending || saveCompetition.isPending}
+      onPress={submitForPreview}
+      secondaryAction={savedStatus === 'published' ? undefined : { label: t('saveDraft'), onPress: submitDraft }}
+    />
   );
 
   return (

@@ -14,13 +14,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../i18n/use-formatters';
 import { Button } from '../../../ui/button';
+import { DestructiveButton } from '../../../ui/destructive-button';
 import { ChoiceField, SwitchField } from '../../../ui/form/choice-fields';
+import { FieldErrorSummary } from '../../../ui/form/field';
 import { FormSheet } from '../../../ui/form/form-sheet';
 import { TextField } from '../../../ui/form/text-field';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Column, Row } from '../../../ui/layout';
-import { Notice } from '../../../ui/notice';
-import { useConfirm } from '../../../ui/use-confirm';
 import { GroupListInput } from './group-list-input';
 
 const PerformanceFormValues = PerformanceInput.omit('groupIds').merge({
@@ -57,7 +57,6 @@ export function PerformanceSheet({
 }: PerformanceSheetProps): ReactNode {
   const { t } = useTranslation(['competitionEditor', 'common']);
   const outcomeLabels = OUTCOME_LABELS[useLocale()];
-  const confirmAction = useConfirm();
   const form = useSchemaForm(PerformanceFormValues, performance);
   const {
     control,
@@ -74,11 +73,6 @@ export function PerformanceSheet({
     groupsField.onChange(groups);
   }
 
-  async function confirmDeletion(): Promise<void> {
-    if (await confirmAction({ title: t('confirmDeleteRow'), confirmLabel: t('common:delete'), isDestructive: true }))
-      onDelete?.();
-  }
-
   return (
     <FormSheet
       title={title}
@@ -87,7 +81,7 @@ export function PerformanceSheet({
       onClose={onClose}
       footer={
         <>
-          {Object.keys(errors).length > 0 && <Notice tone="danger" message={t('common:validation.summary')} />}
+          <FieldErrorSummary errors={errors} />
           <Button label={t('common:done')} onPress={form.handleSubmit((values) => onSave(values))} />
         </>
       }
@@ -128,7 +122,12 @@ export function PerformanceSheet({
         <TextField key={name} control={control} name={name} label={t(`rowFields.${name}`)} />
       ))}
       {onDelete && (
-        <Button variant="destructive" icon="trash-outline" label={t('deleteRow')} onPress={confirmDeletion} />
+        <DestructiveButton
+          icon="trash-outline"
+          label={t('deleteRow')}
+          confirmation={{ title: t('confirmDeleteRow') }}
+          onConfirm={onDelete}
+        />
       )}
     </FormSheet>
   );

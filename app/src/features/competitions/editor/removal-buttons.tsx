@@ -3,12 +3,11 @@ import type { CompetitionReference } from '@wind-band/contract/competitions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services-context';
-import { Button } from '../../../ui/button';
-import { useConfirm } from '../../../ui/use-confirm';
+import { DestructiveButton } from '../../../ui/destructive-button';
 
 interface RemovalButtonProps {
   reference: CompetitionReference;
-  onDone: () => void;
+  onDone: (toastTitle: string) => void;
 }
 
 export function WithdrawButton({
@@ -16,34 +15,18 @@ export function WithdrawButton({
   onDone,
 }: RemovalButtonProps): ReactNode {
   const { t } = useTranslation('competitionEditor');
-  const { api, dialogs } = useServices();
-  const confirmAction = useConfirm();
+  const { api } = useServices();
   const withdrawCompetition = useMutation(
-    api.competitions.withdraw.mutationOptions({
-      onSuccess() {
-        dialogs.showToast(t('withdrawn'));
-        onDone();
-      },
-    }),
+    api.competitions.withdraw.mutationOptions({ onSuccess: () => onDone(t('withdrawn')) }),
   );
 
-  async function confirmWithdrawal(): Promise<void> {
-    const confirmation = {
-      title: t('confirmWithdraw'),
-      message: t('confirmWithdrawMessage'),
-      confirmLabel: t('withdraw'),
-      isDestructive: true,
-    };
-    if (await confirmAction(confirmation)) withdrawCompetition.mutate({ competitionId, expectedRevision });
-  }
-
   return (
-    <Button
-      variant="destructive"
+    <DestructiveButton
       icon="eye-off-outline"
       label={t('withdraw')}
       isPending={withdrawCompetition.isPending}
-      onPress={confirmWithdrawal}
+      confirmation={{ title: t('confirmWithdraw'), message: t('confirmWithdrawMessage') }}
+      onConfirm={() => withdrawCompetition.mutate({ competitionId, expectedRevision })}
     />
   );
 }
@@ -54,21 +37,17 @@ export function DeleteDraftButton({
 }: RemovalButtonProps): ReactNode {
   const { t } = useTranslation(['competitionEditor', 'common']);
   const { api } = useServices();
-  const confirmAction = useConfirm();
-  const deleteDraft = useMutation(api.competitions.deleteDraft.mutationOptions({ onSuccess: onDone }));
-
-  async function confirmDeletion(): Promise<void> {
-    const confirmation = { title: t('confirmDeleteDraft'), confirmLabel: t('common:delete'), isDestructive: true };
-    if (await confirmAction(confirmation)) deleteDraft.mutate({ competitionId, expectedRevision });
-  }
+  const deleteDraft = useMutation(
+    api.competitions.deleteDraft.mutationOptions({ onSuccess: () => onDone(t('common:deleted')) }),
+  );
 
   return (
-    <Button
-      variant="destructive"
+    <DestructiveButton
       icon="trash-outline"
       label={t('deleteDraft')}
       isPending={deleteDraft.isPending}
-      onPress={confirmDeletion}
+      confirmation={{ title: t('confirmDeleteDraft') }}
+      onConfirm={() => deleteDraft.mutate({ competitionId, expectedRevision })}
     />
   );
 }

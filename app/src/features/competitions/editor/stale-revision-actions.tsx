@@ -1,12 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { Button } from '../../../ui/button';
+import { KeepOwnVersionButton } from '../../../ui/form/conflict-buttons';
 import { Row } from '../../../ui/layout';
-import { useConfirm } from '../../../ui/use-confirm';
 import type { CompetitionFormValues } from './form-values';
 import { rebasePerformances } from './rebase-performances';
 
@@ -20,23 +19,12 @@ export function StaleRevisionActions({ form, onRebased }: StaleRevisionActionsPr
   const { t } = useTranslation('competitionEditor');
   const { api } = useServices();
   const navigation = useStackNavigation();
-  const confirmAction = useConfirm();
   const competitionId = form.getValues('competitionId');
 
-  const rebaseForm = useMutation(
-    api.competitions.getForEditor.mutationOptions({
-      meta: { invalidates: 'personal' },
-      onSuccess(latest) {
-        form.setValue('expectedRevision', latest.revision);
-        form.setValue('performances', rebasePerformances(form.getValues('performances'), latest.performances));
-        onRebased();
-      },
-    }),
-  );
-
-  async function confirmRebase(): Promise<void> {
-    const confirmation = { title: t('confirmKeepMine'), confirmLabel: t('keepMine'), isDestructive: true };
-    if (await confirmAction(confirmation)) rebaseForm.mutate({ competitionId });
+  async function rebaseForm(): Promise<void> {
+    const latest = await api.competitions.getForEditor.call({ competitionId });
+    form.setValue('expectedRevision', latest.revision);
+    form.setValue('performances', rebasePerformances(form.getValues('performances'), latest.performances));
   }
 
   return (
@@ -46,7 +34,7 @@ export function StaleRevisionActions({ form, onRebased }: StaleRevisionActionsPr
         label={t('history')}
         onPress={() => navigation.navigate('RevisionList', { competitionId })}
       />
-      <Button variant="destructive" label={t('keepMine')} isPending={rebaseForm.isPending} onPress={confirmRebase} />
+      <KeepOwnVersionButton resolveConflict={rebaseForm} onResolved={onRebased} />
     </Row>
   );
 }

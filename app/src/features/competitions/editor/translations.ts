@@ -69,8 +69,6 @@ export const en = {
   history: 'Revision history',
   revision: 'Revision {{revision}}',
   noEditor: 'Archive import or deleted account',
-  keepMine: 'Keep my version',
-  confirmKeepMine: "Replace the other editor's changes with yours when you save?",
   errors: {
     SOURCE_REQUIRED: 'Enter a source or a link before publishing.',
     STALE_REVISION:
@@ -149,8 +147,6 @@ export const ja: typeof en = {
   history: '変更履歴',
   revision: '第{{revision}}版',
   noEditor: '過去データの取り込み、または削除されたアカウント',
-  keepMine: '自分の内容を使う',
-  confirmKeepMine: '保存するときに、ほかの編集者の変更を上書きしてよいですか？',
   errors: {
     SOURCE_REQUIRED: '公開するには、出典またはURLを入力してください。',
     STALE_REVISION:

@@ -1,9 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
-import { Button } from '../../../ui/button';
+import { MergeChangesButton } from '../../../ui/form/conflict-buttons';
 import {
   rebaseConcertFormValues,
   type ConcertFormInput,
@@ -19,24 +17,11 @@ interface RebaseButtonProps {
 
 /** Appears when `saveMutation` failed with CONCERT_REVISION_STALE, and moves the user's edits onto the latest revision. */
 export function RebaseButton({ form, saveMutation, fetchConcert }: RebaseButtonProps): ReactNode {
-  const { t } = useTranslation('concerts');
-  const rebaseForm = useMutation({
-    meta: { invalidates: 'personal' },
-    mutationFn: () => fetchConcert({ concertId: form.getValues('concertId') }),
-    onSuccess(latestConcert) {
-      form.reset(rebaseConcertFormValues(form.getValues(), latestConcert), { keepDefaultValues: true });
-      saveMutation.reset();
-    },
-  });
+  async function rebaseForm(): Promise<void> {
+    const latestConcert = await fetchConcert({ concertId: form.getValues('concertId') });
+    form.reset(rebaseConcertFormValues(form.getValues(), latestConcert), { keepDefaultValues: true });
+  }
   if (getErrorCode(saveMutation.error) !== 'CONCERT_REVISION_STALE') return null;
 
-  return (
-    <Button
-      variant="secondary"
-      icon="refresh"
-      label={t('editor.loadChanges')}
-      isPending={rebaseForm.isPending}
-      onPress={() => rebaseForm.mutate()}
-    />
-  );
+  return <MergeChangesButton resolveConflict={rebaseForm} onResolved={saveMutation.reset} />;
 }

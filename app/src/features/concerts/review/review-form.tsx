@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useFormatters } from '../../../i18n/use-formatters';
-import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { FormBody } from '../../../ui/form/form-screen';
 import { SubmitButton } from '../../../ui/form/submit-button';
@@ -25,20 +24,18 @@ import { useLikelyDuplicates } from './use-likely-duplicates';
 
 export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNode {
   const { t } = useTranslation('concerts');
-  const { api, dialogs } = useServices();
+  const { api } = useServices();
   const { formatTimestamp } = useFormatters();
-  const navigation = useStackNavigation();
   const confirmAction = useConfirm();
   const { uploadImages, progress } = useImageUpload();
   const form = useSchemaForm(ConcertFormValues, toConcertFormValues(concert.id, concert));
   const duplicates = useLikelyDuplicates(form.control);
-  const { discardDraft } = useFormDraft(`concert-review:${concert.id}`, form);
+  const { closeForm } = useFormDraft(`concert-review:${concert.id}`, form);
   const [isRejecting, setIsRejecting] = useState(false);
 
-  function closeReview(message: string): void {
-    discardDraft();
-    dialogs.showToast(message);
-    navigation.goBack();
+  function closeReview(toastTitle: string): void {
+    setIsRejecting(false);
+    closeForm(toastTitle);
   }
 
   // Asks the server again, because the list on the screen does not follow the text that is being typed.
@@ -82,11 +79,13 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
   const footer = (
     <>
       <UploadProgress progress={progress} />
-      <RebaseButton form={form} saveMutation={acceptConcert} fetchConcert={api.concerts.getForEditor.call} />
       <SubmitButton
         label={t('editor.publish')}
         error={acceptConcert.error}
-        hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+        errorActions={
+          <RebaseButton form={form} saveMutation={acceptConcert} fetchConcert={api.concerts.getForEditor.call} />
+        }
+        fieldErrors={form.formState.errors}
         isPending={acceptConcert.isPending}
         onPress={form.handleSubmit((values) => acceptConcert.mutate(values))}
         secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}

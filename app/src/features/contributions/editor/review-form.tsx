@@ -5,8 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
-import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
+import { MergeChangesButton } from '../../../ui/form/conflict-buttons';
 import { FormBody } from '../../../ui/form/form-screen';
 import { SubmitButton } from '../../../ui/form/submit-button';
 import { useFormDraft } from '../../../ui/form/use-form-draft';
@@ -18,8 +18,7 @@ import { useConfirm } from '../../../ui/use-confirm';
 import { CompetitionDetailFields } from '../../competitions/editor/competition-detail-fields';
 import { PerformanceListEditor } from '../../competitions/editor/performance-list-editor';
 import { ChangeList } from './change-list';
-import { createInitialValues, ReviewFormValues, toAcceptanceInput } from './form-values';
-import { RebaseButton } from './rebase-button';
+import { createInitialValues, rebaseReviewFormValues, ReviewFormValues, toAcceptanceInput } from './form-values';
 import { ReviewHeader } from './review-header';
 import { SourcePanel } from './source-panel';
 
@@ -32,33 +31,30 @@ interface ReviewFormProps {
 
 export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNode {
   const { t } = useTranslation('contributions');
-  const { api, dialogs } = useServices();
-  const navigation = useStackNavigation();
+  const { api } = useServices();
   const confirmAction = useConfirm();
   const [tab, setTab] = useState<Tab>('changes');
   const [isRejecting, setIsRejecting] = useState(false);
   const form = useSchemaForm(ReviewFormValues, createInitialValues(review, t('review.photoSourceNote')));
   const rowsField = useController({ control: form.control, name: 'rows' }).field;
-  const { discardDraft } = useFormDraft(`contribution-review:${review.id}:${review.competition?.id ?? 'new'}`, form);
+  const { closeForm } = useFormDraft(`contribution-review:${review.id}:${review.competition?.id ?? 'new'}`, form);
   const tabs: Tab[] = review.competition === null ? ['changes', 'rows', 'details'] : ['changes', 'rows'];
 
-  function closeForm(message: string): void {
+  function closeReview(toastTitle: string): void {
     setIsRejecting(false);
-    dialogs.showToast(message);
-    discardDraft();
-    navigation.goBack();
+    closeForm(toastTitle);
   }
 
   const acceptContribution = useMutation(
     api.contributions.accept.mutationOptions({
       meta: { hasInlineError: true },
-      onSuccess: ({ pointsAwarded }) => closeForm(t('review.accepted', { count: pointsAwarded })),
+      onSuccess: ({ pointsAwarded }) => closeReview(t('review.accepted', { count: pointsAwarded })),
     }),
   );
   const rejectContribution = useMutation(
     api.contributions.reject.mutationOptions({
       meta: { hasInlineError: true },
-      onSuccess: () => closeForm(t('review.rejected')),
+      onSuccess: () => closeReview(t('review.rejected')),
     }),
   );
 
@@ -78,20 +74,28 @@ export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNo
     if (isConfirmed) acceptContribution.mutate(input);
   }
 
+  async function rebaseForm(): Promise<void> {
+    const { competition } = await api.contributions.getReview.call({
+      contributionId: review.id,
+      competitionId: review.competition?.id,
+    });
+    form.reset(rebaseReviewFormValues(form.getValues(), competition?.performances ?? []), { keepDefaultValues: true });
+  }
+
   const footer = (
-    <>
-      {getErrorCode(acceptContribution.error) === 'CONTRIBUTION_REVIEW_STALE' && (
-        <RebaseButton review={review} onRebased={acceptContribution.reset} />
-      )}
-      <SubmitButton
-        label={t('review.accept')}
-        error={acceptContribution.error}
-        hasFieldErrors={Object.keys(form.formState.errors).length > 0}
-        isPending={acceptContribution.isPending}
-        onPress={form.handleSubmit(confirmAcceptance, () => setTab('details'))}
-        secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
-      />
-    </>
+    <SubmitButton
+      label={t('review.accept')}
+      error={acceptContribution.error}
+      errorActions={
+        getErrorCode(acceptContribution.error) === 'CONTRIBUTION_REVIEW_STALE' && (
+          <MergeChangesButton resolveConflict={rebaseForm} onResolved={acceptContribution.reset} />
+        )
+      }
+      fieldErrors={form.formState.errors}
+      isPending={acceptContribution.isPending}
+      onPress={form.handleSubmit(confirmAcceptance, () => setTab('details'))}
+      secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
+    />
   );
 
   return (

@@ -6,7 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../../i18n/use-formatters';
-import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { ChoiceField } from '../../../ui/form/choice-fields';
 import { FormBody } from '../../../ui/form/form-screen';
@@ -31,15 +30,14 @@ import { useContentError } from './use-content-error';
 export function ContributionForm({ competition }: { competition: Competition | null }): ReactNode {
   const { t } = useTranslation('contributions');
   const { formatCompetitionDate } = useFormatters();
-  const { api, dialogs, generateId } = useServices();
-  const navigation = useStackNavigation();
+  const { api, generateId } = useServices();
   const isSignedIn = useIsSignedIn();
   const requireSignIn = useRequireSignIn();
   const kindOptions = useKindOptions();
   const upload = useImageUpload();
   const [initialValues] = useState(() => createInitialValues(generateId(), competition));
   const form = useSchemaForm(ContributionFormValues, initialValues);
-  const { discardDraft } = useFormDraft(`contribution:${competition?.id ?? 'report'}`, form);
+  const { closeForm } = useFormDraft(`contribution:${competition?.id ?? 'report'}`, form);
   const { control, formState } = form;
   const contentError = useContentError(control, competition);
 
@@ -55,11 +53,7 @@ export function ContributionForm({ competition }: { competition: Competition | n
         sourceImageId,
       });
     },
-    onSuccess() {
-      dialogs.showToast(t('form.sent'));
-      discardDraft();
-      navigation.goBack();
-    },
+    onSuccess: () => closeForm(t('form.sent')),
   });
 
   function submitValues(values: ContributionFormValues): void {
@@ -73,7 +67,7 @@ export function ContributionForm({ competition }: { competition: Competition | n
       <SubmitButton
         label={isSignedIn ? t('form.submit') : t('form.signInToSubmit')}
         error={submitContribution.error}
-        hasFieldErrors={Object.keys(formState.errors).length > 0}
+        fieldErrors={formState.errors}
         isPending={submitContribution.isPending}
         onPress={form.handleSubmit(submitValues)}
       />

@@ -85,16 +85,18 @@ export function ProgramEditor({ concertId, program }: { concertId: string; progr
         <SubmitButton
           {...getSubmitActions()}
           error={saveProgram.error}
-          hasFieldErrors={Object.keys(form.formState.errors).length > 0}
+          errorActions={
+            getErrorCode(saveProgram.error) === 'EDIT_CONFLICT' && (
+              <EditConflictActions
+                form={form}
+                fetchSavedValues={async () => toProgramFormInput(await api.programs.get.call({ concertId }))}
+                onResolved={clearError}
+              />
+            )
+          }
+          fieldErrors={form.formState.errors}
           isPending={saveProgram.isPending}
         />
-        {getErrorCode(saveProgram.error) === 'EDIT_CONFLICT' && (
-          <EditConflictActions
-            form={form}
-            fetchSavedValues={async () => toProgramFormInput(await api.programs.get.call({ concertId }))}
-            onResolved={clearError}
-          />
-        )}
       </Footer>
     </>
   );

@@ -9,7 +9,7 @@ export function useUnpublishAction(concertId: string): ButtonProps {
   const { t } = useTranslation('programs');
   const { api, dialogs } = useServices();
   const confirmAction = useConfirm();
-  const unpublish = useMutation(
+  const unpublishProgram = useMutation(
     api.programs.unpublish.mutationOptions({ onSuccess: () => dialogs.showToast(t('builder.unpublished')) }),
   );
 
@@ -20,8 +20,8 @@ export function useUnpublishAction(concertId: string): ButtonProps {
       confirmLabel: t('builder.unpublish'),
       isDestructive: true,
     });
-    if (isConfirmed) unpublish.mutate({ concertId });
+    if (isConfirmed) unpublishProgram.mutate({ concertId });
   }
 
-  return { label: t('builder.unpublish'), isPending: unpublish.isPending, onPress: confirmUnpublishing };
+  return { label: t('builder.unpublish'), isPending: unpublishProgram.isPending, onPress: confirmUnpublishing };
 }

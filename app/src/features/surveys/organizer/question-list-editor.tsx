@@ -5,10 +5,10 @@ import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../i18n/use-formatters';
 import { Button, IconButton } from '../../../ui/button';
+import { DeleteIconButton } from '../../../ui/destructive-button';
 import { splitLines } from '../../../ui/form/split-lines';
 import { Column, Divider, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { useConfirm } from '../../../ui/use-confirm';
 import { QuestionSheet } from './question-sheet';
 
 function buildTemplateQuestions(t: TFunction<['surveys', 'common']>): SurveyQuestion[] {
@@ -24,7 +24,6 @@ function buildTemplateQuestions(t: TFunction<['surveys', 'common']>): SurveyQues
 
 export function QuestionListEditor({ control }: { control: Control<SurveyInput, unknown, unknown> }): ReactNode {
   const { t } = useTranslation(['surveys', 'common']);
-  const confirmAction = useConfirm();
   const { fields: questions, append, remove, replace, swap, update } = useFieldArray({ control, name: 'questions' });
   // questions.length stands for a new question.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -33,11 +32,6 @@ export function QuestionListEditor({ control }: { control: Control<SurveyInput, 
     if (questionIndex === questions.length) append(question);
     else update(questionIndex, question);
     setEditedIndex(null);
-  }
-
-  async function deleteQuestion(questionIndex: number): Promise<void> {
-    const confirmation = { title: t('builder.deleteTitle'), confirmLabel: t('common:delete'), isDestructive: true };
-    if (await confirmAction(confirmation)) remove(questionIndex);
   }
 
   return (
@@ -67,11 +61,10 @@ export function QuestionListEditor({ control }: { control: Control<SurveyInput, 
               onPress={() => swap(index, index + 1)}
             />
             <IconButton icon="create-outline" label={t('common:edit')} onPress={() => setEditedIndex(index)} />
-            <IconButton
-              icon="trash-outline"
-              color="danger"
+            <DeleteIconButton
               label={t('common:delete')}
-              onPress={() => deleteQuestion(index)}
+              confirmation={{ title: t('builder.deleteTitle') }}
+              onConfirm={() => remove(index)}
             />
           </Row>
           <Divider />

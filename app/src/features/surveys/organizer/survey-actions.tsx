@@ -5,12 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
-import { Button } from '../../../ui/button';
+import { DestructiveButton } from '../../../ui/destructive-button';
 import { FileShareRow } from '../../../ui/file-share-row';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { SavingToggle } from '../../../ui/saving-toggle';
-import { useConfirm } from '../../../ui/use-confirm';
 import { useHasPlan } from '../../plans/hooks';
 
 export function SurveyActions({ concertId, overview }: { concertId: string; overview: SurveyOverview }): ReactNode {
@@ -67,29 +66,18 @@ export function SurveyActions({ concertId, overview }: { concertId: string; over
 }
 
 export function DeleteAnswersButton({ concertId }: { concertId: string }): ReactNode {
-  const { t } = useTranslation(['surveys', 'common']);
+  const { t } = useTranslation('surveys');
   const { api } = useServices();
-  const confirmAction = useConfirm();
   const deleteAnswers = useMutation(api.surveys.deleteAnswers.mutationOptions());
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('management.deleteAnswersTitle'),
-      message: t('management.deleteAnswersMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteAnswers.mutate({ concertId });
-  }
 
   return (
     <Column padding="lg">
-      <Button
-        variant="destructive"
+      <DestructiveButton
         icon="trash-outline"
         label={t('management.deleteAnswers')}
         isPending={deleteAnswers.isPending}
-        onPress={confirmDeletion}
+        confirmation={{ title: t('management.deleteAnswersTitle'), message: t('management.deleteAnswersMessage') }}
+        onConfirm={() => deleteAnswers.mutate({ concertId })}
       />
     </Column>
   );

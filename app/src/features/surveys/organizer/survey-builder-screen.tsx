@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
-import { useStackNavigation, type ScreenProps } from '../../../navigation/types';
+import { type ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { FormBody } from '../../../ui/form/form-screen';
 import { SubmitButton } from '../../../ui/form/submit-button';
@@ -21,41 +21,38 @@ function toSurveyInput(concertId: string, { revision, results }: SurveyOverview)
 
 function SurveyBuilderForm({ concertId, overview }: { concertId: string; overview: SurveyOverview }): ReactNode {
   const { t } = useTranslation();
-  const { api, dialogs } = useServices();
-  const navigation = useStackNavigation();
+  const { api } = useServices();
   const form = useSchemaForm(SurveyInput, toSurveyInput(concertId, overview));
-  const { discardDraft } = useFormDraft(`survey:${concertId}`, form);
+  const { closeForm } = useFormDraft(`survey:${concertId}`, form);
   const questionCount = useWatch({ control: form.control, name: 'questions' }).length;
-  const save = useMutation(
+  const saveSurvey = useMutation(
     api.surveys.save.mutationOptions({
       meta: { hasInlineError: true },
-      onSuccess() {
-        discardDraft();
-        dialogs.showToast(t('saved'));
-        navigation.goBack();
-      },
+      onSuccess: () => closeForm(t('saved')),
     }),
   );
 
   return (
     <FormBody
       footer={
-        <>
-          <SubmitButton
-            label={t('save')}
-            error={save.error}
-            isDisabled={questionCount === 0}
-            isPending={save.isPending}
-            onPress={form.handleSubmit((input) => save.mutate(input))}
-          />
-          {getErrorCode(save.error) === 'EDIT_CONFLICT' && (
-            <EditConflictActions
-              form={form}
-              fetchSavedValues={async () => toSurveyInput(concertId, await api.surveys.getOverview.call({ concertId }))}
-              onResolved={save.reset}
-            />
-          )}
-        </>
+        <SubmitButton
+          label={t('save')}
+          error={saveSurvey.error}
+          errorActions={
+            getErrorCode(saveSurvey.error) === 'EDIT_CONFLICT' && (
+              <EditConflictActions
+                form={form}
+                fetchSavedValues={async () =>
+                  toSurveyInput(concertId, await api.surveys.getOverview.call({ concertId }))
+                }
+                onResolved={saveSurvey.reset}
+              />
+            )
+          }
+          isDisabled={questionCount === 0}
+          isPending={saveSurvey.isPending}
+          onPress={form.handleSubmit((input) => saveSurvey.mutate(input))}
+        />
       }
     >
       <QuestionListEditor control={form.control} />

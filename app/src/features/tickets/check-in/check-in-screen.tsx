@@ -37,7 +37,7 @@ function OrganizerScanner({ concertId }: { concertId: string }): ReactNode {
   const { t } = useTranslation('tickets');
   const { api, dialogs } = useServices();
   const checkIn = useCheckIn((scan) => api.tickets.checkIn.call({ concertId, ...scan }));
-  const undo = useMutation(
+  const undoCheckIn = useMutation(
     api.tickets.undoCheckIn.mutationOptions({
       onMutate: () => checkIn.reset(),
       onSuccess: () => dialogs.showToast(t('checkIn.undone')),
@@ -45,7 +45,7 @@ function OrganizerScanner({ concertId }: { concertId: string }): ReactNode {
   );
   const ticketId = checkIn.data?.ticket?.id;
   const undoAction = ticketId
-    ? { label: t('checkIn.undo'), onPress: () => undo.mutate({ concertId, ticketId }) }
+    ? { label: t('checkIn.undo'), onPress: () => undoCheckIn.mutate({ concertId, ticketId }) }
     : undefined;
 
   return (

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services-context';
 import { Button } from '../../../ui/button';
+import { DestructiveButton } from '../../../ui/destructive-button';
 import { FormSheet } from '../../../ui/form/form-sheet';
 import { SubmitButton } from '../../../ui/form/submit-button';
 import { TextField } from '../../../ui/form/text-field';
@@ -11,7 +12,6 @@ import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { QrCode } from '../../../ui/qr-code';
 import { Sheet, SheetBody } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
-import { useConfirm } from '../../../ui/use-confirm';
 
 interface CreationSheetProps {
   concertId: string;
@@ -22,7 +22,7 @@ export function InvitationCreationSheet({ concertId, onClose }: CreationSheetPro
   const { t } = useTranslation('tickets');
   const { api, generateId } = useServices();
   const form = useSchemaForm(DoorInvitationInput, { concertId, invitationId: generateId(), label: '' });
-  const create = useMutation(
+  const createInvitation = useMutation(
     api.tickets.createInvitation.mutationOptions({ meta: { hasInlineError: true }, onSuccess: onClose }),
   );
 
@@ -34,9 +34,9 @@ export function InvitationCreationSheet({ concertId, onClose }: CreationSheetPro
       footer={
         <SubmitButton
           label={t('organizer.door.submit')}
-          error={create.error}
-          isPending={create.isPending}
-          onPress={form.handleSubmit((input) => create.mutate(input))}
+          error={createInvitation.error}
+          isPending={createInvitation.isPending}
+          onPress={form.handleSubmit((input) => createInvitation.mutate(input))}
         />
       }
     >
@@ -57,19 +57,8 @@ export function InvitationSheet({
 }: CreationSheetProps & { invitation: DoorInvitation }): ReactNode {
   const { t } = useTranslation('tickets');
   const { api, links, serverUrl } = useServices();
-  const confirmAction = useConfirm();
-  const revoke = useMutation(api.tickets.revokeInvitation.mutationOptions({ onSuccess: onClose }));
+  const revokeInvitation = useMutation(api.tickets.revokeInvitation.mutationOptions({ onSuccess: onClose }));
   const url = `${serverUrl}/door/${invitation.code}`;
-
-  async function revokeInvitation(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('organizer.door.revokeTitle'),
-      message: t('organizer.door.revokeMessage'),
-      confirmLabel: t('organizer.door.revoke'),
-      isDestructive: true,
-    });
-    if (isConfirmed) revoke.mutate({ concertId, invitationId: invitation.id });
-  }
 
   return (
     <Sheet title={invitation.label} onClose={onClose}>
@@ -83,11 +72,11 @@ export function InvitationSheet({
           label={t('shareLink')}
           onPress={() => links.shareText(`${t('organizer.door.shareMessage', { label: invitation.label })}\n${url}`)}
         />
-        <Button
-          variant="destructive"
+        <DestructiveButton
           label={t('organizer.door.revoke')}
-          isPending={revoke.isPending}
-          onPress={revokeInvitation}
+          isPending={revokeInvitation.isPending}
+          confirmation={{ title: t('organizer.door.revokeTitle'), message: t('organizer.door.revokeMessage') }}
+          onConfirm={() => revokeInvitation.mutate({ concertId, invitationId: invitation.id })}
         />
       </SheetBody>
     </Sheet>

@@ -10,8 +10,8 @@ import { Notice } from '../../../ui/notice';
 import { Sheet, SheetBody } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { useHasPlan } from '../../plans/hooks';
+import { CancelTicketButton } from '../cancel-ticket-button';
 import { useCheckIn, useFormatScanResult } from '../check-in/use-check-in';
-import { useConfirmCancellation } from '../hooks';
 import { TicketStatusBadge } from '../ticket-status-badge';
 
 interface IssuedTicketSheetProps {
@@ -25,11 +25,10 @@ export function IssuedTicketSheet({ concertId, listedTicket, onCheckIn, onClose 
   const { t } = useTranslation('tickets');
   const { api, dialogs, links, serverUrl } = useServices();
   const canEdit = useHasPlan('concertmaster');
-  const confirmCancellation = useConfirmCancellation();
   const formatScanResult = useFormatScanResult();
   const checkIn = useCheckIn((scan) => api.tickets.checkIn.call({ concertId, ...scan }));
-  const undo = useMutation(api.tickets.undoCheckIn.mutationOptions({ onSuccess: onClose }));
-  const cancel = useMutation(api.tickets.cancelIssued.mutationOptions({ onSuccess: onClose }));
+  const undoCheckIn = useMutation(api.tickets.undoCheckIn.mutationOptions({ onSuccess: onClose }));
+  const cancelTicket = useMutation(api.tickets.cancelIssued.mutationOptions({ onSuccess: onClose }));
   // Another door can have checked the ticket in since the list was fetched.
   const ticket = checkIn.data?.ticket ?? listedTicket;
   const ticketKey = { concertId, ticketId: ticket.id };
@@ -39,10 +38,6 @@ export function IssuedTicketSheet({ concertId, listedTicket, onCheckIn, onClose 
     if (result.status !== 'checkedIn') return;
     dialogs.showToast(formatScanResult(result));
     onClose();
-  }
-
-  async function cancelTicket(): Promise<void> {
-    if (await confirmCancellation()) cancel.mutate(ticketKey);
   }
 
   return (
@@ -69,8 +64,8 @@ export function IssuedTicketSheet({ concertId, listedTicket, onCheckIn, onClose 
             variant="secondary"
             icon="arrow-undo-outline"
             label={t('checkIn.undo')}
-            isPending={undo.isPending}
-            onPress={() => undo.mutate(ticketKey)}
+            isPending={undoCheckIn.isPending}
+            onPress={() => undoCheckIn.mutate(ticketKey)}
           />
         )}
         {ticket.cancelledAt === null && (
@@ -82,12 +77,7 @@ export function IssuedTicketSheet({ concertId, listedTicket, onCheckIn, onClose 
           />
         )}
         {canEdit && isTicketUnused(ticket) && (
-          <Button
-            variant="destructive"
-            label={t('cancel.action')}
-            isPending={cancel.isPending}
-            onPress={cancelTicket}
-          />
+          <CancelTicketButton isPending={cancelTicket.isPending} onConfirm={() => cancelTicket.mutate(ticketKey)} />
         )}
       </SheetBody>
     </Sheet>

@@ -23,7 +23,7 @@ export function TicketIssueScreen({ navigation, route }: ScreenProps<'TicketIssu
   const form = useSchemaForm(IssueFormValues, { requestId: generateId(), nameList: '' });
   const { discardDraft } = useFormDraft(`ticket-issue:${concertId}`, form);
   const holderNames = splitLines(useWatch({ control: form.control, name: 'nameList' }));
-  const issue = useMutation(
+  const issueTickets = useMutation(
     api.tickets.issue.mutationOptions({
       meta: { hasInlineError: true },
       onSuccess() {
@@ -48,7 +48,7 @@ export function TicketIssueScreen({ navigation, route }: ScreenProps<'TicketIssu
 
   function submitNames({ requestId }: typeof IssueFormValues.infer): void {
     const message = findListError();
-    if (message === null) issue.mutate({ concertId, requestId, holderNames });
+    if (message === null) issueTickets.mutate({ concertId, requestId, holderNames });
     else form.setError('nameList', { message });
   }
 
@@ -58,8 +58,8 @@ export function TicketIssueScreen({ navigation, route }: ScreenProps<'TicketIssu
       footer={
         <SubmitButton
           label={t('organizer.issue.submit', { ticketCount: holderNames.length })}
-          error={issue.error}
-          isPending={issue.isPending}
+          error={issueTickets.error}
+          isPending={issueTickets.isPending}
           onPress={form.handleSubmit(submitNames)}
         />
       }

@@ -24,7 +24,7 @@ export function TicketSettingsSheet({ concertId, settings, onClose }: TicketSett
     capacity: String(settings?.capacity ?? ''),
     maxPartySize: String(settings?.maxPartySize ?? DEFAULT_MAX_PARTY_SIZE),
   });
-  const save = useMutation(
+  const saveSettings = useMutation(
     api.tickets.saveSettings.mutationOptions({ meta: { hasInlineError: true }, onSuccess: onClose }),
   );
 
@@ -36,9 +36,9 @@ export function TicketSettingsSheet({ concertId, settings, onClose }: TicketSett
       footer={
         <SubmitButton
           label={t('common:save')}
-          error={save.error}
-          isPending={save.isPending}
-          onPress={form.handleSubmit((input) => save.mutate(input))}
+          error={saveSettings.error}
+          isPending={saveSettings.isPending}
+          onPress={form.handleSubmit((input) => saveSettings.mutate(input))}
         />
       }
     >
