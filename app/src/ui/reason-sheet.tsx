@@ -1,6 +1,7 @@
 import { Text } from '@wind-band/contract/fields';
 import { type } from '@wind-band/contract/schema';
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FormSheet } from './form/form-sheet';
 import { SubmitButton } from './form/submit-button';
 import { TextField } from './form/text-field';
@@ -8,7 +9,6 @@ import { useSchemaForm } from './form/use-schema-form';
 
 interface ReasonSheetProps {
   title: string;
-  label: string;
   hint: string;
   maxLength: number;
   submitLabel: string;
@@ -22,7 +22,6 @@ interface ReasonSheetProps {
 /** Asks an editor why they reject or remove something. */
 export function ReasonSheet({
   title,
-  label,
   hint,
   maxLength,
   submitLabel,
@@ -31,6 +30,7 @@ export function ReasonSheet({
   onSubmit,
   onClose,
 }: ReasonSheetProps): ReactNode {
+  const { t } = useTranslation();
   const schema = useMemo(() => type({ reason: Text.to(type('string > 0').atMostLength(maxLength)) }), [maxLength]);
   const form = useSchemaForm(schema, { reason: '' });
 
@@ -48,7 +48,7 @@ export function ReasonSheet({
         />
       }
     >
-      <TextField control={form.control} name="reason" label={label} hint={hint} multiline />
+      <TextField control={form.control} name="reason" label={t('reason')} hint={hint} multiline />
     </FormSheet>
   );
 }

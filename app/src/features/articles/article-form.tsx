@@ -115,7 +115,7 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
         <DeletePostButton
           question={t('confirmDelete')}
           deletePost={() => api.articles.delete.call({ articleId: article.id })}
-          onDeleted={() => closeForm(t('toasts.deleted'))}
+          onDeleted={() => closeForm(t('common:deleted'))}
         />
       )}
     </FormBody>

@@ -21,7 +21,7 @@ export function PublishButtons({
   errorActions,
   onSave,
 }: PublishButtonsProps): ReactNode {
-  const { t } = useTranslation('articles');
+  const { t } = useTranslation(['articles', 'common']);
   const isPublished = savedStatus === 'published';
 
   return (
@@ -32,7 +32,7 @@ export function PublishButtons({
       isPending={pendingStatus === 'published'}
       onPress={() => onSave('published')}
       secondaryAction={{
-        label: t(isPublished ? 'unpublish' : 'saveDraft'),
+        label: t(isPublished ? 'unpublish' : 'common:saveDraft'),
         isPending: pendingStatus === 'draft',
         onPress: () => onSave('draft'),
       }}

@@ -1,5 +1,5 @@
 export const en = {
-  title: 'Columns and news',
+  title: 'Columns and announcements',
   column: 'Column',
   announcement: 'Announcement',
   empty: 'No columns yet',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/types';
-import { useServices } from '../../services-context';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
+import { useShareAction } from '../../ui/use-share-action';
 import { useIsEditor } from '../account/hooks';
 import { useCompetition } from './hooks';
 import { PerformanceList } from './performance-list';
@@ -12,19 +12,15 @@ export function CompetitionDetailScreen({ navigation, route }: ScreenProps<'Comp
   const { competitionId } = route.params;
   const minRevision = Number(route.params.revision) || undefined;
   const { t } = useTranslation(['competitions', 'common']);
-  const { links, serverUrl } = useServices();
   const isEditor = useIsEditor();
   const competitionQuery = useCompetition(competitionId, minRevision);
+  const shareAction = useShareAction(`/competitions/${competitionId}`);
 
   return (
     <Screen
       title={t('detailTitle')}
       actions={[
-        {
-          label: t('common:share'),
-          icon: 'share-outline',
-          onPress: () => links.shareText(`${serverUrl}/competitions/${competitionId}`),
-        },
+        shareAction,
         isEditor && {
           label: t('common:edit'),
           icon: 'create-outline',

@@ -17,7 +17,7 @@ import { useCompetitionList } from './hooks';
 const filtersAtom = atom<CompetitionFilters>({});
 
 export function ResultsHomeScreen({ navigation }: ScreenProps<'ResultsHome'>): ReactNode {
-  const { t } = useTranslation('competitions');
+  const { t } = useTranslation(['competitions', 'common']);
   const { formatDate } = useFormatters();
   const [filters, setFilters] = useAtom(filtersAtom);
   const listQuery = useCompetitionList(filters);
@@ -58,7 +58,7 @@ export function ResultsHomeScreen({ navigation }: ScreenProps<'ResultsHome'>): R
             <EmptyState
               icon="funnel-outline"
               title={t('noMatch')}
-              action={{ label: t('clearFilters'), onPress: () => setFilters({}) }}
+              action={{ label: t('common:clearFilters'), onPress: () => setFilters({}) }}
             />
           ) : (
             <EmptyState

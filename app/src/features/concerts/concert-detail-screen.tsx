@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen';
 import { ScrollBody } from '../../ui/scroll-body';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { useShareAction } from '../../ui/use-share-action';
 import { useIsEditor } from '../account/hooks';
 import { useDescribeGroup } from '../groups/hooks';
 import { ZoomableImage } from '../media/zoomable-image';
@@ -22,7 +23,7 @@ import { ConcertOrganizerSection } from '../organizers/concert-organizer-section
 import { ConcertProgramSection } from '../programs/concert-program-section';
 import { ConcertSurveySection } from '../surveys/concert-survey-section';
 import { ConcertTicketSection } from '../tickets/concert-ticket-section';
-import { getCalendarUrl, getConcertPageUrl, getMapUrl } from './concert-links';
+import { getCalendarUrl, getMapUrl } from './concert-links';
 import { useConcert, useFormatSchedule } from './hooks';
 
 function ConcertOverview({ concert }: { concert: Concert }): ReactNode {
@@ -71,24 +72,20 @@ function ConcertOverview({ concert }: { concert: Concert }): ReactNode {
 
 export function ConcertDetailScreen({ navigation, route }: ScreenProps<'ConcertDetail'>): ReactNode {
   const { t } = useTranslation(['concerts', 'common']);
-  const { links, serverUrl } = useServices();
   const { concertId } = route.params;
   const concertQuery = useConcert(concertId);
   const isEditor = useIsEditor();
+  const shareAction = useShareAction(`/concerts/${concertId}`);
 
   return (
     <Screen
       title={t('detailTitle')}
       actions={[
+        concertQuery.data !== undefined && shareAction,
         isEditor && {
           label: t('common:edit'),
           icon: 'create-outline',
           onPress: () => navigation.navigate('ConcertEdit', { concertId }),
-        },
-        concertQuery.data !== undefined && {
-          label: t('common:share'),
-          icon: 'share-outline',
-          onPress: () => links.shareText(getConcertPageUrl(serverUrl, concertId)),
         },
       ]}
     >

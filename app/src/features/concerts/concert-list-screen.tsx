@@ -17,7 +17,7 @@ import { useConcerts, useConcertTypeOptions } from './hooks';
 const filtersAtom = atom<Omit<ConcertFilters, 'text' | 'groupId'>>({});
 
 export function ConcertListScreen({ navigation }: ScreenProps<'ConcertList'>): ReactNode {
-  const { t } = useTranslation('concerts');
+  const { t } = useTranslation(['concerts', 'common']);
   const typeOptions = useConcertTypeOptions();
   const session = useAtomValue(sessionAtom);
   const [filters, setFilters] = useAtom(filtersAtom);
@@ -25,7 +25,7 @@ export function ConcertListScreen({ navigation }: ScreenProps<'ConcertList'>): R
   const concertsQuery = useConcerts({ ...filters, text });
   const isSearching = hasActiveFilter(filters) || text !== '';
   const clearAction = hasActiveFilter(filters)
-    ? { label: t('clearFilters'), onPress: () => setFilters({}) }
+    ? { label: t('common:clearFilters'), onPress: () => setFilters({}) }
     : undefined;
 
   return (

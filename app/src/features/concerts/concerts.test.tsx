@@ -15,6 +15,31 @@ function waitForToast(device: TestDevice, title: string): Promise<void> {
   return waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith(title));
 }
 
+test('the search finds a concert by its venue', async () => {
+  await createConcert(server, { title: 'Included', venue: '青葉ホール' });
+  await createConcert(server, { title: 'Excluded', venue: '白樺会館' });
+  await renderApp(server);
+  await openTab('concerts');
+  await screen.findByText('Excluded');
+
+  await typeText('Venue, concert or group', '青葉ホール');
+
+  await waitFor(() => expect(screen.getByText(/^(Included|Excluded)$/)).toHaveTextContent('Included'));
+});
+
+test('the Type filter hides concerts of other types', async () => {
+  await createConcert(server, { title: 'Included', type: 'parade' });
+  await createConcert(server, { title: 'Excluded', type: 'regular' });
+  await renderApp(server);
+  await openTab('concerts');
+  await screen.findByText('Excluded');
+
+  await pressButton('Type');
+  await chooseOption('Parade');
+
+  await waitFor(() => expect(screen.getByText(/^(Included|Excluded)$/)).toHaveTextContent('Included'));
+});
+
 test('a tap on the push opens the concert', async () => {
   const concert = await createConcert(server, { admissionNote: '入場無料' });
   const device = await renderApp(server);

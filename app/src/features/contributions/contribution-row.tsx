@@ -8,7 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 
-const STATUS_TONES = { pending: 'neutral', accepted: 'success', rejected: 'danger' } as const;
+const STATUS_TONES = { pending: 'accent', accepted: 'success', rejected: 'danger' } as const;
 
 export function ContributionRow({ contribution }: { contribution: Contribution }): ReactNode {
   const { t } = useTranslation('contributions');

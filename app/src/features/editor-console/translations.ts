@@ -17,7 +17,7 @@ export const en = {
 
 export const ja: typeof en = {
   title: '編集者メニュー',
-  review: '審査',
+  review: '確認',
   reviewQueue: '確認待ち',
   results: '大会結果',
   importSheet: '結果表を取り込む',

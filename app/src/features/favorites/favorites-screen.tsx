@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { List } from '../../ui/list';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
+import { ScrollBody } from '../../ui/scroll-body';
 import { EmptyState } from '../../ui/states';
 import { useHasSession } from '../auth/hooks';
 import { FavoriteEntry } from './favorite-entry';
@@ -39,7 +40,7 @@ export function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>): React
           )}
         </QueryContent>
       ) : (
-        emptyState
+        <ScrollBody>{emptyState}</ScrollBody>
       )}
     </Screen>
   );

@@ -1,30 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/types';
-import { useServices } from '../../services-context';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
+import { useShareAction } from '../../ui/use-share-action';
 import { useIsEditor } from '../account/hooks';
 import { useGroup } from '../groups/hooks';
 import { GroupTabs } from './group-tabs';
 
 export function GroupPageScreen({ navigation, route }: ScreenProps<'GroupPage'>): ReactNode {
   const { t } = useTranslation(['groupPage', 'common']);
-  const { links, serverUrl } = useServices();
   const isEditor = useIsEditor();
   const groupQuery = useGroup(route.params.groupId);
   // After a merge, the id in the route resolves to a group with another id.
   const groupId = groupQuery.data?.id ?? route.params.groupId;
+  const shareAction = useShareAction(`/groups/${groupId}`);
 
   return (
     <Screen
       title={t('title')}
       actions={[
-        {
-          label: t('common:share'),
-          icon: 'share-outline',
-          onPress: () => links.shareText(`${serverUrl}/groups/${groupId}`),
-        },
+        shareAction,
         isEditor && {
           label: t('common:edit'),
           icon: 'create-outline',

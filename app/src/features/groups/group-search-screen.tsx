@@ -15,14 +15,14 @@ import { useDescribeGroup, useGroupSearch, useGroupTypeOptions } from './hooks';
 const filtersAtom = atom<Omit<GroupSearchInput, 'text' | 'cursor'>>({});
 
 export function GroupSearchScreen({ navigation }: ScreenProps<'GroupSearch'>): ReactNode {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'common']);
   const describeGroup = useDescribeGroup();
   const typeOptions = useGroupTypeOptions();
   const [filters, setFilters] = useAtom(filtersAtom);
   const [text, setText] = useState('');
   const groupsQuery = useGroupSearch({ ...filters, text });
   const clearAction = hasActiveFilter(filters)
-    ? { label: t('clearFilters'), onPress: () => setFilters({}) }
+    ? { label: t('common:clearFilters'), onPress: () => setFilters({}) }
     : undefined;
 
   return (

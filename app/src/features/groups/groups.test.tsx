@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openTab, pressButton, typeText } from '../../../../test/app/actions';
+import { chooseOption, openTab, pressButton, typeText } from '../../../../test/app/actions';
 import { renderApp } from '../../../../test/app/render-app';
 import { createArticle } from '../../../../test/factories/articles';
 import { buildPerformance, createCompetition } from '../../../../test/factories/competitions';
@@ -79,4 +79,41 @@ test("the group page describes a year's path through the levels", async () => {
   await renderApp(server, { linkPath: `groups/${group.id}` });
 
   expect(await screen.findByLabelText(/Prefectural Gold, Advances → Regional Silver/)).toBeOnTheScreen();
+});
+
+test('the Division filter hides groups of other types', async () => {
+  await createGroup(server, { name: '青葉ウインズ', type: 'community' });
+  await createGroup(server, { name: '若葉ウインズ', type: 'university' });
+  await renderApp(server);
+  await openTab('groups');
+  await screen.findByText('若葉ウインズ');
+
+  await pressButton('Division');
+  await chooseOption('Community');
+
+  await waitFor(() => expect(screen.getByText(/ウインズ/)).toHaveTextContent('青葉ウインズ'));
+});
+
+test('the search hides groups with other names', async () => {
+  await createGroup(server, { name: '青葉ウインズ' });
+  await createGroup(server, { name: '白樺ウインズ' });
+  await renderApp(server);
+  await openTab('groups');
+  await screen.findByText('白樺ウインズ');
+
+  await typeText('Name, reading or nickname', '青葉');
+
+  await waitFor(() => expect(screen.getByText(/ウインズ/)).toHaveTextContent('青葉ウインズ'));
+});
+
+test('the sheet for a new group keeps its input if the editor declines to discard it', async () => {
+  const device = await renderApp(server, { user: await createEditor(server), linkPath: 'editor' });
+  await pressButton('New group');
+  await typeText('Group name', '青葉ウインズ');
+  device.dialogs.confirm.mockResolvedValueOnce(false);
+
+  await pressButton('Close');
+
+  await waitFor(() => expect(device.dialogs.confirm).toHaveBeenCalled());
+  expect(screen.getByDisplayValue('青葉ウインズ')).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ export function ImageField<Values extends FieldValues>({
   maxCount,
   ...frame
 }: FieldProps<Values> & { maxCount: number }): ReactNode {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation(['media', 'common']);
   const { camera, images, links } = useServices();
   const { permission, requestPermission } = useCameraPermission();
   const { field, fieldState } = useController({ control, name });
@@ -106,7 +106,7 @@ export function ImageField<Values extends FieldValues>({
       {addPhotos.variables === 'camera' && permission === 'denied' && (
         <>
           <Notice message={t('cameraDeniedHint')} />
-          <Button variant="plain" label={t('openSettings')} onPress={() => links.openSettings()} />
+          <Button variant="plain" label={t('common:openSettings')} onPress={() => links.openSettings()} />
         </>
       )}
     </FieldFrame>

@@ -10,7 +10,6 @@ export const en = {
   uploading: 'Uploading… {{percent}}%',
   cameraDenied: 'Camera access is off',
   cameraDeniedHint: 'Allow the camera in Settings, or choose a photo from your gallery.',
-  openSettings: 'Open Settings',
   errors: {
     UNSUPPORTED_IMAGE: 'This file is not a photo we can use. Choose a JPEG, PNG or WebP image.',
     DAMAGED_IMAGE: 'This photo is damaged. Take it again or choose another one.',
@@ -30,7 +29,6 @@ export const ja: typeof en = {
   uploading: 'アップロード中… {{percent}}%',
   cameraDenied: 'カメラの使用が許可されていません',
   cameraDeniedHint: '設定でカメラを許可するか、アルバムから写真を選んでください。',
-  openSettings: '設定を開く',
   errors: {
     UNSUPPORTED_IMAGE: 'このファイルは使えません。JPEG・PNG・WebPの画像を選んでください。',
     DAMAGED_IMAGE: '写真のデータが壊れています。撮り直すか、別の写真を選んでください。',

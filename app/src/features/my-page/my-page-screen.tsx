@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 import { useStackNavigation, type ScreenProps } from '../../navigation/types';
-import { useServices } from '../../services-context';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ScrollBody } from '../../ui/scroll-body';
@@ -15,10 +14,11 @@ import { SignOutRow } from '../auth/sign-out-row';
 import { ContributionSection } from '../contributions/contribution-section';
 import { ApplicationSection } from '../group-representatives/application-section';
 import { NotificationSettings } from '../notifications/notification-settings';
+import { LegalRows } from '../plans/legal-rows';
 import { TicketRows } from '../tickets/ticket-rows';
 
 function AccountSection({ account: { email, displayName } }: { account: Account }): ReactNode {
-  const { t } = useTranslation(['myPage', 'account']);
+  const { t } = useTranslation(['myPage', 'account', 'moderation']);
   const navigation = useStackNavigation();
   const isGuest = email === null;
 
@@ -32,7 +32,11 @@ function AccountSection({ account: { email, displayName } }: { account: Account 
           onPress={() => navigation.navigate('Profile', { displayName })}
         />
       )}
-      <ListRow icon="ban-outline" title={t('blockedUsers')} onPress={() => navigation.navigate('BlockedUsers')} />
+      <ListRow
+        icon="ban-outline"
+        title={t('moderation:blockedUsers')}
+        onPress={() => navigation.navigate('BlockedUsers')}
+      />
       {!isGuest && <SignOutRow />}
       <DeleteAccountRow />
     </>
@@ -40,8 +44,7 @@ function AccountSection({ account: { email, displayName } }: { account: Account 
 }
 
 export function MyPageScreen({ navigation }: ScreenProps<'MyPage'>): ReactNode {
-  const { t } = useTranslation(['myPage', 'auth', 'editorConsole']);
-  const { links, serverUrl } = useServices();
+  const { t } = useTranslation(['myPage', 'columns', 'editorConsole', 'organizerTools', 'plans']);
   const account = useAccount().data;
   useRefetchOnFocus();
 
@@ -65,30 +68,16 @@ export function MyPageScreen({ navigation }: ScreenProps<'MyPage'>): ReactNode {
         <TicketRows />
         <ListRow
           icon="construct-outline"
-          title={t('organizerTools')}
+          title={t('organizerTools:title')}
           onPress={() => navigation.navigate('OrganizerTools')}
         />
         <ApplicationSection />
         <SectionHeader title={t('membership')} />
-        <ListRow icon="book-outline" title={t('columns')} onPress={() => navigation.navigate('ColumnList')} />
-        <ListRow icon="ribbon-outline" title={t('plan')} onPress={() => navigation.navigate('Plan')} />
+        <ListRow icon="book-outline" title={t('columns:title')} onPress={() => navigation.navigate('ColumnList')} />
+        <ListRow icon="ribbon-outline" title={t('plans:title')} onPress={() => navigation.navigate('Plan')} />
         {account && <AccountSection account={account} />}
         <SectionHeader title={t('about')} />
-        <ListRow
-          icon="document-text-outline"
-          title={t('auth:terms')}
-          onPress={() => links.openUrl(`${serverUrl}/terms`)}
-        />
-        <ListRow
-          icon="shield-checkmark-outline"
-          title={t('auth:privacyPolicy')}
-          onPress={() => links.openUrl(`${serverUrl}/privacy`)}
-        />
-        <ListRow
-          icon="storefront-outline"
-          title={t('commercialNotice')}
-          onPress={() => links.openUrl(`${serverUrl}/commercial-notice`)}
-        />
+        <LegalRows />
       </ScrollBody>
     </Screen>
   );

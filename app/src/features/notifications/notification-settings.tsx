@@ -53,7 +53,7 @@ function SettingRow({ setting, title, subtitle, isDisabled }: SettingRowProps): 
 }
 
 export function NotificationSettings(): ReactNode {
-  const { t } = useTranslation('notifications');
+  const { t } = useTranslation(['notifications', 'common']);
   const { links } = useServices();
   const permission = usePushPermission();
   const requestPushPermission = useRequestPushPermission();
@@ -87,7 +87,7 @@ export function NotificationSettings(): ReactNode {
           <Button
             variant="secondary"
             icon="settings-outline"
-            label={t('openSettings')}
+            label={t('common:openSettings')}
             onPress={() => links.openSettings()}
           />
         </Column>

@@ -5,7 +5,6 @@ export const en = {
   other: 'Other',
   otherHint: 'Announcements and columns',
   denied: 'Notifications are turned off for this app. Allow them in Settings to use these switches.',
-  openSettings: 'Open Settings',
   allow: 'Allow notifications',
 };
 
@@ -16,6 +15,5 @@ export const ja: typeof en = {
   other: 'その他',
   otherHint: 'お知らせとコラム',
   denied: 'このアプリの通知が許可されていません。端末の設定で通知を許可すると切り替えられます。',
-  openSettings: '設定を開く',
   allow: '通知を許可する',
 };

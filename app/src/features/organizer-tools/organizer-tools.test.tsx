@@ -98,7 +98,7 @@ describe('claim', () => {
     await openTab('myPage');
     await pressButton('Editor console');
     await pressButton('Review queue');
-    await chooseOption(/^Organizer claims/);
+    await chooseOption(/^Organizer requests/);
     await pressButton(/春の演奏会/);
     await pressButton('Approve');
 

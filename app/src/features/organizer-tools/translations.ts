@@ -53,7 +53,7 @@ export const ja: typeof en = {
   empty: 'まず演奏会を登録しましょう',
   emptyHint: '掲載済みの演奏会は、そのページから主催者として登録できます。登録後、プログラムやチケットを作成できます。',
   findListed: '掲載済みの演奏会をさがす',
-  statuses: { submitted: '確認中', published: '掲載中', rejected: '却下', withdrawn: '取り下げ済み' },
+  statuses: { submitted: '確認中', published: '掲載中', rejected: '不採用', withdrawn: '取り下げ済み' },
   statusNotices: {
     submitted: '編集部が確認しています。準備は今から進められ、掲載後にお客さまに表示されます。',
     rejected: '掲載されませんでした。情報を編集すると、もう一度申請できます。理由：{{reason}}',

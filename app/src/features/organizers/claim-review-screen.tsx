@@ -65,7 +65,6 @@ function DecisionButtons({ claim }: { claim: Claim }): ReactNode {
       {isRejecting && (
         <ReasonSheet
           title={t('review.reject')}
-          label={t('review.reason')}
           hint={t('review.reasonHint')}
           maxLength={MAX_CLAIM_REJECTION_LENGTH}
           submitLabel={t('review.reject')}

@@ -12,6 +12,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Notice } from '../../ui/notice';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
+import { ScrollBody } from '../../ui/scroll-body';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useConcert } from '../concerts/hooks';
@@ -106,7 +107,13 @@ export function ConcertClaimScreen({ navigation, route }: ScreenProps<'ConcertCl
     if (status === 'taken') return <EmptyState icon="flag-outline" title={t('errors.CONCERT_HAS_ORGANIZER')} />;
     if (status === 'pending')
       return <EmptyState icon="time-outline" title={t('claim.pending')} message={t('claim.pendingHint')} />;
-    if (!hasOrganizerPlan) return <UpgradePrompt minPlan="concertmaster" message={t('claim.upgradeHint')} />;
+    if (!hasOrganizerPlan) {
+      return (
+        <ScrollBody>
+          <UpgradePrompt minPlan="concertmaster" message={t('claim.upgradeHint')} />
+        </ScrollBody>
+      );
+    }
     if (status === 'representative') return <RepresentativeClaimForm concertId={concertId} />;
     return <ClaimRequestForm concertId={concertId} rejectionReason={rejectionReason} />;
   }

@@ -23,7 +23,6 @@ export function TakedownRow({ concertId }: { concertId: string }): ReactNode {
       {isSheetOpen && (
         <ReasonSheet
           title={t('takedown.title')}
-          label={t('takedown.reason')}
           hint={t('takedown.reasonHint')}
           maxLength={MAX_TAKEDOWN_REASON_LENGTH}
           submitLabel={t('takedown.confirm')}

@@ -48,7 +48,6 @@ export const en = {
     noPieces: 'No pieces yet',
     membersInApp: 'Members (app only)',
     membersOnWeb: 'Members (app and web)',
-    saveDraft: 'Save draft',
     publish: 'Publish',
     publishChanges: 'Update',
     published: 'Published',
@@ -67,7 +66,6 @@ export const en = {
   },
   takedown: {
     title: 'Take down the program',
-    reason: 'Reason',
     reasonHint: 'The organizer reads this, and cannot publish again until an editor allows it.',
     confirm: 'Take down',
     notice: 'An editor took this program down, so it cannot be published. Reason: {{reason}}',
@@ -124,7 +122,6 @@ export const ja: typeof en = {
     noPieces: 'まだ曲がありません',
     membersInApp: '出演者（アプリのみ）',
     membersOnWeb: '出演者（アプリとウェブ）',
-    saveDraft: '下書き保存',
     publish: '公開する',
     publishChanges: '変更を公開',
     published: '公開しました',
@@ -143,7 +140,6 @@ export const ja: typeof en = {
   },
   takedown: {
     title: 'プログラムの公開を停止',
-    reason: '理由',
     reasonHint: '主催者に伝えられます。編集部が許可するまで再公開できません。',
     confirm: '公開を停止する',
     notice: '編集部が公開を停止したため、再公開できません。理由：{{reason}}',

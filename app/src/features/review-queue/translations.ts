@@ -5,7 +5,7 @@ export const en = {
     concerts: 'Flyers',
     applications: 'Applications',
     reports: 'Reports',
-    claims: 'Organizer claims',
+    claims: 'Organizer requests',
   },
   queueWithCount: '{{name}} ({{itemCount}})',
   today: "Today's competitions",

@@ -116,7 +116,7 @@ export const ja: typeof en = {
   },
   management: {
     empty: 'アンケートはまだありません',
-    emptyHint: '質問は{{limit}}問まで作れます。来場者はアプリやWebから匿名で回答できます。',
+    emptyHint: '質問は{{limit}}問まで作れます。来場者はアプリやウェブから匿名で回答できます。',
     create: 'アンケートを作成',
     isOpen: '回答を受け付ける',
     notPublished: '回答できるのは、演奏会の掲載中だけです。',
@@ -132,7 +132,7 @@ export const ja: typeof en = {
     noTexts: '回答はまだありません',
     deleteAnswers: '回答をすべて削除',
     deleteAnswersTitle: '回答をすべて削除しますか？',
-    deleteAnswersMessage: 'この操作は元に戻せません。残す場合は、先にCSVを書き出してください。',
+    deleteAnswersMessage: 'この操作は取り消せません。残す場合は、先にCSVを書き出してください。',
   },
   errors: {
     SURVEY_ANSWER_EMPTY: '1問以上回答してください。',

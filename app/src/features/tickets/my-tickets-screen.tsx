@@ -10,6 +10,7 @@ import { List } from '../../ui/list';
 import { RowContainer } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
+import { ScrollBody } from '../../ui/scroll-body';
 import { Text } from '../../ui/text';
 import { useHasSession } from '../auth/hooks';
 import { useFormatSchedule } from '../concerts/hooks';
@@ -71,7 +72,9 @@ export function MyTicketsScreen(): ReactNode {
           )}
         </QueryContent>
       ) : (
-        <NoTicketsState />
+        <ScrollBody>
+          <NoTicketsState />
+        </ScrollBody>
       )}
     </Screen>
   );

@@ -77,13 +77,22 @@ test('the organizer shares the QR list as a PDF', async () => {
   expect(Buffer.from(device.fileSharing.sharedFiles[0].bytes).toString('latin1', 0, 5)).toBe('%PDF-');
 });
 
-test('after the plan expires, the organizer can close booking but not issue tickets', async () => {
+test('after the plan expires, the organizer can close booking', async () => {
   const organizer = await createTicketOrganizer(server);
   await expirePlan(server, organizer);
   await renderApp(server, { user: organizer, linkPath: `organizer/concerts/${organizer.concertId}/tickets` });
 
   await setSwitch('Accept bookings', false);
 
-  await waitUntil(async () => !(await getTicketOverview(organizer)).settings.isBookingOpen);
+  await waitFor(async () => expect((await getTicketOverview(organizer)).settings.isBookingOpen).toBe(false));
+});
+
+test('after the plan expires, the organizer cannot issue tickets', async () => {
+  const organizer = await createTicketOrganizer(server);
+  await expirePlan(server, organizer);
+
+  await renderApp(server, { user: organizer, linkPath: `organizer/concerts/${organizer.concertId}/tickets` });
+
+  await screen.findByText('Issued tickets');
   expect(screen.queryByText('Issue named tickets')).not.toBeOnTheScreen();
 });

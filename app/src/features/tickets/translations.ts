@@ -57,7 +57,7 @@ export const ja: typeof en = {
   myTickets: 'マイチケット',
   empty: 'チケットはまだありません',
   emptyHint: '予約したチケットがここに並びます。電波がなくても表示できます。',
-  findConcerts: '演奏会を探す',
+  findConcerts: '演奏会をさがす',
   ticketCount: '{{ticketCount}}枚',
   serialNumber: 'No. {{serialNumber}}',
   qrCode: 'QRコード',
@@ -72,7 +72,7 @@ export const ja: typeof en = {
   cancel: {
     action: 'チケットをキャンセル',
     title: 'このチケットをキャンセルしますか？',
-    message: 'QRコードは使えなくなります。この操作は元に戻せません。',
+    message: 'QRコードは使えなくなります。この操作は取り消せません。',
     keep: '戻る',
   },
   booking: {

@@ -20,7 +20,7 @@ import { RichTextField } from '../../rich-text/rich-text-field';
 
 /** Edits `column`, or writes a new column if it is undefined. */
 export function ColumnForm({ column }: { column?: Column }): ReactNode {
-  const { t } = useTranslation(['columns', 'articles', 'plans']);
+  const { t } = useTranslation(['columns', 'articles', 'plans', 'common']);
   const { api, generateId } = useServices();
   const confirmAction = useConfirm();
   const form = useSchemaForm(ColumnFields, {
@@ -88,7 +88,7 @@ export function ColumnForm({ column }: { column?: Column }): ReactNode {
         <DeletePostButton
           question={t('confirmDelete')}
           deletePost={() => api.columns.delete.call({ columnId: column.id })}
-          onDeleted={() => closeForm(t('articles:toasts.deleted'))}
+          onDeleted={() => closeForm(t('common:deleted'))}
         />
       )}
     </FormBody>

@@ -75,7 +75,7 @@ export function CompetitionForm({ draftName, initialValues, savedStatus }: Compe
       fieldErrors={form.formState.errors}
       isPending={previewPublication.isPending || saveCompetition.isPending}
       onPress={submitForPreview}
-      secondaryAction={savedStatus === 'published' ? undefined : { label: t('saveDraft'), onPress: submitDraft }}
+      secondaryAction={savedStatus === 'published' ? undefined : { label: t('common:saveDraft'), onPress: submitDraft }}
     />
   );
 

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { CURSOR_PAGING, type PageCursor } from '../../../api/paging';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
+import { Button } from '../../../ui/button';
 import { PagedList } from '../../../ui/list';
-import { Screen, type HeaderAction } from '../../../ui/screen';
+import { Footer, Screen } from '../../../ui/screen';
 import { SegmentedTabs } from '../../../ui/segmented-tabs';
 import { EmptyState } from '../../../ui/states';
 import { CompetitionRow } from '../competition-row';
@@ -21,14 +22,9 @@ export function EditorCompetitionListScreen({ navigation }: ScreenProps<'EditorC
       input: (cursor: PageCursor) => ({ status, cursor }),
     }),
   );
-  const createAction: HeaderAction = {
-    label: t('create'),
-    icon: 'add',
-    onPress: () => navigation.navigate('CompetitionCreation'),
-  };
 
   return (
-    <Screen title={t('listTitle')} actions={[createAction]}>
+    <Screen title={t('listTitle')}>
       <SegmentedTabs
         value={status}
         onChange={setStatus}
@@ -47,8 +43,11 @@ export function EditorCompetitionListScreen({ navigation }: ScreenProps<'EditorC
             onPress={() => navigation.navigate('CompetitionEdit', { competitionId: competition.id })}
           />
         )}
-        emptyState={<EmptyState icon="document-text-outline" title={t('emptyList')} action={createAction} />}
+        emptyState={<EmptyState icon="document-text-outline" title={t('emptyList')} />}
       />
+      <Footer>
+        <Button icon="add" label={t('create')} onPress={() => navigation.navigate('CompetitionCreation')} />
+      </Footer>
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { createDraftImage, type FormImage } from '../../media/form-image';
 import { useCameraPermission } from '../../media/use-camera-permission';
 
 function CameraUnavailable({ isDenied }: { isDenied: boolean }): ReactNode {
-  const { t } = useTranslation(['concerts', 'media']);
+  const { t } = useTranslation(['concerts', 'media', 'common']);
   const { links } = useServices();
 
   return (
@@ -25,7 +25,7 @@ function CameraUnavailable({ isDenied }: { isDenied: boolean }): ReactNode {
           icon="camera-outline"
           title={t('media:cameraDenied')}
           message={t('media:cameraDeniedHint')}
-          action={{ label: t('media:openSettings'), onPress: () => links.openSettings() }}
+          action={{ label: t('common:openSettings'), onPress: () => links.openSettings() }}
         />
       ) : (
         <EmptyState

@@ -16,6 +16,7 @@ import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
+import { ScrollBody } from '../../../ui/scroll-body';
 import { EmptyState } from '../../../ui/states';
 import { useIsSignedIn, useRequireSignIn } from '../../auth/hooks';
 import type { FormImage } from '../../media/form-image';
@@ -49,12 +50,14 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
 
   if (submitFlyer.isSuccess) {
     return (
-      <EmptyState
-        icon="checkmark-circle-outline"
-        title={t('capture.submitted')}
-        message={t('capture.submittedHint')}
-        action={{ label: t('common:done'), onPress: onDone }}
-      />
+      <ScrollBody>
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title={t('capture.submitted')}
+          message={t('capture.submittedHint')}
+          action={{ label: t('common:done'), onPress: onDone }}
+        />
+      </ScrollBody>
     );
   }
 

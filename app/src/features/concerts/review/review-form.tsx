@@ -110,7 +110,6 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
       {isRejecting && (
         <ReasonSheet
           title={t('review.reject')}
-          label={t('review.reason')}
           hint={t('review.reasonHint')}
           maxLength={MAX_REJECTION_REASON_LENGTH}
           submitLabel={t('review.reject')}

@@ -128,7 +128,6 @@ export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNo
       {isRejecting && (
         <ReasonSheet
           title={t('review.reject')}
-          label={t('review.reason')}
           hint={t('review.reasonHint')}
           maxLength={MAX_REJECTION_REASON_LENGTH}
           submitLabel={t('review.sendRejection')}

@@ -30,7 +30,7 @@ function Detail({ label, text }: { label: string; text: string }): ReactNode {
 
 function ApplicationReview({ application }: { application: ApplicationDetail }): ReactNode {
   const { groupId, group, applicant, roleTitle, note, proof, status, reason, createdAt } = application;
-  const { t } = useTranslation('groupRepresentatives');
+  const { t } = useTranslation(['groupRepresentatives', 'common']);
   const { formatTimestamp } = useFormatters();
   const describeGroup = useDescribeGroup();
   const navigation = useStackNavigation();
@@ -53,7 +53,7 @@ function ApplicationReview({ application }: { application: ApplicationDetail }):
           {groupId === null && status === 'pending' && (
             <GroupAssignment unlistedGroup={group} assignedGroup={assignedGroup} onChange={setAssignedGroup} />
           )}
-          {reason !== null && <Detail label={t('review.reason')} text={reason} />}
+          {reason !== null && <Detail label={t('common:reason')} text={reason} />}
           <Detail label={t('review.applicant')} text={[applicant.displayName, applicant.email].join('\n')} />
           <Detail label={t('review.role')} text={roleTitle} />
           <Detail label={t('note')} text={note} />

@@ -22,7 +22,6 @@ export function DecisionSheet({ applicationId, decision, onDecided, onClose }: D
   return (
     <ReasonSheet
       title={t(`review.${decision}`)}
-      label={t('review.reason')}
       hint={t('review.reasonHint')}
       maxLength={MAX_DECISION_REASON_LENGTH}
       submitLabel={t(`review.${decision}`)}

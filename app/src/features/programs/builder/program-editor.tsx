@@ -57,7 +57,7 @@ export function ProgramEditor({ concertId, program }: { concertId: string; progr
   }
 
   function getSubmitActions(): ButtonProps & { secondaryAction?: ButtonProps } {
-    const draftAction = { label: t('builder.saveDraft'), onPress: () => submitProgram({ published: false }) };
+    const draftAction = { label: t('common:saveDraft'), onPress: () => submitProgram({ published: false }) };
     if (program.takedownReason !== null) return draftAction;
     return {
       label: t(program.published ? 'builder.publishChanges' : 'builder.publish'),

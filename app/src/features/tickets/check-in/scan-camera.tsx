@@ -17,7 +17,7 @@ interface ScanCameraProps {
 }
 
 export function ScanCamera({ checkIn, children }: ScanCameraProps): ReactNode {
-  const { t } = useTranslation('tickets');
+  const { t } = useTranslation(['tickets', 'common']);
   const { links, scanner } = useServices();
   const isFocused = useIsFocused();
   const { permission, requestPermission } = useCameraPermission();
@@ -31,7 +31,7 @@ export function ScanCamera({ checkIn, children }: ScanCameraProps): ReactNode {
   if (permission !== 'granted') {
     const action =
       permission === 'denied'
-        ? { label: t('checkIn.camera.openSettings'), onPress: () => links.openSettings() }
+        ? { label: t('common:openSettings'), onPress: () => links.openSettings() }
         : { label: t('checkIn.camera.allow'), onPress: requestPermission };
     return (
       <ScrollBody>

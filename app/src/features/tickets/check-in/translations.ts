@@ -23,14 +23,13 @@ export const en = {
     title: 'Scanning needs the camera',
     message: 'The camera only reads QR codes. No picture is saved.',
     allow: 'Continue',
-    openSettings: 'Open Settings',
   },
 };
 
 export const ja: typeof en = {
   title: '入場受付',
   scanTab: 'スキャン',
-  searchTab: '名前で探す',
+  searchTab: '名前でさがす',
   progress: '入場 {{checkedInCount}} / {{issuedCount}}人',
   ready: 'QRコードをかざしてください',
   previous: '前の方：{{holder}}',
@@ -52,6 +51,5 @@ export const ja: typeof en = {
     title: '読み取りにはカメラが必要です',
     message: 'カメラはQRコードの読み取りにだけ使い、写真は保存しません。',
     allow: '続ける',
-    openSettings: '設定を開く',
   },
 };
