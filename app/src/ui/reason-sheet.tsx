@@ -1,16 +1,17 @@
-import { Text } from '@wind-band/contract/fields';
+import { RejectionReason } from '@wind-band/contract/review';
 import { type } from '@wind-band/contract/schema';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from './form/form-sheet';
 import { SubmitButton } from './form/submit-button';
 import { TextField } from './form/text-field';
 import { useSchemaForm } from './form/use-schema-form';
 
+const ReasonFormValues = type({ reason: RejectionReason });
+
 interface ReasonSheetProps {
   title: string;
   hint: string;
-  maxLength: number;
   submitLabel: string;
   /** The error of the mutation that `onSubmit` starts. */
   error: Error | null;
@@ -23,7 +24,6 @@ interface ReasonSheetProps {
 export function ReasonSheet({
   title,
   hint,
-  maxLength,
   submitLabel,
   error,
   isPending,
@@ -31,8 +31,7 @@ export function ReasonSheet({
   onClose,
 }: ReasonSheetProps): ReactNode {
   const { t } = useTranslation();
-  const schema = useMemo(() => type({ reason: Text.to(type('string > 0').atMostLength(maxLength)) }), [maxLength]);
-  const form = useSchemaForm(schema, { reason: '' });
+  const form = useSchemaForm(ReasonFormValues, { reason: '' });
 
   return (
     <FormSheet

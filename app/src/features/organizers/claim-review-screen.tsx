@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { MAX_CLAIM_REJECTION_LENGTH, type Claim } from '@wind-band/contract/organizers';
+import { type Claim } from '@wind-band/contract/organizers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
@@ -66,7 +66,6 @@ function DecisionButtons({ claim }: { claim: Claim }): ReactNode {
         <ReasonSheet
           title={t('review.reject')}
           hint={t('review.reasonHint')}
-          maxLength={MAX_CLAIM_REJECTION_LENGTH}
           submitLabel={t('review.reject')}
           error={rejectClaim.error}
           isPending={rejectClaim.isPending}

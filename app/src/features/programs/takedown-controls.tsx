@@ -1,5 +1,4 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { MAX_TAKEDOWN_REASON_LENGTH } from '@wind-band/contract/programs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services-context';
@@ -24,7 +23,6 @@ export function TakedownRow({ concertId }: { concertId: string }): ReactNode {
         <ReasonSheet
           title={t('takedown.title')}
           hint={t('takedown.reasonHint')}
-          maxLength={MAX_TAKEDOWN_REASON_LENGTH}
           submitLabel={t('takedown.confirm')}
           error={takeDownProgram.error}
           isPending={takeDownProgram.isPending}

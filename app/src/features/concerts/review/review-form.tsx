@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ConcertSubmission } from '@wind-band/contract/concerts';
-import { MAX_REJECTION_REASON_LENGTH } from '@wind-band/contract/review';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -111,7 +110,6 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
         <ReasonSheet
           title={t('review.reject')}
           hint={t('review.reasonHint')}
-          maxLength={MAX_REJECTION_REASON_LENGTH}
           submitLabel={t('review.reject')}
           error={rejectConcert.error}
           isPending={rejectConcert.isPending}

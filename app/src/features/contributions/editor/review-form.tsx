@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import type { AcceptanceInput, ContributionReview } from '@wind-band/contract/contributions';
-import { MAX_REJECTION_REASON_LENGTH } from '@wind-band/contract/review';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -129,7 +128,6 @@ export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNo
         <ReasonSheet
           title={t('review.reject')}
           hint={t('review.reasonHint')}
-          maxLength={MAX_REJECTION_REASON_LENGTH}
           submitLabel={t('review.sendRejection')}
           error={rejectContribution.error}
           isPending={rejectContribution.isPending}

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { MAX_DECISION_REASON_LENGTH } from '@wind-band/contract/group-representatives';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services-context';
@@ -23,7 +22,6 @@ export function DecisionSheet({ applicationId, decision, onDecided, onClose }: D
     <ReasonSheet
       title={t(`review.${decision}`)}
       hint={t('review.reasonHint')}
-      maxLength={MAX_DECISION_REASON_LENGTH}
       submitLabel={t(`review.${decision}`)}
       error={sendDecision.error}
       isPending={sendDecision.isPending}
