@@ -79,13 +79,13 @@ test('an editor restores a message that the filter hid', async () => {
 
 test('an editor adds the word that a search did not find', async () => {
   await openEditorScreen('Word lists');
-  await typeText('Search words', 'ぽんこつ');
+  await typeText('Search words', 'みとうろくご');
   await screen.findByText('No matching words');
 
   await pressButton('Add a blocked word');
   await pressButton('Add');
 
-  expect(await screen.findByRole('button', { name: 'Remove “ぽんこつ”' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Remove “みとうろくご”' })).toBeOnTheScreen();
 });
 
 test('an editor removes a word', async () => {
