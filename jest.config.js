@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
@@ -50,7 +51,8 @@ export default {
   globalSetup: '<rootDir>/test/server/global-setup.ts',
   globalTeardown: '<rootDir>/test/server/global-teardown.ts',
   testTimeout: 120_000,
-  maxWorkers: '100%',
+  // Each worker's server opens up to 20 of PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 3),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -39,6 +39,8 @@ export async function signUp(
   context: RequestContext,
   { email, password, displayName, locale }: SignUpInput,
 ): Promise<Challenge> {
+  // Building the word filter is expensive, so a refused name counts against the address too.
+  await context.rateLimiter.consume(SIGN_IN_REQUESTS_PER_ADDRESS, context.clientAddress);
   await requireAcceptableDisplayName(context.database, displayName);
   return createChallenge(context, { purpose: 'sign_up', email, locale, displayName, password });
 }

@@ -32,7 +32,11 @@ export async function resolveMergedGroupIds(database: Database, input: unknown):
   });
   if (groupIds.length === 0) return input;
 
-  const merges = await database.selectFrom('mergedGroup').selectAll().where('formerId', '=', matchAnyId(groupIds)).execute();
+  const merges = await database
+    .selectFrom('mergedGroup')
+    .selectAll()
+    .where('formerId', '=', matchAnyId(groupIds))
+    .execute();
   if (merges.length === 0) return input;
 
   const currentIds = new Map(merges.map((merge) => [merge.formerId, merge.groupId]));
