@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, selectSegment, setSwitch, typeText } from '../app/actions';
-import { renderApp, startApp, waitForOfflineCache } from '../app/render-app';
+import { renderApp, startApp, waitForOfflineCache, waitForToast } from '../app/render-app';
 import { buildPerformance, createCompetition } from '../factories/competitions';
 import { createGroup } from '../factories/groups';
 import { createEditor } from '../factories/users';
@@ -32,7 +32,7 @@ async function publishInEditorConsole(name, entries) {
   for (const entry of entries) await addEntry(entry);
   await pressButton('Publish…');
   await pressButton('Publish');
-  await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Published'));
+  await waitForToast(device, 'Published');
 }
 
 async function followAsGuest(group) {

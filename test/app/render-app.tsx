@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@wind-band/app/src/app';
 import { createServices } from '@wind-band/app/src/services';
 import type { TestServer } from '../server/test-server';
@@ -37,4 +37,8 @@ export async function renderApp(server: TestServer, options?: DeviceOptions): Pr
 /** Waits until the offline cache, which is written at intervals, holds `text`. */
 export function waitForOfflineCache(device: TestDevice, text: string): Promise<void> {
   return waitUntil(() => device.storage.getItem('offline-cache')?.includes(text) ?? false);
+}
+
+export function waitForToast(device: TestDevice, title: string): Promise<void> {
+  return waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith(title));
 }

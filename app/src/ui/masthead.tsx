@@ -5,11 +5,19 @@ import { Text } from './text';
 import { SPACING } from './theme';
 
 const MAX_DISPLAY_TITLE_LENGTH = 13;
+/** How many full-width characters of the `title` variant fit on a line of a 360 pt screen. */
+const MAX_LINE_LENGTH = 18;
+const SPACE_BEFORE_LAST_JAPANESE_WORD = /\s(?=\S*[ぁ-ヶ一-龠]\S*$)/;
 
 interface MastheadProps {
   overline?: string;
   title: string;
   children?: ReactNode;
+}
+
+/** Japanese text wraps between any two characters, which can leave the last one alone on a line. */
+function insertLineBreak(title: string): string {
+  return title.length > MAX_LINE_LENGTH ? title.replace(SPACE_BEFORE_LAST_JAPANESE_WORD, '\n') : title;
 }
 
 /** The centred opening of a detail screen, closed by a double rule. */
@@ -22,7 +30,7 @@ export function Masthead({ overline, title, children }: MastheadProps): ReactNod
         </Text>
       )}
       <Text role="heading" variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'} align="center">
-        {title}
+        {insertLineBreak(title)}
       </Text>
       {children}
       <Column style={styles.rule}>

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
-import { renderApp, startApp } from '../../../../test/app/render-app';
+import { renderApp, startApp, waitForToast } from '../../../../test/app/render-app';
 import { typeRichText } from '../../../../test/app/rich-text-actions';
 import { buildArticleInput, createArticle } from '../../../../test/factories/articles';
 import { createRepresentative } from '../../../../test/factories/group-representatives';
@@ -25,10 +25,6 @@ async function renderManagement(author) {
   const device = await renderApp(server, { user: author });
   await openManagement();
   return device;
-}
-
-function waitForToast(device, title) {
-  return waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith(title));
 }
 
 function buildLinkedBody(href) {

@@ -6,6 +6,7 @@ import { sessionAtom, signOutCountAtom } from '../../api/state';
 import { useStackNavigation, type ScreenName } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { removeAllDrafts } from '../../ui/form/draft-storage';
+import { removeSavedInvitationCode } from '../tickets/check-in/saved-invitation';
 
 const AUTH_SCREEN_NAMES: ScreenName[] = ['SignIn', 'SignUp', 'CodeRequest', 'PasswordReset', 'CodeVerification'];
 
@@ -58,6 +59,7 @@ export function useClearLocalAccount(): () => void {
   const { storage, store } = useServices();
   return () => {
     removeAllDrafts(storage);
+    removeSavedInvitationCode(storage);
     store.set(sessionAtom, null);
     store.set(signOutCountAtom, (signOutCount) => signOutCount + 1);
   };

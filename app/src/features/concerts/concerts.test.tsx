@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
 import type { TestDevice } from '../../../../test/app/device';
-import { renderApp } from '../../../../test/app/render-app';
+import { renderApp, waitForToast } from '../../../../test/app/render-app';
 import { buildConcertFields, createConcert, submitFlyer } from '../../../../test/factories/concerts';
 import { createGroup } from '../../../../test/factories/groups';
 import { createImage } from '../../../../test/factories/media';
@@ -10,10 +10,6 @@ import { setUpTestServer } from '../../../../test/server/test-server';
 import { getGoogleCalendarUrl } from './concert-links';
 
 const server = setUpTestServer();
-
-function waitForToast(device: TestDevice, title: string): Promise<void> {
-  return waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith(title));
-}
 
 test('the search finds a concert by its venue', async () => {
   await createConcert(server, { title: 'Included', venue: '青葉ホール' });

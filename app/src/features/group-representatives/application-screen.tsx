@@ -12,7 +12,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Notice } from '../../ui/notice';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
-import { useRequireSignIn } from '../auth/hooks';
+import { useIsSignedIn, useRequireSignIn } from '../auth/hooks';
 import { useGroup } from '../groups/hooks';
 import { ImageField } from '../media/image-field';
 import { UploadProgress } from '../media/upload-progress';
@@ -23,6 +23,7 @@ import { ApplicationGroupFields } from './application-group-fields';
 function ApplicationForm({ group }: { group?: GroupSummary }): ReactNode {
   const { t } = useTranslation('groupRepresentatives');
   const { api, generateId } = useServices();
+  const isSignedIn = useIsSignedIn();
   const requireSignIn = useRequireSignIn();
   const { uploadImages, progress } = useImageUpload();
   const form = useSchemaForm(ApplicationFormValues, { ...EMPTY_FORM_VALUES, applicationId: generateId(), group });
@@ -42,7 +43,7 @@ function ApplicationForm({ group }: { group?: GroupSummary }): ReactNode {
         <>
           <UploadProgress progress={progress} />
           <SubmitButton
-            label={t('submit')}
+            label={t(isSignedIn ? 'submit' : 'signInToSubmit')}
             error={submitApplication.error}
             fieldErrors={form.formState.errors}
             isPending={submitApplication.isPending}

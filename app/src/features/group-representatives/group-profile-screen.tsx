@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { GroupProfileInput } from '@wind-band/contract/group-representatives';
 import type { Group } from '@wind-band/contract/groups';
 import type { ReactNode } from 'react';
@@ -13,6 +13,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { FreshQueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useFreshGroup } from '../groups/hooks';
 
 function GroupProfileForm({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation(['groupRepresentatives', 'groups', 'common']);
@@ -50,10 +51,7 @@ function GroupProfileForm({ group }: { group: Group }): ReactNode {
 
 export function GroupProfileScreen({ route }: ScreenProps<'GroupProfileEdit'>): ReactNode {
   const { t } = useTranslation('groupRepresentatives');
-  const { api } = useServices();
-  const groupQuery = useQuery(
-    api.groups.get.queryOptions({ input: route.params, staleTime: 0, meta: { isSavedOffline: true } }),
-  );
+  const groupQuery = useFreshGroup(route.params.groupId);
 
   return (
     <Screen title={t('editProfile')}>

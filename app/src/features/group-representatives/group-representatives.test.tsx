@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, selectSegment, setSwitch, typeText } from '../../../../test/app/actions';
-import { renderApp } from '../../../../test/app/render-app';
+import { renderApp, waitForToast } from '../../../../test/app/render-app';
 import { createApplication, createRepresentative } from '../../../../test/factories/group-representatives';
 import { buildGroupInput, createGroup } from '../../../../test/factories/groups';
 import { createEditor, createUser } from '../../../../test/factories/users';
@@ -8,12 +8,11 @@ import { setUpTestServer } from '../../../../test/server/test-server';
 
 const server = setUpTestServer();
 
-async function submitApplicantFields() {
+async function fillApplicantFields() {
   await typeText('Your role', '顧問');
   await typeText('Contact note', '学校の代表番号へ');
   await pressButton('Choose from gallery');
   await screen.findByLabelText('Photo 1');
-  await pressButton('Send application');
 }
 
 async function openEditorScreen(rowTitle) {
@@ -25,7 +24,7 @@ async function openEditorScreen(rowTitle) {
 }
 
 function waitForDecision(device) {
-  return waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Decision sent'));
+  return waitForToast(device, 'Decision sent');
 }
 
 test('a user applies from the group page', async () => {
@@ -34,7 +33,8 @@ test('a user applies from the group page', async () => {
 
   await selectSegment('About');
   await pressButton('Apply as representative');
-  await submitApplicantFields();
+  await fillApplicantFields();
+  await pressButton('Send application');
 
   expect(await screen.findByText(/Your application is being reviewed/)).toBeOnTheScreen();
 });
@@ -49,14 +49,15 @@ test('an application for an unlisted band appears on My Page', async () => {
   await chooseOption('Community');
   await pressButton('Prefecture');
   await chooseOption('Aichi');
-  await submitApplicantFields();
+  await fillApplicantFields();
+  await pressButton('Send application');
 
   expect(await screen.findByText('In review')).toBeOnTheScreen();
   expect(screen.getByText('港ブラス')).toBeOnTheScreen();
 });
 
 test('an empty application marks the group, role, note and photo as required', async () => {
-  await renderApp(server);
+  await renderApp(server, { user: await createUser(server) });
   await openTab('myPage');
   await pressButton('Apply as representative');
 
@@ -71,7 +72,8 @@ test('a signed-out applicant is asked to sign in', async () => {
   await selectSegment('About');
   await pressButton('Apply as representative');
 
-  await submitApplicantFields();
+  await fillApplicantFields();
+  await pressButton('Sign in to send');
 
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
 });

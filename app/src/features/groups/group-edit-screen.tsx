@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { GroupInput, type Group } from '@wind-band/contract/groups';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { AliasSheet } from './alias-sheet';
 import { GroupFields } from './group-fields';
+import { useFreshGroup } from './hooks';
 import { MergeButton } from './merge-button';
 
 function GroupEditForm({ group }: { group: Group }): ReactNode {
@@ -59,10 +60,7 @@ function GroupEditForm({ group }: { group: Group }): ReactNode {
 
 export function GroupEditScreen({ route }: ScreenProps<'GroupEdit'>): ReactNode {
   const { t } = useTranslation('groups');
-  const { api } = useServices();
-  const groupQuery = useQuery(
-    api.groups.get.queryOptions({ input: route.params, staleTime: 0, meta: { isSavedOffline: true } }),
-  );
+  const groupQuery = useFreshGroup(route.params.groupId);
 
   return (
     <Screen title={t('edit')}>

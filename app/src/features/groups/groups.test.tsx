@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, typeText } from '../../../../test/app/actions';
-import { renderApp } from '../../../../test/app/render-app';
+import { renderApp, waitForToast } from '../../../../test/app/render-app';
 import { createArticle } from '../../../../test/factories/articles';
 import { buildPerformance, createCompetition } from '../../../../test/factories/competitions';
 import { createGroup } from '../../../../test/factories/groups';
@@ -43,7 +43,7 @@ test('an editor merges a duplicate', async () => {
   await pressButton('Merge a duplicate');
   await pressButton('青葉ウインズ');
 
-  await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Groups merged'));
+  await waitForToast(device, 'Groups merged');
   expect(await server.client.groups.get({ groupId: duplicate.id })).toMatchObject({ id: group.id });
 });
 

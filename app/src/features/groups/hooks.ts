@@ -28,6 +28,12 @@ export function useGroup(groupId: string): UseQueryResult<Group> {
   return useQuery(api.groups.get.queryOptions({ input: { groupId }, meta: { isSavedOffline: true } }));
 }
 
+/** Always refetched, for FreshQueryContent. */
+export function useFreshGroup(groupId: string): UseQueryResult<Group> {
+  const { api } = useServices();
+  return useQuery(api.groups.get.queryOptions({ input: { groupId }, staleTime: 0, meta: { isSavedOffline: true } }));
+}
+
 export function useGroupTypeOptions(): Option<GroupType>[] {
   const { t } = useTranslation('groups');
   return GROUP_TYPES.map((value) => ({ value, label: t(`types.${value}`) }));

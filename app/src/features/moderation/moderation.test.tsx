@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
-import { renderApp } from '../../../../test/app/render-app';
+import { renderApp, waitForToast } from '../../../../test/app/render-app';
 import { createGroup } from '../../../../test/factories/groups';
 import { sendSupportMessage } from '../../../../test/factories/support-messages';
 import { createEditor, createGuest, createUser } from '../../../../test/factories/users';
@@ -25,10 +25,6 @@ async function openEditorScreen(rowTitle: string | RegExp) {
   const device = await renderApp(server, { user: await createEditor(server), linkPath: 'editor' });
   await pressButton(rowTitle);
   return device;
-}
-
-function waitForToast(device, title: string) {
-  return waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith(title));
 }
 
 test("an editor hides a message from a signed-out reader's report in the review queue", async () => {

@@ -68,10 +68,16 @@ test('a push that arrives in the foreground updates the open list', async () => 
   expect(await screen.findByText('北摂地区大会')).toBeOnTheScreen();
 });
 
-test('asks for permission at the first follow and not before', async () => {
+test('does not ask for permission before the first follow', async () => {
   const device = await renderApp(server, { linkPath: `groups/${(await createGroup(server)).id}` });
+
   await screen.findByText('Follow');
+
   expect(device.push.requestPermission).not.toHaveBeenCalled();
+});
+
+test('asks for permission at the first follow', async () => {
+  const device = await renderApp(server, { linkPath: `groups/${(await createGroup(server)).id}` });
 
   await pressButton('Follow');
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, typeText } from '../../../../test/app/actions';
-import { renderApp } from '../../../../test/app/render-app';
+import { renderApp, waitForToast } from '../../../../test/app/render-app';
 import { createConcert } from '../../../../test/factories/concerts';
 import { createApplication } from '../../../../test/factories/group-representatives';
 import { createGroup } from '../../../../test/factories/groups';
@@ -102,7 +102,7 @@ describe('claim', () => {
     await pressButton(/春の演奏会/);
     await pressButton('Approve');
 
-    await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Approved'));
+    await waitForToast(device, 'Approved');
   });
 });
 

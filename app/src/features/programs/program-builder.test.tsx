@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
-import { renderApp, startApp, waitForOfflineCache } from '../../../../test/app/render-app';
+import { renderApp, startApp, waitForOfflineCache, waitForToast } from '../../../../test/app/render-app';
 import { createOrganizer } from '../../../../test/factories/organizers';
 import { expirePlan } from '../../../../test/factories/plans';
 import { buildProgramItem, saveProgram } from '../../../../test/factories/programs';
@@ -25,7 +25,7 @@ async function renderBuilder(pieceTitles: string[] = []) {
 
   async function saveDraft() {
     await pressButton('Save draft');
-    await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Saved'));
+    await waitForToast(device, 'Saved');
     return organizer.client.programs.get({ concertId: organizer.concertId });
   }
   return { device, organizer, saveDraft };
@@ -44,7 +44,7 @@ test('publishes a new piece', async () => {
   await closeSheetWith('Done');
   await pressButton('Publish');
 
-  await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Published'));
+  await waitForToast(device, 'Published');
 });
 
 test('moves an edited piece up', async () => {
@@ -135,7 +135,7 @@ test('offers only unpublishing after the plan expires', async () => {
 
   await pressButton('Unpublish');
 
-  await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Unpublished'));
+  await waitForToast(device, 'Unpublished');
   expect(screen.queryByText('Add a piece')).not.toBeOnTheScreen();
 });
 

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { chooseOption, pressButton, setSwitch, typeText } from '../../../../test/app/actions';
-import { renderApp } from '../../../../test/app/render-app';
+import { renderApp, waitForToast } from '../../../../test/app/render-app';
 import { createOrganizer, type TestOrganizer } from '../../../../test/factories/organizers';
 import { answerSurvey, buildQuestion, createSurvey, getSurveyOverview } from '../../../../test/factories/surveys';
 import { setUpTestServer } from '../../../../test/server/test-server';
@@ -73,7 +73,7 @@ test('a signed-out fan answers from the concert screen', async () => {
   await typeText('ご感想', '最高でした');
   await pressButton('Send answers');
 
-  await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Thank you'));
+  await waitForToast(device, 'Thank you');
   expect((await getSurveyOverview(organizer)).results).toMatchObject([
     { optionCounts: [0, 0, 0, 1, 0] },
     { optionCounts: [1, 0, 0] },

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, setSwitch, typeText } from '../../../../test/app/actions';
-import { renderApp, startApp, waitForOfflineCache } from '../../../../test/app/render-app';
+import { renderApp, startApp, waitForOfflineCache, waitForToast } from '../../../../test/app/render-app';
 import { expirePlan } from '../../../../test/factories/plans';
 import { bookTickets, createTicketOrganizer, getTicketOverview, issueTicket } from '../../../../test/factories/tickets';
 import { createUser } from '../../../../test/factories/users';
@@ -31,7 +31,7 @@ test("a ticket added from a link is among the user's tickets offline", async () 
   const { code } = await issueTicket(await createTicketOrganizer(server));
   const device = await renderApp(server, { linkPath: `tickets/${code}` });
   await pressButton('Add to my tickets');
-  await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith('Saved'));
+  await waitForToast(device, 'Saved');
 
   device.network.setConnected(false);
   await openTab('myPage');

@@ -10,6 +10,7 @@ import {
   getTicketOverview,
   issueTicket,
 } from '../../../../../test/factories/tickets';
+import { createUser } from '../../../../../test/factories/users';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import { createDetectionFilter } from './detection-filter';
 
@@ -191,4 +192,17 @@ test('a helper returns to the scanner from My Page without the link', async () =
   await pressButton('Scan tickets at the door');
 
   expect(await screen.findByText('Point the camera at a ticket')).toBeOnTheScreen();
+});
+
+test('signing out removes the door invitation from the phone', async () => {
+  const invitation = await createDoorInvitation(await createTicketOrganizer(server));
+  const device = await startWithCamera({ user: await createUser(server), linkPath: `door/${invitation.code}` });
+  await screen.findByText('Point the camera at a ticket');
+  await openTab('myPage');
+  await screen.findByText('Scan tickets at the door');
+
+  await pressButton('Sign out');
+
+  await screen.findByText('Guest');
+  expect(device.storage.getItem('door-invitation-code')).toBeNull();
 });

@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { DoorAssignment } from '@wind-band/contract/tickets';
 import { useCallback, useEffect, useState } from 'react';
 import { getErrorCode } from '../../../api/errors';
+import type { KeyValueStorage } from '../../../ports/storage';
 import { useServices } from '../../../services-context';
 
 const STORAGE_KEY = 'door-invitation-code';
@@ -16,7 +17,7 @@ export function useDoorAssignment(invitationCode: string): UseQueryResult<DoorAs
   useEffect(() => {
     if (isSuccess) storage.setItem(STORAGE_KEY, invitationCode);
     if (getErrorCode(error) === 'DOOR_INVITATION_INVALID' && storage.getItem(STORAGE_KEY) === invitationCode) {
-      storage.removeItem(STORAGE_KEY);
+      removeSavedInvitationCode(storage);
     }
   }, [error, invitationCode, isSuccess, storage]);
 
@@ -28,4 +29,8 @@ export function useSavedInvitationCode(): string | null {
   const [invitationCode, setInvitationCode] = useState<string | null>(null);
   useFocusEffect(useCallback(() => setInvitationCode(storage.getItem(STORAGE_KEY)), [storage]));
   return invitationCode;
+}
+
+export function removeSavedInvitationCode(storage: KeyValueStorage): void {
+  storage.removeItem(STORAGE_KEY);
 }
