@@ -2,12 +2,12 @@ import { oc } from '@orpc/contract';
 import { Cursor, Id, NoContent, NullableText, Text, Timestamp } from './fields';
 import { GroupInput, GroupSummary, SearchText } from './groups';
 import { Image } from './media';
+import { RejectionReason } from './review';
 import { type } from './schema';
 
 export const MAX_APPLICATION_COUNT = 20;
 export const MAX_ROLE_TITLE_LENGTH = 50;
 export const MAX_APPLICATION_NOTE_LENGTH = 500;
-export const MAX_DECISION_REASON_LENGTH = 500;
 export const MAX_GROUP_INTRO_LENGTH = 1000;
 
 export const GROUP_REPRESENTATIVES_ERRORS = { DUPLICATE_APPLICATION: 409, APPLICATION_LIMIT_EXCEEDED: 409 } as const;
@@ -54,7 +54,7 @@ export const ApprovalInput = ApplicationReference.merge({ 'groupId?': Id });
 export type ApprovalInput = typeof ApprovalInput.infer;
 
 export const DecisionInput = ApplicationReference.merge({
-  reason: Text.to(`1 <= string <= ${MAX_DECISION_REASON_LENGTH}`),
+  reason: RejectionReason,
 });
 export type DecisionInput = typeof DecisionInput.infer;
 

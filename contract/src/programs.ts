@@ -1,6 +1,7 @@
 import { oc } from '@orpc/contract';
 import { ConcertReference } from './concerts';
 import { Id, NoContent, Revision, Text, type Locale } from './fields';
+import { RejectionReason } from './review';
 import { type } from './schema';
 
 export const MAX_PROGRAM_ITEM_COUNT = 100;
@@ -10,7 +11,6 @@ export const MAX_INSTRUMENT_COUNT = 40;
 export const MAX_MEMBERS_PER_INSTRUMENT = 100;
 export const MAX_PROGRAM_NAME_LENGTH = 50;
 export const MAX_MEMBER_PASTE_LENGTH = 20000;
-export const MAX_TAKEDOWN_REASON_LENGTH = 500;
 
 export const PROGRAMS_ERRORS = { PROGRAM_EMPTY: 400, PROGRAM_TAKEN_DOWN: 409 } as const;
 
@@ -60,7 +60,7 @@ export type Program = typeof Program.infer;
 export const PublicProgram = ProgramFields.pick('greeting', 'items').merge({ hasMembers: 'boolean' });
 export type PublicProgram = typeof PublicProgram.infer;
 
-const ProgramTakedown = type({ reason: Text.to(`1 <= string <= ${MAX_TAKEDOWN_REASON_LENGTH}`) });
+const ProgramTakedown = type({ reason: RejectionReason });
 
 /** Formats a piece's composer and arranger as one line, which is empty if it has neither. */
 export function formatCredits({ composer, arranger }: ProgramItem, locale: Locale): string {

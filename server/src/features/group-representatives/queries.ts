@@ -11,6 +11,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { toJsonb } from '../../database/column-types';
 import type { Database } from '../../database/connection';
 import { buildPage, isBelowCursor, PAGE_QUERY_LIMIT } from '../../database/pagination';
+import { hasCharacters } from '../../database/ranked-search';
 import type { DB, RepresentativeApplication } from '../../database/schema';
 import { buildGroupSearchText, normalizeSearchText } from '../groups/search-text';
 import { selectImage } from '../media/queries';
@@ -47,13 +48,15 @@ export async function listRepresentatives(
   database: Database,
   { text = '', cursor }: RepresentativeListInput,
 ): Promise<Page<ApplicationRow>> {
+  const searchText = normalizeSearchText(text);
   const matchingGroupIds = database
     .selectFrom('bandGroup')
     .select('id')
-    .where('searchText', 'like', `%${normalizeSearchText(text)}%`);
+    .where(hasCharacters(searchText))
+    .where('searchText', 'like', `%${searchText}%`);
   const applications = await selectApplications(database)
     .where('status', '=', 'approved')
-    .where('groupId', 'in', matchingGroupIds)
+    .$if(searchText !== '', (query) => query.where('groupId', 'in', matchingGroupIds))
     .where(isBelowCursor(['createdAt', 'id'], cursor))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')

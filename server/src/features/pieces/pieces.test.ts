@@ -129,6 +129,22 @@ test('statistics follow a corrected award', async () => {
   });
 });
 
+test('statistics omit a deleted row', async () => {
+  const competition = await publishRows([{ freePiece: '序曲' }]);
+
+  await reviseCompetition(server, competition, { performances: [] });
+
+  expect(await server.client.pieces.getStatistics({ title: '序曲' })).toMatchObject({ performanceCount: 0 });
+});
+
+test('statistics count ten simultaneous publications that list two pieces in opposite orders', async () => {
+  const rows = [{ freePiece: '序曲' }, { freePiece: '舞曲' }];
+
+  await Promise.all(Array.from({ length: 10 }, (_, index) => publishRows(index % 2 === 0 ? rows : rows.toReversed())));
+
+  expect(await server.client.pieces.getStatistics({ title: '序曲' })).toMatchObject({ performanceCount: 10 });
+});
+
 test('a withdrawn performance is no longer listed', async () => {
   const competition = await publishRows([{ freePiece: '序曲' }]);
 
