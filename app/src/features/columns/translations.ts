@@ -24,7 +24,7 @@ export const ja: typeof en = {
   editorEmptyHint: '会員向けのコラムや、全員向けのお知らせを作成できます。',
   create: 'コラムを書く',
   edit: 'コラムを編集',
-  audience: '読める人',
+  audience: '公開範囲',
   audienceHint: 'タイトルは、一覧と通知で全員に表示されます。',
   everyone: '全員（お知らせ）',
   confirmPublish: '公開しますか？',

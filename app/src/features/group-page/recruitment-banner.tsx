@@ -27,7 +27,7 @@ export function RecruitmentBanner({ groupId }: { groupId: string }): ReactNode {
           <Text variant="label" color="accent">
             {t('recruiting')}
           </Text>
-          <Text variant="caption" color="text" numberOfLines={1}>
+          <Text variant="caption" color="text" numberOfLines={2}>
             {article.title}
           </Text>
         </Column>

@@ -52,7 +52,7 @@ export const en = {
 export const ja: typeof en = {
   section: '団体の代表者',
   apply: '代表者として申請',
-  applyHint: '代表者になると、団体のプロフィール編集や、活動記事・団員募集の投稿ができます。',
+  applyHint: '代表者になると、団体のプロフィール編集や、活動報告・団員募集の投稿ができます。',
   applicationTitle: '代表者の申請',
   group: '団体',
   isUnlisted: '団体が登録されていない',
@@ -75,7 +75,7 @@ export const ja: typeof en = {
   intro: 'プロフィール',
   introHint: '人数、練習日、よく演奏する曲など。どなたでも閲覧できます。',
   review: {
-    unlisted: '未掲載の団体です。承認すると団体が作成されます。',
+    unlisted: '未登録の団体です。承認すると団体が作成されます。',
     assign: '登録済みの団体からさがす',
     assigned: '承認すると、登録済みの「{{group}}」の代表者になります。',
     unassign: '新しい団体として作成する',

@@ -3,7 +3,6 @@ import type { Concert } from '@wind-band/contract/concerts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CURSOR_PAGING, type PageCursor, type PagedQuery } from '../../api/paging';
-import { joinDetails } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Button } from '../../ui/button';
@@ -56,7 +55,12 @@ function OrganizedConcertRow({ concert }: { concert: Concert }): ReactNode {
         <ConcertStatusBadge status={concert.status} />
       </Row>
       <Text variant="subtitle">{concert.title}</Text>
-      <Text variant="caption">{joinDetails([concert.group?.name, concert.venue])}</Text>
+      {concert.group !== null && (
+        <Text variant="caption" color="text">
+          {concert.group.name}
+        </Text>
+      )}
+      <Text variant="caption">{concert.venue}</Text>
     </RowContainer>
   );
 }

@@ -85,7 +85,7 @@ describe('claim', () => {
 
     await pressButton('Is this your concert?');
     await typeText('Role and contact details', '顧問です');
-    await pressButton('Ask an editor');
+    await pressButton('Send request');
 
     expect(await screen.findByText('Your request is in review')).toBeOnTheScreen();
   });

@@ -35,7 +35,7 @@ export const en = {
     title: 'Program builder',
     greetingHint: 'Tap to add a few words of welcome (optional)',
     runningOrder: 'Running order',
-    memberCount: 'By instrument ({{memberCount}})',
+    memberCount: 'Members ({{memberCount}})',
     kinds: { part: 'Part', piece: 'Piece' },
     addPiece: 'Add a piece',
     addPart: 'Add a part or intermission',

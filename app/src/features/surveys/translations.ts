@@ -96,7 +96,7 @@ export const ja: typeof en = {
     title: '質問を編集',
     count: '{{questionCount}} / {{limit}}問',
     add: '質問を追加',
-    useTemplate: 'よくある質問から始める',
+    useTemplate: '定番の質問から始める',
     question: '質問',
     kind: '回答の形式',
     options: '選択肢',

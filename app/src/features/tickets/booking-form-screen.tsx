@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { BookingInput, type BookingAvailability } from '@wind-band/contract/tickets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../i18n/use-formatters';
 import { useStackNavigation, type ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { ChoiceField } from '../../ui/form/choice-fields';
@@ -32,7 +31,12 @@ function ConcertHeading({ concertId }: { concertId: string }): ReactNode {
         {concert.title}
       </Text>
       <Text variant="caption">{formatSchedule(concert)}</Text>
-      <Text variant="caption">{joinDetails([concert.group?.name, concert.venue])}</Text>
+      {concert.group !== null && (
+        <Text variant="caption" color="text">
+          {concert.group.name}
+        </Text>
+      )}
+      <Text variant="caption">{concert.venue}</Text>
       {concert.admissionNote !== '' && <Text>{concert.admissionNote}</Text>}
     </Column>
   );

@@ -1,7 +1,6 @@
 import type { HeldTicket, TicketConcert } from '@wind-band/contract/tickets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
@@ -36,7 +35,12 @@ function ConcertTicketsRow({ concert, tickets }: { concert: TicketConcert; ticke
             {formatSchedule(concert)}
           </Text>
           <Text variant="subtitle">{concert.title}</Text>
-          <Text variant="caption">{joinDetails([concert.groupName, concert.venue])}</Text>
+          {concert.groupName !== null && (
+            <Text variant="caption" color="text">
+              {concert.groupName}
+            </Text>
+          )}
+          <Text variant="caption">{concert.venue}</Text>
           <Row wrap gap="xs">
             {ticketCount > 0 ? (
               <Badge tone="primary" icon="qr-code-outline" label={t('ticketCount', { ticketCount })} />

@@ -61,7 +61,7 @@ export const ja: typeof en = {
   ticketCount: '{{ticketCount}}枚',
   serialNumber: 'No. {{serialNumber}}',
   qrCode: 'QRコード',
-  showAtDoor: '受付で、お一人につき1つのQRコードをご提示ください。',
+  showAtDoor: '受付でお一人ずつQRコードをご提示ください。',
   checkedInAt: '{{time}} 入場済み',
   cancelled: 'キャンセル済み',
   withdrawn: 'この演奏会の掲載は取り下げられました。開催については主催者にご確認ください。',
@@ -70,7 +70,7 @@ export const ja: typeof en = {
   addMine: 'マイチケットに追加',
   shareLink: 'リンクを送る',
   cancel: {
-    action: 'チケットをキャンセル',
+    action: 'キャンセルする',
     title: 'このチケットをキャンセルしますか？',
     message: 'QRコードは使えなくなります。この操作は取り消せません。',
     keep: '戻る',

@@ -81,7 +81,7 @@ export const ja: typeof en = {
     names: 'お名前の一覧',
     namesHint: '1行につき1枚、1回に{{limit}}枚まで発行できます。表計算ソフトからも貼り付けられます。',
     nameTooLong: 'お名前は{{limit}}文字以内にしてください：「{{name}}…」',
-    submit: '{{ticketCount}}枚発行する',
+    submit: '発行する（{{ticketCount}}枚）',
     issued: '発行しました',
   },
   door: {
@@ -91,7 +91,7 @@ export const ja: typeof en = {
     empty: '招待はありません',
     create: '招待を作成',
     label: '受付場所または担当者',
-    labelPlaceholder: '正面入口',
+    labelPlaceholder: '例：正面入口',
     submit: '作成する',
     expiry: '有効期限：{{time}}',
     scanHint: '担当者のカメラで読み取ってもらうか、リンクを送ってください。',
