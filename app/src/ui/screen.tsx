@@ -7,6 +7,7 @@ import { IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Column, Divider, Row } from './layout';
 import { Text } from './text';
+import { SPACING } from './theme';
 
 export interface HeaderAction {
   label: string;
@@ -57,7 +58,7 @@ export function Footer({ children }: { children: ReactNode }): ReactNode {
   return (
     <Column background="surface">
       <Divider />
-      <Column gap="sm" padding="md">
+      <Column gap="sm" padding="md" style={{ paddingHorizontal: SPACING.lg }}>
         {children}
       </Column>
     </Column>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { useStackNavigation } from '../../navigation/types';
 import { Icon } from '../../ui/icon';
 import { Column, Divider, Row } from '../../ui/layout';
@@ -7,6 +7,15 @@ import { Text } from '../../ui/text';
 import { MIN_TARGET_SIZE, SPACING, useColors, type ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { PieceLine } from './piece-lines';
+
+/** About three lines of a half-width column on a 360 pt screen. */
+const MAX_HALF_WIDTH_TEXT_LENGTH = 33;
+
+/** A bare numeral needs only its label's width, and a long title takes two thirds of the row. */
+function getLinkStyle(text: string): ViewStyle {
+  if (text.length <= 1) return styles.numeralLink;
+  return text.length > MAX_HALF_WIDTH_TEXT_LENGTH ? styles.wideLink : styles.link;
+}
 
 function PieceLink({ line: { label, text, piece } }: { line: PieceLine }): ReactNode {
   const navigation = useStackNavigation();
@@ -21,8 +30,7 @@ function PieceLink({ line: { label, text, piece } }: { line: PieceLine }): React
       {text !== '' && <Text variant="caption">{text}</Text>}
     </>
   );
-  // A bare numeral needs no more than its label's width, which leaves the rest to the free piece.
-  const style = text.length > 1 ? styles.link : styles.numeralLink;
+  const style = getLinkStyle(text);
   if (piece === null) return <Column style={style}>{content}</Column>;
 
   return (
@@ -87,5 +95,6 @@ const styles = StyleSheet.create({
   summaryAbovePieces: { paddingBottom: SPACING.xs },
   pieces: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   link: { flex: 1, justifyContent: 'flex-start' },
+  wideLink: { flex: 2, justifyContent: 'flex-start' },
   numeralLink: { justifyContent: 'flex-start' },
 });

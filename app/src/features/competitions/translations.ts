@@ -23,7 +23,7 @@ export const en = {
   followed: 'Followed',
   runningOrder: 'All entries',
   requiredPiece: 'Required',
-  freePiece: 'Free',
+  freePiece: 'Free piece',
   arranger: 'arr. {{name}}',
   contribute: 'Submit correction/result',
   reportCompetition: 'Report a competition that is not listed',

@@ -109,7 +109,7 @@ export const ja: typeof en = {
   unsentFlyer: '未送信のチラシがあります',
   range: {
     title: '日程',
-    hint: '1日だけ、または最初と最後の日を選びます。',
+    hint: '期間でさがすには、開始日と終了日を選びます。',
     value: '{{start}}〜{{end}}',
     apply: 'この日程でさがす',
   },

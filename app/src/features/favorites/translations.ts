@@ -13,8 +13,8 @@ export const en = {
 
 export const ja: typeof en = {
   title: 'お気に入り',
-  empty: '団体のページからお気に入りに追加できます。',
-  emptyHint: '結果が公開されるとすぐに通知が届きます。会員登録は必要ありません。',
+  empty: 'お気に入りの団体はまだありません',
+  emptyHint: '団体のページから追加すると、結果の公開と同時に通知が届きます。会員登録は必要ありません。',
   findGroups: '団体をさがす',
   follow: 'お気に入りに追加',
   following: 'お気に入り登録済み',

@@ -2,7 +2,7 @@ export const en = {
   title: 'My Page',
   staff: 'Staff',
   concerts: 'Concerts',
-  membership: 'Reading and plan',
+  membership: 'Columns and plan',
   account: 'Account',
   about: 'About',
 };

@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../navigation/types';
+import { Column } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ScrollBody } from '../../ui/scroll-body';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
+import { SPACING } from '../../ui/theme';
 import { useDescribePiece, usePieceSearch } from './hooks';
 import { toPiece } from './piece';
 
@@ -42,7 +44,9 @@ export function PieceSearchScreen(): ReactNode {
 
   return (
     <Screen title={t('searchTitle')}>
-      <SearchField label={t('search')} onSearch={setText} autoFocus />
+      <Column style={{ paddingBottom: SPACING.sm }}>
+        <SearchField label={t('search')} onSearch={setText} autoFocus />
+      </Column>
       {text === '' ? (
         <ScrollBody>
           <EmptyState icon="musical-notes-outline" title={t('prompt')} message={t('promptHint')} />

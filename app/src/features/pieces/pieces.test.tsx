@@ -13,15 +13,18 @@ async function publishResult(name, values = {}) {
   return createCompetition(server, { performances: [buildPerformance(group, { ...pieces, ...values })] });
 }
 
-test.each(['Free 星のワルツ / 青山奏', 'Required Ⅲ'])('the link "%s" lists who else played the piece', async (name) => {
-  await publishResult('若葉高等学校', { award: 'silver' });
-  const competition = await publishResult('青葉高等学校');
-  await renderApp(server, { linkPath: `competitions/${competition.id}` });
+test.each(['Free piece 星のワルツ / 青山奏', 'Required Ⅲ'])(
+  'the link "%s" lists who else played the piece',
+  async (name) => {
+    await publishResult('若葉高等学校', { award: 'silver' });
+    const competition = await publishResult('青葉高等学校');
+    await renderApp(server, { linkPath: `competitions/${competition.id}` });
 
-  fireEvent.press(await screen.findByRole('link', { name }));
+    fireEvent.press(await screen.findByRole('link', { name }));
 
-  expect(await screen.findByRole('button', { name: '若葉高等学校' })).toHaveTextContent(/Silver/);
-});
+    expect(await screen.findByRole('button', { name: '若葉高等学校' })).toHaveTextContent(/Silver/);
+  },
+);
 
 test('a search by composer leads to the performances of a piece', async () => {
   await publishResult('青葉高等学校');

@@ -7,6 +7,7 @@ import { Column, Row } from '../../ui/layout';
 import { ListRow, RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useIsEditor } from '../account/hooks';
 import { OutcomeBadges } from '../competitions/outcome-badges';
 import { PieceLines } from '../competitions/piece-lines';
 import { useDescribeGroup } from '../groups/hooks';
@@ -55,6 +56,7 @@ export function AttentionRow({
 }: AttentionRowProps): ReactNode {
   const { t } = useTranslation('resultImport');
   const describeGroup = useDescribeGroup();
+  const isEditor = useIsEditor();
   const candidateCount = row.candidates.length;
 
   return (
@@ -93,7 +95,7 @@ export function AttentionRow({
           {candidateCount > INLINE_CANDIDATE_COUNT && (
             <ListRow icon="list-outline" title={t('moreCandidates', { candidateCount })} onPress={onShowCandidates} />
           )}
-          <ListRow icon="search" title={t('search')} onPress={onSearch} />
+          <ListRow icon="search" title={isEditor ? t('searchOrCreate') : t('search')} onPress={onSearch} />
         </>
       )}
     </Column>

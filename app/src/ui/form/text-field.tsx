@@ -38,7 +38,7 @@ export function TextField<Values extends FieldValues>({
           value={String(value ?? '')}
           onChangeText={onChange}
           onBlur={onBlur}
-          placeholderTextColor={colors.controlBorder}
+          placeholderTextColor={colors.textSecondary}
           style={[
             boxStyle,
             styles.input,

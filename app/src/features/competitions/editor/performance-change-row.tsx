@@ -33,7 +33,9 @@ export function PerformanceChangeRow({ change, onPress, children }: PerformanceC
 
   function formatValue(row: PerformanceFields, field: keyof PerformanceFields): string {
     if (field === 'award') return outcomeLabels[row.award];
-    return row[field] === true ? t('yes') : String(row[field] || t('none'));
+    const value = row[field];
+    if (typeof value === 'boolean') return value ? t('yes') : t('no');
+    return String(value || t('none'));
   }
 
   return (
