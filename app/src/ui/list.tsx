@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -77,9 +78,11 @@ export function PagedList<Item>({
   ...props
 }: PagedListProps<Item>): ReactNode {
   const colors = useColors();
+  const navigation = useNavigation();
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    // A covered screen's list can have no height, which counts as having reached its end.
+    if (navigation.isFocused() && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
   function renderFooter(): ReactElement | undefined {

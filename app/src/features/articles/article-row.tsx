@@ -20,7 +20,7 @@ export function ArticleRow({ article, onPress }: { article: ArticleSummary; onPr
     <RowContainer onPress={onPress}>
       <Row wrap gap="sm">
         <Badge label={t(`kinds.${kind}`)} tone={kind === 'recruitment' ? 'accent' : 'neutral'} />
-        {isDraft && <Badge label={t('draft')} tone="primary" />}
+        {isDraft && <Badge label={t('draft')} />}
         {isHidden && <Badge label={t('hidden')} tone="danger" />}
         <Text variant="caption">{formatPostDate(article)}</Text>
       </Row>

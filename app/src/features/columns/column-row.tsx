@@ -24,7 +24,7 @@ export function ColumnRow({ column, onPress }: { column: ColumnSummary; onPress:
         ) : (
           <Badge label={t(`plans:names.${minPlan}`)} tone="accent" icon={canRead ? undefined : 'lock-closed'} />
         )}
-        {status === 'draft' && <Badge label={t('articles:draft')} tone="primary" />}
+        {status === 'draft' && <Badge label={t('articles:draft')} />}
         <Text variant="caption">{formatPostDate(column)}</Text>
       </Row>
       <Text variant="subtitle">{title}</Text>
