@@ -49,10 +49,10 @@ export type ReportReason = typeof ReportReason.infer;
 const ReportInput = ContentReference.merge({ reason: ReportReason });
 export type ReportInput = typeof ReportInput.infer;
 
-/** The reported content, with all its open reports counted by reason. */
+/** The reported content, with all its open reports counted by reason. Only the filter reports `blocked_word`. */
 const ReportedContent = type({
   content: ModeratedContent,
-  openReasons: type({ reason: ReportReason, reportCount: 'number' }).array(),
+  openReasons: type({ reason: ReportReason.or("'blocked_word'"), reportCount: 'number' }).array(),
 });
 export type ReportedContent = typeof ReportedContent.infer;
 

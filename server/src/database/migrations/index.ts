@@ -17,6 +17,8 @@ import { programsMigration } from './0016-programs';
 import { ticketsMigration } from './0017-tickets';
 import { surveysMigration } from './0018-surveys';
 import { flyerGeneratorMigration } from './0019-flyer-generator';
+import { suspensionsAndArticleReviewMigration } from './0020-suspensions-and-article-review';
+import { groupProfileRevisionsMigration } from './0021-group-profile-revisions';
 
 /** The SQL of each migration, by name. A released migration is never edited; a change is a new entry. */
 export const MIGRATIONS: Record<string, string> = {
@@ -39,4 +41,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0017-tickets': ticketsMigration,
   '0018-surveys': surveysMigration,
   '0019-flyer-generator': flyerGeneratorMigration,
+  '0020-suspensions-and-article-review': suspensionsAndArticleReviewMigration,
+  '0021-group-profile-revisions': groupProfileRevisionsMigration,
 };
