@@ -110,11 +110,8 @@ export const EditorConcertListInput = type({
 });
 export type EditorConcertListInput = typeof EditorConcertListInput.infer;
 
-export const DuplicateSearchInput = type({
-  concertId: Id,
+export const DuplicateSearchInput = FlyerInput.pick('concertId', 'title', 'venue').merge({
   date: CalendarDate,
-  title: SearchText,
-  venue: SearchText,
   'groupId?': Id,
 });
 export type DuplicateSearchInput = typeof DuplicateSearchInput.infer;

@@ -1,11 +1,11 @@
 import { oc } from '@orpc/contract';
 import { Concert, ConcertInput, ConcertReference } from './concerts';
 import { Cursor, Id, NoContent, Text, Timestamp } from './fields';
+import { RejectionReason } from './review';
 import { API_PREFIX } from './route';
 import { type } from './schema';
 
 export const MAX_CLAIM_NOTE_LENGTH = 1000;
-export const MAX_CLAIM_REJECTION_LENGTH = 500;
 export const MAX_DAILY_CLAIM_COUNT = 20;
 export const MAX_DAILY_CONCERT_SAVE_COUNT = 100;
 
@@ -20,8 +20,8 @@ export const OrganizedConcert = Concert.merge({ rejectionReason: 'string | null'
 export type OrganizedConcert = typeof OrganizedConcert.infer;
 
 /**
- * How the caller stands to a concert. `taken`: someone else organizes it. `representative`: a claim succeeds at once.
- * `reviewRequired`: a claim goes to an editor. `pending`: it is waiting there.
+ * The caller's relation to a concert. `representative`: a claim succeeds at once. `reviewRequired`: a claim goes to an
+ * editor. `taken`: likewise, and its approval replaces the current organizer. `pending`: a claim awaits its review.
  */
 export const ClaimState = type({
   status: "'organizer' | 'taken' | 'representative' | 'reviewRequired' | 'pending'",
@@ -31,11 +31,15 @@ export const ClaimState = type({
 export type ClaimState = typeof ClaimState.infer;
 
 export const ClaimNote = type({ note: Text.to(`1 <= string <= ${MAX_CLAIM_NOTE_LENGTH}`) });
-const ClaimRejection = type({ reason: Text.to(`1 <= string <= ${MAX_CLAIM_REJECTION_LENGTH}`) });
+
+export const OrganizerContact = type({ displayName: 'string', email: 'string | null' });
+export type OrganizerContact = typeof OrganizerContact.infer;
 
 export const Claim = type({
   id: Id,
   concert: Concert,
+  /** The user whom an approval replaces. */
+  currentOrganizer: OrganizerContact.or('null'),
   claimantName: 'string',
   claimantEmail: 'string | null',
   note: 'string',
@@ -92,6 +96,6 @@ export const organizersContract = {
     .output(NoContent),
   rejectClaim: oc
     .route({ method: 'POST', path: '/editor/concert-claims/{claimId}/rejection' })
-    .input(ClaimKey.merge(ClaimRejection))
+    .input(ClaimKey.merge({ reason: RejectionReason }))
     .output(NoContent),
 };

@@ -19,6 +19,7 @@ import { surveysMigration } from './0018-surveys';
 import { flyerGeneratorMigration } from './0019-flyer-generator';
 import { suspensionsAndArticleReviewMigration } from './0020-suspensions-and-article-review';
 import { groupProfileRevisionsMigration } from './0021-group-profile-revisions';
+import { organizerTransferMigration } from './0022-organizer-transfer';
 
 /** The SQL of each migration, by name. A released migration is never edited; a change is a new entry. */
 export const MIGRATIONS: Record<string, string> = {
@@ -43,4 +44,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0019-flyer-generator': flyerGeneratorMigration,
   '0020-suspensions-and-article-review': suspensionsAndArticleReviewMigration,
   '0021-group-profile-revisions': groupProfileRevisionsMigration,
+  '0022-organizer-transfer': organizerTransferMigration,
 };

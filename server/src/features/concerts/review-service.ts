@@ -5,10 +5,10 @@ import { ApiError } from '../../http/api-error';
 import { acceptFlyerContribution, rejectFlyerContribution } from '../contributions/flyer-contributions';
 import { requireOwnImages } from '../media/service';
 import { enqueueUserMail } from '../notifications/user-mail';
-import { publishConcert } from './publication';
-import { deleteConcert, lockConcert, updateConcertFields, updateConcertState, type ConcertRow } from './queries';
+import { publishConcert, reviseConcert } from './publication';
+import { deleteConcert, lockConcert, updateConcertState, type ConcertRow } from './queries';
 import { buildAcceptanceMail, buildRejectionMail } from './review-mails';
-import { requireCurrentRevision, requireReviewedConcert } from './service';
+import { requireReviewedConcert } from './service';
 
 // A submitted concert is either a photographed flyer, which has a contribution, or has an organizer, who gets a mail.
 
@@ -27,14 +27,12 @@ export async function acceptConcert(
   { database, clock, config, user }: UserContext,
   input: ConcertInput,
 ): Promise<void> {
-  const { concertId, expectedRevision, ...fields } = input;
+  const { concertId, title } = input;
   const review = { editorId: user.id, reviewedAt: clock.getCurrentTime() };
 
   await database.transaction().execute(async (transaction) => {
     const concert = await lockSubmittedConcert(transaction, concertId);
-    requireCurrentRevision(concert, expectedRevision, fields);
-    await requireOwnImages(transaction, user.id, [fields.flyerMediaId], [concert.flyerMediaId]);
-    await updateConcertFields(transaction, concertId, fields);
+    await reviseConcert(transaction, concert, input, { userId: user.id, currentTime: review.reviewedAt });
     await publishConcert(transaction, concertId, review.reviewedAt);
 
     if (concert.organizerId === null) {
@@ -45,7 +43,7 @@ export async function acceptConcert(
       );
     } else {
       const concertUrl = `${config.publicUrl}/concerts/${concertId}`;
-      await enqueueUserMail(transaction, concert.organizerId, buildAcceptanceMail(fields.title, concertUrl));
+      await enqueueUserMail(transaction, concert.organizerId, buildAcceptanceMail(title, concertUrl));
     }
   });
 }
@@ -65,8 +63,9 @@ export async function attachFlyer(
     requireReviewedConcert(existingConcert);
     await requireOwnImages(transaction, user.id, [flyerMediaId], [concert.flyerMediaId]);
 
-    if (existingConcert.flyerMediaId === null)
+    if (existingConcert.flyerMediaId === null) {
       await updateConcertState(transaction, existingConcertId, { flyerMediaId });
+    }
     await acceptFlyerContribution(
       transaction,
       { submittedConcertId: concertId, publishedConcertId: existingConcertId },

@@ -21,7 +21,9 @@ export const concertsRoutes = {
   ),
   save: forEditor.concerts.save.handler(({ context, input }) => saveConcert(context, input)),
   withdraw: forEditor.concerts.withdraw.handler(({ context, input }) =>
-    context.database.transaction().execute((transaction) => withdrawConcert(transaction, input.concertId)),
+    context.database
+      .transaction()
+      .execute((transaction) => withdrawConcert(transaction, input.concertId, context.clock.getCurrentTime())),
   ),
   republish: forEditor.concerts.republish.handler(({ context, input }) => republishConcert(context, input.concertId)),
   listDuplicates: forEditor.concerts.listDuplicates.handler(({ context, input }) =>

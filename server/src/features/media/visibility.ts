@@ -14,10 +14,14 @@ export function isPublicMedia(): RawBuilder<boolean> {
   )`;
 }
 
-/** True for a row of `media` that `userId` uploaded, or that is in an article of a group they represent. */
+/**
+ * True for a row of `media` that `userId` uploaded, that is the flyer of a concert they organize, or that is in an
+ * article of a group they represent.
+ */
 export function isMediaSharedWith(userId: string): RawBuilder<boolean> {
   return sql`(
     media.owner_id = ${userId}
+    or exists (select from concert where concert.flyer_media_id = media.id and concert.organizer_id = ${userId})
     or exists (
       select from article_photo
       join article on article.id = article_photo.article_id

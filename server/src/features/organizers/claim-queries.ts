@@ -1,3 +1,4 @@
+import type { OrganizerContact } from '@wind-band/contract/organizers';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/schema';
@@ -28,6 +29,15 @@ export function getClaim(database: Database, claimId: string): Promise<ClaimWith
     .select(['displayName as claimantName', 'email as claimantEmail'])
     .where('concertClaim.id', '=', claimId)
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `claimId=${claimId} does not exist`));
+}
+
+export function findOrganizerContact(database: Database, concertId: string): Promise<OrganizerContact | undefined> {
+  return database
+    .selectFrom('concert')
+    .innerJoin('appUser', 'appUser.id', 'concert.organizerId')
+    .select(['displayName', 'email'])
+    .where('concert.id', '=', concertId)
+    .executeTakeFirst();
 }
 
 export async function upsertPendingClaim(

@@ -4,9 +4,8 @@ import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { DAY_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { renderInChildProcess } from '../../rendering/renderer-process';
-import { publishConcert, withdrawConcert } from '../concerts/publication';
-import { insertConcert, lockConcert, updateConcertFields } from '../concerts/queries';
-import { requireCurrentRevision } from '../concerts/service';
+import { publishConcert, reviseConcert, withdrawConcert } from '../concerts/publication';
+import { insertConcert, lockConcert } from '../concerts/queries';
 import { isGroupRepresentative } from '../group-representatives/access';
 import { requireOwnImages } from '../media/service';
 import { requirePlan } from '../plans/access';
@@ -43,20 +42,14 @@ async function updateConcert(context: TransactionContext, input: ConcertInput): 
   await requireOrganizer(context, input.concertId);
 
   const { database, user, clock } = context;
-  const { concertId, expectedRevision, ...fields } = input;
-  const concert = await lockConcert(database, concertId);
-  requireCurrentRevision(concert, expectedRevision, fields);
+  const concert = await lockConcert(database, input.concertId);
+  await reviseConcert(database, concert, input, { userId: user.id, currentTime: clock.getCurrentTime() });
+  if (concert.status !== 'published') return resubmitConcert(database, concert.id, user.id);
 
-  const { status, groupId, flyerMediaId } = concert;
-  await requireOwnImages(database, user.id, [fields.flyerMediaId], [flyerMediaId]);
-  const newGroupId = fields.groupId === groupId ? null : fields.groupId;
-  if (status === 'published' && newGroupId !== null && !(await isGroupRepresentative(database, user.id, newGroupId))) {
+  const newGroupId = input.groupId === concert.groupId ? null : input.groupId;
+  if (newGroupId !== null && !(await isGroupRepresentative(database, user.id, newGroupId))) {
     throw new ApiError('GROUP_CHANGE_FORBIDDEN', `the user does not represent groupId=${newGroupId}`);
   }
-
-  await updateConcertFields(database, concertId, fields);
-  if (status === 'published') await publishConcert(database, concertId, clock.getCurrentTime());
-  else await resubmitConcert(database, concertId, user.id);
 }
 
 export async function saveOwnConcert(context: UserContext, input: ConcertInput): Promise<OrganizedConcert> {
@@ -78,7 +71,8 @@ export async function getOwnConcert(context: UserContext, concertId: string): Pr
 
 export async function withdrawOwnConcert(context: UserContext, concertId: string): Promise<void> {
   await requireOrganizer(context, concertId);
-  await context.database.transaction().execute((transaction) => withdrawConcert(transaction, concertId));
+  const currentTime = context.clock.getCurrentTime();
+  await context.database.transaction().execute((transaction) => withdrawConcert(transaction, concertId, currentTime));
 }
 
 export async function exportPoster(context: UserContext, concertId: string): Promise<Buffer> {

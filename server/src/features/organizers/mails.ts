@@ -38,3 +38,16 @@ export function buildOtherOrganizerMail(concertTitle: string): LocalizedMail {
     },
   };
 }
+
+export function buildReplacementMail(concertTitle: string): LocalizedMail {
+  return {
+    ja: {
+      subject: '演奏会の主催者が交代しました',
+      text: `編集部が引き継ぎの申請を承認し、「${concertTitle}」の主催者が別の方に交代しました。プログラム・チケット・アンケートは、新しい主催者が管理します。\n\nお心当たりがない場合は、演奏会のページの「主催者を引き継ぐ」から編集部にお知らせください。`,
+    },
+    en: {
+      subject: 'Your concert has a new organizer',
+      text: `An editor approved someone else's request to take over "${concertTitle}". They now manage its program, tickets and survey.\n\nIf this is a mistake, tell the editors with "Take over as organizer" on the concert's page.`,
+    },
+  };
+}

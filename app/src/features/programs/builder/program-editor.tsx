@@ -13,7 +13,7 @@ import { Notice } from '../../../ui/notice';
 import { Footer } from '../../../ui/screen';
 import { ScrollBody } from '../../../ui/scroll-body';
 import { SegmentedTabs } from '../../../ui/segmented-tabs';
-import { EditConflictActions } from '../../organizers/edit-conflict-actions';
+import { EditConflictActions } from '../../../ui/form/edit-conflict-actions';
 import { ProgramFormValues, toInstrumentSection, toProgramFormInput } from './form-values';
 import { ItemListEditor } from './item-list-editor';
 import { MemberListEditor } from './member-list-editor';

@@ -12,7 +12,7 @@ import { useFormDraft } from '../../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { FreshQueryContent } from '../../../ui/query-content';
 import { Screen } from '../../../ui/screen';
-import { EditConflictActions } from '../../organizers/edit-conflict-actions';
+import { EditConflictActions } from '../../../ui/form/edit-conflict-actions';
 import { QuestionListEditor } from './question-list-editor';
 
 function toSurveyInput(concertId: string, { revision, results }: SurveyOverview): SurveyInput {

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { KeepOwnVersionButton, LoadLatestButton } from '../../ui/form/conflict-buttons';
-import { Row } from '../../ui/layout';
+import { KeepOwnVersionButton, LoadLatestButton } from './conflict-buttons';
+import { Row } from '../layout';
 
-interface EditConflictActionsProps<Values extends { expectedRevision: number }> {
+interface EditConflictActionsProps<Values extends { expectedRevision?: number }> {
   form: Pick<UseFormReturn<Values>, 'getValues' | 'reset'>;
   fetchSavedValues: () => Promise<Values>;
   onResolved: () => void;
 }
 
-/** After EDIT_CONFLICT: loads the saved version into the form, or lets the next save replace it. */
-export function EditConflictActions<Values extends { expectedRevision: number }>({
+/** After a save with a stale `expectedRevision`: loads the saved version into the form, or lets the next save replace it. */
+export function EditConflictActions<Values extends { expectedRevision?: number }>({
   form,
   fetchSavedValues,
   onResolved,
