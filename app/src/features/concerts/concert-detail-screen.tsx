@@ -74,6 +74,7 @@ export function ConcertDetailScreen({ navigation, route }: ScreenProps<'ConcertD
   const { t } = useTranslation(['concerts', 'common']);
   const { concertId } = route.params;
   const concertQuery = useConcert(concertId);
+  const isUnlisted = getErrorCode(concertQuery.error) === 'NOT_FOUND';
   const isEditor = useIsEditor();
   const shareAction = useShareAction(`/concerts/${concertId}`);
 
@@ -81,7 +82,7 @@ export function ConcertDetailScreen({ navigation, route }: ScreenProps<'ConcertD
     <Screen
       title={t('detailTitle')}
       actions={[
-        concertQuery.data !== undefined && shareAction,
+        concertQuery.data !== undefined && !isUnlisted && shareAction,
         isEditor && {
           label: t('common:edit'),
           icon: 'create-outline',
@@ -89,7 +90,7 @@ export function ConcertDetailScreen({ navigation, route }: ScreenProps<'ConcertD
         },
       ]}
     >
-      {getErrorCode(concertQuery.error) === 'NOT_FOUND' ? (
+      {isUnlisted ? (
         <EmptyState icon="musical-notes-outline" title={t('detail.withdrawn')} message={t('detail.withdrawnHint')} />
       ) : (
         <QueryContent query={concertQuery}>
@@ -99,7 +100,7 @@ export function ConcertDetailScreen({ navigation, route }: ScreenProps<'ConcertD
               <ConcertTicketSection concertId={concertId} />
               <ConcertProgramSection concertId={concertId} />
               <ConcertSurveySection concertId={concertId} />
-              <ConcertOrganizerSection concertId={concertId} />
+              <ConcertOrganizerSection concert={concert} />
             </ScrollBody>
           )}
         </QueryContent>

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { type Claim } from '@wind-band/contract/organizers';
+import type { Claim } from '@wind-band/contract/organizers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
@@ -46,7 +46,7 @@ function DecisionButtons({ claim }: { claim: Claim }): ReactNode {
   async function confirmApproval(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('review.approveTitle', { name: claim.claimantName }),
-      message: t('review.approveMessage'),
+      message: t(claim.currentOrganizer === null ? 'review.approveMessage' : 'review.transferMessage'),
       confirmLabel: t('review.approve'),
       isDestructive: false,
     });
@@ -103,6 +103,16 @@ export function ClaimReviewScreen({ navigation, route }: ScreenProps<'ClaimRevie
               <RowContainer>
                 <Text selectable>{claim.note}</Text>
               </RowContainer>
+              {claim.status === 'pending' && claim.currentOrganizer !== null && (
+                <>
+                  <SectionHeader title={t('review.currentOrganizer')} />
+                  <ListRow
+                    icon="flag-outline"
+                    title={claim.currentOrganizer.displayName}
+                    subtitle={claim.currentOrganizer.email ?? undefined}
+                  />
+                </>
+              )}
             </ScrollBody>
             <Footer>
               {claim.status === 'pending' ? (

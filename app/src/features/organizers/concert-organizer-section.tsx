@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import type { Concert } from '@wind-band/contract/concerts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../navigation/types';
@@ -6,19 +7,21 @@ import { useServices } from '../../services-context';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { useIsSignedIn, useRequireSignIn } from '../auth/hooks';
-import { useConcert } from '../concerts/hooks';
+import { useHasPlan } from '../plans/hooks';
 
-export function ConcertOrganizerSection({ concertId }: { concertId: string }): ReactNode {
+export function ConcertOrganizerSection({ concert: { id: concertId, hasOrganizer } }: { concert: Concert }): ReactNode {
   const { t } = useTranslation('organizers');
   const { api } = useServices();
   const navigation = useStackNavigation();
   const requireSignIn = useRequireSignIn();
-  const concert = useConcert(concertId).data;
+  const hasOrganizerPlan = useHasPlan('concertmaster');
   const claimQuery = useQuery(
     api.organizers.getClaimState.queryOptions({ input: { concertId }, enabled: useIsSignedIn() }),
   );
   const status = claimQuery.data?.status;
-  if (concert?.hasOrganizer && status !== 'organizer') return null;
+  const requestKind = hasOrganizer ? 'transfer' : 'claim';
+  if (claimQuery.isLoading) return null;
+  if (hasOrganizer && status !== 'organizer' && !hasOrganizerPlan) return null;
 
   return (
     <>
@@ -32,8 +35,8 @@ export function ConcertOrganizerSection({ concertId }: { concertId: string }): R
       ) : (
         <ListRow
           icon="flag-outline"
-          title={t('section.claim')}
-          subtitle={t(status === 'pending' ? 'claim.pending' : 'section.claimHint')}
+          title={t(`section.${requestKind}`)}
+          subtitle={t(status === 'pending' ? 'claim.pending' : `section.${requestKind}Hint`)}
           onPress={() => requireSignIn(() => navigation.navigate('ConcertClaim', { concertId }))}
         />
       )}

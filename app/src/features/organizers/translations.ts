@@ -4,6 +4,8 @@ export const en = {
     manage: 'Manage this concert',
     claim: 'Is this your concert?',
     claimHint: 'Add a program, tickets and a survey',
+    transfer: 'Take over as organizer',
+    transferHint: 'For when the person in charge has changed',
   },
   form: {
     createTitle: 'New concert',
@@ -21,6 +23,8 @@ export const en = {
       'You represent this group, so you can start at once. A concert has one organizer, who manages its details, program, tickets and survey.',
     confirm: 'Claim this concert',
     requestIntro: 'An editor checks that you organize this concert, and you get the answer by email.',
+    transferNotice:
+      'This concert already has an organizer. If your request is approved, you take over its program, tickets and survey from them.',
     note: 'Role and contact details',
     noteHint: 'Say how we can confirm your role, such as the school’s phone number. Only editors read this.',
     send: 'Send request',
@@ -33,9 +37,12 @@ export const en = {
   review: {
     title: 'Organizer request',
     claimant: 'Requested by',
+    currentOrganizer: 'Organizer to be replaced',
     approve: 'Approve',
     approveTitle: 'Make {{name}} the organizer?',
     approveMessage: 'They can then edit this concert and issue its tickets. Other requests for it are closed.',
+    transferMessage:
+      'They take over the program, the tickets with their holders’ names, and the survey. The current organizer loses access and is told by email.',
     approved: 'Approved',
     reject: 'Reject',
     reasonHint: 'The applicant reads this.',
@@ -55,6 +62,8 @@ export const ja: typeof en = {
     manage: 'この演奏会を管理する',
     claim: 'この演奏会の主催者ですか？',
     claimHint: 'プログラムやチケットを用意できます',
+    transfer: '主催者を引き継ぐ',
+    transferHint: '担当者が交代したときに申請できます',
   },
   form: {
     createTitle: '演奏会を登録',
@@ -70,6 +79,8 @@ export const ja: typeof en = {
       'この団体の代表者なので、すぐに始められます。主催者は演奏会ごとに1人で、掲載情報・プログラム・チケット・アンケートを管理します。',
     confirm: '主催者になる',
     requestIntro: '主催者ご本人であることを編集部が確認し、結果をメールでお知らせします。',
+    transferNotice:
+      'この演奏会にはすでに主催者がいます。申請が承認されると、プログラム・チケット・アンケートをそのまま引き継ぎます。',
     note: '役職と連絡先',
     noteHint: '学校の電話番号など、確認できる方法をご記入ください。編集部だけが閲覧できます。',
     send: '編集部に申請する',
@@ -82,9 +93,12 @@ export const ja: typeof en = {
   review: {
     title: '主催者の申請',
     claimant: '申請者',
+    currentOrganizer: '現在の主催者（承認すると交代）',
     approve: '承認する',
     approveTitle: '{{name}}さんを主催者にしますか？',
     approveMessage: '演奏会の編集やチケットの発行ができるようになります。ほかの方の申請は締め切られます。',
+    transferMessage:
+      'プログラム、チケット（予約者名を含む）、アンケートが引き継がれます。現在の主催者は管理できなくなり、メールで通知されます。',
     approved: '承認しました',
     reject: '不承認にする',
     reasonHint: '申請者に伝えられます。',

@@ -237,14 +237,14 @@ describe('likely duplicates', () => {
     expect(await concerts.listDuplicates({ ...EMPTY_SEARCH, ...search, concertId })).toHaveLength(expectedCount);
   });
 
-  test("list the same group's concert before a namesake", async () => {
+  test("list the same group's concert before one with the same title", async () => {
     const { concerts, concertId } = await setUpReview();
     const { id: groupId } = await createGroup(server);
-    const namesake = await createConcert(server, { date: '2026-09-20', title: '定期演奏会' });
+    const sameTitleConcert = await createConcert(server, { date: '2026-09-20', title: '定期演奏会' });
     const groupConcert = await createConcert(server, { date: '2026-09-20', title: '秋の演奏会', groupId });
 
     const duplicates = await concerts.listDuplicates({ ...EMPTY_SEARCH, concertId, title: '定期演奏会', groupId });
 
-    expect(duplicates).toEqual([groupConcert, namesake]);
+    expect(duplicates).toEqual([groupConcert, sameTitleConcert]);
   });
 });

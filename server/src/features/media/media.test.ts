@@ -1,6 +1,8 @@
 import { MEDIA_PATH } from '@wind-band/contract/media';
 import { sql } from 'kysely';
 import { createConcert } from '../../../../test/factories/concerts';
+import { createApplication } from '../../../../test/factories/group-representatives';
+import { createGroup } from '../../../../test/factories/groups';
 import { createImage, fetchImageStatus } from '../../../../test/factories/media';
 import { createEditor, createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
@@ -44,6 +46,23 @@ describe('reading', () => {
     await createConcert(server, { status, flyerMediaId: image.id });
 
     expect(await fetchImageStatus(server, image)).toBe(expectedStatus);
+  });
+
+  test("an organizer can read their withdrawn concert's flyer, which another user uploaded", async () => {
+    const { image } = await createUpload();
+    const organizer = await createUser(server);
+    await createConcert(server, { status: 'withdrawn', flyerMediaId: image.id, organizerId: organizer.id });
+
+    expect(await fetchImageStatus(server, image, organizer)).toBe(200);
+  });
+
+  test('a proof photo stays private when it is also a published flyer', async () => {
+    const { owner, image } = await createUpload();
+    const organizer = await createUser(server);
+    await createApplication(server, { userId: owner.id, groupId: (await createGroup(server)).id, proofId: image.id });
+    await createConcert(server, { flyerMediaId: image.id, organizerId: organizer.id });
+
+    expect(await fetchImageStatus(server, image, organizer)).toBe(404);
   });
 
   test('forbids caching a private image', async () => {

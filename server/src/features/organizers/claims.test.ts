@@ -1,10 +1,14 @@
 import { createConcert } from '../../../../test/factories/concerts';
 import { createApplication } from '../../../../test/factories/group-representatives';
 import { createGroup } from '../../../../test/factories/groups';
-import { createClaimant } from '../../../../test/factories/organizers';
+import { createClaimant, createOrganizer } from '../../../../test/factories/organizers';
 import { createSubscriber } from '../../../../test/factories/plans';
+import { saveProgram } from '../../../../test/factories/programs';
+import { createSurvey } from '../../../../test/factories/surveys';
+import { createTicketOrganizer, issueTicket } from '../../../../test/factories/tickets';
 import { createEditor, createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
+import { deleteAccount } from '../account/service';
 
 const server = setUpTestServer();
 
@@ -14,6 +18,13 @@ async function createApplicantWithConcert(applicationStatus: string, concertValu
   await createApplication(server, { userId: user.id, groupId: group.id, status: applicationStatus });
   const concert = await createConcert(server, { groupId: group.id, ...concertValues });
   return { client: user.client, concertId: concert.id };
+}
+
+async function createApprovedClaimant(concertId: string) {
+  const claimant = await createClaimant(server, concertId);
+  const editor = await createEditor(server);
+  await editor.client.organizers.approveClaim({ claimId: claimant.claimId });
+  return claimant;
 }
 
 test("the group's representative claims a concert at once", async () => {
@@ -62,16 +73,19 @@ test('a pending claim gives no access', async () => {
   await expect(claimant.client.organizers.getConcert({ concertId })).rejects.toMatchObject({ code: 'FORBIDDEN' });
 });
 
-test('an approval makes the claimant the organizer and mails them', async () => {
+test('an approval makes the claimant the organizer', async () => {
   const { id: concertId } = await createConcert(server);
-  const claimant = await createClaimant(server, concertId);
-  const editor = await createEditor(server);
 
-  await editor.client.organizers.approveClaim({ claimId: claimant.claimId });
-  await server.waitForJobs();
+  const claimant = await createApprovedClaimant(concertId);
 
   expect(await claimant.client.organizers.getClaimState({ concertId })).toMatchObject({ status: 'organizer' });
-  expect(server.mails).toMatchObject([{ text: expect.stringContaining('主催者として登録しました') }]);
+});
+
+test('an approval is mailed to the claimant', async () => {
+  const claimant = await createApprovedClaimant((await createConcert(server)).id);
+  await server.waitForJobs();
+
+  expect(server.mails).toMatchObject([{ to: claimant.email, text: expect.stringContaining('主催者として登録') }]);
 });
 
 test('a rejection gives the claimant its reason', async () => {
@@ -111,4 +125,46 @@ test('of simultaneous approvals for one concert, exactly one succeeds', async ()
   );
 
   expect(results.filter((result) => result.status === 'fulfilled')).toHaveLength(1);
+});
+
+describe('a claim on a concert that has an organizer', () => {
+  test('shows the editor whom it replaces', async () => {
+    const organizer = await createOrganizer(server);
+    const { claimId } = await createClaimant(server, organizer.concertId);
+
+    const claim = await (await createEditor(server)).client.organizers.getClaim({ claimId });
+
+    expect(claim.currentOrganizer).toMatchObject({ email: organizer.email });
+  });
+
+  test("ends the former organizer's access when it is approved", async () => {
+    const { client, concertId } = await createOrganizer(server);
+
+    await createApprovedClaimant(concertId);
+
+    await expect(client.organizers.getConcert({ concertId })).rejects.toMatchObject({ code: 'FORBIDDEN' });
+  });
+
+  test('mails the former organizer when it is approved', async () => {
+    const { email, concertId } = await createOrganizer(server);
+
+    await createApprovedClaimant(concertId);
+    await server.waitForJobs();
+
+    expect(server.mails.find((mail) => mail.to === email).subject).toContain('主催者が交代しました');
+  });
+
+  test.each([
+    ['program', saveProgram],
+    ['ticket', issueTicket],
+    ['survey', createSurvey],
+  ])("keeps the %s after approval and deletion of the former organizer's account", async (tableName, createRecord) => {
+    const organizer = await createTicketOrganizer(server);
+    await createRecord(organizer);
+
+    await createApprovedClaimant(organizer.concertId);
+    await deleteAccount(server.context, organizer.id);
+
+    expect(await server.database.selectFrom(tableName).select('id').execute()).toHaveLength(1);
+  });
 });

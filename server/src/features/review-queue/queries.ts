@@ -24,13 +24,16 @@ const PENDING_ROWS: Record<QueueName, RawBuilder<PendingRow>> = {
     left join band_group on band_group.id = group_id
     where application.status = 'pending'
   )`,
+  // A decision closes every report of a post, so its oldest report represents them all.
   // An article that returned to draft is private, so its reports wait until it is published again.
   reports: sql`(
-    select report.id, coalesce(support_message.body, article.title) as title, reporter_id as user_id, report.created_at
+    select distinct on (support_message_id, article_id)
+      report.id, coalesce(support_message.body, article.title) as title, reporter_id as user_id, report.created_at
     from content_report as report
     left join support_message on support_message.id = support_message_id
     left join article on article.id = article_id
     where report.status = 'open' and article.status is distinct from 'draft'
+    order by support_message_id, article_id, report.created_at, report.id
   )`,
   claims: sql`(
     select claim.id, concert.title, claim.user_id, claim.created_at

@@ -58,6 +58,14 @@ test.each([
   expect((await editor.client.reviewQueue.listItems({ queue })).items).toMatchObject([{ title }]);
 });
 
+test('lists a post once, however many users report it', async () => {
+  const message = await sendSupportMessage(user, await createGroup(server));
+  await createReport(server, { kind: 'supportMessage', id: message.id });
+  await createReport(server, { kind: 'supportMessage', id: message.id });
+
+  expect((await editor.client.reviewQueue.listItems({ queue: 'reports' })).items).toHaveLength(1);
+});
+
 test('omits a reviewed contribution', async () => {
   await acceptContribution(editor, await reportCompetition(user, []));
 
