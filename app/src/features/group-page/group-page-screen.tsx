@@ -28,7 +28,9 @@ export function GroupPageScreen({ navigation, route }: ScreenProps<'GroupPage'>)
         },
       ]}
     >
-      <QueryContent query={groupQuery}>{(group) => <GroupTabs key={group.id} group={group} />}</QueryContent>
+      <QueryContent query={groupQuery}>
+        {(group) => <GroupTabs key={group.id} group={group} initialTab={route.params.tab} />}
+      </QueryContent>
     </Screen>
   );
 }

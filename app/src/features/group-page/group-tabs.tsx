@@ -9,7 +9,7 @@ import { GroupAboutList } from './group-about-list';
 import { GroupMasthead } from './group-masthead';
 
 const TABS = ['results', 'concerts', 'about', 'support'] as const;
-type Tab = (typeof TABS)[number];
+export type GroupTab = (typeof TABS)[number];
 
 const TAB_LISTS = {
   results: GroupResultList,
@@ -19,9 +19,10 @@ const TAB_LISTS = {
 };
 
 /** Each tab is one virtualized list whose header is the masthead and the tab bar. */
-export function GroupTabs({ group }: { group: Group }): ReactNode {
+export function GroupTabs({ group, initialTab }: { group: Group; initialTab?: GroupTab }): ReactNode {
   const { t } = useTranslation('groupPage');
-  const [tab, setTab] = useState<Tab>('results');
+  // A link's query string can name any tab.
+  const [tab, setTab] = useState(TABS.find((value) => value === initialTab) ?? 'results');
   const TabList = TAB_LISTS[tab];
   const options = TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
 

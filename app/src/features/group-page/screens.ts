@@ -1,9 +1,10 @@
 import type { ScreenRegistry } from '../../navigation/types';
 import { GroupPageScreen } from './group-page-screen';
+import type { GroupTab } from './group-tabs';
 
 declare global {
   interface ScreenParameters {
-    GroupPage: { groupId: string };
+    GroupPage: { groupId: string; tab?: GroupTab };
   }
 }
 

@@ -21,6 +21,8 @@ interface GroupPickerSheetProps {
   initialPrefecture?: Prefecture;
   /** False hides an editor's New group button. */
   canCreate?: boolean;
+  /** Prefills the form for a new group. It does not filter the search. */
+  newGroupType?: GroupType;
   /** Runs while the sheet is open: iOS can drop a dialog that opens as a modal closes. False cancels the choice. */
   confirmSelection?: (group: GroupSummary) => Promise<boolean>;
   onSelect: (group: GroupSummary) => void;
@@ -32,6 +34,7 @@ export function GroupPickerSheet({
   initialText = '',
   initialPrefecture,
   canCreate = true,
+  newGroupType,
   confirmSelection,
   onSelect,
   onClose,
@@ -55,7 +58,7 @@ export function GroupPickerSheet({
   }
 
   function startCreation(): void {
-    creationForm.reset({ ...BLANK_GROUP_VALUES, name: text, prefecture, type });
+    creationForm.reset({ ...BLANK_GROUP_VALUES, name: text, prefecture, type: type ?? newGroupType });
     setIsCreating(true);
   }
 
