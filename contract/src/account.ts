@@ -28,6 +28,8 @@ export const Account = type({
   medal: Medal,
   notifyGroups: 'boolean',
   notifyOther: 'boolean',
+  /** Null unless an editor has suspended the user from posting. */
+  suspensionReason: 'string | null',
 });
 export type Account = typeof Account.infer;
 

@@ -1,13 +1,14 @@
 import { oc } from '@orpc/contract';
 import { Cursor, Id, NoContent, Revision, Text, Timestamp } from './fields';
 import { Image } from './media';
+import { Author } from './moderation';
 import { RichText, RichTextInput } from './rich-text';
 import { type } from './schema';
 
 export const MAX_ARTICLE_TITLE_LENGTH = 100;
 export const MAX_ARTICLE_PHOTO_COUNT = 5;
 
-/** A post is an article or a column. */
+/** A post is an article, a column or a group's profile. */
 export const ARTICLES_ERRORS = { STALE_POST: 409 } as const;
 
 export const ARTICLE_KINDS = ['intro', 'activity', 'recruitment'] as const;
@@ -22,14 +23,16 @@ export const ArticleTitle = Text.to(`1 <= string <= ${MAX_ARTICLE_TITLE_LENGTH}`
 export const ArticleSummary = type({
   id: Id,
   group: { id: Id, name: 'string' },
-  author: { id: Id, displayName: 'string' },
+  author: Author,
   kind: ArticleKind,
   title: 'string',
   excerpt: 'string',
   photos: Image.array(),
   status: ArticleStatus,
-  /** Set by an editor. A hidden article stays hidden whatever its representatives save. */
+  /** Set by an editor or the filter. A hidden article stays hidden whatever its representatives save. */
   isHidden: 'boolean',
+  /** True if the filter hid the article and no editor has decided on it yet. */
+  isInReview: 'boolean',
   /** The time of the first publication. */
   publishedAt: Timestamp.or('null'),
   updatedAt: Timestamp,
@@ -53,6 +56,9 @@ export const ArticleSaveInput = type({
 });
 export type ArticleSaveInput = typeof ArticleSaveInput.infer;
 
+const ArticleVisibility = ArticleSummary.pick('status', 'isHidden', 'isInReview');
+export type ArticleVisibility = typeof ArticleVisibility.infer;
+
 export const ArticleListInput = type({ groupId: Id, 'kind?': ArticleKind, 'cursor?': Cursor });
 export type ArticleListInput = typeof ArticleListInput.infer;
 
@@ -73,7 +79,7 @@ export const articlesContract = {
     .route({ method: 'GET', path: '/me/articles/{articleId}' })
     .input(ArticleReference)
     .output(Article),
-  save: oc.route({ method: 'PUT', path: '/me/articles/{articleId}' }).input(ArticleSaveInput).output(NoContent),
+  save: oc.route({ method: 'PUT', path: '/me/articles/{articleId}' }).input(ArticleSaveInput).output(ArticleVisibility),
   delete: oc.route({ method: 'DELETE', path: '/me/articles/{articleId}' }).input(ArticleReference).output(NoContent),
   getForEditor: oc
     .route({ method: 'GET', path: '/editor/articles/{articleId}' })

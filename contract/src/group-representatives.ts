@@ -1,6 +1,6 @@
 import { oc } from '@orpc/contract';
-import { Cursor, Id, NoContent, NullableText, Text, Timestamp } from './fields';
-import { GroupInput, GroupSummary, SearchText } from './groups';
+import { Cursor, Id, NoContent, NullableText, Revision, Text, Timestamp } from './fields';
+import { Group, GroupInput, GroupSummary, SearchText } from './groups';
 import { Image } from './media';
 import { RejectionReason } from './review';
 import { type } from './schema';
@@ -10,7 +10,11 @@ export const MAX_ROLE_TITLE_LENGTH = 50;
 export const MAX_APPLICATION_NOTE_LENGTH = 500;
 export const MAX_GROUP_INTRO_LENGTH = 1000;
 
-export const GROUP_REPRESENTATIVES_ERRORS = { DUPLICATE_APPLICATION: 409, APPLICATION_LIMIT_EXCEEDED: 409 } as const;
+export const GROUP_REPRESENTATIVES_ERRORS = {
+  DUPLICATE_APPLICATION: 409,
+  APPLICATION_LIMIT_EXCEEDED: 409,
+  PROFILE_NOT_ALLOWED: 400,
+} as const;
 
 export const ApplicationStatus = type("'pending' | 'approved' | 'rejected' | 'revoked'");
 export type ApplicationStatus = typeof ApplicationStatus.infer;
@@ -62,8 +66,13 @@ export type DecisionInput = typeof DecisionInput.infer;
 export const RepresentativeListInput = type({ 'text?': SearchText, 'cursor?': Cursor });
 export type RepresentativeListInput = typeof RepresentativeListInput.infer;
 
+const GroupProfile = Group.pick('id', 'name', 'kana', 'intro').merge({ revision: 'number' });
+export type GroupProfile = typeof GroupProfile.infer;
+
 export const GroupProfileInput = GroupInput.pick('kana').merge({
   groupId: Id,
+  /** The revision that the form was opened with. A save without it replaces any revision. */
+  'expectedRevision?': Revision,
   intro: NullableText.to(`string <= ${MAX_GROUP_INTRO_LENGTH} | null`),
 });
 export type GroupProfileInput = typeof GroupProfileInput.infer;
@@ -78,6 +87,10 @@ export const groupRepresentativesContract = {
     .route({ method: 'DELETE', path: '/me/applications/{applicationId}' })
     .input(ApplicationReference)
     .output(NoContent),
+  getGroupProfile: oc
+    .route({ method: 'GET', path: '/me/groups/{groupId}/profile' })
+    .input(type({ groupId: Id }))
+    .output(GroupProfile),
   updateGroupProfile: oc
     .route({ method: 'PUT', path: '/me/groups/{groupId}/profile' })
     .input(GroupProfileInput)

@@ -1,6 +1,7 @@
 import { oc } from '@orpc/contract';
 import { Cursor, Id, NoContent, Text, Timestamp } from './fields';
 import { SearchText } from './groups';
+import { RejectionReason } from './review';
 import { type } from './schema';
 
 export const MAX_WORD_LENGTH = 50;
@@ -10,6 +11,7 @@ export const MODERATION_ERRORS = {
   BLOCK_LIMIT_EXCEEDED: 409,
   DISPLAY_NAME_NOT_ALLOWED: 400,
   DUPLICATE_WORD: 409,
+  POSTING_SUSPENDED: 403,
 } as const;
 
 export const ModerationStatus = type("'visible' | 'hidden'");
@@ -26,17 +28,28 @@ export type ContentReference = typeof ContentReference.infer;
 export const Author = type({ id: Id, displayName: 'string' });
 export type Author = typeof Author.infer;
 
+/** A user as editors see them. The two suspension fields are null unless the user is suspended from posting. */
+const ModeratedUser = Author.merge({ suspendedAt: Timestamp.or('null'), suspensionReason: 'string | null' });
+export type ModeratedUser = typeof ModeratedUser.infer;
+
+const UserReference = type({ userId: Id });
+
+const SuspensionInput = UserReference.merge({ reason: RejectionReason });
+export type SuspensionInput = typeof SuspensionInput.infer;
+
 /** A message or article as editors see it. `text` is the body of a message or the title of an article. */
 const ModeratedContent = ContentReference.merge({
   text: 'string',
   status: ModerationStatus,
+  authorId: Id,
   authorName: 'string',
   groupName: 'string',
   postedAt: Timestamp,
 });
 export type ModeratedContent = typeof ModeratedContent.infer;
 
-const ContentListInput = type({ kind: ContentKind, 'status?': ModerationStatus, 'cursor?': Cursor });
+/** `userId` keeps only the posts of that author. */
+const ContentListInput = type({ kind: ContentKind, 'status?': ModerationStatus, 'userId?': Id, 'cursor?': Cursor });
 export type ContentListInput = typeof ContentListInput.infer;
 
 const ContentStatusInput = ContentReference.merge({ status: ModerationStatus });
@@ -77,13 +90,14 @@ export type ListedWord = typeof ListedWord.infer;
 const WordListInput = type({ list: WordList, 'text?': SearchText, 'cursor?': Cursor });
 export type WordListInput = typeof WordListInput.infer;
 
-const BlockInput = type({ userId: Id });
-
 export const moderationContract = {
   report: oc.route({ method: 'POST', path: '/me/reports' }).input(ReportInput).output(NoContent),
   listBlockedUsers: oc.route({ method: 'GET', path: '/me/blocked-users' }).output(Author.array()),
-  blockUser: oc.route({ method: 'PUT', path: '/me/blocked-users/{userId}' }).input(BlockInput).output(NoContent),
-  unblockUser: oc.route({ method: 'DELETE', path: '/me/blocked-users/{userId}' }).input(BlockInput).output(NoContent),
+  blockUser: oc.route({ method: 'PUT', path: '/me/blocked-users/{userId}' }).input(UserReference).output(NoContent),
+  unblockUser: oc
+    .route({ method: 'DELETE', path: '/me/blocked-users/{userId}' })
+    .input(UserReference)
+    .output(NoContent),
   getReport: oc
     .route({ method: 'GET', path: '/editor/reports/{reportId}' })
     .input(type({ reportId: Id }))
@@ -95,6 +109,19 @@ export const moderationContract = {
   setContentStatus: oc
     .route({ method: 'PUT', path: '/editor/moderated-content/{id}/status' })
     .input(ContentStatusInput)
+    .output(NoContent),
+  getUser: oc.route({ method: 'GET', path: '/editor/users/{userId}' }).input(UserReference).output(ModeratedUser),
+  listSuspendedUsers: oc
+    .route({ method: 'GET', path: '/editor/suspended-users' })
+    .input(type({ 'cursor?': Cursor }))
+    .output(type({ items: ModeratedUser.array(), nextCursor: 'string | null' })),
+  suspendUser: oc
+    .route({ method: 'PUT', path: '/editor/suspended-users/{userId}' })
+    .input(SuspensionInput)
+    .output(NoContent),
+  liftSuspension: oc
+    .route({ method: 'DELETE', path: '/editor/suspended-users/{userId}' })
+    .input(UserReference)
     .output(NoContent),
   listWords: oc
     .route({ method: 'GET', path: '/editor/moderation-words' })

@@ -4,6 +4,7 @@ export const groupRepresentativesAccess: AccessTable = {
   'GET /api/v1/me/applications': USER,
   'PUT /api/v1/me/applications/{applicationId}': USER,
   'DELETE /api/v1/me/applications/{applicationId}': USER,
+  'GET /api/v1/me/groups/{groupId}/profile': USER,
   'PUT /api/v1/me/groups/{groupId}/profile': USER,
   'GET /api/v1/editor/representatives': EDITOR,
   'GET /api/v1/editor/applications/{applicationId}': EDITOR,

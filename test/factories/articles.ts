@@ -5,6 +5,7 @@ import { toJsonb } from '@wind-band/server/database/column-types';
 import type { Article } from '@wind-band/server/database/schema';
 import type { Insertable } from 'kysely';
 import type { TestServer } from '../server/test-server';
+import type { TestUser } from './users';
 
 type ArticleValues = Partial<Insertable<Article>> & { groupId: string; authorId: string; text?: string };
 
@@ -19,6 +20,13 @@ export function buildArticleInput(values: Partial<ArticleSaveInput> & { groupId:
     status: 'published',
     ...values,
   };
+}
+
+/** Saves through the API. Returns the input that saves the article again. */
+export async function saveArticle(author: TestUser & { groupId: string }, values: Partial<ArticleSaveInput> = {}) {
+  const input = buildArticleInput({ groupId: author.groupId, ...values });
+  await author.client.articles.save(input);
+  return { ...input, expectedRevision: input.expectedRevision + 1 };
 }
 
 /** Stores a published activity article whose body is `text`. */

@@ -1,6 +1,6 @@
 import type { ContentReference, ReportReason } from '@wind-band/contract/moderation';
 import type { TestServer } from '../server/test-server';
-import { createGuest } from './users';
+import { createGuest, createUser, type TestUser } from './users';
 
 /** Reports `content` as a new guest. */
 export async function createReport(
@@ -15,4 +15,8 @@ export async function createReport(
     .select('id')
     .where('reporterId', '=', reporter.id)
     .executeTakeFirstOrThrow();
+}
+
+export function createSuspendedUser(server: TestServer): Promise<TestUser> {
+  return createUser(server, { suspendedAt: server.clock.getCurrentTime(), suspensionReason: '中傷のため' });
 }

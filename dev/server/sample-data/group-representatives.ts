@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ApplicationInput } from '@wind-band/contract/group-representatives';
-import {
-  insertApplication,
-  updateApplication,
-  updateGroupProfile,
-} from '@wind-band/server/features/group-representatives/queries';
+import { updateGroupProfile } from '@wind-band/server/features/group-representatives/profile-queries';
+import { insertApplication, updateApplication } from '@wind-band/server/features/group-representatives/queries';
 import { storeImage } from '@wind-band/server/features/media/service';
 import sharp from 'sharp';
 import type { Sample } from './sample';

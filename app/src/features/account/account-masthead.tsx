@@ -4,6 +4,7 @@ import { useStackNavigation } from '../../navigation/types';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Masthead } from '../../ui/masthead';
+import { Notice } from '../../ui/notice';
 import { QueryContent } from '../../ui/query-content';
 import { Text } from '../../ui/text';
 import { useIsSignedIn } from '../auth/hooks';
@@ -31,6 +32,7 @@ function GuestMasthead(): ReactNode {
 }
 
 export function AccountMasthead(): ReactNode {
+  const { t } = useTranslation('account');
   const accountQuery = useAccount();
   if (!useIsSignedIn()) return <GuestMasthead />;
 
@@ -39,6 +41,9 @@ export function AccountMasthead(): ReactNode {
       {(account) => (
         <Masthead title={account.displayName}>
           <Text variant="caption">{account.email}</Text>
+          {account.suspensionReason ? (
+            <Notice tone="danger" message={t('suspended', { reason: account.suspensionReason })} />
+          ) : null}
         </Masthead>
       )}
     </QueryContent>

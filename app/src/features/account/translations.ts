@@ -2,6 +2,7 @@ export const en = {
   editProfile: 'Change display name',
   guest: 'Guest',
   signInBenefit: 'Sign in to keep your favorites when you change phones, send support messages and earn points.',
+  suspended: 'The editors have suspended you from posting.\nReason: {{reason}}',
   deletion: {
     user: {
       title: 'Delete account',
@@ -40,6 +41,7 @@ export const ja: typeof en = {
   editProfile: '表示名の変更',
   guest: 'ゲスト',
   signInBenefit: 'ログインすると、機種変更してもお気に入りを引き継げます。応援メッセージや結果の投稿もできます。',
+  suspended: '編集部により、投稿機能が停止されています。\n理由：{{reason}}',
   deletion: {
     user: {
       title: 'アカウントを削除',
@@ -59,7 +61,7 @@ export const ja: typeof en = {
     },
     removedHeading: '削除されるもの',
     keptHeading: '残るもの',
-    kept: '採用された結果・プログラム・チラシと、編集した団体プロフィールは、あなたとの結びつきをなくして掲載を続けます。',
+    kept: '採用された結果・プログラム・チラシと、編集した団体プロフィールは、匿名で掲載を続けます。',
     organizerWarning_one:
       '主催している演奏会が{{count}}件あります。プログラム、発行済みのチケット、アンケートの回答もすべて削除されます。チケットをお持ちの方には通知されません。演奏会の掲載は残ります。',
     organizerWarning_other:

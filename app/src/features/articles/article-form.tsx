@@ -10,14 +10,13 @@ import { buildRichText } from '@wind-band/contract/rich-text';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../api/errors';
 import { useServices } from '../../services-context';
 import { ChoiceField } from '../../ui/form/choice-fields';
+import { EditConflictActions } from '../../ui/form/edit-conflict-actions';
 import { FormBody } from '../../ui/form/form-screen';
 import { TextField } from '../../ui/form/text-field';
 import { useFormDraft } from '../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Notice } from '../../ui/notice';
 import { FormImage } from '../media/form-image';
 import { ImageField } from '../media/image-field';
 import { UploadProgress } from '../media/upload-progress';
@@ -25,50 +24,51 @@ import { useImageUpload } from '../media/use-image-upload';
 import { RichTextField } from '../rich-text/rich-text-field';
 import { DeletePostButton } from './delete-post-button';
 import { PublishButtons } from './publish-buttons';
-import { SavedVersionButton } from './saved-version-button';
+import { VisibilityNotice } from './visibility-notice';
 
 const ArticleFormValues = ArticleSaveInput.omit('photoIds', 'status').merge({
   photos: FormImage.array().atMostLength(MAX_ARTICLE_PHOTO_COUNT),
 });
-type ArticleSubmission = typeof ArticleFormValues.infer & { status: ArticleStatus };
+type ArticleFormValues = typeof ArticleFormValues.infer;
+
+function toFormValues({ id, revision, group, kind, title, body, photos }: Article): ArticleFormValues {
+  return { articleId: id, expectedRevision: revision, groupId: group.id, kind, title, body, photos };
+}
+
+function buildEmptyValues(articleId: string, groupId: string): ArticleFormValues {
+  return { articleId, expectedRevision: 0, groupId, kind: 'activity', title: '', body: buildRichText(''), photos: [] };
+}
 
 /** Edits `article`, or writes a new article if it is undefined. */
 export function ArticleForm({ groupId, article }: { groupId: string; article?: Article }): ReactNode {
   const { t } = useTranslation(['articles', 'common']);
-  const { api, generateId } = useServices();
+  const { api, dialogs, generateId } = useServices();
   const { uploadImages, progress } = useImageUpload();
-  const form = useSchemaForm(ArticleFormValues, {
-    groupId,
-    articleId: article?.id ?? generateId(),
-    expectedRevision: article?.revision ?? 0,
-    kind: article?.kind ?? 'activity',
-    title: article?.title ?? '',
-    body: article?.body ?? buildRichText(''),
-    photos: article?.photos ?? [],
-  });
+  const form = useSchemaForm(
+    ArticleFormValues,
+    article ? toFormValues(article) : buildEmptyValues(generateId(), groupId),
+  );
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
   const { closeForm } = useFormDraft(`article:${groupId}:${article?.id ?? 'new'}`, form);
 
   const saveArticle = useMutation({
     meta: { hasInlineError: true },
-    mutationFn: async ({ photos, ...fields }: ArticleSubmission) =>
+    mutationFn: async ({ photos, ...fields }: ArticleFormValues & { status: ArticleStatus }) =>
       api.articles.save.call({ ...fields, photoIds: await uploadImages(photos) }),
-    onSuccess: (_result, { status }) => closeForm(article?.isHidden ? t('common:saved') : t(`toasts.${status}`)),
+    onSuccess({ status, isHidden, isInReview }) {
+      closeForm(isHidden ? t('common:saved') : t(`toasts.${status}`));
+      if (isInReview && status === 'published') dialogs.showAlert(t('inReviewNotice'));
+    },
   });
 
-  function submitForm(status: ArticleStatus): Promise<void> {
-    return form.handleSubmit((values) => saveArticle.mutate({ ...values, status }))();
-  }
-
-  function overwriteArticle(savedArticle: Article, status: ArticleStatus): Promise<void> {
-    // A photo that the other save removed stays removed, because only its uploader may attach it again.
-    const photos = form
-      .getValues('photos')
-      .filter((photo) => !('id' in photo) || savedArticle.photos.some(({ id }) => id === photo.id));
+  /** Also drops from the form the photos that the other save removed, because only their uploader may attach them. */
+  async function fetchSavedValues(): Promise<ArticleFormValues> {
+    const savedArticle = await api.articles.getForRepresentative.call({ articleId: form.getValues('articleId') });
+    const savedPhotoIds = savedArticle.photos.map((photo) => photo.id);
+    const photos = form.getValues('photos').filter((photo) => !('id' in photo) || savedPhotoIds.includes(photo.id));
     form.setValue('photos', photos);
-    form.setValue('expectedRevision', savedArticle.revision);
-    return submitForm(status);
+    return toFormValues(savedArticle);
   }
 
   return (
@@ -80,21 +80,15 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
             savedStatus={article?.status}
             pendingStatus={saveArticle.isPending ? saveArticle.variables.status : undefined}
             error={saveArticle.error}
-            errorActions={
-              saveArticle.isError &&
-              getErrorCode(saveArticle.error) === 'STALE_POST' && (
-                <SavedVersionButton
-                  fetchPost={() => api.articles.getForRepresentative.call({ articleId: form.getValues('articleId') })}
-                  onOverwrite={(savedArticle) => overwriteArticle(savedArticle, saveArticle.variables.status)}
-                />
-              )
+            conflictActions={
+              <EditConflictActions form={form} fetchSavedValues={fetchSavedValues} onResolved={saveArticle.reset} />
             }
-            onSave={submitForm}
+            onSave={(status) => form.handleSubmit((values) => saveArticle.mutate({ ...values, status }))()}
           />
         </>
       }
     >
-      {article?.isHidden && <Notice tone="danger" message={t('hiddenNotice')} />}
+      {article && <VisibilityNotice article={article} />}
       <ChoiceField
         control={control}
         name="kind"
@@ -103,7 +97,7 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
         options={ARTICLE_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
       />
       <TextField control={control} name="title" label={t('title')} />
-      <RichTextField control={control} name="body" label={t('body')} />
+      <RichTextField control={control} name="body" label={t('body')} hint={t('bodyHint')} />
       <ImageField
         control={control}
         name="photos"

@@ -11,7 +11,7 @@ import { useFormatPostDate } from './hooks';
 const THUMBNAIL_SIZE = 76;
 
 export function ArticleRow({ article, onPress }: { article: ArticleSummary; onPress: () => void }): ReactNode {
-  const { kind, title, excerpt, photos, status, isHidden } = article;
+  const { kind, title, excerpt, photos, status, isHidden, isInReview } = article;
   const { t } = useTranslation('articles');
   const formatPostDate = useFormatPostDate();
   const isDraft = status === 'draft';
@@ -21,7 +21,8 @@ export function ArticleRow({ article, onPress }: { article: ArticleSummary; onPr
       <Row wrap gap="sm">
         <Badge label={t(`kinds.${kind}`)} tone={kind === 'recruitment' ? 'accent' : 'neutral'} />
         {isDraft && <Badge label={t('draft')} />}
-        {isHidden && <Badge label={t('hidden')} tone="danger" />}
+        {isInReview && !isDraft && <Badge label={t('inReview')} tone="accent" />}
+        {isHidden && !isInReview && <Badge label={t('hidden')} tone="danger" />}
         <Text variant="caption">{formatPostDate(article)}</Text>
       </Row>
       <Row gap="md" align="flex-start">

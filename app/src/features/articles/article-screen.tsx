@@ -6,7 +6,6 @@ import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Column, Row } from '../../ui/layout';
 import { Masthead } from '../../ui/masthead';
-import { Notice } from '../../ui/notice';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { ScrollBody } from '../../ui/scroll-body';
@@ -19,6 +18,7 @@ import { ContentMenuButton } from '../moderation/content-menu';
 import { useBlockedUserIds } from '../moderation/hooks';
 import { RichTextView } from '../rich-text/rich-text-view';
 import { useFormatPostDate } from './hooks';
+import { VisibilityNotice } from './visibility-notice';
 
 function ArticleContent({ article }: { article: Article }): ReactNode {
   const { id, group, author, kind, title, body, photos, status, isHidden } = article;
@@ -42,7 +42,7 @@ function ArticleContent({ article }: { article: Article }): ReactNode {
           </Column>
           <ContentMenuButton content={{ kind: 'article', id, author }} />
         </Row>
-        {isHidden && <Notice tone="danger" message={t('hiddenNotice')} />}
+        <VisibilityNotice article={article} />
         <RichTextView document={body} />
         {photos.map((photo, index) => (
           <ZoomableImage

@@ -12,8 +12,7 @@ import { setUpTestServer } from '../../../../test/server/test-server';
 const server = setUpTestServer();
 
 async function createAuthor() {
-  const group = await createGroup(server, { name: '桜川高等学校' });
-  return { ...(await createRepresentative(server, group)), groupId: group.id };
+  return createRepresentative(server, await createGroup(server, { name: '桜川高等学校' }));
 }
 
 async function openManagement() {
@@ -25,6 +24,11 @@ async function renderManagement(author) {
   const device = await renderApp(server, { user: author });
   await openManagement();
   return device;
+}
+
+async function keepOwnVersion() {
+  await pressButton('Keep my version');
+  await waitFor(() => expect(screen.queryByText('Keep my version')).not.toBeOnTheScreen());
 }
 
 function buildLinkedBody(href) {
@@ -98,6 +102,18 @@ test('a pasted link with an unsupported scheme does not prevent publishing', asy
   await waitForToast(device, 'Published');
 });
 
+test('the author is told that an article with a blocked word waits for the editors', async () => {
+  const device = await renderManagement(await createAuthor());
+  await pressButton('New article');
+  await typeText('Title', '死ね');
+  await typeRichText('Text', '本文');
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText('In review')).toBeOnTheScreen();
+  expect(device.dialogs.showAlert).toHaveBeenCalledWith(expect.stringContaining('once the editors have checked it'));
+});
+
 test('an unpublished article is listed as a draft', async () => {
   const author = await createAuthor();
   await createArticle(server, { groupId: author.groupId, authorId: author.id, title: '夏合宿' });
@@ -124,19 +140,19 @@ describe('when another representative saves first', () => {
     return { device, articleId: input.articleId };
   }
 
-  test('the form offers their version', async () => {
+  test('the user can load their version', async () => {
     await saveOutdatedForm();
 
-    await pressButton('See the saved version');
+    await pressButton('Load the latest');
 
-    expect(await screen.findByText('相手の題')).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue('相手の題')).toBeOnTheScreen();
   });
 
   test('the user can replace their version', async () => {
     const { device, articleId } = await saveOutdatedForm();
 
-    await pressButton('See the saved version');
-    await pressButton('Replace it with mine');
+    await keepOwnVersion();
+    await pressButton('Update');
 
     await waitForToast(device, 'Published');
     expect(await server.client.articles.get({ articleId })).toMatchObject({ title: '自分の題' });
@@ -164,6 +180,23 @@ test('a saved profile appears on the group page', async () => {
   await selectSegment('About');
 
   expect(await screen.findByText('部員72名です')).toBeOnTheScreen();
+});
+
+test('a representative can load the profile that was saved while they were editing', async () => {
+  const author = await createAuthor();
+  await renderManagement(author);
+  await pressButton('Edit group profile');
+  await typeText('Profile', '自分の紹介');
+  await author.client.groupRepresentatives.updateGroupProfile({
+    groupId: author.groupId,
+    kana: null,
+    intro: '相手の紹介',
+  });
+
+  await pressButton('Save');
+  await pressButton('Load the latest');
+
+  expect(await screen.findByDisplayValue('相手の紹介')).toBeOnTheScreen();
 });
 
 test('a reader sees lists and marks as native text', async () => {

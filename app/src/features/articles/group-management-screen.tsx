@@ -30,7 +30,7 @@ function ManagementHeader({ groupId }: { groupId: string }): ReactNode {
       <ListRow
         icon="eye-outline"
         title={t('openGroup')}
-        onPress={() => navigation.navigate('GroupPage', { groupId })}
+        onPress={() => navigation.navigate('GroupPage', { groupId, tab: 'about' })}
       />
       <SectionHeader title={t('articles')} />
     </>

@@ -1,6 +1,7 @@
 import type { ArticleStatus } from '@wind-band/contract/articles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../api/errors';
 import { SubmitButton } from '../../ui/form/submit-button';
 
 interface PublishButtonsProps {
@@ -9,7 +10,8 @@ interface PublishButtonsProps {
   /** The status of the save in progress. */
   pendingStatus: ArticleStatus | undefined;
   error: Error | null;
-  errorActions: ReactNode;
+  /** Shown if `error` says that another save came first. */
+  conflictActions: ReactNode;
   onSave: (status: ArticleStatus) => unknown;
 }
 
@@ -18,7 +20,7 @@ export function PublishButtons({
   savedStatus,
   pendingStatus,
   error,
-  errorActions,
+  conflictActions,
   onSave,
 }: PublishButtonsProps): ReactNode {
   const { t } = useTranslation(['articles', 'common']);
@@ -28,7 +30,7 @@ export function PublishButtons({
     <SubmitButton
       label={t(isPublished ? 'update' : 'publish')}
       error={error}
-      errorActions={errorActions}
+      errorActions={getErrorCode(error) === 'STALE_POST' && conflictActions}
       isPending={pendingStatus === 'published'}
       onPress={() => onSave('published')}
       secondaryAction={{

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { CURSOR_PAGING, type PageCursor } from '../../api/paging';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
-import { PagedList } from '../../ui/list';
 import { Screen } from '../../ui/screen';
-import { EmptyState } from '../../ui/states';
-import { ColumnRow } from './column-row';
+import { ColumnList } from './column-list';
 
 export function ColumnListScreen({ navigation }: ScreenProps<'ColumnList'>): ReactNode {
   const { t } = useTranslation('columns');
@@ -18,13 +16,10 @@ export function ColumnListScreen({ navigation }: ScreenProps<'ColumnList'>): Rea
 
   return (
     <Screen title={t('title')}>
-      <PagedList
+      <ColumnList
         query={columnsQuery}
-        getKey={(column) => column.id}
-        renderItem={(column) => (
-          <ColumnRow column={column} onPress={() => navigation.navigate('Column', { columnId: column.id })} />
-        )}
-        emptyState={<EmptyState icon="book-outline" title={t('empty')} message={t('emptyHint')} />}
+        emptyHint={t('emptyHint')}
+        onSelect={(columnId) => navigation.navigate('Column', { columnId })}
       />
     </Screen>
   );

@@ -46,6 +46,8 @@ export const en = {
   errors: {
     DUPLICATE_APPLICATION: 'An application for this group is already in review or approved.',
     APPLICATION_LIMIT_EXCEEDED: 'You have reached the limit on applications.',
+    PROFILE_NOT_ALLOWED:
+      'Not saved: your changes may contain an offensive word. Reword them, or post them as an article, which the editors will check.',
   },
 };
 
@@ -97,5 +99,7 @@ export const ja: typeof en = {
   errors: {
     DUPLICATE_APPLICATION: 'この団体への申請は、すでに確認中または承認済みです。',
     APPLICATION_LIMIT_EXCEEDED: '申請できる件数の上限に達しました。',
+    PROFILE_NOT_ALLOWED:
+      '不適切な言葉が含まれている可能性があるため、保存できません。表現を変えるか、記事として投稿してください（編集部が確認します）。',
   },
 };

@@ -3,6 +3,7 @@ import { REPORT_REASONS, type Author, type ContentReference, type ReportReason }
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useStackNavigation } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -84,16 +85,26 @@ function BlockRow({ content: { author }, onClose }: MenuProps): ReactNode {
   return <ListRow icon="ban-outline" title={t('blockAuthor')} subtitle={t('blockHint')} onPress={confirmBlock} />;
 }
 
-function HideRow({ content: { kind, id }, onClose }: MenuProps): ReactNode {
+function EditorRows({ content: { kind, id, author }, onClose }: MenuProps): ReactNode {
   const { t } = useTranslation('moderation');
+  const navigation = useStackNavigation();
   const setContentStatus = useSetContentStatus();
+
+  function openAuthor(): void {
+    onClose();
+    navigation.push('ModeratedUser', { userId: author.id, kind });
+  }
+
   return (
-    <ListRow
-      icon="eye-off-outline"
-      title={t('hideForEveryone')}
-      subtitle={t('hideHint')}
-      onPress={() => setContentStatus.mutate({ kind, id, status: 'hidden' }, { onSuccess: onClose })}
-    />
+    <>
+      <ListRow
+        icon="eye-off-outline"
+        title={t('hideForEveryone')}
+        subtitle={t('hideHint')}
+        onPress={() => setContentStatus.mutate({ kind, id, status: 'hidden' }, { onSuccess: onClose })}
+      />
+      <ListRow icon="person-outline" title={t('reviewAuthor')} subtitle={t('reviewAuthorHint')} onPress={openAuthor} />
+    </>
   );
 }
 
@@ -116,7 +127,7 @@ export function ContentMenuSheet(props: MenuProps): ReactNode {
               onPress={() => setIsReporting(true)}
             />
             <BlockRow {...props} />
-            {isEditor && <HideRow {...props} />}
+            {isEditor && <EditorRows {...props} />}
           </>
         )}
       </ScrollView>

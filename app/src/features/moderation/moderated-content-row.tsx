@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
 import { Badge } from '../../ui/badge';
-import { Button, type ButtonProps } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 
 interface ModeratedContentRowProps {
   content: ModeratedContent;
-  action?: ButtonProps;
+  /** The row's buttons. */
+  children?: ReactNode;
 }
 
-export function ModeratedContentRow({ content, action }: ModeratedContentRowProps): ReactNode {
+export function ModeratedContentRow({ content, children }: ModeratedContentRowProps): ReactNode {
   const { t } = useTranslation('moderation');
   const { formatTimestamp } = useFormatters();
   const navigation = useStackNavigation();
@@ -40,7 +41,7 @@ export function ModeratedContentRow({ content, action }: ModeratedContentRowProp
             onPress={() => navigation.navigate('Article', { articleId: content.id })}
           />
         )}
-        {action && <Button {...action} />}
+        {children}
       </Row>
     </RowContainer>
   );

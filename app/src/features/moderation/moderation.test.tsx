@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
 import { renderApp, waitForToast } from '../../../../test/app/render-app';
 import { createGroup } from '../../../../test/factories/groups';
+import { createSuspendedUser } from '../../../../test/factories/moderation';
 import { sendSupportMessage } from '../../../../test/factories/support-messages';
 import { createEditor, createGuest, createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
@@ -61,6 +62,33 @@ test('a guest unblocks a user from My Page', async () => {
   await pressButton('Unblock');
 
   expect(await screen.findByText('You have not blocked anyone')).toBeOnTheScreen();
+});
+
+test('an author whom an editor suspends from a post reads the reason on My Page', async () => {
+  const author = await createUser(server);
+  await sendSupportMessage(author, await createGroup(server));
+  const editorDevice = await openEditorScreen('Messages and articles');
+  await pressButton('Review the author');
+  await pressButton('Suspend from posting');
+  await typeText('Reason', '中傷の繰り返し');
+  await pressButton('Suspend from posting');
+  await waitForToast(editorDevice, 'Suspended from posting');
+
+  await renderApp(server, { user: author });
+  await openTab('myPage');
+
+  expect(await screen.findByText(/Reason: 中傷の繰り返し/)).toBeOnTheScreen();
+});
+
+test('an editor lifts a suspension', async () => {
+  const user = await createSuspendedUser(server);
+  const device = await openEditorScreen('Suspended users');
+  await pressButton(user.displayName);
+
+  await pressButton('Lift the suspension');
+
+  await waitForToast(device, 'Suspension lifted');
+  expect(await user.client.account.get()).toMatchObject({ suspensionReason: null });
 });
 
 test('an editor restores a message that the filter hid', async () => {

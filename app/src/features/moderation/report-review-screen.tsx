@@ -28,6 +28,12 @@ function ReportReview({ content, openReasons }: ReportedContent): ReactNode {
       <ScrollBody>
         <SectionHeader title={t('reportedContent')} />
         <ModeratedContentRow content={content} />
+        <ListRow
+          icon="person-outline"
+          title={t('reviewAuthor')}
+          subtitle={t('reviewAuthorHint')}
+          onPress={() => navigation.navigate('ModeratedUser', { userId: content.authorId, kind: content.kind })}
+        />
         <SectionHeader title={t('reportReasons')} />
         {openReasons.length === 0 && <ListRow icon="checkmark-circle-outline" title={t('reportClosed')} />}
         {openReasons.map(({ reason, reportCount }) => (
@@ -42,11 +48,14 @@ function ReportReview({ content, openReasons }: ReportedContent): ReactNode {
       {openReasons.length > 0 && (
         <Footer>
           <SubmitButton
-            label={t('hide')}
+            label={t(`reportDecisions.${content.status}.uphold`)}
             error={null}
             isPending={setContentStatus.isPending}
             onPress={() => decideReport('hidden')}
-            secondaryAction={{ label: t('keepVisible'), onPress: () => decideReport('visible') }}
+            secondaryAction={{
+              label: t(`reportDecisions.${content.status}.dismiss`),
+              onPress: () => decideReport('visible'),
+            }}
           />
         </Footer>
       )}

@@ -19,7 +19,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Column, Row } from '../../ui/layout';
 import type { Option } from '../../ui/option-sheet';
 import { Text } from '../../ui/text';
-import { useRequireSignIn } from '../auth/hooks';
+import { useIsSignedIn, useRequireSignIn } from '../auth/hooks';
 import { useGroupResults } from '../competitions/hooks';
 
 /** The group's latest competitions, each once although an ensemble contest can list a group twice. */
@@ -50,6 +50,7 @@ export function SupportMessageSheet({ groupId, onClose }: { groupId: string; onC
   const { t } = useTranslation('supportMessages');
   const { api, dialogs, generateId } = useServices();
   const isFocused = useIsFocused();
+  const isSignedIn = useIsSignedIn();
   const requireSignIn = useRequireSignIn();
   const competitionOptions = useCompetitionOptions(groupId);
   const form = useSchemaForm(SupportMessageInput, { messageId: generateId(), groupId, competitionId: null, body: '' });
@@ -83,7 +84,7 @@ export function SupportMessageSheet({ groupId, onClose }: { groupId: string; onC
       footer={
         <SubmitButton
           icon="paper-plane-outline"
-          label={t('send')}
+          label={t(isSignedIn ? 'send' : 'signInToSend')}
           error={sendMessage.error}
           isPending={sendMessage.isPending}
           onPress={form.handleSubmit((input) => requireSignIn(() => sendMessage.mutate(input)))}

@@ -67,7 +67,7 @@ test('signing in returns to the sheet with its text', async () => {
   await openSupportTab(await createGroup(server));
   await composeMessage('がんばれ');
 
-  await pressButton('Send');
+  await pressButton('Sign in to send');
   await typeText(/^Email/, user.email);
   await typeText('Password', 'trombone-76');
   await pressButton('Sign in');

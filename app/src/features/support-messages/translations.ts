@@ -9,6 +9,7 @@ export const en = {
   competition: 'Competition (optional)',
   noCompetition: 'None',
   send: 'Send',
+  signInToSend: 'Sign in to send',
   sent: 'Message sent',
   sentHidden:
     'Your message is not shown to others, because it may contain offensive words, contact details or a link. An editor can restore it if this is a mistake.',
@@ -33,6 +34,7 @@ export const ja: typeof en = {
   competition: '大会（任意）',
   noCompetition: '指定しない',
   send: '送信する',
+  signInToSend: 'ログインして送信',
   sent: '送信しました',
   sentHidden:
     '不適切な言葉や連絡先、リンクが含まれている可能性があるため、このメッセージはほかの人には表示されません。誤りの場合は、編集部が表示に戻すことがあります。',

@@ -18,9 +18,15 @@ export async function deleteAuthoredArticles(transaction: Database, userId: stri
   await transaction.deleteFrom('article').where('authorId', '=', userId).execute();
 }
 
-/** Removes the user's photos from the articles of other representatives. */
+/** Removes the user's photos from the articles of other representatives, as a new revision of each. */
 export async function detachArticlePhotos(transaction: Database, userId: string): Promise<void> {
   const ownMediaIds = transaction.selectFrom('media').select('id').where('ownerId', '=', userId);
+  const articleIds = transaction.selectFrom('articlePhoto').select('articleId').where('mediaId', 'in', ownMediaIds);
+  await transaction
+    .updateTable('article')
+    .set((builder) => ({ revision: builder('revision', '+', 1) }))
+    .where('id', 'in', articleIds)
+    .execute();
   await transaction.deleteFrom('articlePhoto').where('mediaId', 'in', ownMediaIds).execute();
 }
 

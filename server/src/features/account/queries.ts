@@ -12,6 +12,7 @@ const ACCOUNT_COLUMNS = [
   'medal',
   'notifyGroups',
   'notifyOther',
+  'suspensionReason',
 ] as const;
 
 export function getAccount(database: Database, userId: string): Promise<Account> {

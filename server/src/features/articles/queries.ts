@@ -24,6 +24,9 @@ function selectArticles(
     .select((builder) => [
       jsonBuildObject({ id: builder.ref('groupId'), name: builder.ref('name') }).as('group'),
       jsonBuildObject({ id: builder.ref('authorId'), displayName: builder.ref('displayName') }).as('author'),
+      sql<boolean>`is_hidden and exists (
+        select from content_report where article_id = article.id and reason = 'blocked_word' and status = 'open'
+      )`.as('isInReview'),
       sql<Image[]>`(
         select coalesce(json_agg(${buildImageJson()} order by position), '[]')
         from article_photo join media on media.id = media_id

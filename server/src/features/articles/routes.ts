@@ -1,4 +1,5 @@
 import { forAnyone, forEditor, forUser } from '../../http/access';
+import { forUnsuspendedUser } from '../moderation/access';
 import { listVisibleArticles } from './queries';
 import {
   deleteRepresentedArticle,
@@ -18,7 +19,7 @@ export const articlesRoutes = {
   getForRepresentative: forUser.articles.getForRepresentative.handler(({ context, input }) =>
     getRepresentedArticle(context, input.articleId),
   ),
-  save: forUser.articles.save.handler(({ context, input }) => saveArticle(context, input)),
+  save: forUnsuspendedUser.articles.save.handler(({ context, input }) => saveArticle(context, input)),
   delete: forUser.articles.delete.handler(({ context, input }) => deleteRepresentedArticle(context, input.articleId)),
   getForEditor: forEditor.articles.getForEditor.handler(({ context, input }) =>
     getPublishedArticle(context, input.articleId),

@@ -1,8 +1,15 @@
-import type { Article, ArticleListInput, ArticleSaveInput, ArticleSummary } from '@wind-band/contract/articles';
+import type {
+  Article,
+  ArticleListInput,
+  ArticleSaveInput,
+  ArticleSummary,
+  ArticleVisibility,
+} from '@wind-band/contract/articles';
 import type { Page } from '@wind-band/contract/fields';
 import type { ServerContext, UserContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
+import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { requireGroupRepresentative } from '../group-representatives/access';
 import { requireOwnImages } from '../media/service';
 import {
@@ -13,7 +20,10 @@ import {
   replaceArticlePhotos,
   updateArticle,
 } from './queries';
+import { hideArticleForReview, isReviewRequired } from './review';
 import { requireRetry } from './stale-save';
+
+const SAVES_PER_USER: RateLimit = { name: 'article_saves_per_user', maxCount: 60, windowSeconds: HOUR_SECONDS };
 
 async function getArticle(database: Database, articleId: string): Promise<Article> {
   const article = await findArticle(database, articleId);
@@ -49,16 +59,22 @@ export async function getRepresentedArticle({ database, user }: UserContext, art
 }
 
 /** A save of an outdated revision fails, unless it is a retry: one whose content is already stored. */
-export async function saveArticle({ database, clock, user }: UserContext, input: ArticleSaveInput): Promise<void> {
+export async function saveArticle(
+  { database, clock, rateLimiter, user }: UserContext,
+  input: ArticleSaveInput,
+): Promise<ArticleVisibility> {
   const { articleId, expectedRevision, groupId, ...content } = input;
   await requireGroupRepresentative(database, user.id, groupId);
+  await rateLimiter.consume(SAVES_PER_USER, user.id);
+  const needsReview = await isReviewRequired(database, input);
 
-  await database.transaction().execute(async (transaction) => {
+  return database.transaction().execute(async (transaction) => {
     const updatedAt = clock.getCurrentTime();
     const isWritten =
       expectedRevision === 0
         ? await insertArticle(transaction, input, { authorId: user.id, updatedAt })
         : await updateArticle(transaction, input, updatedAt);
+    if (isWritten && needsReview) await hideArticleForReview(transaction, articleId, updatedAt);
 
     const article = await getArticle(transaction, articleId);
     if (article.group.id !== groupId) {
@@ -72,6 +88,7 @@ export async function saveArticle({ database, clock, user }: UserContext, input:
     } else {
       requireRetry({ ...article, photoIds: attachedPhotoIds }, content, expectedRevision);
     }
+    return article;
   });
 }
 

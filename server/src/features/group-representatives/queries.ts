@@ -2,10 +2,9 @@ import type { Page } from '@wind-band/contract/fields';
 import type {
   ApplicationDetail,
   ApplicationInput,
-  GroupProfileInput,
   RepresentativeListInput,
 } from '@wind-band/contract/group-representatives';
-import type { Group, GroupInput } from '@wind-band/contract/groups';
+import type { GroupInput } from '@wind-band/contract/groups';
 import { sql, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { toJsonb } from '../../database/column-types';
@@ -13,7 +12,7 @@ import type { Database } from '../../database/connection';
 import { buildPage, isBelowCursor, PAGE_QUERY_LIMIT } from '../../database/pagination';
 import { hasCharacters } from '../../database/ranked-search';
 import type { DB, RepresentativeApplication } from '../../database/schema';
-import { buildGroupSearchText, normalizeSearchText } from '../groups/search-text';
+import { normalizeSearchText } from '../groups/search-text';
 import { selectImage } from '../media/queries';
 
 export interface ApplicationRow extends ApplicationDetail {
@@ -101,17 +100,5 @@ export async function deletePendingApplication(
     .where('id', '=', applicationId)
     .where('userId', '=', userId)
     .where('status', '=', 'pending')
-    .execute();
-}
-
-export async function updateGroupProfile(
-  database: Database,
-  group: Group,
-  { kana, intro }: Omit<GroupProfileInput, 'groupId'>,
-): Promise<void> {
-  await database
-    .updateTable('bandGroup')
-    .set({ kana, intro, searchText: buildGroupSearchText({ ...group, kana }) })
-    .where('id', '=', group.id)
     .execute();
 }

@@ -1,19 +1,24 @@
 import { forEditor, forUser } from '../../http/access';
+import { forUnsuspendedUser } from '../moderation/access';
+import { getGroupProfile, saveGroupProfile } from './profile-service';
 import { deletePendingApplication, listRepresentatives, listUserApplications } from './queries';
 import { approveApplication, getApplication, rejectApplication, revokeApplication } from './review-service';
-import { saveGroupProfile, submitApplication } from './service';
+import { submitApplication } from './service';
 
 export const groupRepresentativesRoutes = {
   listOwnApplications: forUser.groupRepresentatives.listOwnApplications.handler(({ context }) =>
     listUserApplications(context.database, context.user.id),
   ),
-  submitApplication: forUser.groupRepresentatives.submitApplication.handler(({ context, input }) =>
+  submitApplication: forUnsuspendedUser.groupRepresentatives.submitApplication.handler(({ context, input }) =>
     submitApplication(context, input),
   ),
   withdrawApplication: forUser.groupRepresentatives.withdrawApplication.handler(({ context, input }) =>
     deletePendingApplication(context.database, context.user.id, input.applicationId),
   ),
-  updateGroupProfile: forUser.groupRepresentatives.updateGroupProfile.handler(({ context, input }) =>
+  getGroupProfile: forUser.groupRepresentatives.getGroupProfile.handler(({ context, input }) =>
+    getGroupProfile(context, input.groupId),
+  ),
+  updateGroupProfile: forUnsuspendedUser.groupRepresentatives.updateGroupProfile.handler(({ context, input }) =>
     saveGroupProfile(context, input),
   ),
   list: forEditor.groupRepresentatives.list.handler(({ context, input }) =>

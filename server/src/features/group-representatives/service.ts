@@ -1,15 +1,9 @@
-import {
-  MAX_APPLICATION_COUNT,
-  type ApplicationInput,
-  type GroupProfileInput,
-} from '@wind-band/contract/group-representatives';
+import { MAX_APPLICATION_COUNT, type ApplicationInput } from '@wind-band/contract/group-representatives';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { lockUser } from '../account/queries';
-import { getGroup } from '../groups/service';
 import { requireOwnImages } from '../media/service';
-import { requireGroupRepresentative } from './access';
-import { insertApplication, listUserApplications, updateGroupProfile, type ApplicationRow } from './queries';
+import { insertApplication, listUserApplications, type ApplicationRow } from './queries';
 
 type ApplicationTarget = Pick<ApplicationInput, 'groupId' | 'newGroup'>;
 
@@ -49,11 +43,4 @@ export async function submitApplication(
     await requireOwnImages(transaction, user.id, [input.proofId]);
     await insertApplication(transaction, { ...input, userId: user.id, createdAt: clock.getCurrentTime() });
   });
-}
-
-/** An editor may change any profile, in order to remove unsuitable text. */
-export async function saveGroupProfile(context: UserContext, input: GroupProfileInput): Promise<void> {
-  const { database, user } = context;
-  if (!user.isEditor) await requireGroupRepresentative(database, user.id, input.groupId);
-  await updateGroupProfile(database, await getGroup(context, input.groupId), input);
 }

@@ -16,7 +16,7 @@ export const PRIVACY_POLICY: LocalizedDocument = {
           '代表者・主催者の申請：確認のため、役職、連絡方法、確認用の写真を保存します。見られるのは、ご本人と編集部だけです。',
           'チケットとアンケート：予約のお名前と入場時刻は、主催者と受付の担当者に表示されます。アンケートの回答は、アカウントと結びつけずに主催者へ届けます。',
           '有料プラン：プランの種類と有効期限を保存します。カード番号などの支払い情報は受け取りません。',
-          '不正利用の防止：操作の回数を数えるため、IPアドレスを元に戻せない形式で短期間保存します。',
+          '不正利用の防止：操作の回数を数えるため、IPアドレスを元に戻せない形式で短期間保存します。投稿機能を停止している間は、その日時と理由を保存します。',
         ],
       ],
       公開される情報: [
@@ -52,7 +52,7 @@ export const PRIVACY_POLICY: LocalizedDocument = {
           'Applications as a representative or organizer: your role, contact note and proof photo. Only you and our editors can see them.',
           'Tickets and surveys: the name on a ticket and its check-in time are shown to the organizer and door staff. Survey answers reach the organizer with no link to your account.',
           'Paid plans: your plan and its expiry. We never receive card numbers or other payment details.',
-          'Abuse prevention: your IP address is kept briefly, as an irreversible hash, to count requests.',
+          'Abuse prevention: your IP address is kept briefly, as an irreversible hash, to count requests. While you are suspended from posting, we keep the time and the reason.',
         ],
       ],
       'What is public': [

@@ -29,7 +29,8 @@ export const TERMS: LocalizedDocument = {
       投稿の扱い: [
         '投稿の権利は投稿した方に残ります。運営者は、本サービスで表示するために必要な範囲で、投稿を無償で利用できます。採用された結果・プログラム・チラシは、アカウントの削除後も匿名で掲載を続けます。',
         `応援メッセージは1日${MAX_DAILY_SUPPORT_MESSAGE_COUNT}件まで送れます。不適切な言葉や連絡先を含む可能性があるものは、自動で非表示になります。`,
-        'メッセージや記事はだれでも通報でき、投稿者をブロックできます。この規約に反する場合、運営者は投稿を非表示にし、代表者の承認を取り消すことがあります。',
+        '記事と団体プロフィールには、団体の連絡先を載せられます。18歳未満の方の個人の連絡先は載せないでください。不適切な言葉を含む可能性がある記事は、編集部が確認するまで表示されません。',
+        'メッセージや記事はだれでも通報でき、投稿者をブロックできます。この規約に反する場合、運営者は投稿の非表示、投稿機能の停止、代表者の承認の取り消しを行うことがあります。',
         'ポイントとメダルに金銭的な価値はなく、交換や譲渡はできません。',
       ],
       有料プラン: [
@@ -74,7 +75,8 @@ export const TERMS: LocalizedDocument = {
       'What you post': [
         'You keep the rights to what you post, and let the operator use it free of charge as far as needed to show it in the service. Accepted results, programs and flyers stay published, anonymously, after you delete your account.',
         `You can send ${MAX_DAILY_SUPPORT_MESSAGE_COUNT} support messages a day. One that may contain offensive words or contact details is hidden automatically.`,
-        'Anyone can report a message or article and block its author. If you break these terms, the operator may hide your posts and revoke your approval as a representative.',
+        'Articles and group profiles may give a band’s contact details, but never those of a person under 18. An article that may contain offensive words is not shown until an editor has checked it.',
+        'Anyone can report a message or article and block its author. If you break these terms, the operator may hide your posts, suspend you from posting and revoke your approval as a representative.',
         'Points and medals have no monetary value and cannot be exchanged or transferred.',
       ],
       'Paid plans': [

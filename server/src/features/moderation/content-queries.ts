@@ -15,13 +15,13 @@ import type { DB } from '../../database/schema';
 const CONTENT_SOURCES = {
   supportMessage: sql<ModeratedContent>`(
     select 'supportMessage' as kind, support_message.id, body as text, status, support_message.created_at as posted_at,
-      app_user.display_name as author_name, band_group.name as group_name
+      user_id as author_id, app_user.display_name as author_name, band_group.name as group_name
     from support_message
     join app_user on app_user.id = user_id
     join band_group on band_group.id = group_id)`,
   article: sql<ModeratedContent>`(
     select 'article' as kind, article.id, title as text, case when is_hidden then 'hidden' else 'visible' end as status,
-      published_at as posted_at, app_user.display_name as author_name, band_group.name as group_name
+      published_at as posted_at, author_id, app_user.display_name as author_name, band_group.name as group_name
     from article
     join app_user on app_user.id = author_id
     join band_group on band_group.id = group_id
@@ -41,10 +41,11 @@ export function findContent(database: Database, { kind, id }: ContentReference):
 
 export async function listContent(
   database: Database,
-  { kind, status, cursor }: ContentListInput,
+  { kind, status, userId, cursor }: ContentListInput,
 ): Promise<Page<ModeratedContent>> {
   let query = selectContent(database, kind).where(isBelowCursor(['postedAt', 'id'], cursor));
   if (status !== undefined) query = query.where('status', '=', status);
+  if (userId !== undefined) query = query.where('authorId', '=', userId);
 
   const rows = await query.orderBy('postedAt', 'desc').orderBy('id', 'desc').limit(PAGE_QUERY_LIMIT).execute();
   return buildPage(rows, (row) => [row.postedAt, row.id]);

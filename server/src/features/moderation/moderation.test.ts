@@ -16,7 +16,7 @@ async function createContent(kind: string, values = {}) {
     kind === 'article'
       ? await createArticle(server, { groupId: group.id, authorId: author.id, ...values })
       : await sendSupportMessage(author, group, values);
-  return { kind, id };
+  return { kind, id, authorId: author.id };
 }
 
 describe.each(['supportMessage', 'article'])('for kind=%s', (kind) => {
@@ -46,6 +46,16 @@ describe.each(['supportMessage', 'article'])('for kind=%s', (kind) => {
     });
   });
 
+  test("lists only one author's content when asked", async () => {
+    const editor = await createEditor(server);
+    await createContent(kind);
+    const content = await createContent(kind);
+
+    const { items } = await editor.client.moderation.listContent({ kind, userId: content.authorId });
+
+    expect(items).toMatchObject([content]);
+  });
+
   test('lists only hidden content when asked', async () => {
     const editor = await createEditor(server);
     await createContent(kind);
@@ -64,6 +74,14 @@ test('stores one report when it is sent twice', async () => {
   await guest.client.moderation.report(input);
 
   expect(await server.database.selectFrom('contentReport').select('id').execute()).toHaveLength(1);
+});
+
+test('rejects the 31st report in an hour', async () => {
+  const guest = await createGuest(server);
+  const input = { ...(await createContent('supportMessage')), reason: 'spam' };
+  await Promise.all(Array.from({ length: 30 }, () => guest.client.moderation.report(input)));
+
+  await expect(guest.client.moderation.report(input)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
 });
 
 test('rejects a report of a draft article', async () => {

@@ -1,14 +1,14 @@
-import type { ContentReference, ReportedContent, ReportInput } from '@wind-band/contract/moderation';
+import type { ContentReference, ReportedContent } from '@wind-band/contract/moderation';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import type { ReportStatus } from '../../database/schema';
+import type { ReportReason, ReportStatus } from '../../database/schema';
 
 const CONTENT_COLUMNS = { supportMessage: 'supportMessageId', article: 'articleId' } as const;
 
 /** Does nothing if the reporter already has an open report of this content. */
 export async function insertReport(
   database: Database,
-  { kind, id, ...report }: ReportInput & { reporterId: string; createdAt: Date },
+  { kind, id, ...report }: ContentReference & { reason: ReportReason; reporterId: string | null; createdAt: Date },
 ): Promise<void> {
   await database
     .insertInto('contentReport')

@@ -2,6 +2,8 @@ import { forEditor, forGuestOrUser } from '../../http/access';
 import { deleteBlock, listBlockedUsers } from './block-queries';
 import { listContent } from './content-queries';
 import { addWord, blockUser, getReportedContent, reportContent, setContentStatus } from './service';
+import { listSuspendedUsers } from './suspension-queries';
+import { getModeratedUser, liftSuspension, suspendUser } from './suspension-service';
 import { deleteWord, listWords } from './word-queries';
 
 export const moderationRoutes = {
@@ -19,6 +21,16 @@ export const moderationRoutes = {
   listContent: forEditor.moderation.listContent.handler(({ context, input }) => listContent(context.database, input)),
   setContentStatus: forEditor.moderation.setContentStatus.handler(({ context, input }) =>
     setContentStatus(context, input),
+  ),
+  getUser: forEditor.moderation.getUser.handler(({ context, input }) =>
+    getModeratedUser(context.database, input.userId),
+  ),
+  listSuspendedUsers: forEditor.moderation.listSuspendedUsers.handler(({ context, input }) =>
+    listSuspendedUsers(context.database, input.cursor),
+  ),
+  suspendUser: forEditor.moderation.suspendUser.handler(({ context, input }) => suspendUser(context, input)),
+  liftSuspension: forEditor.moderation.liftSuspension.handler(({ context, input }) =>
+    liftSuspension(context, input.userId),
   ),
   listWords: forEditor.moderation.listWords.handler(({ context, input }) => listWords(context.database, input)),
   addWord: forEditor.moderation.addWord.handler(({ context, input }) => addWord(context, input)),

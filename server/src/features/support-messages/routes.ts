@@ -1,4 +1,5 @@
 import { forAnyone, forUser } from '../../http/access';
+import { forUnsuspendedUser } from '../moderation/access';
 import { listHiddenMessages, listVisibleMessages } from './queries';
 import { removeMessage, sendMessage } from './service';
 
@@ -7,6 +8,6 @@ export const supportMessagesRoutes = {
   listOwnHidden: forUser.supportMessages.listOwnHidden.handler(({ context, input }) =>
     listHiddenMessages(context.database, context.user.id, input.groupId),
   ),
-  send: forUser.supportMessages.send.handler(({ context, input }) => sendMessage(context, input)),
+  send: forUnsuspendedUser.supportMessages.send.handler(({ context, input }) => sendMessage(context, input)),
   remove: forUser.supportMessages.remove.handler(({ context, input }) => removeMessage(context, input.messageId)),
 };

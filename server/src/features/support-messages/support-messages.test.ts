@@ -78,15 +78,31 @@ test('does not reveal a linked draft competition', async () => {
   expect(await listMessages(group)).toMatchObject([{ competition: null }]);
 });
 
-test('shows a filtered message to its author only', async () => {
-  const { user, group } = await createUserAndGroup();
-  const otherUser = await createUser(server);
+describe('a filtered message', () => {
+  async function sendFilteredMessage() {
+    const { user, group } = await createUserAndGroup();
+    const { id } = await sendSupportMessage(user, group, { body: '090-1234-5678' });
+    return { user, group, id };
+  }
 
-  const { id } = await sendSupportMessage(user, group, { body: 'へたくそ' });
+  test('is left out of the public list', async () => {
+    const { group } = await sendFilteredMessage();
 
-  expect(await listMessages(group)).toEqual([]);
-  expect(await otherUser.client.supportMessages.listOwnHidden({ groupId: group.id })).toEqual([]);
-  expect(await user.client.supportMessages.listOwnHidden({ groupId: group.id })).toMatchObject([{ id }]);
+    expect(await listMessages(group)).toEqual([]);
+  });
+
+  test('is listed for its author', async () => {
+    const { user, group, id } = await sendFilteredMessage();
+
+    expect(await user.client.supportMessages.listOwnHidden({ groupId: group.id })).toMatchObject([{ id }]);
+  });
+
+  test('is not listed for another user', async () => {
+    const { group } = await sendFilteredMessage();
+    const otherUser = await createUser(server);
+
+    expect(await otherUser.client.supportMessages.listOwnHidden({ groupId: group.id })).toEqual([]);
+  });
 });
 
 test('stores exactly 10 of 30 simultaneous messages', async () => {

@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { PLANS } from '@wind-band/contract/account';
-import type { ArticleStatus } from '@wind-band/contract/articles';
 import { ColumnFields, type Column, type ColumnSaveInput } from '@wind-band/contract/columns';
 import { buildRichText } from '@wind-band/contract/rich-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../../api/errors';
 import { useServices } from '../../../services-context';
 import { ChoiceField } from '../../../ui/form/choice-fields';
+import { EditConflictActions } from '../../../ui/form/edit-conflict-actions';
 import { FormBody } from '../../../ui/form/form-screen';
 import { TextField } from '../../../ui/form/text-field';
 import { useFormDraft } from '../../../ui/form/use-form-draft';
@@ -15,21 +14,22 @@ import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { useConfirm } from '../../../ui/use-confirm';
 import { DeletePostButton } from '../../articles/delete-post-button';
 import { PublishButtons } from '../../articles/publish-buttons';
-import { SavedVersionButton } from '../../articles/saved-version-button';
 import { RichTextField } from '../../rich-text/rich-text-field';
+
+function toFormValues({ id, revision, title, minPlan, body }: Column): ColumnFields {
+  return { columnId: id, expectedRevision: revision, title, minPlan, body };
+}
+
+function buildEmptyValues(columnId: string): ColumnFields {
+  return { columnId, expectedRevision: 0, title: '', minPlan: 'partLeader', body: buildRichText('') };
+}
 
 /** Edits `column`, or writes a new column if it is undefined. */
 export function ColumnForm({ column }: { column?: Column }): ReactNode {
   const { t } = useTranslation(['columns', 'articles', 'plans', 'common']);
   const { api, generateId } = useServices();
   const confirmAction = useConfirm();
-  const form = useSchemaForm(ColumnFields, {
-    columnId: column?.id ?? generateId(),
-    expectedRevision: column?.revision ?? 0,
-    title: column?.title ?? '',
-    minPlan: column?.minPlan ?? 'partLeader',
-    body: column?.body ?? buildRichText(''),
-  });
+  const form = useSchemaForm(ColumnFields, column ? toFormValues(column) : buildEmptyValues(generateId()));
   const { closeForm } = useFormDraft(`column:${column?.id ?? 'new'}`, form);
 
   const saveColumn = useMutation(
@@ -50,9 +50,8 @@ export function ColumnForm({ column }: { column?: Column }): ReactNode {
     if (!isFirstPublication || (await confirmAction(confirmation))) saveColumn.mutate(input);
   }
 
-  function overwriteColumn({ revision }: Column, status: ArticleStatus): Promise<void> {
-    form.setValue('expectedRevision', revision);
-    return form.handleSubmit((fields) => saveColumn.mutate({ ...fields, status }))();
+  async function fetchSavedValues(): Promise<ColumnFields> {
+    return toFormValues(await api.columns.getForEditor.call({ columnId: form.getValues('columnId') }));
   }
 
   return (
@@ -62,14 +61,8 @@ export function ColumnForm({ column }: { column?: Column }): ReactNode {
           savedStatus={column?.status}
           pendingStatus={saveColumn.isPending ? saveColumn.variables.status : undefined}
           error={saveColumn.error}
-          errorActions={
-            saveColumn.isError &&
-            getErrorCode(saveColumn.error) === 'STALE_POST' && (
-              <SavedVersionButton
-                fetchPost={() => api.columns.getForEditor.call({ columnId: form.getValues('columnId') })}
-                onOverwrite={(savedColumn) => overwriteColumn(savedColumn, saveColumn.variables.status)}
-              />
-            )
+          conflictActions={
+            <EditConflictActions form={form} fetchSavedValues={fetchSavedValues} onResolved={saveColumn.reset} />
           }
           onSave={(status) => form.handleSubmit((fields) => confirmAndSave({ ...fields, status }))()}
         />

@@ -5,10 +5,8 @@ import { CURSOR_PAGING, type PageCursor } from '../../../api/paging';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { Button } from '../../../ui/button';
-import { PagedList } from '../../../ui/list';
 import { Footer, Screen } from '../../../ui/screen';
-import { EmptyState } from '../../../ui/states';
-import { ColumnRow } from '../column-row';
+import { ColumnList } from '../column-list';
 
 export function EditorColumnListScreen({ navigation }: ScreenProps<'EditorColumnList'>): ReactNode {
   const { t } = useTranslation('columns');
@@ -19,13 +17,10 @@ export function EditorColumnListScreen({ navigation }: ScreenProps<'EditorColumn
 
   return (
     <Screen title={t('title')}>
-      <PagedList
+      <ColumnList
         query={columnsQuery}
-        getKey={(column) => column.id}
-        renderItem={(column) => (
-          <ColumnRow column={column} onPress={() => navigation.navigate('ColumnEdit', { columnId: column.id })} />
-        )}
-        emptyState={<EmptyState icon="book-outline" title={t('empty')} message={t('editorEmptyHint')} />}
+        emptyHint={t('editorEmptyHint')}
+        onSelect={(columnId) => navigation.navigate('ColumnEdit', { columnId })}
       />
       <Footer>
         <Button icon="add" label={t('create')} onPress={() => navigation.navigate('ColumnCreation')} />
