@@ -14,11 +14,13 @@ const PUBLIC_NAMES = [
   '若鮎市立東中学校', '若鮎市立若鮎第二中学校', '若鮎町立田中中学校', '桜川市白波中学校', '桜川市立朝凪学園',
   '桜川市立東小学校', '埼玉県立桜川高等学校', '桜川市立桜川高等学校', '埼玉県立若鮎商業高等学校', '若鮎市立高等学校',
   '埼玉県立青嶺高等学校', '埼玉県立青嶺高等学校附属中学校', '埼玉県立白波高等学校', '埼玉県立汐見中等教育学校',
+  '霧森郡霧森町桜川市学校組合立峠中学校',
 ];
 // prettier-ignore
 const PRIVATE_NAMES = [
   '星浜工業大学', '星浜工業大学附属蛍沢高等学校', '学校法人橘学園橘学園高等学校', 'サン・ミシェル中学校',
-  'サン・ミシェル高等学校', '千鳥學藝高等学校', '霧森工業高等専門学校',
+  'サン・ミシェル高等学校', '千鳥學藝高等学校', '霧森工業高等専門学校', '星浜工業大学短期大学部',
+  '星浜工業大学附属埼玉暁星高等学校', '啓星義塾岬台高等学校',
 ];
 
 function buildQuery(name, values = {}) {
@@ -59,6 +61,14 @@ test.each([
   ['ｻﾝ･ﾐｼｪﾙ高校', null, 'サン・ミシェル高等学校'],
   ['山田学園千鳥学芸高等学校', null, '千鳥學藝高等学校'],
   ['星浜工業大学応援団吹奏楽部', 'university', '星浜工業大学'],
+  ['星浜工業', 'university', '星浜工業大学'],
+  ['星浜工大体育連合会吹奏楽団', 'university', '星浜工業大学'],
+  ['桜川東小金管バンド同好会', 'other', '桜川市立東小学校'],
+  ['緑ケ丘Ｂ', 'junior_high', '桜川市立緑ケ丘中学校'],
+  ['若鮎・東中', null, '若鮎市立東中学校'],
+  ['霧森町・桜川市組合立峠中', null, '霧森郡霧森町桜川市学校組合立峠中学校'],
+  ['星浜工業大学付属暁星高等学校', null, '星浜工業大学附属埼玉暁星高等学校'],
+  ['啓星岬台', 'high', '啓星義塾岬台高等学校'],
   ['霧森高専', 'university', '霧森工業高等専門学校'],
 ])('%s with groupType=%s matches %s', async (name, groupType, expectedName) => {
   await createDirectory();
@@ -99,11 +109,14 @@ test.each([
   expect(await matchName(name)).toMatchObject({ status: 'ambiguous' });
 });
 
-test.each(['青嶺吹奏楽団', '青嶺女子高等学校', '中学校', '・', ''])('%j is unmatched', async (name) => {
-  await createDirectory();
+test.each(['青嶺吹奏楽団', '峠中吹奏楽団', '緑ケ丘中オービー吹奏楽団', '青嶺女子高等学校', '中学校', '・', ''])(
+  '%j is unmatched',
+  async (name) => {
+    await createDirectory();
 
-  expect(await matchName(name)).toEqual({ status: 'unmatched', names: [] });
-});
+    expect(await matchName(name)).toEqual({ status: 'unmatched', names: [] });
+  },
+);
 
 test('a school outside the prefectures is not a candidate', async () => {
   await createDirectory();

@@ -78,7 +78,7 @@ function compareProperNames(printed: Interpretation, listed: ListedName, entry: 
     const isGeneric = isLocationOf(withoutCorporation, entry) && !printed.properName.startsWith(withoutCorporation);
     return isGeneric ? FIT.conflicting : FIT.abbreviated;
   }
-  const partialNames = listPartialNames(listed.properName, entry.municipality);
+  const partialNames = listPartialNames(listed.properName, entry);
   return printed.abbreviations.some((text) => partialNames.includes(text)) ? FIT.partial : FIT.none;
 }
 

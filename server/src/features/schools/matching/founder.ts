@@ -37,7 +37,9 @@ export function splitPublicFounder(text: string): FounderSplit | null {
   const municipal = MUNICIPAL_PATTERN.exec(text);
   if (municipal === null) return null;
   const [, prefecture = '', placeName = '', authority = '', properName = ''] = municipal;
-  return { founder: { prefecture, municipality: placeName && placeName + authority, authority }, properName };
+  // A union of municipalities (組合, 連合) is not a location, and sheets spell its long name in many ways.
+  const municipality = placeName !== '' && /[市区町村]/.test(authority) ? placeName + authority : '';
+  return { founder: { prefecture, municipality, authority }, properName };
 }
 
 /** Lists every way to read the start of a printed name. Without 立, the 四日市 of 四日市商 may or may not be a founder. */

@@ -2,11 +2,7 @@ import type { SchoolKind } from '../../../database/schema';
 import { getPlaceName, NO_FOUNDER, splitPublicFounder, type Founder, type FounderSplit } from './founder';
 import { removeLegalTerms, splitAtKindWord } from './kind-word';
 import { getFullText, normalizeName, SEPARATOR, splitSeriesWord } from './name-text';
-
-export interface Location {
-  prefecture: string;
-  municipality: string | null;
-}
+import type { Location } from './types';
 
 /** The parts of a stored name or alias, normalized. */
 export interface ListedName {

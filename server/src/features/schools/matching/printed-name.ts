@@ -2,7 +2,7 @@ import type { GroupType } from '@wind-band/contract/groups';
 import type { SchoolKind } from '../../../database/schema';
 import { abbreviateName, removeCorporation } from './abbreviation';
 import { getPlaceName, listFounderSplits, NO_FOUNDER, type FounderSplit } from './founder';
-import { removeClubAndCourse, removeLegalTerms, splitAtKindWord } from './kind-word';
+import { removeClubAndCourse, removeLegalTerms, removeSchoolSuffix, splitAtKindWord } from './kind-word';
 import { getFullText, SEPARATOR } from './name-text';
 import { KINDS_BY_GROUP_TYPE, SHORT_KIND_WORDS } from './vocabulary';
 
@@ -41,10 +41,16 @@ function interpretStem(stem: string, kinds: SchoolKind[], branch: string): Inter
 /** 町立府中 is both the junior high school 府 and the school 府中 of any of `kinds`. */
 function interpretWithoutKindWord(text: string, groupType: GroupType | null): Interpretation[] {
   const kinds = groupType === null ? DEFAULT_KINDS : KINDS_BY_GROUP_TYPE[groupType];
+  const schoolName = removeSchoolSuffix(text);
+  // With the club removed, 豊中吹奏楽団 would read as the junior high school 豊.
+  const minStemLength = schoolName === removeClubAndCourse(text) ? 0 : 2;
   const withShortKindWord = Object.entries(SHORT_KIND_WORDS)
-    .filter(([word, kind]) => text.endsWith(word) && (groupType === null || kinds.includes(kind)))
-    .flatMap(([word, kind]) => interpretStem(text.slice(0, -word.length), [kind], ''));
-  return [...withShortKindWord, ...interpretStem(text, kinds, '')];
+    .filter(([word]) => schoolName.endsWith(word) && schoolName.length - word.length >= minStemLength)
+    .filter(([, kind]) => groupType === null || kinds.includes(kind))
+    .flatMap(([word, kind]) => interpretStem(schoolName.slice(0, -word.length), [kind], ''));
+  // A junior or technical college is never printed without its kind: 龍谷 is not 龍谷大学短期大学部.
+  const impliedKinds: SchoolKind[] = groupType === 'university' ? ['university'] : kinds;
+  return [...withShortKindWord, ...interpretStem(removeClubAndCourse(text), impliedKinds, '')];
 }
 
 /** `normalizedName` is a result of normalizeName. A name that lists several schools has no interpretation. */
@@ -60,6 +66,6 @@ export function parsePrintedName(normalizedName: string, groupType: GroupType | 
   // In a school division, 東海大学菅生 and 法政大学 are the proper names of high schools.
   const mayBeProperName =
     !hasKindWord || (kindSplit.kind === 'university' && groupType !== null && groupType !== 'university');
-  if (mayBeProperName) interpretations.push(...interpretWithoutKindWord(removeClubAndCourse(text), groupType));
+  if (mayBeProperName) interpretations.push(...interpretWithoutKindWord(text, groupType));
   return { fullText, hasKindWord, interpretations };
 }

@@ -1,7 +1,8 @@
 import { MAX_GROUP_NAME_LENGTH } from '@wind-band/contract/groups';
-import { splitPublicFounder } from './founder';
+import { getPlaceName, splitPublicFounder } from './founder';
 import { splitJointName, type JointMember } from './joint-name';
 import { splitAtKindWord } from './kind-word';
+import { parseListedName } from './listed-name';
 import { normalizeName, SEPARATOR } from './name-text';
 import { parsePrintedName, type PrintedName } from './printed-name';
 import { resolveSchool, type DirectoryIndex, type SchoolResolution } from './resolve-school';
@@ -98,10 +99,28 @@ function ignoresSeparator(query: ParsedQuery, entry: DirectoryEntry): boolean {
   return hasKindWord && hasSeparator(query.name) && ![entry.name, ...entry.aliases].some(hasSeparator);
 }
 
+/** Newspapers print a municipality before the school. 盛岡・北陵中 is one school, as there is no 盛岡中. */
+function startsWithMunicipality(
+  { memberLists: [members], ...query }: ParsedQuery,
+  entry: DirectoryEntry,
+  index: DirectoryIndex,
+): boolean {
+  const [firstPart] = normalizeName(query.name).split(SEPARATOR);
+  const { founder } = parseListedName(entry.name, entry);
+  return (
+    members?.[0] !== undefined &&
+    firstPart === getPlaceName(founder.municipality) &&
+    resolveMember(members[0], query, index).fittingEntries.length === 0
+  );
+}
+
 /** Reads a name as one school or group and, if none fits, as a joint band. */
 export function resolveName(query: ParsedQuery, index: DirectoryIndex): NameResolution {
   const whole = resolveSchool(query.wholeName, query, index);
-  if (whole.match !== null && !ignoresSeparator(query, whole.match)) return { ...whole, matches: [whole.match] };
+  const { match } = whole;
+  if (match !== null && (!ignoresSeparator(query, match) || startsWithMunicipality(query, match, index))) {
+    return { ...whole, matches: [match] };
+  }
 
   const joints = query.memberLists.map((members) => resolveMembers(members, query, index));
   const matchedJoint = joints.find(({ matches }) => matches.length > 0);

@@ -2,6 +2,11 @@ import type { GroupType } from '@wind-band/contract/groups';
 import type { Prefecture } from '@wind-band/contract/prefectures';
 import type { SchoolKind } from '../../../database/schema';
 
+export interface Location {
+  prefecture: string;
+  municipality: string | null;
+}
+
 export interface NameQuery {
   name: string;
   /** Empty for the whole country. */

@@ -43,14 +43,22 @@ export const COURSE_WORDS = [
 // prettier-ignore
 export const ASSOCIATION_WORDS = [
   '応援団', '応援部', '応援指導部', '文化会', '学友会', '体育会', '文化総部', '文化部', '学術文化局', '文化団体連合会',
-  '文化連盟', '音楽研究会', '学生会', '総部',
+  '文化連盟', '音楽研究会', '学生会', '総部', '応援團', '体育連合会', '文化連合会', '文化団体連盟', '校友会', '自治会',
 ];
 
+/** A club's name is one of these words and one of CLUB_WORDS: 吹奏楽部, 管楽器クラブ. */
 // prettier-ignore
-export const CLUB_WORDS = [
-  '吹奏楽部', '吹奏楽団', '吹奏楽研究会', '吹奏楽研究部', '吹奏楽同好会', '吹奏楽くらぶ', '吹奏楽班', '吹奏楽局',
-  '交響吹奏楽団', '音楽部', '器楽部', '管楽部', '管弦楽部', '金管ばんど', 'ぶらすばんど', 'まーちんぐばんど',
-  'しんふおにつくばんど', 'ういんどおーけすとら', 'ういんどあんさんぶる', 'すくーるばんど',
+export const ACTIVITY_WORDS = [
+  '吹奏楽', '交響吹奏楽', '音楽', '器楽', '管楽', '管楽器', '管弦楽', '管楽合奏', '合奏', '金管', 'ぶらす', 'まーちんぐ',
+];
+
+export const CLUB_WORDS = ['部', '団', '班', '局', '研究会', '研究部', '同好会', 'くらぶ'];
+
+/** Names of bands that need no club word. */
+// prettier-ignore
+export const BAND_WORDS = [
+  '金管ばんど', 'ぶらすばんど', 'まーちんぐばんど', 'しんふおにつくばんど', 'しんふおにつくおーけすとら',
+  'ういんどおーけすとら', 'ういんどあんさんぶる', 'すくーるばんど',
 ];
 
 /** A name with one of these words belongs to a band of adults, even if it starts with a school's name. */
