@@ -1,6 +1,9 @@
 import { toast } from 'burnt';
-import { Alert } from 'react-native';
+import { AccessibilityInfo, Alert, Platform } from 'react-native';
 import type { Dialogs } from '../ports/dialogs';
+
+// On iOS the toast covers the screen's title, by default for 5 s.
+const TOAST_DURATION_SECONDS = 2;
 
 export const nativeDialogs: Dialogs = {
   confirm: ({ title, message, confirmLabel, cancelLabel, isDestructive }) =>
@@ -16,5 +19,9 @@ export const nativeDialogs: Dialogs = {
       );
     }),
   showAlert: (message) => Alert.alert('', message),
-  showToast: (title) => void toast({ title, preset: 'done' }),
+  showToast(title) {
+    toast({ title, preset: 'done', duration: TOAST_DURATION_SECONDS });
+    // TalkBack reads Android's toast by itself.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(title, { queue: true });
+  },
 };

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { FileSharing, SharedFile } from '../ports/file-sharing';
+import { hasErrorCode } from './error-code';
 
 // The receiving app can read the file after shareAsync resolves, so it is deleted only by the next share.
 async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
@@ -20,7 +21,7 @@ async function saveToPickedDirectory({ name, mimeType, bytes }: SharedFile): Pro
     directory.createFile(name, mimeType).write(bytes);
     return true;
   } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED') return false;
+    if (hasErrorCode(error, 'ERR_PICKER_CANCELLED')) return false;
     throw error;
   }
 }

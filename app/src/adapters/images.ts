@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { Image as ImageCompressor } from 'react-native-compressor';
 import ImageCropPicker from 'react-native-image-crop-picker';
 import type { CropLabels, Images, Photo } from '../ports/images';
+import { hasErrorCode } from './error-code';
 
 async function pickFromGallery(maxCount: number): Promise<Photo[]> {
   const { assets } = await launchImageLibraryAsync({
@@ -35,7 +36,9 @@ async function cropPhoto(photo: Photo, labels: CropLabels): Promise<string | nul
     // Android returns a URI and iOS a path.
     return path.startsWith('/') ? `file://${path}` : path;
   } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === 'E_PICKER_CANCELLED') return null;
+    if (hasErrorCode(error, 'E_PICKER_CANCELLED')) return null;
+    // Before Android 11 the cropper asks for the storage permission. If the user denies it, the photo stays uncropped.
+    if (hasErrorCode(error, 'E_NO_LIBRARY_PERMISSION')) return photo.uri;
     throw error;
   }
 }

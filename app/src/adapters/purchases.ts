@@ -3,11 +3,11 @@ import RevenueCat, {
   PURCHASES_ERROR_CODE,
   STORE_REPLACEMENT_MODE,
   type CustomerInfo,
-  type PurchasesError,
   type PurchasesStoreProduct,
   type StoreProductChangeInfo,
 } from 'react-native-purchases';
 import type { Purchases } from '../ports/purchases';
+import { hasErrorCode } from './error-code';
 
 /**
  * Runs at launch, so that the SDK completes a purchase that was approved or paid while the app was closed.
@@ -49,9 +49,8 @@ export function createNativePurchases(): Purchases {
         await RevenueCat.purchaseStoreProduct(product, getProductChange(customerInfo));
         return 'completed';
       } catch (error) {
-        const { code } = error as PurchasesError;
-        if (code === PURCHASES_ERROR_CODE.PURCHASE_CANCELLED_ERROR) return 'cancelled';
-        if (code === PURCHASES_ERROR_CODE.PAYMENT_PENDING_ERROR) return 'pending';
+        if (hasErrorCode(error, PURCHASES_ERROR_CODE.PURCHASE_CANCELLED_ERROR)) return 'cancelled';
+        if (hasErrorCode(error, PURCHASES_ERROR_CODE.PAYMENT_PENDING_ERROR)) return 'pending';
         throw error;
       }
     },

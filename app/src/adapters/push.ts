@@ -19,7 +19,13 @@ function parseTap(response: Notifications.NotificationResponse | null): PushData
 export function createNativePush(): Push {
   Notifications.setNotificationHandler({
     handleNotification: () =>
-      Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        // Android shows no banner for a silent notification.
+        shouldPlaySound: Platform.OS === 'android',
+        shouldSetBadge: false,
+      }),
   });
 
   return {

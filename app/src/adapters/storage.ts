@@ -15,7 +15,14 @@ export const sqliteStorage: KeyValueStorage = {
 };
 
 export const keychainSessionStorage: SessionStorage = {
-  read: () => SecureStore.getItem(SESSION_KEY, KEYCHAIN_OPTIONS),
+  read() {
+    try {
+      return SecureStore.getItem(SESSION_KEY, KEYCHAIN_OPTIONS);
+    } catch {
+      // Android's keystore can fail to decrypt the value. Starting signed out is better than crashing at every launch.
+      return null;
+    }
+  },
   write: (value) => SecureStore.setItemAsync(SESSION_KEY, value, KEYCHAIN_OPTIONS),
   clear: () => SecureStore.deleteItemAsync(SESSION_KEY, KEYCHAIN_OPTIONS),
 };

@@ -69,7 +69,8 @@ export default function TentapEditorView({
   onChange,
   renderToolbar,
 }: EditorViewProps): ReactNode {
-  const colors = useColors();
+  // The WebView loads its CSS once, so its background must not follow a later change of the color scheme either.
+  const [colors] = useState(useColors());
   const [mountedContent] = useState(initialContent);
   const bridgeExtensions = useMemo(
     () => [...FORMAT_BRIDGES, CoreBridge.configureCSS(buildEditorCss(colors))],
@@ -86,7 +87,7 @@ export default function TentapEditorView({
 
   return (
     <>
-      <TentapView editor={editor} aria-label={label} />
+      <TentapView editor={editor} accessibilityLabel={label} />
       <Toolbar editor={editor} renderToolbar={renderToolbar} />
     </>
   );

@@ -41,6 +41,8 @@ export function RootNavigator(): ReactNode {
         screenOptions={{
           headerShown: false,
           tabBarInactiveTintColor: colors.textSecondary,
+          // The bar has a fixed height, in which Android would clip scaled labels.
+          tabBarAllowFontScaling: false,
           tabBarLabelStyle: { flexShrink: 0, lineHeight: 12 },
         }}
       >

@@ -64,8 +64,9 @@ export function Toggle({ label, value, onChange, isDisabled = false }: TogglePro
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
-      aria-disabled={isDisabled}
+      // Unlike View, Switch does not convert aria-* props for the native component.
+      accessibilityLabel={label}
+      accessibilityState={{ disabled: isDisabled }}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}

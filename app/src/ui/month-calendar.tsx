@@ -9,6 +9,9 @@ import { Text } from './text';
 import { CORNER_RADIUS, MIN_TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
 
+// Seven columns of larger text do not fit a 360 pt screen.
+const MAX_FONT_SCALE = 1.6;
+
 // 2023-01-01 was a Sunday.
 const WEEK_DATES = [1, 2, 3, 4, 5, 6, 7].map((day) => new Date(Date.UTC(2023, 0, day)));
 
@@ -48,7 +51,13 @@ function MonthHeader({ month, onChange }: { month: Date; onChange: (month: Date)
       </Row>
       <Row aria-hidden>
         {WEEK_DATES.map((date) => (
-          <Text key={date.getUTCDay()} variant="caption" align="center" style={styles.cell}>
+          <Text
+            key={date.getUTCDay()}
+            variant="caption"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.cell}
+          >
             {date.toLocaleDateString(locale, { weekday: 'short', timeZone: 'UTC' })}
           </Text>
         ))}
@@ -75,7 +84,7 @@ function Day({ date, startDate, endDate, onSelect }: MonthCalendarProps & { date
         isSelected && { backgroundColor: colors.primary },
       ]}
     >
-      <Text color={isSelected ? 'onPrimary' : 'text'} align="center" maxFontSizeMultiplier={1.6}>
+      <Text color={isSelected ? 'onPrimary' : 'text'} align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {Number(date.slice(-2))}
       </Text>
     </Touchable>

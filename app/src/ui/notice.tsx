@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import type { ReactNode } from 'react';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { CORNER_RADIUS } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const TONES = {
   info: { background: 'accentSurface', iconColor: 'accent', icon: 'information-circle-outline' },
@@ -13,11 +13,7 @@ const TONES = {
 
 export function Notice({ message, tone = 'info' }: { message: string; tone?: keyof typeof TONES }): ReactNode {
   const { background, iconColor, icon } = TONES[tone];
-
-  // VoiceOver ignores aria-live.
-  useEffect(() => {
-    if (Platform.OS === 'ios' && tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
-  }, [message, tone]);
+  useAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <Row

@@ -1,6 +1,6 @@
 import { RejectionReason } from '@wind-band/contract/review';
 import { type } from '@wind-band/contract/schema';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from './form/form-sheet';
 import { SubmitButton } from './form/submit-button';

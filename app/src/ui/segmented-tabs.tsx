@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row } from './layout';
 import type { Option } from './option-sheet';
 import { Text } from './text';
 import { SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
+
+const MIN_TAB_WIDTH = 64;
 
 interface SegmentedTabsProps<Value> {
   options: Option<Value>[];
@@ -12,14 +14,16 @@ interface SegmentedTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Tabs of equal width. With large text they wrap onto a second row. */
 export function SegmentedTabs<Value extends string>({
   options,
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactNode {
   const colors = useColors();
+  const flexBasis = MIN_TAB_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Row role="tablist" align="stretch">
+    <Row wrap role="tablist" align="stretch">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -28,7 +32,7 @@ export function SegmentedTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, { borderColor: isSelected ? colors.accent : colors.border }]}
+            style={[styles.tab, { flexBasis, borderColor: isSelected ? colors.accent : colors.border }]}
           >
             <Text
               variant={isSelected ? 'strong' : 'body'}
@@ -46,6 +50,6 @@ export function SegmentedTabs<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, padding: SPACING.xs, borderBottomWidth: 2 },
+  tab: { flexGrow: 1, padding: SPACING.xs, borderBottomWidth: 2 },
   label: { fontSize: 15 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type DimensionValue } from 'react-native';
+import { ScrollView, StyleSheet, type DimensionValue } from 'react-native';
 import { isConnectivityError } from '../api/errors';
 import { useFormatters } from '../i18n/use-formatters';
 import { Button, type ButtonProps } from './button';
@@ -18,9 +18,16 @@ interface EmptyStateProps {
   action?: ButtonProps;
 }
 
+/** Scrolls only if its parent is too short for it, as with large text, so it also fits inside a list. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   return (
-    <Column gap="md" align="center" style={styles.emptyState}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      scrollsToTop={false}
+      style={styles.emptyState}
+      contentContainerStyle={styles.emptyStateContent}
+    >
       <Icon name={icon} color="accent" size={40} />
       <Text variant="strong" align="center">
         {title}
@@ -31,7 +38,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         </Text>
       )}
       {action && <Button variant="secondary" {...action} />}
-    </Column>
+    </ScrollView>
   );
 }
 
@@ -64,6 +71,7 @@ export function Skeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  emptyState: { paddingHorizontal: SPACING.xl, paddingVertical: 48 },
+  emptyState: { flexGrow: 0 },
+  emptyStateContent: { alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: 48 },
   skeletonLine: { marginVertical: 3, borderRadius: 3 },
 });

@@ -25,6 +25,8 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
   return (
     <NativeText
       {...props}
+      // Unlike View, Text does not convert aria-live for the native component.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[variants[variant], { color: colors[colorName], textAlign: align, flexShrink: 1 }, style]}
     />
   );

@@ -1,11 +1,11 @@
 import { DARK_COLORS, LIGHT_COLORS } from './theme';
 
-const CONTENT_GROUNDS = ['background', 'surface', 'pressed', 'accentSurface', 'dangerSurface', 'successSurface'];
+const CONTENT_BACKGROUNDS = ['background', 'surface', 'pressed', 'accentSurface', 'dangerSurface', 'successSurface'];
 const COLOR_PAIRS = [
   ...['text', 'textSecondary', 'accent', 'danger', 'success'].flatMap((text) =>
-    CONTENT_GROUNDS.map((ground) => [text, ground]),
+    CONTENT_BACKGROUNDS.map((background) => [text, background]),
   ),
-  ...['gold', 'silver', 'bronze'].map((ground) => ['onAward', ground]),
+  ...['gold', 'silver', 'bronze'].map((background) => ['onAward', background]),
   ['onPrimary', 'primary'],
   ['onHeader', 'header'],
 ];
@@ -27,6 +27,8 @@ function getContrastRatio(...colors) {
 test.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS],
-])('every text colour of the %s theme has a contrast of 4.5:1 on its grounds', (_themeName, colors) => {
-  expect(COLOR_PAIRS.filter(([text, ground]) => getContrastRatio(colors[text], colors[ground]) < 4.5)).toEqual([]);
+])('every text color of the %s theme has a contrast of 4.5:1 on its backgrounds', (_themeName, colors) => {
+  expect(COLOR_PAIRS.filter(([text, background]) => getContrastRatio(colors[text], colors[background]) < 4.5)).toEqual(
+    [],
+  );
 });

@@ -8,13 +8,21 @@ import { ScrollBody } from '../scroll-body';
 import { Sheet } from '../sheet';
 import { SheetField, type FieldProps } from './field';
 
-/** Holds a YYYY-MM-DD date. With `isOptional`, the user can clear it to null. */
+interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  /** Lets the user clear the date to null. */
+  isOptional?: boolean;
+  /** Shown instead of the formatted date. */
+  valueLabel?: string;
+}
+
+/** Holds a YYYY-MM-DD date. */
 export function DateField<Values extends FieldValues>({
   control,
   name,
   isOptional = false,
+  valueLabel,
   ...frame
-}: FieldProps<Values> & { isOptional?: boolean }): ReactNode {
+}: DateFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { field, fieldState } = useController({ control, name });
@@ -40,7 +48,7 @@ export function DateField<Values extends FieldValues>({
       {...frame}
       icon="calendar-outline"
       errorMessage={fieldState.error?.message}
-      valueLabel={date && formatDate(date)}
+      valueLabel={valueLabel ?? (date && formatDate(date))}
       renderSheet={renderSheet}
     />
   );

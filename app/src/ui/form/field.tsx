@@ -8,6 +8,7 @@ import { Notice } from '../notice';
 import { Text } from '../text';
 import { CORNER_RADIUS, SPACING, useColors } from '../theme';
 import { Touchable } from '../touchable';
+import { useAnnouncement } from '../use-announcement';
 
 /** The props that connect a field to its form. */
 export interface FieldProps<Values extends FieldValues> {
@@ -24,6 +25,7 @@ interface FieldFrameProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="danger">

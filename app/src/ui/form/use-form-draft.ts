@@ -27,16 +27,20 @@ export function useFormDraft<Values extends FieldValues, Output>(
   const confirmDiscard = useConfirmDiscard();
   const draftStorage = useDraftStorage<Values>(draftName);
   const isClosedRef = useRef(false);
+  const hasDraftRef = useRef(false);
   const { reset, subscribe } = form;
 
   useEffect(() => {
     const draft = draftStorage.read();
+    hasDraftRef.current = draft !== null;
     if (draft !== null) reset(draft, { keepDefaultValues: true });
 
     return subscribe({
       formState: { values: true },
       callback({ values }) {
-        if (!isClosedRef.current) draftStorage.write(values);
+        if (isClosedRef.current) return;
+        draftStorage.write(values);
+        hasDraftRef.current = true;
       },
     });
   }, [draftStorage, reset, subscribe]);
@@ -58,7 +62,11 @@ export function useFormDraft<Values extends FieldValues, Output>(
 
   const { isDirty } = form.formState;
   useEffect(
-    () => (isDirty ? undefined : navigation.addListener('beforeRemove', () => draftStorage.remove())),
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        // A draft that this form neither read nor wrote belongs to the same form in another tab.
+        if (!isDirty && hasDraftRef.current) draftStorage.remove();
+      }),
     [draftStorage, isDirty, navigation],
   );
 
