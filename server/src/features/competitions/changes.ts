@@ -47,13 +47,14 @@ export function isNotifiedChange({ before, after }: PerformanceChange): boolean 
   return after !== null && (before === null || hasDifference(before, after, OUTCOME_FIELD_NAMES));
 }
 
+/** Lists the fields of an outcome that readers have been told. Advancement can be published before the award. */
+export function listAnnouncedFields(outcome: Outcome): (keyof Outcome)[] {
+  return outcome.award === 'pending' ? ADVANCEMENT_FIELD_NAMES.filter((field) => outcome[field]) : OUTCOME_FIELD_NAMES;
+}
+
 /** A correction changes or removes an outcome that was published. Filling in a pending award is not one. */
 export function isCorrection({ before, after }: PerformanceChange): boolean {
   if (before === null) return false;
-  if (before.award === 'pending') {
-    // Advancement can be published before the award.
-    const publishedFields = ADVANCEMENT_FIELD_NAMES.filter((field) => before[field]);
-    return publishedFields.length > 0 && (after === null || hasDifference(before, after, publishedFields));
-  }
-  return after === null || hasDifference(before, after, OUTCOME_FIELD_NAMES);
+  const announcedFields = listAnnouncedFields(before);
+  return announcedFields.length > 0 && (after === null || hasDifference(before, after, announcedFields));
 }

@@ -72,3 +72,12 @@ export async function listGroupPrefectures(database: Database, groupIds: string[
     .execute();
   return groups.map((group) => group.prefecture);
 }
+
+export async function getGroupNamesById(database: Database, groupIds: string[]): Promise<Map<string, string>> {
+  const groups = await database
+    .selectFrom('bandGroup')
+    .select(['id', 'name'])
+    .where('id', '=', matchAnyId(groupIds))
+    .execute();
+  return new Map(groups.map((group) => [group.id, group.name]));
+}

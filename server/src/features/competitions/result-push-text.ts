@@ -15,12 +15,14 @@ const TEXTS = {
     correctionPrefix: '【訂正】',
     separator: '：',
     formatOrder: (order: string) => `出演順 ${order}番`,
+    formatRetraction: (outcome: string) => `「${outcome}」の掲載を取り消しました`,
     formatOmittedCount: (count: number) => `ほか${count}件`,
   },
   en: {
     correctionPrefix: 'Correction: ',
     separator: ': ',
     formatOrder: (order: string) => `running order ${order}`,
+    formatRetraction: (outcome: string) => `“${outcome}” has been retracted`,
     formatOmittedCount: (count: number) => `and ${count} more`,
   },
 };
@@ -30,26 +32,40 @@ interface ResultPushContent {
   competition: Pick<CompetitionSummary, 'name' | 'division'>;
   /** The rows that the recipient follows. */
   performances: PerformanceFields[];
+  /** The rows that the recipient's groups have lost. */
+  retractedPerformances: PerformanceFields[];
   isCorrection: boolean;
 }
 
-function formatLine(performance: PerformanceFields, locale: Locale): string {
-  const { groupName, instrumentation, blockLabel, order } = performance;
-  const name = instrumentation === null ? groupName : `${groupName} ${instrumentation}`;
+function formatAnnouncement(performance: PerformanceFields, locale: Locale): string {
+  const { blockLabel, order } = performance;
   const isScheduled = performance.award === 'pending' && !performance.representative && order !== null;
-  const outcome = isScheduled
+  const text = isScheduled
     ? TEXTS[locale].formatOrder(`${blockLabel ?? ''} ${order}`.trim())
     : formatOutcome(performance, locale);
-  return truncateText(name, MAX_NAME_LENGTH) + TEXTS[locale].separator + truncateText(outcome, MAX_OUTCOME_LENGTH);
+  return truncateText(text, MAX_OUTCOME_LENGTH);
 }
 
-export function buildResultPushText({ locale, competition, performances, isCorrection }: ResultPushContent): {
-  title: string;
-  body: string;
-} {
-  const texts = TEXTS[locale];
-  const title = `${isCorrection ? texts.correctionPrefix : ''}${competition.name} ${competition.division}`;
-  const lines = performances.slice(0, MAX_LINE_COUNT).map((performance) => formatLine(performance, locale));
-  if (performances.length > MAX_LINE_COUNT) lines.push(texts.formatOmittedCount(performances.length - MAX_LINE_COUNT));
-  return { title: truncateText(title, MAX_TITLE_LENGTH), body: lines.join('\n') };
+function formatName({ groupName, instrumentation }: PerformanceFields): string {
+  return truncateText(instrumentation === null ? groupName : `${groupName} ${instrumentation}`, MAX_NAME_LENGTH);
+}
+
+export function buildResultPushText({
+  locale,
+  competition,
+  performances,
+  retractedPerformances,
+  isCorrection,
+}: ResultPushContent): { title: string; body: string } {
+  const { correctionPrefix, separator, formatRetraction, formatOmittedCount } = TEXTS[locale];
+  const title = `${isCorrection ? correctionPrefix : ''}${competition.name} ${competition.division}`;
+  const lines = [
+    ...performances.map((row) => formatName(row) + separator + formatAnnouncement(row, locale)),
+    ...retractedPerformances.map(
+      (row) => formatName(row) + separator + formatRetraction(formatAnnouncement(row, locale)),
+    ),
+  ];
+  const shownLines = lines.slice(0, MAX_LINE_COUNT);
+  if (lines.length > MAX_LINE_COUNT) shownLines.push(formatOmittedCount(lines.length - MAX_LINE_COUNT));
+  return { title: truncateText(title, MAX_TITLE_LENGTH), body: shownLines.join('\n') };
 }

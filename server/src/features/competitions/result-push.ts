@@ -6,9 +6,11 @@ import type { Database } from '../../database/connection';
 import type { PushDevice } from '../../ports/push-sender';
 import type { PushTopic } from '../notifications/push-jobs';
 import { listFollowerDeviceIds } from '../notifications/queries';
-import { listPerformanceGroupIds } from './performance-queries';
+import { getGroupNamesById, listPerformanceGroupIds } from './performance-queries';
 import { findCompetition } from './queries';
 import { buildResultPushText } from './result-push-text';
+import { omitRepeatedResults, type Retraction } from './retractions';
+import { toPerformanceRow } from './revision-plan';
 
 export interface ResultPublication {
   competitionId: string;
@@ -16,6 +18,8 @@ export interface ResultPublication {
   /** The rows whose followers are notified. */
   performanceIds: string[];
   correctedPerformanceIds: string[];
+  /** Absent in a job that an earlier release enqueued. */
+  retractions?: Retraction[];
 }
 
 interface Recipient extends PushDevice {
@@ -28,6 +32,7 @@ interface Recipient extends PushDevice {
 interface Audience {
   locale: Locale;
   performances: Performance[];
+  retractions: Retraction[];
   devices: PushDevice[];
 }
 
@@ -43,34 +48,58 @@ function listRecipients(database: Database, deviceIds: string[]): Promise<Recipi
     .execute();
 }
 
-function groupRecipients(recipients: Recipient[], notifiedPerformances: Performance[]): Audience[] {
+function groupRecipients(
+  recipients: Recipient[],
+  notifiedPerformances: Performance[],
+  allRetractions: Retraction[],
+): Audience[] {
   const audiences = new Map<string, Audience>();
   for (const { locale, groupIds, ...device } of recipients) {
     const performances = notifiedPerformances.filter(({ groups }) => groups.some(({ id }) => groupIds.includes(id)));
-    if (performances.length === 0) continue;
+    const retractions = allRetractions.filter(({ groupId }) => groupIds.includes(groupId));
+    if (performances.length === 0 && retractions.length === 0) continue;
 
-    const key = [locale, ...performances.map(({ id }) => id)].join();
-    const audience = audiences.get(key) ?? { locale, performances, devices: [] };
+    const key = [locale, ...performances.map(({ id }) => id), ...retractions.map(({ groupId }) => groupId)].join();
+    const audience = audiences.get(key) ?? { locale, performances, retractions, devices: [] };
     audience.devices.push(device);
     audiences.set(key, audience);
   }
   return [...audiences.values()];
 }
 
+/** A wrongly linked row has another school's printed name, so a retraction names the group that the recipient follows. */
+async function applyGroupNames(database: Database, retractions: Retraction[]): Promise<Retraction[]> {
+  if (retractions.length === 0) return [];
+
+  const namesById = await getGroupNamesById(
+    database,
+    retractions.map(({ groupId }) => groupId),
+  );
+  return retractions.map(({ groupId, performance }) => ({
+    groupId,
+    performance: { ...performance, groupName: namesById.get(groupId) ?? performance.groupName },
+  }));
+}
+
 export const resultPushTopic: PushTopic<ResultPublication> = {
   name: 'result',
 
-  async listDeviceIds(database, { performanceIds }) {
-    return listFollowerDeviceIds(database, await listPerformanceGroupIds(database, performanceIds));
+  async listDeviceIds(database, { performanceIds, retractions = [] }) {
+    const groupIds = await listPerformanceGroupIds(database, performanceIds);
+    return listFollowerDeviceIds(database, [...groupIds, ...retractions.map(({ groupId }) => groupId)]);
   },
 
   async buildMessages(database, publication, deviceIds) {
     const competition = await findCompetition(database, publication.competitionId);
     if (competition?.status !== 'published') return [];
 
-    const notifiedPerformances = competition.performances.filter(({ id }) => publication.performanceIds.includes(id));
-    const audiences = groupRecipients(await listRecipients(database, deviceIds), notifiedPerformances);
-    return audiences.map(({ locale, performances, devices }) => ({
+    const currentRows = competition.performances.map(toPerformanceRow);
+    const audiences = groupRecipients(
+      await listRecipients(database, deviceIds),
+      competition.performances.filter(({ id }) => publication.performanceIds.includes(id)),
+      await applyGroupNames(database, omitRepeatedResults(publication.retractions ?? [], currentRows)),
+    );
+    return audiences.map(({ locale, performances, retractions, devices }) => ({
       type: 'result',
       targetId: competition.id,
       revision: competition.revision,
@@ -80,7 +109,9 @@ export const resultPushTopic: PushTopic<ResultPublication> = {
         locale,
         competition,
         performances,
-        isCorrection: performances.some(({ id }) => publication.correctedPerformanceIds.includes(id)),
+        retractedPerformances: retractions.map((retraction) => retraction.performance),
+        isCorrection:
+          retractions.length > 0 || performances.some(({ id }) => publication.correctedPerformanceIds.includes(id)),
       }),
     }));
   },

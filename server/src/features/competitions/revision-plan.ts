@@ -14,6 +14,7 @@ import {
 import { ApiError } from '../../http/api-error';
 import { listPerformanceChanges, type PerformanceRow } from './changes';
 import type { StoredCompetition } from './queries';
+import { listRetractions, type Retraction } from './retractions';
 
 /** What saving an input would change. */
 export interface RevisionPlan {
@@ -23,6 +24,7 @@ export interface RevisionPlan {
   savedChanges: PerformanceChange[];
   /** The differences from the rows that readers last saw. Empty when a draft is saved. */
   publishedChanges: PerformanceChange[];
+  retractions: Retraction[];
 }
 
 export function requireExpectedRevision(
@@ -49,11 +51,13 @@ export function planRevision(stored: StoredCompetition | undefined, input: Compe
   requireStoredRowIds(input.performances, storedRows);
 
   const rows = sortPerformances(input.performances).map(completeRow);
+  const publishedChanges =
+    input.status === 'published' ? listPerformanceChanges(getLastPublishedRows(stored) ?? [], rows) : [];
   return {
     rows,
     savedChanges: listPerformanceChanges(storedRows, rows),
-    publishedChanges:
-      input.status === 'published' ? listPerformanceChanges(getLastPublishedRows(stored) ?? [], rows) : [],
+    publishedChanges,
+    retractions: listRetractions(publishedChanges, rows),
   };
 }
 

@@ -46,12 +46,13 @@ export async function writeRevision(
   if (status === 'published') await markGroupsActive(transaction, groupIds);
 
   const notifiedChanges = plan.publishedChanges.filter(isNotifiedChange);
-  if (notifiedChanges.length > 0) {
+  if (notifiedChanges.length > 0 || plan.retractions.length > 0) {
     await enqueueJob(transaction, resultPushJobs.fanOut, {
       competitionId,
       revision,
       performanceIds: notifiedChanges.map((change) => change.performanceId),
       correctedPerformanceIds: notifiedChanges.filter(isCorrection).map((change) => change.performanceId),
+      retractions: plan.retractions,
     });
   }
   return getStoredCompetition(transaction, competitionId);

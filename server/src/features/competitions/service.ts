@@ -2,7 +2,6 @@ import type {
   Competition,
   CompetitionReference,
   CompetitionSaveInput,
-  PerformanceChange,
   PublicationPreview,
 } from '@wind-band/contract/competitions';
 import { toPerformanceInput } from '@wind-band/contract/performances';
@@ -11,7 +10,7 @@ import { ApiError } from '../../http/api-error';
 import { countNotifiedFollowers } from '../notifications/queries';
 import { isCorrection, isNotifiedChange } from './changes';
 import { deleteCompetition, findCompetition, lockCompetition } from './queries';
-import { planRevision, requireExpectedRevision } from './revision-plan';
+import { planRevision, requireExpectedRevision, type RevisionPlan } from './revision-plan';
 import { writeRevision } from './revision-writer';
 
 export async function getCompetition({ database }: ServerContext, competitionId: string): Promise<Competition> {
@@ -36,11 +35,14 @@ export async function previewPublication(
   { database }: ServerContext,
   inputs: CompetitionSaveInput[],
 ): Promise<PublicationPreview> {
-  const changes: PerformanceChange[] = [];
-  for (const input of inputs) {
-    changes.push(...planRevision(await findCompetition(database, input.competitionId), input).publishedChanges);
-  }
-  const groupIds = changes.filter(isNotifiedChange).flatMap((change) => change.after?.groupIds ?? []);
+  const plans: RevisionPlan[] = [];
+  for (const input of inputs) plans.push(planRevision(await findCompetition(database, input.competitionId), input));
+
+  const changes = plans.flatMap((plan) => plan.publishedChanges);
+  const groupIds = [
+    ...changes.filter(isNotifiedChange).flatMap((change) => change.after?.groupIds ?? []),
+    ...plans.flatMap((plan) => plan.retractions).map((retraction) => retraction.groupId),
+  ];
   return {
     changes,
     isCorrection: changes.some(isCorrection),
