@@ -1,14 +1,15 @@
 import type { WordList } from '@wind-band/contract/moderation';
 import { convertToHiragana } from '../groups/search-text';
+import { extractLetters, foldKana, listLetterRuns } from './letters';
 import {
-  extractLetters,
-  foldKana,
-  isInsideHiragana,
-  isInsideKatakana,
-  listLetterRuns,
+  isCertainWordEnd,
+  isCertainWordStart,
+  isInsideNoun,
+  isProbableWordEnd,
+  isProbableWordStart,
   parseLetterSequence,
   type LetterSequence,
-} from './letters';
+} from './word-boundaries';
 
 export type WordLists = Record<WordList, string[]>;
 
@@ -18,12 +19,14 @@ interface Occurrence {
   end: number;
 }
 
-const LATIN_WORD_PATTERN = /^[a-z\d]+$/;
-const HIRAGANA_PATTERN = /[ぁ-ゖ]/;
-const SHORT_KANA_WORD_PATTERN = /^[ぁ-ゖ]{1,2}$/;
+/** Where listed words start and end. An adjacent listed word is a boundary, which splits compounds such as クソバンド. */
+interface ListedWordIndexes {
+  startIndexes: Set<number>;
+  endIndexes: Set<number>;
+}
 
-// A Japanese word of this length rarely arises by accident inside or across other words.
-const MIN_UNAMBIGUOUS_LENGTH = 4;
+const LATIN_WORD_PATTERN = /^[a-z\d]+$/;
+const KANA_WORD_PATTERN = /^[ぁ-ゖー]+$/;
 
 function findOccurrences(letters: string, words: string[]): Occurrence[] {
   const occurrences: Occurrence[] = [];
@@ -43,49 +46,43 @@ function countGaps({ gapIndexes }: LetterSequence, { start, end }: Occurrence): 
   return gapCount;
 }
 
-/** True if every pair of adjacent letters has a gap, as in 「き・も・い」. */
-function isSpelledOut(sequence: LetterSequence, occurrence: Occurrence): boolean {
-  return countGaps(sequence, occurrence) === occurrence.word.length - 1;
-}
-
 /** False if the allowed word arises only by joining separate words, as ばかり does in 「ばか りんご」. */
 function isAllowedWordIntended(sequence: LetterSequence, occurrence: Occurrence): boolean {
-  if (countGaps(sequence, occurrence) === 0) return true;
-  return sequence.gapIndexes.has(occurrence.start) && isSpelledOut(sequence, occurrence);
-}
-
-/** The segmenter often cuts an inflection or a long run of hiragana into short words that the writer never meant. */
-function hasDoubtfulBoundaries(sequence: LetterSequence, { start, end }: Occurrence): boolean {
-  return sequence.okuriganaIndexes.has(start) || (isInsideHiragana(sequence, start) && isInsideHiragana(sequence, end));
+  const gapCount = countGaps(sequence, occurrence);
+  const isSpelledOut = sequence.gapIndexes.has(occurrence.start) && gapCount === occurrence.word.length - 1;
+  return gapCount === 0 || isSpelledOut;
 }
 
 /**
  * False if the blocked word is an accident of other words, as かす is in 「なんかすごい」.
- * An adjacent occurrence in `listedOccurrences` marks a word boundary too, which splits compounds such as クソバンド.
+ * The more easily a word arises by accident, the more evidence its boundaries need.
  */
-function isBlockedWordIntended(
-  sequence: LetterSequence,
-  occurrence: Occurrence,
-  listedOccurrences: Occurrence[],
-): boolean {
+function isBlockedWordIntended(sequence: LetterSequence, occurrence: Occurrence, listed: ListedWordIndexes): boolean {
   const { word, start, end } = occurrence;
-  const followsListedWord = listedOccurrences.some((other) => other.end === start);
-  const startsWord = sequence.boundaryIndexes.has(start) || followsListedWord;
-  const endsWord = sequence.boundaryIndexes.has(end) || listedOccurrences.some((other) => other.start === end);
+  const followsListedWord = listed.endIndexes.has(start);
+  const precedesListedWord = listed.startIndexes.has(end);
+  const isKanaWord = KANA_WORD_PATTERN.test(word);
+  // A gap inside a short word is usually punctuation between other words, as in 「あのころ、すごく」.
+  const isShortWordWithGap = word.length <= 3 && countGaps(sequence, occurrence) > 0;
 
-  if (LATIN_WORD_PATTERN.test(word)) return startsWord && endsWord;
+  if (LATIN_WORD_PATTERN.test(word) || (isKanaWord && word.length <= 2) || isShortWordWithGap) {
+    const startsWord = followsListedWord || isCertainWordStart(sequence, start);
+    return startsWord && (precedesListedWord || isCertainWordEnd(sequence, end));
+  }
 
-  // Hiragana joined to a part of a katakana word, as ノロマ in 「春のロマンス」, is an accident at any length.
-  const splitsKatakanaWord =
-    (!startsWord && isInsideKatakana(sequence, start)) || (!endsWord && isInsideKatakana(sequence, end));
-  if (splitsKatakanaWord && HIRAGANA_PATTERN.test(sequence.letters.slice(start, end))) return false;
-  if (word.length >= MIN_UNAMBIGUOUS_LENGTH) return true;
+  const startsWord = followsListedWord || isProbableWordStart(sequence, start);
+  if (isKanaWord && word.length === 3) return startsWord && (precedesListedWord || isProbableWordEnd(sequence, end));
+  // Any other word may be a stem, such as ぶっ殺, so any ending may follow it.
+  return startsWord && (precedesListedWord || !isInsideNoun(sequence, end));
+}
 
-  const isWholeWord = startsWord && endsWord && (followsListedWord || !hasDoubtfulBoundaries(sequence, occurrence));
-  if (SHORT_KANA_WORD_PATTERN.test(word)) return isWholeWord;
-  if (countGaps(sequence, occurrence) === 0) return startsWord;
-  // A gap between only some of the letters is usually punctuation between other words, as in 「あのころ、すごく」.
-  return isSpelledOut(sequence, occurrence) ? startsWord || endsWord : isWholeWord;
+/** Maps the index of each letter of an allowed word to the last end of the allowed words that cover it. */
+function mapAllowedEnds(allowedOccurrences: Occurrence[]): Map<number, number> {
+  const endsByIndex = new Map<number, number>();
+  for (const { start, end } of allowedOccurrences) {
+    for (let index = start; index < end; index++) endsByIndex.set(index, Math.max(end, endsByIndex.get(index) ?? 0));
+  }
+  return endsByIndex;
 }
 
 function listSpellings(words: string[]): string[] {
@@ -106,12 +103,16 @@ export function createWordMatcher(lists: WordLists): (text: string) => boolean {
     const allowedOccurrences = findOccurrences(sequence.letters, allowedWords).filter(
       (occurrence) => allowedPhrases.has(occurrence.word) || isAllowedWordIntended(sequence, occurrence),
     );
+    const allowedEnds = mapAllowedEnds(allowedOccurrences);
     const listedOccurrences = [...blockedOccurrences, ...allowedOccurrences];
+    const listedIndexes = {
+      startIndexes: new Set(listedOccurrences.map(({ start }) => start)),
+      endIndexes: new Set(listedOccurrences.map(({ end }) => end)),
+    };
 
-    return blockedOccurrences.some(
-      (blocked) =>
-        isBlockedWordIntended(sequence, blocked, listedOccurrences) &&
-        !allowedOccurrences.some((allowed) => allowed.start <= blocked.start && blocked.end <= allowed.end),
-    );
+    return blockedOccurrences.some((occurrence) => {
+      const isInsideAllowedWord = occurrence.end <= (allowedEnds.get(occurrence.start) ?? 0);
+      return !isInsideAllowedWord && isBlockedWordIntended(sequence, occurrence, listedIndexes);
+    });
   };
 }

@@ -3,6 +3,8 @@ import { createWordMatcher, type WordLists } from './blocked-words';
 import { hasContactDetails } from './contact-details';
 
 export interface TextFilter {
+  /** True for a blocked word, whether or not `text` has contact details. */
+  hasBlockedWord: (text: string) => boolean;
   /** Returns `hidden` for a blocked word or contact details. */
   getStatus: (text: string) => ModerationStatus;
 }
@@ -10,6 +12,7 @@ export interface TextFilter {
 export function createTextFilter(lists: WordLists): TextFilter {
   const hasBlockedWord = createWordMatcher(lists);
   return {
+    hasBlockedWord,
     getStatus: (text) => (hasBlockedWord(text) || hasContactDetails(text) ? 'hidden' : 'visible'),
   };
 }
