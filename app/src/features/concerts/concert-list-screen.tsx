@@ -1,15 +1,14 @@
 import type { ConcertFilters } from '@wind-band/contract/concerts';
-import { atom, useAtom, useAtomValue } from 'jotai';
+import { atom, useAtom } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sessionAtom } from '../../api/state';
 import type { ScreenProps } from '../../navigation/types';
 import { ChipBar } from '../../ui/chip';
 import { FilterChip, hasActiveFilter, PrefectureFilterChip } from '../../ui/filter-chip';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
-import { SendFlyerRow } from './capture/send-flyer-row';
+import { FlyerRows } from './capture/flyer-rows';
 import { ConcertSchedule } from './concert-schedule';
 import { DateRangeChip } from './date-range-chip';
 import { useConcerts, useConcertTypeOptions } from './hooks';
@@ -19,7 +18,6 @@ const filtersAtom = atom<Omit<ConcertFilters, 'text' | 'groupId'>>({});
 export function ConcertListScreen({ navigation }: ScreenProps<'ConcertList'>): ReactNode {
   const { t } = useTranslation(['concerts', 'common']);
   const typeOptions = useConcertTypeOptions();
-  const session = useAtomValue(sessionAtom);
   const [filters, setFilters] = useAtom(filtersAtom);
   const [text, setText] = useState('');
   const concertsQuery = useConcerts({ ...filters, text });
@@ -50,7 +48,7 @@ export function ConcertListScreen({ navigation }: ScreenProps<'ConcertList'>): R
       <ConcertSchedule
         key={JSON.stringify([filters, text])}
         query={concertsQuery}
-        header={isSearching ? undefined : <SendFlyerRow key={session?.userId} />}
+        header={isSearching ? undefined : <FlyerRows />}
         emptyState={
           isSearching ? (
             <EmptyState icon="search-outline" title={t('noMatch')} message={t('noMatchHint')} action={clearAction} />

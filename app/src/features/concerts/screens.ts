@@ -10,7 +10,8 @@ declare global {
   interface ScreenParameters {
     ConcertList: undefined;
     ConcertDetail: { concertId: string };
-    FlyerCapture: undefined;
+    /** `draftName` reopens an unsent flyer. */
+    FlyerCapture: { draftName: string } | undefined;
     EditorConcertList: undefined;
     ConcertCreation: undefined;
     ConcertEdit: { concertId: string };

@@ -11,33 +11,37 @@ import { SheetReviewList } from '../result-import/sheet-review-list';
 
 interface PastePreviewProps {
   preview: SheetPreview;
+  /** The competition's division. It is preselected if the sheet has it on one date only. */
+  division: string;
   prefectures: Prefecture[];
   onApply: (rows: SheetRow[]) => void;
   onEditText: () => void;
 }
 
 /** A competition is one division on one date, so the user chooses one if the sheet has several. */
-export function PastePreview({ preview, prefectures, onApply, onEditText }: PastePreviewProps): ReactNode {
+export function PastePreview({ preview, division, prefectures, onApply, onEditText }: PastePreviewProps): ReactNode {
   const { t } = useTranslation('contributions');
   const { formatDate } = useFormatters();
-  const formatDivision = ({ division, date }: SheetRow): string =>
-    joinDetails([division ?? t('paste.unnamedDivision'), date && formatDate(date)]);
+  const formatDivision = (row: SheetRow): string =>
+    joinDetails([row.division ?? t('paste.unnamedDivision'), row.date && formatDate(row.date)]);
+  const listLabels = (sheetRows: SheetRow[]): string[] => [...new Set(sheetRows.map(formatDivision))];
 
-  const divisions = [...new Set(preview.rows.map(formatDivision))];
-  const [chosenDivision, setChosenDivision] = useState<string>();
+  const labels = listLabels(preview.rows);
+  const matchingLabels = listLabels(preview.rows.filter((row) => row.division === division));
+  const [chosenLabel, setChosenLabel] = useState(matchingLabels.length === 1 ? matchingLabels[0] : undefined);
   const [rows, setRows] = useState(preview.rows);
-  const chosenRows = divisions.length > 1 ? rows.filter((row) => formatDivision(row) === chosenDivision) : rows;
+  const chosenRows = labels.length > 1 ? rows.filter((row) => formatDivision(row) === chosenLabel) : rows;
 
   const divisionChoice = (
     <RowContainer>
       <ChipGroup title={t('paste.division')}>
-        {divisions.map((division) => (
+        {labels.map((label) => (
           <Chip
-            key={division}
+            key={label}
             role="radio"
-            label={division}
-            isSelected={division === chosenDivision}
-            onPress={() => setChosenDivision(division)}
+            label={label}
+            isSelected={label === chosenLabel}
+            onPress={() => setChosenLabel(label)}
           />
         ))}
       </ChipGroup>
@@ -50,7 +54,7 @@ export function PastePreview({ preview, prefectures, onApply, onEditText }: Past
         {...preview}
         rows={rows}
         prefectures={prefectures}
-        header={divisions.length > 1 ? divisionChoice : undefined}
+        header={labels.length > 1 ? divisionChoice : undefined}
         onChange={setRows}
       />
       <Footer>

@@ -57,6 +57,7 @@ export function PasteSheet({ title, source, onClose }: PasteSheetProps): ReactNo
       {previewSheet.isSuccess ? (
         <PastePreview
           preview={previewSheet.data}
+          division={division}
           prefectures={prefectures}
           onApply={applyRows}
           onEditText={previewSheet.reset}

@@ -10,12 +10,13 @@ import { PieceLines } from '../competitions/piece-lines';
 function LinkedGroups({ row: { groups } }: { row: EditablePerformance }): ReactNode {
   const { t } = useTranslation(['contributions', 'competitionEditor']);
   const { formatPlace } = useFormatters();
-  if (groups.length === 0)
+  if (groups.length === 0) {
     return (
       <Text variant="label" color="danger">
         {t('unlinkedRow')}
       </Text>
     );
+  }
 
   const names = groups.map((group) => `${group.name} (${formatPlace(group.prefecture)})`);
   return <Text variant="caption">{`${t('competitionEditor:rowFields.groupIds')}: ${names.join(', ')}`}</Text>;

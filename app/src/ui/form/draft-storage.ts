@@ -1,10 +1,12 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { sessionAtom } from '../../api/state';
 import type { KeyValueStorage } from '../../ports/storage';
 import { useServices } from '../../services-context';
 
 const DRAFT_KEY_PREFIX = 'draft:';
+const ANONYMOUS_KEY_PREFIX = `${DRAFT_KEY_PREFIX}anonymous:`;
 
 export interface DraftStorage<Draft> {
   read(): Draft | null;
@@ -12,14 +14,19 @@ export interface DraftStorage<Draft> {
   remove(): void;
 }
 
+function useUserKeyPrefix(): string {
+  const session = useAtomValue(sessionAtom);
+  return session === null || session.isGuest ? ANONYMOUS_KEY_PREFIX : `${DRAFT_KEY_PREFIX}${session.userId}:`;
+}
+
 /** Storage for one draft, which survives a killed process. It belongs to the user who opened the screen. */
 export function useDraftStorage<Draft>(draftName: string): DraftStorage<Draft> {
   const { storage } = useServices();
-  const session = useAtomValue(sessionAtom);
+  const userKeyPrefix = useUserKeyPrefix();
 
   const [draftStorage] = useState((): DraftStorage<Draft> => {
-    const key = `${DRAFT_KEY_PREFIX}${session === null || session.isGuest ? 'anonymous' : session.userId}:${draftName}`;
-    const anonymousKey = `${DRAFT_KEY_PREFIX}anonymous:${draftName}`;
+    const key = userKeyPrefix + draftName;
+    const anonymousKey = ANONYMOUS_KEY_PREFIX + draftName;
     return {
       // A draft begun before signing in is still offered afterwards.
       read: () => JSON.parse(storage.getItem(key) ?? storage.getItem(anonymousKey) ?? 'null') as Draft | null,
@@ -31,6 +38,25 @@ export function useDraftStorage<Draft>(draftName: string): DraftStorage<Draft> {
     };
   });
   return draftStorage;
+}
+
+/** Maps the name of each draft that starts with `namePrefix` to the draft. Rereads them when the screen gains focus. */
+export function useDraftList<Draft>(namePrefix: string): Map<string, Draft> {
+  const { storage } = useServices();
+  const userKeyPrefix = useUserKeyPrefix();
+  const [drafts, setDrafts] = useState(new Map<string, Draft>());
+
+  useFocusEffect(
+    useCallback(() => {
+      const readEntries = (keyPrefix: string): [string, Draft][] =>
+        storage
+          .listKeys()
+          .filter((key) => key.startsWith(keyPrefix + namePrefix))
+          .map((key) => [key.slice(keyPrefix.length), JSON.parse(storage.getItem(key) ?? 'null') as Draft]);
+      setDrafts(new Map([...readEntries(ANONYMOUS_KEY_PREFIX), ...readEntries(userKeyPrefix)]));
+    }, [namePrefix, storage, userKeyPrefix]),
+  );
+  return drafts;
 }
 
 export function removeAllDrafts(storage: KeyValueStorage): void {

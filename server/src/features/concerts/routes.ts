@@ -1,5 +1,6 @@
 import { getTokyoDate } from '@wind-band/contract/tokyo-time';
-import { forAnyone, forEditor, forUser } from '../../http/access';
+import { forAnyone, forEditor } from '../../http/access';
+import { forUnsuspendedUser } from '../moderation/access';
 import { listLikelyDuplicates } from './duplicate-query';
 import { listConcerts, listConcertsForEditor } from './list-queries';
 import { withdrawConcert } from './publication';
@@ -12,7 +13,7 @@ export const concertsRoutes = {
     listConcerts(context.database, input, getTokyoDate(context.clock.getCurrentTime())),
   ),
   get: forAnyone.concerts.get.handler(({ context, input }) => getPublishedConcert(context.database, input.concertId)),
-  submitFlyer: forUser.concerts.submitFlyer.handler(({ context, input }) => submitFlyer(context, input)),
+  submitFlyer: forUnsuspendedUser.concerts.submitFlyer.handler(({ context, input }) => submitFlyer(context, input)),
   listForEditor: forEditor.concerts.listForEditor.handler(({ context, input }) =>
     listConcertsForEditor(context.database, input),
   ),

@@ -2,23 +2,23 @@ import type { Locale } from '@wind-band/contract/fields';
 import type { LocalizedMail } from '../notifications/user-mail';
 import type { StoredContribution } from './queries';
 
-type MailSubject = Pick<StoredContribution, 'kind' | 'title'>;
+type MailedContribution = Pick<StoredContribution, 'kind' | 'title'>;
 
 const JAPANESE_KIND_NAMES = { result: '結果', program: 'プログラム', flyer: 'チラシ' };
 
-function describeContribution({ kind, title }: MailSubject): Record<Locale, string> {
+function describeContribution({ kind, title }: MailedContribution): Record<Locale, string> {
   return title === ''
     ? { ja: JAPANESE_KIND_NAMES[kind], en: kind }
     : { ja: `「${title}」の${JAPANESE_KIND_NAMES[kind]}`, en: `${kind} for "${title}"` };
 }
 
-export function buildAcceptanceMail(contribution: MailSubject, points: number): LocalizedMail {
+export function buildAcceptanceMail(contribution: MailedContribution, points: number): LocalizedMail {
   const description = describeContribution(contribution);
   const outcome =
     points > 0
       ? { ja: `${points}ポイントを付与しました。`, en: `You earned ${points} points.` }
       : {
-          ja: '同じ内容の投稿が先に採用されていたため、今回はポイントの付与はありません。',
+          ja: '先に採用された投稿と対象が重なるため、今回のポイントはありません。',
           en: 'An earlier contribution already covered it, so it earns no points.',
         };
   return {
@@ -33,7 +33,7 @@ export function buildAcceptanceMail(contribution: MailSubject, points: number): 
   };
 }
 
-export function buildRejectionMail(contribution: MailSubject, reason: string): LocalizedMail {
+export function buildRejectionMail(contribution: MailedContribution, reason: string): LocalizedMail {
   const description = describeContribution(contribution);
   return {
     ja: {

@@ -20,6 +20,11 @@ test.each([
   'PUT /me/articles/ID',
   'PUT /me/groups/ID/profile',
   'PUT /me/applications/ID',
+  'PUT /me/contributions/ID',
+  'PUT /me/flyers/ID',
+  'PUT /me/concert-claims/ID',
+  'POST /me/concert-claims/ID/as-representative',
+  'PUT /organizer/concerts/ID',
 ])('%s refuses a suspended user', async (route) => {
   const [method, path] = route.replace('ID', randomUUID()).split(' ');
   const { token } = await createSuspendedUser(server);

@@ -1,4 +1,5 @@
 import { forEditor, forUser } from '../../http/access';
+import { forUnsuspendedUser } from '../moderation/access';
 import {
   approveClaim,
   claimAsRepresentative,
@@ -15,7 +16,9 @@ export const organizersRoutes = {
     listOrganizedConcerts(context.database, context.user.id, input.cursor),
   ),
   getConcert: forUser.organizers.getConcert.handler(({ context, input }) => getOwnConcert(context, input.concertId)),
-  saveConcert: forUser.organizers.saveConcert.handler(({ context, input }) => saveOwnConcert(context, input)),
+  saveConcert: forUnsuspendedUser.organizers.saveConcert.handler(({ context, input }) =>
+    saveOwnConcert(context, input),
+  ),
   withdrawConcert: forUser.organizers.withdrawConcert.handler(({ context, input }) =>
     withdrawOwnConcert(context, input.concertId),
   ),
@@ -23,10 +26,10 @@ export const organizersRoutes = {
   getClaimState: forUser.organizers.getClaimState.handler(({ context, input }) =>
     getClaimState(context, input.concertId),
   ),
-  claimAsRepresentative: forUser.organizers.claimAsRepresentative.handler(({ context, input }) =>
+  claimAsRepresentative: forUnsuspendedUser.organizers.claimAsRepresentative.handler(({ context, input }) =>
     claimAsRepresentative(context, input.concertId),
   ),
-  submitClaim: forUser.organizers.submitClaim.handler(({ context, input }) =>
+  submitClaim: forUnsuspendedUser.organizers.submitClaim.handler(({ context, input }) =>
     submitClaim(context, input.concertId, input.note),
   ),
 

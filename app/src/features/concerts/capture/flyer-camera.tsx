@@ -8,7 +8,6 @@ import { Button } from '../../../ui/button';
 import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Footer } from '../../../ui/screen';
-import { ScrollBody } from '../../../ui/scroll-body';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { createDraftImage, type FormImage } from '../../media/form-image';
@@ -18,28 +17,33 @@ function CameraUnavailable({ isDenied }: { isDenied: boolean }): ReactNode {
   const { t } = useTranslation(['concerts', 'media', 'common']);
   const { links } = useServices();
 
+  if (!isDenied) {
+    return (
+      <EmptyState
+        icon="camera-outline"
+        title={t('capture.cameraUnavailable')}
+        message={t('capture.cameraUnavailableHint')}
+      />
+    );
+  }
   return (
-    <ScrollBody>
-      {isDenied ? (
-        <EmptyState
-          icon="camera-outline"
-          title={t('media:cameraDenied')}
-          message={t('media:cameraDeniedHint')}
-          action={{ label: t('common:openSettings'), onPress: () => links.openSettings() }}
-        />
-      ) : (
-        <EmptyState
-          icon="camera-outline"
-          title={t('capture.cameraUnavailable')}
-          message={t('capture.cameraUnavailableHint')}
-        />
-      )}
-    </ScrollBody>
+    <EmptyState
+      icon="camera-outline"
+      title={t('media:cameraDenied')}
+      message={t('media:cameraDeniedHint')}
+      action={{ label: t('common:openSettings'), onPress: () => links.openSettings() }}
+    />
   );
 }
 
+interface FlyerCameraProps {
+  onCapture: (photo: FormImage) => void;
+  /** For a retake: returns to the previous photo. */
+  onCancel?: () => void;
+}
+
 /** Takes or picks a photo, then crops and compresses it. */
-export function FlyerCamera({ onCapture }: { onCapture: (photo: FormImage) => void }): ReactNode {
+export function FlyerCamera({ onCapture, onCancel }: FlyerCameraProps): ReactNode {
   const { t } = useTranslation(['concerts', 'media', 'common']);
   const { camera, images } = useServices();
   const { permission, requestPermission } = useCameraPermission();
@@ -109,6 +113,14 @@ export function FlyerCamera({ onCapture }: { onCapture: (photo: FormImage) => vo
           isPending={capturePhoto.isPending && capturePhoto.variables === 'gallery'}
           onPress={() => capturePhoto.mutate('gallery')}
         />
+        {onCancel && (
+          <Button
+            variant="plain"
+            label={t('capture.keepPhoto')}
+            isDisabled={capturePhoto.isPending}
+            onPress={onCancel}
+          />
+        )}
       </Footer>
     </>
   );

@@ -1,9 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isOfflineAtom } from '../../../api/state';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { Button } from '../../../ui/button';
@@ -16,7 +14,6 @@ import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
-import { ScrollBody } from '../../../ui/scroll-body';
 import { EmptyState } from '../../../ui/states';
 import { useIsSignedIn, useRequireSignIn } from '../../auth/hooks';
 import type { FormImage } from '../../media/form-image';
@@ -24,20 +21,20 @@ import { UploadProgress } from '../../media/upload-progress';
 import { useImageUpload } from '../../media/use-image-upload';
 import { ZoomableImage } from '../../media/zoomable-image';
 import { FlyerCamera } from './flyer-camera';
-import { FLYER_DRAFT_NAME, FlyerDraft } from './flyer-draft';
+import { FLYER_DRAFT_PREFIX, FlyerDraft } from './flyer-draft';
 
 /** Shows the camera, then the form, then a confirmation. */
-function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
+function FlyerCapture({ draftName, onDone }: { draftName: string; onDone: () => void }): ReactNode {
   const { t } = useTranslation(['concerts', 'common']);
   const { api, generateId } = useServices();
-  const isOffline = useAtomValue(isOfflineAtom);
   const isSignedIn = useIsSignedIn();
   const requireSignIn = useRequireSignIn();
   const { uploadImages, progress } = useImageUpload();
   const form = useSchemaForm(FlyerDraft, { concertId: generateId(), photo: null, title: '', date: null, venue: '' });
   const { control } = form;
   const { field: photoField } = useController({ control, name: 'photo' });
-  const { discardDraft, keepDraft } = useFormDraft(FLYER_DRAFT_NAME, form);
+  const { discardDraft, keepDraft } = useFormDraft(draftName, form);
+  const [isRetaking, setIsRetaking] = useState(false);
 
   const submitFlyer = useMutation({
     meta: { hasInlineError: true, invalidates: 'personal' },
@@ -50,24 +47,24 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
 
   if (submitFlyer.isSuccess) {
     return (
-      <ScrollBody>
-        <EmptyState
-          icon="checkmark-circle-outline"
-          title={t('capture.submitted')}
-          message={t('capture.submittedHint')}
-          action={{ label: t('common:done'), onPress: onDone }}
-        />
-      </ScrollBody>
+      <EmptyState
+        icon="checkmark-circle-outline"
+        title={t('capture.submitted')}
+        message={t('capture.submittedHint')}
+        action={{ label: t('common:done'), onPress: onDone }}
+      />
     );
   }
 
-  const photo = photoField.value;
-  if (photo === null) return <FlyerCamera onCapture={photoField.onChange} />;
-
-  function removePhoto(): void {
+  function setPhoto(newPhoto: FormImage): void {
     submitFlyer.reset();
-    photoField.onChange(null);
+    photoField.onChange(newPhoto);
+    setIsRetaking(false);
   }
+
+  const photo = photoField.value;
+  if (photo === null) return <FlyerCamera onCapture={setPhoto} />;
+  if (isRetaking) return <FlyerCamera onCapture={setPhoto} onCancel={() => setIsRetaking(false)} />;
 
   function closeWithDraft(): void {
     keepDraft();
@@ -80,12 +77,16 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
       <SubmitButton
         label={t(isSignedIn ? 'capture.submit' : 'capture.signInToSubmit')}
         error={submitFlyer.error}
+        fieldErrors={form.formState.errors}
         isPending={submitFlyer.isPending}
         onPress={form.handleSubmit((draft) => requireSignIn(() => submitFlyer.mutate({ ...draft, photo })))}
       />
-      {(isOffline || submitFlyer.isError) && (
-        <Button variant="plain" label={t('capture.sendLater')} onPress={closeWithDraft} />
-      )}
+      <Button
+        variant="plain"
+        label={t('capture.sendLater')}
+        isDisabled={submitFlyer.isPending}
+        onPress={closeWithDraft}
+      />
     </>
   );
 
@@ -98,7 +99,7 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
           icon="camera-outline"
           label={t('capture.retake')}
           isDisabled={submitFlyer.isPending}
-          onPress={removePhoto}
+          onPress={() => setIsRetaking(true)}
         />
         <Notice message={t('capture.formHint')} />
       </Column>
@@ -109,11 +110,13 @@ function FlyerCapture({ onDone }: { onDone: () => void }): ReactNode {
   );
 }
 
-export function FlyerCaptureScreen({ navigation }: ScreenProps<'FlyerCapture'>): ReactNode {
+export function FlyerCaptureScreen({ navigation, route }: ScreenProps<'FlyerCapture'>): ReactNode {
   const { t } = useTranslation('concerts');
+  const [captureId] = useState(useServices().generateId);
+  const draftName = route.params?.draftName ?? `${FLYER_DRAFT_PREFIX}:${captureId}`;
   return (
     <Screen title={t('sendFlyer')}>
-      <FlyerCapture onDone={() => navigation.goBack()} />
+      <FlyerCapture draftName={draftName} onDone={() => navigation.goBack()} />
     </Screen>
   );
 }

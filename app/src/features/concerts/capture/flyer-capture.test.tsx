@@ -32,7 +32,7 @@ async function sendFlyer(): Promise<void> {
 async function restartAndOpenDraft(device: TestDevice): Promise<void> {
   await startApp(device);
   await openTab('concerts');
-  await pressButton('You have an unsent flyer');
+  await pressButton('Unsent flyer');
 }
 
 function listConcertTitles() {
@@ -113,16 +113,27 @@ test('sends the draft of a failed upload after a restart', async () => {
   expect(await listConcertTitles()).toEqual([{ title: '春の演奏会' }]);
 });
 
-test('"Send later" keeps the draft for the next visit', async () => {
-  const device = await openForm();
+test('keeps an unsent flyer when a second one is captured and sent', async () => {
+  await openForm();
   await typeText('Title (optional)', '春の演奏会');
-  device.images.uploadDraftFile.mockRejectedValueOnce(new Error('the connection was lost'));
-  await pressButton('Send for review');
-
   await pressButton('Send later');
-  await pressButton('You have an unsent flyer');
 
+  await pressButton('Send a flyer');
+  await pressButton('Take a photo');
+  await sendFlyer();
+  await pressButton('Done');
+
+  await pressButton('Unsent flyer');
   expect(await screen.findByDisplayValue('春の演奏会')).toBeOnTheScreen();
+});
+
+test('keeps the photo when the app is closed during a retake', async () => {
+  const device = await openForm();
+  await pressButton('Replace the photo');
+
+  await restartAndOpenDraft(device);
+
+  expect(await screen.findByRole('button', { name: 'Flyer' })).toBeOnTheScreen();
 });
 
 test('creates one concert when a submission whose response was lost is sent again', async () => {

@@ -1,7 +1,8 @@
 import { FlyerInput } from '@wind-band/contract/concerts';
 import { FormImage } from '../../media/form-image';
 
-export const FLYER_DRAFT_NAME = 'flyer';
+/** Each capture has a draft of its own, whose name starts with this. */
+export const FLYER_DRAFT_PREFIX = 'flyer';
 
 /** FlyerInput with the photo on the phone, which is null until it is taken, in place of its upload. */
 export const FlyerDraft = FlyerInput.omit('flyerMediaId').merge({ photo: FormImage.or('null') });

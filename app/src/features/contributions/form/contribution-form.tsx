@@ -78,7 +78,10 @@ export function ContributionForm({ competition }: { competition: Competition | n
     <FormProvider {...form}>
       <FormBody footer={footer}>
         {competition === null ? (
-          <CompetitionBasicFields />
+          <>
+            <Notice message={t('form.reportHint')} />
+            <CompetitionBasicFields />
+          </>
         ) : (
           <Column>
             <Text variant="subtitle">{competition.name}</Text>
