@@ -3,10 +3,11 @@ import type { GroupSearchInput, GroupSummary } from '@wind-band/contract/groups'
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import { buildPage, isAboveCursor, PAGE_QUERY_LIMIT } from '../../database/pagination';
-import { hasCharacters, listRankedRows } from '../../database/ranked-search';
+import { listRankedRows } from '../../database/ranked-search';
 import type { DB } from '../../database/schema';
 import { GROUP_SUMMARY_COLUMNS } from './queries';
-import { normalizeSearchText } from './search-text';
+import { buildRankConditions } from './search-ranks';
+import { splitSearchWords } from './search-words';
 
 type GroupQuery = SelectQueryBuilder<DB, 'bandGroup', GroupSummary & { isInactive: boolean }>;
 
@@ -28,9 +29,8 @@ export async function searchGroups(database: Database, input: GroupSearchInput):
   if (input.recruitment === 'open') query = query.where(IS_RECRUITING);
 
   if (!input.text) return listByName(query, input.cursor);
-  // A school's group has the school's name, without its club.
-  const searchText = normalizeSearchText(input.text).replace(/(?<=.)吹奏楽部$/, '');
-  return searchText === '' ? { items: [], nextCursor: null } : listByMatchRank(query, searchText, input.cursor);
+  const words = splitSearchWords(input.text);
+  return words.length === 0 ? { items: [], nextCursor: null } : listByMatchRank(query, words, input.cursor);
 }
 
 async function listByName(query: GroupQuery, cursor: string | undefined): Promise<Page<GroupSummary>> {
@@ -38,24 +38,12 @@ async function listByName(query: GroupQuery, cursor: string | undefined): Promis
   return buildPage(rows, (row) => [row.isInactive, row.name, row.id]);
 }
 
-/** Ranks an equal alias first, then substrings of the name or an alias, then subsequences (淀工 in 淀川工科高等学校). */
 async function listByMatchRank(
   query: GroupQuery,
-  searchText: string,
+  words: string[],
   cursor: string | undefined,
 ): Promise<Page<GroupSummary>> {
-  // searchText has only letters and digits, so it needs no escaping in a pattern.
-  const substringPattern = `%${searchText}%`;
-  const subsequencePattern = `%${[...searchText].join('%')}%`;
-
-  const rankConditions = [
-    sql`id in (select group_id from group_alias where search_text = ${searchText})`,
-    sql`search_text like ${substringPattern} and ${hasCharacters(searchText)}`,
-    sql`id in (select group_id from group_alias where search_text like ${substringPattern})`,
-    sql`search_text like ${subsequencePattern} and ${hasCharacters(searchText)}`,
-  ];
-
-  const rows = await listRankedRows(rankConditions, (condition, matchRank) =>
+  const rows = await listRankedRows(buildRankConditions(words), (condition, matchRank) =>
     query
       .select(matchRank.as('matchRank'))
       .where(condition)
