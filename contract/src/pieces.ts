@@ -5,6 +5,13 @@ import { SearchText } from './groups';
 import { MAX_PIECE_TEXT_LENGTH, MAX_REQUIRED_PIECE_NUMBER } from './performances';
 import { type } from './schema';
 
+const EXCERPT_PATTERN = /(?<=[」』》曲番])\s*より.*|(?<=.)より(?:\s.*)?$/;
+
+/** Returns 歌劇「星の王女」 for 歌劇「星の王女」より 夜明け. All excerpts of a work count as one piece. */
+export function removeExcerpt(title: string): string {
+  return title.replace(EXCERPT_PATTERN, '').trim();
+}
+
 const PieceText = Text.to(`string <= ${MAX_PIECE_TEXT_LENGTH}`);
 
 /** Identifies a piece by its printed title and composer, a required piece also (or only) by its year and number. */

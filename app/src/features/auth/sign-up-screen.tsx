@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { MIN_PASSWORD_LENGTH, SignUpInput } from '@wind-band/contract/auth';
 import type { ReactNode } from 'react';
@@ -12,10 +13,11 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Row } from '../../ui/layout';
+import { useConfirmDiscard } from '../../ui/use-confirm';
 import { EmailField, PasswordField } from './credential-fields';
 import { useChallengeOptions } from './use-challenge-options';
 
-export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
+export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): ReactNode {
   const { t } = useTranslation('auth');
   const { api, links, serverUrl } = useServices();
   const locale = useLocale();
@@ -27,6 +29,14 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
     locale,
   });
   const signUp = useMutation(api.auth.signUp.mutationOptions(useChallengeOptions()));
+  const confirmDiscard = useConfirmDiscard();
+
+  // useFormDraft would write the password to storage.
+  usePreventRemove(form.formState.isDirty && !signUp.isSuccess, ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
 
   return (
     <FormScreen

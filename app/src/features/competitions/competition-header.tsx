@@ -3,14 +3,33 @@ import type { Performance } from '@wind-band/contract/performances';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
-import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { Masthead } from '../../ui/masthead';
 import { Notice } from '../../ui/notice';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
-import { OutcomeBadges } from './outcome-badges';
+import { OutcomeSummary } from './outcome-summary';
+
+function FollowedPerformanceRow({
+  performance,
+  onPress,
+}: {
+  performance: Performance;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation('competitions');
+  const { groupName, blockLabel, order, instrumentation } = performance;
+  const caption = joinDetails([blockLabel, order !== null && t('order', { order }), instrumentation]);
+
+  return (
+    <RowContainer background="accentSurface" onPress={onPress}>
+      <Column testID="followed-performance">
+        <OutcomeSummary title={groupName} caption={caption} outcome={performance} />
+      </Column>
+    </RowContainer>
+  );
+}
 
 interface CompetitionHeaderProps {
   competition: Competition;
@@ -45,15 +64,11 @@ export function CompetitionHeader({
       </Masthead>
       {followedPerformances.length > 0 && <SectionHeader title={t('followedGroups')} />}
       {followedPerformances.map((performance) => (
-        <RowContainer key={performance.id} background="accentSurface" onPress={() => onPerformancePress(performance)}>
-          <Row testID="followed-performance" gap="sm">
-            <Icon name="star" color="accent" size={18} />
-            <Column flex={1}>
-              <Text variant="strong">{joinDetails([performance.groupName, performance.instrumentation])}</Text>
-            </Column>
-            <OutcomeBadges outcome={performance} />
-          </Row>
-        </RowContainer>
+        <FollowedPerformanceRow
+          key={performance.id}
+          performance={performance}
+          onPress={() => onPerformancePress(performance)}
+        />
       ))}
     </>
   );

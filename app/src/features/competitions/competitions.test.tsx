@@ -18,6 +18,15 @@ describe('Results home', () => {
     expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 
+  test('leads a new user to the group search', async () => {
+    await createCompetition(server);
+    await renderApp(server);
+
+    await pressButton('Find your school or band');
+
+    expect(await screen.findByLabelText('School or group name')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Category', 'Marching', { category: 'marching' }],
     ['Level', 'District', { level: 'district' }],
@@ -54,6 +63,22 @@ describe('Competition detail', () => {
     await pressButton('青葉高等学校');
 
     expect(await screen.findByRole('heading', { name: '青葉高等学校' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Advances 1', '青葉高等学校'],
+    ['Gold 1', '若葉高等学校'],
+  ])('the chip "%s" leaves only the row of %s', async (chipLabel, expectedName) => {
+    const performances = [
+      buildPerformance(await createGroup(server, { name: '青葉高等学校' }), { award: 'silver', representative: true }),
+      buildPerformance(await createGroup(server, { name: '若葉高等学校' }), { award: 'gold' }),
+    ];
+    const competition = await createCompetition(server, { performances });
+    await renderApp(server, { linkPath: `competitions/${competition.id}` });
+
+    await chooseOption(chipLabel);
+
+    await waitFor(() => expect(screen.getByText(/葉高等学校/)).toHaveTextContent(expectedName));
   });
 
   test('shares the address of its web page', async () => {

@@ -10,6 +10,16 @@ import { useGroupResults } from './hooks';
 import { LevelPathChart } from './level-path-chart';
 import { buildLevelPaths } from './level-paths';
 
+const PIECE_FIELDS = ['requiredPieceNumber', 'requiredPiece', 'freePiece', 'composer', 'instrumentation'] as const;
+
+/** A band plays the same pieces at every level of a year, so only the first of these rows shows them. */
+function hasSamePieces(result: GroupResult, previousResult: GroupResult | undefined): boolean {
+  return (
+    result.competition.year === previousResult?.competition.year &&
+    PIECE_FIELDS.every((field) => result[field] === previousResult[field])
+  );
+}
+
 function YearSummary({ year, results }: { year: number; results: GroupResult[] }): ReactNode {
   const { t } = useTranslation('competitions');
   return (
@@ -38,7 +48,7 @@ export function GroupResultList({ group, header }: { group: Group; header: React
           {result.competition.year !== previousItem?.competition.year && (
             <YearSummary year={result.competition.year} results={results} />
           )}
-          <GroupResultRow result={result} />
+          <GroupResultRow result={result} arePiecesHidden={hasSamePieces(result, previousItem)} />
         </>
       )}
       emptyState={<EmptyState icon="trophy-outline" title={t('noGroupResults')} message={t('noGroupResultsHint')} />}

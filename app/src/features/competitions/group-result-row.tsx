@@ -3,13 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
-import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { OutcomeBadges } from './outcome-badges';
+import { OutcomeSummary } from './outcome-summary';
 import { usePieceLines } from './piece-lines';
 import { ResultRow } from './result-row';
 
-export function GroupResultRow({ result }: { result: GroupResult }): ReactNode {
+interface GroupResultRowProps {
+  result: GroupResult;
+  arePiecesHidden?: boolean;
+}
+
+export function GroupResultRow({ result, arePiecesHidden = false }: GroupResultRowProps): ReactNode {
   const { t } = useTranslation('competitions');
   const navigation = useStackNavigation();
   const { formatCompetitionDate } = useFormatters();
@@ -18,16 +22,10 @@ export function GroupResultRow({ result }: { result: GroupResult }): ReactNode {
 
   return (
     <ResultRow
-      pieceLines={pieceLines}
+      pieceLines={arePiecesHidden ? [] : pieceLines}
       onPress={() => navigation.navigate('CompetitionDetail', { competitionId: competition.id })}
     >
-      <Row gap="sm" align="flex-start" justify="space-between">
-        <Text variant="strong">{t(`levels.${competition.level}`)}</Text>
-        <OutcomeBadges outcome={result} maxWidth="68%" />
-      </Row>
-      <Text variant="caption" color="text">
-        {competition.name}
-      </Text>
+      <OutcomeSummary title={t(`levels.${competition.level}`)} caption={competition.name} outcome={result} />
       <Text variant="caption">{joinDetails([formatCompetitionDate(competition), competition.division])}</Text>
     </ResultRow>
   );

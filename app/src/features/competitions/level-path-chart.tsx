@@ -67,7 +67,7 @@ function PathDrawing({ path }: { path: LevelPath }): ReactNode {
 }
 
 function LevelLabel({ level, result }: { level: Level; result: GroupResult | undefined }): ReactNode {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation('competitions');
   const locale = useLocale();
   return (
     <Column flex={1}>
@@ -83,7 +83,7 @@ function LevelLabel({ level, result }: { level: Level; result: GroupResult | und
   );
 }
 
-/** One team's way from the district to the national level, with its award at each. */
+/** One team's path from the district to the national level, with its award at each. */
 export function LevelPathChart({ path }: { path: LevelPath }): ReactNode {
   const { t } = useTranslation('competitions');
   const locale = useLocale();

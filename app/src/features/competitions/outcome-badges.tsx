@@ -1,7 +1,6 @@
 import { listOutcomeParts, type OutcomePart } from '@wind-band/contract/outcome-labels';
 import type { Outcome } from '@wind-band/contract/performances';
 import type { ReactNode } from 'react';
-import type { DimensionValue } from 'react-native';
 import { useLocale } from '../../i18n/use-formatters';
 import { Badge, type BadgeTone } from '../../ui/badge';
 import { Row } from '../../ui/layout';
@@ -17,23 +16,16 @@ const BADGE_TONES: Record<OutcomePart['kind'], BadgeTone> = {
   runnerUp: 'neutral',
 };
 
-/** The badges at the end of a row. They wrap at `maxWidth`. */
-export function OutcomeBadges({
-  outcome,
-  maxWidth = '45%',
-}: {
-  outcome: Outcome;
-  maxWidth?: DimensionValue;
-}): ReactNode {
+export function OutcomeBadge({ part: { kind, text } }: { part: OutcomePart }): ReactNode {
+  return <Badge tone={BADGE_TONES[kind]} label={text} icon={kind === 'representative' ? 'arrow-up' : undefined} />;
+}
+
+/** All badges of an outcome, at the end of a row. */
+export function OutcomeBadges({ outcome }: { outcome: Outcome }): ReactNode {
   return (
-    <Row wrap gap="xs" justify="flex-end" style={{ maxWidth }}>
-      {listOutcomeParts(outcome, useLocale()).map(({ kind, text }) => (
-        <Badge
-          key={kind}
-          tone={BADGE_TONES[kind]}
-          label={text}
-          icon={kind === 'representative' ? 'arrow-up' : undefined}
-        />
+    <Row wrap gap="xs" justify="flex-end" style={{ maxWidth: '45%' }}>
+      {listOutcomeParts(outcome, useLocale()).map((part) => (
+        <OutcomeBadge key={part.kind} part={part} />
       ))}
     </Row>
   );

@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/states';
 import { useFollowedGroupIds } from '../favorites/hooks';
 import { CompetitionHeader } from './competition-header';
 import { CompetitionSource } from './competition-source';
+import { filterPerformances, OutcomeFilterBar, type OutcomeFilter } from './outcome-filter-bar';
 import { PublishedPerformanceRow } from './performance-row';
 
 /** Puts a title, as a string, before the first row of each block. */
@@ -34,8 +35,10 @@ export function PerformanceList({ competition, onRefresh }: PerformanceListProps
   const navigation = useStackNavigation();
   const followedGroupIds = useFollowedGroupIds();
   const [jointPerformance, setJointPerformance] = useState<Performance | null>(null);
+  const [outcomeFilter, setOutcomeFilter] = useState<OutcomeFilter>('all');
 
-  const items = insertBlockTitles(competition.performances, t('runningOrder'));
+  const { performances } = competition;
+  const items = insertBlockTitles(filterPerformances(performances, outcomeFilter), t('entries'));
   const isFollowed = ({ groups }: Performance): boolean => groups.some((group) => followedGroupIds.has(group.id));
   const openGroup = (groupId: string): void => navigation.navigate('GroupPage', { groupId });
 
@@ -71,13 +74,20 @@ export function PerformanceList({ competition, onRefresh }: PerformanceListProps
           )
         }
         header={
-          <CompetitionHeader
-            competition={competition}
-            followedPerformances={competition.performances.filter(isFollowed)}
-            onPerformancePress={openPerformance}
-          />
+          <>
+            <CompetitionHeader
+              competition={competition}
+              followedPerformances={performances.filter(isFollowed)}
+              onPerformancePress={openPerformance}
+            />
+            <OutcomeFilterBar performances={performances} value={outcomeFilter} onChange={setOutcomeFilter} />
+          </>
         }
-        emptyState={<EmptyState icon="time-outline" title={t('awaitingResults')} message={t('awaitingResultsHint')} />}
+        emptyState={
+          performances.length > 0 ? undefined : (
+            <EmptyState icon="time-outline" title={t('awaitingResults')} message={t('awaitingResultsHint')} />
+          )
+        }
         footer={
           <>
             <CompetitionSource competition={competition} />

@@ -6,7 +6,7 @@ import { Column, Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { OutcomeBadges } from './outcome-badges';
+import { OutcomeSummary } from './outcome-summary';
 import { PieceLines, usePieceLines } from './piece-lines';
 import { ResultRow } from './result-row';
 
@@ -35,10 +35,8 @@ function PerformanceSummary({ performance, caption, isFollowed = false }: Perfor
         )}
       </Column>
       <Column flex={1}>
-        <Text variant="strong">{performance.groupName}</Text>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
+        <OutcomeSummary title={performance.groupName} caption={caption} outcome={performance} />
       </Column>
-      <OutcomeBadges outcome={performance} />
     </Row>
   );
 }

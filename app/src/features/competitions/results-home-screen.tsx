@@ -12,6 +12,7 @@ import { SectionHeader } from '../../ui/section-header';
 import { EmptyState } from '../../ui/states';
 import { CompetitionFilterBar } from './competition-filter-bar';
 import { CompetitionRow } from './competition-row';
+import { FollowPrompt } from './follow-prompt';
 import { useCompetitionList } from './hooks';
 
 const filtersAtom = atom<CompetitionFilters>({});
@@ -21,9 +22,11 @@ export function ResultsHomeScreen({ navigation }: ScreenProps<'ResultsHome'>): R
   const { formatDate } = useFormatters();
   const [filters, setFilters] = useAtom(filtersAtom);
   const listQuery = useCompetitionList(filters);
+  const firstPage = listQuery.data?.pages[0];
+  const hasCompetitions = firstPage !== undefined && firstPage.items.length > 0;
 
   function getSectionTitle(competition: CompetitionList['items'][number]): string {
-    const listDate = listQuery.data?.pages[0]?.today;
+    const listDate = firstPage?.today;
     if (!competition.isToday || listDate === undefined) return t('schoolYear', { year: competition.year });
     // A list saved on an earlier day must not call that day today.
     return listDate < getTokyoDate(new Date()) ? formatDate(listDate) : t('today');
@@ -33,7 +36,7 @@ export function ResultsHomeScreen({ navigation }: ScreenProps<'ResultsHome'>): R
     <Screen
       title={t('title')}
       actions={[
-        { label: t('searchPieces'), icon: 'search', onPress: () => navigation.navigate('PieceSearch') },
+        { label: t('searchPieces'), icon: 'musical-note-outline', onPress: () => navigation.navigate('PieceSearch') },
         { label: t('reportCompetition'), icon: 'add', onPress: () => navigation.navigate('ContributionForm', {}) },
       ]}
     >
@@ -41,6 +44,7 @@ export function ResultsHomeScreen({ navigation }: ScreenProps<'ResultsHome'>): R
       <PagedList
         key={JSON.stringify(filters)}
         query={listQuery}
+        header={hasCompetitions ? <FollowPrompt /> : undefined}
         getKey={(competition) => competition.id}
         renderItem={(competition, { previousItem }) => (
           <>

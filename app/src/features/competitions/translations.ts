@@ -5,6 +5,8 @@ export const en = {
   empty: 'No results published yet',
   emptyHint: 'Follow a group to be notified when its results come out.',
   findGroups: 'Find groups',
+  followPrompt: 'Find your school or band',
+  followPromptHint: 'Get notified when its results come out',
   noMatch: 'No competitions match these filters',
   category: 'Category',
   level: 'Level',
@@ -21,7 +23,8 @@ export const en = {
   entryCount_other: '{{count}} entries',
   followedGroups: 'Your favorites',
   followed: 'Followed',
-  runningOrder: 'All entries',
+  order: 'No. {{order}}',
+  entries: 'Entries',
   requiredPiece: 'Required',
   freePiece: 'Free piece',
   arranger: 'arr. {{name}}',
@@ -34,6 +37,7 @@ export const en = {
   noGroupResultsHint: 'Follow this group to be notified of its first result.',
   categories: { concours: 'Competition', ensemble: 'Ensemble', marching: 'Marching', central: 'Central Japan' },
   levels: { national: 'National', regional: 'Regional', prefectural: 'Prefectural', district: 'District' },
+  shortLevels: { national: 'National', regional: 'Regional', prefectural: 'Pref.', district: 'District' },
 };
 
 export const ja: typeof en = {
@@ -43,6 +47,8 @@ export const ja: typeof en = {
   empty: 'まだ結果は公開されていません',
   emptyHint: '団体をお気に入りに追加すると、結果が出たときに通知が届きます。',
   findGroups: '団体をさがす',
+  followPrompt: '応援する学校・団体をさがす',
+  followPromptHint: '結果が出たら通知でお知らせします',
   noMatch: '条件に合う大会がありません',
   category: '種別',
   level: '大会区分',
@@ -59,7 +65,8 @@ export const ja: typeof en = {
   entryCount_other: '{{count}}団体',
   followedGroups: 'お気に入りの団体',
   followed: 'お気に入り',
-  runningOrder: '出演団体',
+  order: '出演順 {{order}}番',
+  entries: '出演団体',
   requiredPiece: '課題曲',
   freePiece: '自由曲',
   arranger: '{{name}} 編',
@@ -72,4 +79,5 @@ export const ja: typeof en = {
   noGroupResultsHint: 'お気に入りに追加すると、結果が出たときに通知が届きます。',
   categories: { concours: 'コンクール', ensemble: 'アンサンブル', marching: 'マーチング', central: '中部日本' },
   levels: { national: '全国大会', regional: '支部大会', prefectural: '都道府県大会', district: '地区大会' },
+  shortLevels: { national: '全国', regional: '支部', prefectural: '都道府県', district: '地区' },
 };

@@ -8,6 +8,7 @@ import { Screen } from '../../ui/screen';
 import { ScrollBody } from '../../ui/scroll-body';
 import { EmptyState } from '../../ui/states';
 import { useHasSession } from '../auth/hooks';
+import { PushPermissionPrompt } from '../notifications/push-permission-prompt';
 import { FavoriteEntry } from './favorite-entry';
 import { useFavorites } from './hooks';
 
@@ -32,6 +33,7 @@ export function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>): React
           {(favorites) => (
             <List
               items={favorites}
+              header={favorites.length > 0 ? <PushPermissionPrompt /> : undefined}
               getKey={(favorite) => favorite.group.id}
               renderItem={(favorite) => <FavoriteEntry favorite={favorite} />}
               emptyState={emptyState}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { GroupInput, type Group } from '@wind-band/contract/groups';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Button } from '../../ui/button';
 import { FormBody } from '../../ui/form/form-screen';

@@ -4,17 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { ChipBar } from '../../ui/chip';
-import { FilterChip, PrefectureFilterChip } from '../../ui/filter-chip';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { PagedList } from '../../ui/list';
-import { ListRow } from '../../ui/list-row';
 import { Footer } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
-import { EmptyState } from '../../ui/states';
 import { useIsEditor } from '../account/hooks';
 import { BLANK_GROUP_VALUES, GroupCreationForm } from './group-creation-form';
-import { useDescribeGroup, useGroupSearch, useGroupTypeOptions } from './hooks';
+import { GroupFilterChips } from './group-filter-chips';
+import { GroupSearchResults } from './group-search-results';
+import type { GroupFilters } from './hooks';
 
 interface GroupPickerSheetProps {
   initialText?: string;
@@ -40,16 +38,12 @@ export function GroupPickerSheet({
   onClose,
 }: GroupPickerSheetProps): ReactNode {
   const { t } = useTranslation('groups');
-  const describeGroup = useDescribeGroup();
-  const typeOptions = useGroupTypeOptions();
   const isEditor = useIsEditor();
   const [text, setText] = useState(initialText);
-  const [prefecture, setPrefecture] = useState(initialPrefecture);
-  const [type, setType] = useState<GroupType>();
+  const [filters, setFilters] = useState<GroupFilters>({ prefecture: initialPrefecture });
   const [isCreating, setIsCreating] = useState(false);
   const creationForm = useSchemaForm(GroupInput, BLANK_GROUP_VALUES);
   const { isDirty } = creationForm.formState;
-  const groupsQuery = useGroupSearch({ text, prefecture, type });
 
   async function selectGroup(group: GroupSummary): Promise<void> {
     if (confirmSelection !== undefined && !(await confirmSelection(group))) return;
@@ -58,7 +52,8 @@ export function GroupPickerSheet({
   }
 
   function startCreation(): void {
-    creationForm.reset({ ...BLANK_GROUP_VALUES, name: text, prefecture, type: type ?? newGroupType });
+    const { prefecture, type = newGroupType } = filters;
+    creationForm.reset({ ...BLANK_GROUP_VALUES, name: text, prefecture, type });
     setIsCreating(true);
   }
 
@@ -75,17 +70,9 @@ export function GroupPickerSheet({
     <Sheet title={t('choose')} height="full" onClose={onClose}>
       <SearchField label={t('search')} initialText={text} onSearch={setText} autoFocus />
       <ChipBar>
-        <PrefectureFilterChip value={prefecture} onChange={setPrefecture} />
-        <FilterChip title={t('division')} options={typeOptions} value={type} onChange={setType} />
+        <GroupFilterChips filters={filters} onChange={setFilters} />
       </ChipBar>
-      <PagedList
-        query={groupsQuery}
-        getKey={(group) => group.id}
-        renderItem={(group) => (
-          <ListRow title={group.name} subtitle={describeGroup(group)} onPress={() => selectGroup(group)} />
-        )}
-        emptyState={<EmptyState icon="search-outline" title={t('noMatch')} message={t('noMatchHint')} />}
-      />
+      <GroupSearchResults text={text} filters={filters} onClearFilters={() => setFilters({})} onSelect={selectGroup} />
       {isEditor && canCreate && (
         <Footer>
           <Button variant="secondary" icon="add" label={t('create')} onPress={startCreation} />

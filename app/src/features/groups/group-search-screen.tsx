@@ -1,44 +1,26 @@
-import type { GroupSearchInput } from '@wind-band/contract/groups';
 import { atom, useAtom } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/types';
 import { Chip, ChipBar } from '../../ui/chip';
-import { FilterChip, hasActiveFilter, PrefectureFilterChip } from '../../ui/filter-chip';
-import { PagedList } from '../../ui/list';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
-import { EmptyState } from '../../ui/states';
-import { useDescribeGroup, useGroupSearch, useGroupTypeOptions } from './hooks';
+import { GroupFilterChips } from './group-filter-chips';
+import { GroupSearchResults } from './group-search-results';
+import type { GroupFilters } from './hooks';
 
-const filtersAtom = atom<Omit<GroupSearchInput, 'text' | 'cursor'>>({});
+const filtersAtom = atom<GroupFilters>({});
 
 export function GroupSearchScreen({ navigation }: ScreenProps<'GroupSearch'>): ReactNode {
-  const { t } = useTranslation(['groups', 'common']);
-  const describeGroup = useDescribeGroup();
-  const typeOptions = useGroupTypeOptions();
+  const { t } = useTranslation('groups');
   const [filters, setFilters] = useAtom(filtersAtom);
   const [text, setText] = useState('');
-  const groupsQuery = useGroupSearch({ ...filters, text });
-  const clearAction = hasActiveFilter(filters)
-    ? { label: t('common:clearFilters'), onPress: () => setFilters({}) }
-    : undefined;
 
   return (
     <Screen title={t('title')}>
       <SearchField label={t('search')} onSearch={setText} />
       <ChipBar>
-        <PrefectureFilterChip
-          value={filters.prefecture}
-          onChange={(prefecture) => setFilters({ ...filters, prefecture })}
-        />
-        <FilterChip
-          title={t('division')}
-          options={typeOptions}
-          value={filters.type}
-          onChange={(type) => setFilters({ ...filters, type })}
-        />
+        <GroupFilterChips filters={filters} onChange={setFilters} />
         <Chip
           role="checkbox"
           label={t('recruiting')}
@@ -46,20 +28,11 @@ export function GroupSearchScreen({ navigation }: ScreenProps<'GroupSearch'>): R
           onPress={() => setFilters({ ...filters, recruitment: filters.recruitment === 'open' ? undefined : 'open' })}
         />
       </ChipBar>
-      <PagedList
-        key={JSON.stringify([filters, text])}
-        query={groupsQuery}
-        getKey={(group) => group.id}
-        renderItem={(group) => (
-          <ListRow
-            title={group.name}
-            subtitle={describeGroup(group)}
-            onPress={() => navigation.navigate('GroupPage', { groupId: group.id })}
-          />
-        )}
-        emptyState={
-          <EmptyState icon="search-outline" title={t('noMatch')} message={t('noMatchHint')} action={clearAction} />
-        }
+      <GroupSearchResults
+        text={text}
+        filters={filters}
+        onClearFilters={() => setFilters({})}
+        onSelect={(group) => navigation.navigate('GroupPage', { groupId: group.id })}
       />
     </Screen>
   );

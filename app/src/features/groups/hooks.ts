@@ -12,12 +12,14 @@ import { joinDetails, useFormatters } from '../../i18n/use-formatters';
 import { useServices } from '../../services-context';
 import type { Option } from '../../ui/option-sheet';
 
-export function useGroupSearch(filters: Omit<GroupSearchInput, 'cursor'>): PagedQuery<GroupSummary> {
+export type GroupFilters = Omit<GroupSearchInput, 'text' | 'cursor'>;
+
+export function useGroupSearch(search: Omit<GroupSearchInput, 'cursor'>): PagedQuery<GroupSummary> {
   const { api } = useServices();
   return useInfiniteQuery(
     api.groups.search.infiniteOptions({
       ...CURSOR_PAGING,
-      input: (cursor: PageCursor) => ({ ...filters, cursor }),
+      input: (cursor: PageCursor) => ({ ...search, cursor }),
       placeholderData: keepPreviousData,
     }),
   );

@@ -1,9 +1,12 @@
 export const en = {
   title: 'Groups',
-  search: 'Name, reading or nickname',
+  search: 'School or group name',
   division: 'Division',
   noMatch: 'No groups found',
-  noMatchHint: 'Try part of the name as it is written in Japanese, or other filters.',
+  kanjiHint:
+    'Most schools are listed only in kanji. Enter part of the name in kanji, or clear the text and choose a prefecture.',
+  shorterTextHint:
+    'Try a shorter part of the current name, such as 桜川 for 県立桜川高校, or clear the text and choose a prefecture.',
   choose: 'Choose a group',
   create: 'New group',
   submitCreation: 'Create group',
@@ -31,7 +34,6 @@ export const en = {
       'Its results, concerts, articles, representatives and followers move to this group. This cannot be undone.',
     done: 'Groups merged',
   },
-  shortLevels: { district: 'District', prefectural: 'Prefectural', regional: 'Regional', national: 'National' },
   types: {
     junior_high: 'Junior high',
     high: 'High school',
@@ -50,10 +52,12 @@ export const en = {
 
 export const ja: typeof en = {
   title: '団体をさがす',
-  search: '団体名・よみがな・略称',
+  search: '学校名・団体名',
   division: '部門',
   noMatch: '団体が見つかりません',
-  noMatchHint: '学校名は漢字で一部だけ入力するか、条件を変えてお試しください。',
+  kanjiHint: '学校名は漢字に変換して入力してください。入力を消して、都道府県からさがすこともできます。',
+  shorterTextHint:
+    '現在の名称の一部だけでお試しください（例：県立桜川高校なら「桜川」）。入力を消して、都道府県からさがすこともできます。',
   choose: '団体を選択',
   create: '団体を新規作成',
   submitCreation: '作成する',
@@ -80,7 +84,6 @@ export const ja: typeof en = {
     confirmMessage: '結果・演奏会・記事・代表者・お気に入り登録をこの団体に移します。この操作は取り消せません。',
     done: '団体を統合しました',
   },
-  shortLevels: { district: '地区', prefectural: '都道府県', regional: '支部', national: '全国' },
   types: {
     junior_high: '中学',
     high: '高校',

@@ -94,6 +94,14 @@ test('allowing notifications without a session registers the device', async () =
   await waitFor(async () => expect(await devicesQuery.execute()).toEqual([{ token: device.push.token }]));
 });
 
+test('Favorites offers notifications to a follower who signed in on a new phone', async () => {
+  await renderApp(server, { user: await createFollower(server, [await createGroup(server)]) });
+
+  await openTab('favorites');
+
+  expect(await screen.findByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
+});
+
 test('a denied permission disables both toggles', async () => {
   await openSettingsWithDeniedPermission();
 

@@ -4,8 +4,9 @@ export const en = {
   groupsHint: 'Results and concerts of your favorites',
   other: 'Other',
   otherHint: 'Announcements and columns',
-  denied: 'Notifications are turned off for this app. Allow them in Settings to use these switches.',
+  denied: 'Notifications are turned off for this app. Allow them in Settings to receive results.',
   allow: 'Allow notifications',
+  allowHint: 'Until you do, this phone gets no result notifications.',
 };
 
 export const ja: typeof en = {
@@ -14,6 +15,7 @@ export const ja: typeof en = {
   groupsHint: 'お気に入りの団体の結果と演奏会',
   other: 'その他',
   otherHint: 'お知らせとコラム',
-  denied: 'このアプリの通知が許可されていません。端末の設定で通知を許可すると切り替えられます。',
+  denied: 'このアプリの通知がオフになっています。結果を受け取るには、端末の設定で許可してください。',
   allow: '通知を許可する',
+  allowHint: '許可すると、この端末に結果の通知が届きます。',
 };

@@ -1,6 +1,6 @@
 import type { GroupResult } from '@wind-band/contract/competitions';
 import { OUTCOME_LABELS } from '@wind-band/contract/outcome-labels';
-import type { Piece } from '@wind-band/contract/pieces';
+import { removeExcerpt, type Piece } from '@wind-band/contract/pieces';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useLocale } from '../../i18n/use-formatters';
@@ -14,7 +14,7 @@ import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
-import { OutcomeBadges } from '../competitions/outcome-badges';
+import { OutcomeSummary } from '../competitions/outcome-summary';
 import { useDescribePiece, usePiecePerformances, usePieceStatistics } from './hooks';
 
 const GRADED_AWARDS = ['gold', 'silver', 'bronze'] as const;
@@ -27,7 +27,10 @@ function PieceMasthead({ piece }: { piece: Piece }): ReactNode {
   const description = describePiece(piece);
 
   return (
-    <Masthead overline={piece.title === undefined ? undefined : description} title={piece.title ?? description ?? ''}>
+    <Masthead
+      overline={piece.title === undefined ? undefined : description}
+      title={removeExcerpt(piece.title ?? description ?? '')}
+    >
       {statistics !== undefined && (
         <Row wrap gap="sm" justify="center">
           <Text variant="caption">{t('performanceCount', { count: statistics.performanceCount })}</Text>
@@ -47,13 +50,7 @@ function PiecePerformanceRow({ result }: { result: GroupResult }): ReactNode {
 
   return (
     <RowContainer onPress={() => navigation.navigate('CompetitionDetail', { competitionId: id })}>
-      <Row gap="sm" align="flex-start" justify="space-between">
-        <Text variant="strong">{result.groupName}</Text>
-        <OutcomeBadges outcome={result} />
-      </Row>
-      <Text variant="caption" color="text">
-        {name}
-      </Text>
+      <OutcomeSummary title={result.groupName} caption={name} outcome={result} />
       <Text variant="caption">{joinDetails([t(`levels.${level}`), result.instrumentation ?? division])}</Text>
     </RowContainer>
   );

@@ -1,3 +1,4 @@
+import { removeExcerpt } from '@wind-band/contract/pieces';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../navigation/types';
@@ -27,7 +28,7 @@ function PieceSearchResults({ text }: { text: string }): ReactNode {
         const piece = toPiece(summary);
         return (
           <ListRow
-            title={summary.title}
+            title={removeExcerpt(summary.title)}
             subtitle={describePiece(piece)}
             onPress={() => navigation.navigate('Piece', piece)}
           />

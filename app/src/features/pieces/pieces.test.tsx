@@ -26,6 +26,15 @@ test.each(['Free piece 星のワルツ / 青山奏', 'Required Ⅲ'])(
   },
 );
 
+test("a piece's heading omits the excerpt that one band played", async () => {
+  const competition = await publishResult('青葉高等学校', { freePiece: '歌劇「星の王女」より 夜明け' });
+  await renderApp(server, { linkPath: `competitions/${competition.id}` });
+
+  fireEvent.press(await screen.findByRole('link', { name: /Free piece/ }));
+
+  expect(await screen.findByRole('heading', { name: '歌劇「星の王女」' })).toBeOnTheScreen();
+});
+
 test('a search by composer leads to the performances of a piece', async () => {
   await publishResult('青葉高等学校');
   await renderApp(server);

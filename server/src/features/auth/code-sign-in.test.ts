@@ -69,11 +69,16 @@ test('stores only a hash of the code', async () => {
   expect(codeHash).not.toContain(code);
 });
 
-test('answers for an unknown address as for a known one, and mails it no code', async () => {
-  const result = await requestCode('nobody@example.com');
+test('answers for an unknown address as for a known one', async () => {
+  const response = await server.client.auth.requestSignInCode({ email: 'nobody@example.com', locale: 'ja' });
 
-  expect(result).toEqual({ challengeId: expect.any(String), code: undefined });
-  expect(server.mails).toMatchObject([{ to: 'nobody@example.com' }]);
+  expect(response).toEqual({ challengeId: expect.any(String) });
+});
+
+test('mails an unknown address a notice without a code', async () => {
+  await requestCode('nobody@example.com');
+
+  expect(server.mails).toMatchObject([{ to: 'nobody@example.com', text: expect.not.stringMatching(/\d{6}/) }]);
 });
 
 test('refuses the 11th code request for one address in an hour', async () => {

@@ -49,7 +49,7 @@ export function requestSignInCode(context: RequestContext, { email, locale }: Co
   return createChallenge(context, { purpose: 'sign_in', email, locale });
 }
 
-export async function requestPasswordReset(
+export function requestPasswordReset(
   context: RequestContext,
   { email, password, locale }: PasswordResetInput,
 ): Promise<Challenge> {
@@ -65,8 +65,9 @@ export async function signInWithPassword(
 
   const user = await findCredentials(context.database, email);
   const isPasswordCorrect = await verifyPassword(password, user?.passwordHash ?? null);
-  if (user === undefined || !isPasswordCorrect)
+  if (user === undefined || !isPasswordCorrect) {
     throw new ApiError('INVALID_CREDENTIALS', 'email or password is incorrect');
+  }
 
   await context.rateLimiter.reset(PASSWORD_ATTEMPTS_PER_EMAIL, email);
   return startSession(context, user.id);

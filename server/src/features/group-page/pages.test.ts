@@ -6,7 +6,7 @@ import { setUpTestServer } from '../../../../test/server/test-server';
 
 const server = setUpTestServer();
 
-async function fetchPageText(group: { id: string }): Promise<string> {
+async function fetchPageText(group) {
   return (await fetch(`${server.url}/groups/${group.id}`)).text();
 }
 

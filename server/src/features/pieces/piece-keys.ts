@@ -1,3 +1,4 @@
+import { removeExcerpt } from '@wind-band/contract/pieces';
 import { normalizeSearchText } from '../groups/search-text';
 
 /** Keeps a row of piece_spelling within the size limit of a B-tree index entry. */
@@ -13,7 +14,6 @@ const KANA_VARIANTS: Record<string, string> = {
 const KANA_VARIANT_PATTERN = new RegExp(Object.keys(KANA_VARIANTS).join('|'), 'g');
 
 const GENRE_PATTERN = /^(?:喜?歌劇|楽劇|バレエ(?:音楽|組曲)?|交響詩|ミュージカル)\s*(?=[「『《])/;
-const EXCERPT_PATTERN = /(?<=[」』》曲番])\s*より.*|(?<=.)より(?:\s.*)?$/;
 const GIVEN_NAMES_PATTERN = /^.*[.・=](?=.)/;
 
 /** Like normalizeSearchText, and also ignores the differences between transliterations: ラヴェル, ラベル. */
@@ -24,7 +24,7 @@ export function normalizePieceText(text: string): string {
 
 /** 歌劇「トゥーランドット」より and トゥーランドット have one key. */
 export function buildTitleKey(title: string): string {
-  return normalizePieceText(title.normalize('NFKC').replace(GENRE_PATTERN, '').replace(EXCERPT_PATTERN, ''));
+  return normalizePieceText(removeExcerpt(title.normalize('NFKC').replace(GENRE_PATTERN, '')));
 }
 
 /** P.スパーク and フィリップ・スパーク have one key. */
