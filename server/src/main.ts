@@ -6,6 +6,7 @@ import { describeCommandError } from './database/connection-errors';
 import { migrateDatabaseAt } from './database/migrate';
 import { readEnvironment } from './environment';
 import { prepareMediaDirectory } from './features/media/files';
+import { warmUpSheetPreview } from './features/result-import/warm-up';
 import { DEFAULT_RESPONSE_CACHE_TTL_MS } from './http/response-cache';
 import { createLogger } from './logger';
 import { parseProductionSettings, type ProductionSettings } from './production-settings';
@@ -41,6 +42,7 @@ async function main(): Promise<void> {
 
   await prepareMediaDirectory(settings.MEDIA_DIRECTORY);
   const migrationNames = await migrateDatabaseAt(settings.DATABASE_URL, logger);
+  warmUpSheetPreview();
   const server = await startServer(toServerConfig(settings), createProductionDependencies(settings, logger));
   logger.info({ port: server.port, migrationNames }, 'server started');
 

@@ -1,3 +1,4 @@
+import { findDivisionGroupType } from '@wind-band/contract/division';
 import type { GroupType } from '@wind-band/contract/groups';
 import { PERFORMANCE_FIELD_NAMES } from '@wind-band/contract/performances';
 import type { Prefecture } from '@wind-band/contract/prefectures';
@@ -5,7 +6,6 @@ import { sql } from 'kysely';
 import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
 import type { PerformanceRow } from './changes';
-import { findDivisionGroupType } from './division';
 
 export const PERFORMANCE_COLUMNS = ['performance.id', ...PERFORMANCE_FIELD_NAMES] as const;
 

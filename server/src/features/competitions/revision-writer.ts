@@ -1,4 +1,5 @@
 import type { Competition, CompetitionSaveInput } from '@wind-band/contract/competitions';
+import { normalizeDivision } from '@wind-band/contract/division';
 import { getSchoolYear } from '@wind-band/contract/tokyo-time';
 import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
@@ -6,7 +7,6 @@ import { markGroupsActive } from '../groups/queries';
 import { replacePiecePerformances } from '../pieces/index-queries';
 import { ensureSchoolGroups } from '../schools/school-groups';
 import { isCorrection, isNotifiedChange, listFieldChanges } from './changes';
-import { normalizeDivision } from './division';
 import { resultPushJobs } from './jobs';
 import { inferGroupType, listGroupPrefectures, replacePerformances } from './performance-queries';
 import { getStoredCompetition, lockCompetition, upsertCompetition, type StoredCompetition } from './queries';

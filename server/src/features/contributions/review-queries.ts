@@ -1,10 +1,10 @@
 import type { CompetitionSummary } from '@wind-band/contract/competitions';
 import type { ContributionReview, ReportedCompetition } from '@wind-band/contract/contributions';
+import { normalizeDivision } from '@wind-band/contract/division';
 import type { GroupSummary } from '@wind-band/contract/groups';
 import { sql } from 'kysely';
 import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
-import { normalizeDivision } from '../competitions/division';
 import { COMPETITION_SUMMARY_COLUMNS } from '../competitions/queries';
 import { GROUP_SUMMARY_COLUMNS } from '../groups/queries';
 import { selectImage } from '../media/queries';

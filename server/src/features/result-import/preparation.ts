@@ -1,4 +1,5 @@
 import type { CompetitionFields } from '@wind-band/contract/competitions';
+import { findSingleGroupType, normalizeDivision } from '@wind-band/contract/division';
 import { PREFECTURES, REGIONS, type Prefecture } from '@wind-band/contract/prefectures';
 import {
   MAX_SHEET_DIVISION_COUNT,
@@ -10,13 +11,12 @@ import { getTokyoDate } from '@wind-band/contract/tokyo-time';
 import type { UserContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
-import { normalizeDivision } from '../competitions/division';
 import { getCompetition } from '../competitions/service';
 import { inferTitleFacts } from './event-title';
 import type { ParsedSheet } from './parser/parse-result-sheet';
 import { compactText } from './parser/text';
 import { INSTRUMENTATION_PATTERN } from './parser/vocabulary/names';
-import { findSingleGroupType, matchRows, parseSheetWithinLimits, type MatchedRow } from './preview';
+import { matchRows, parseSheetWithinLimits, type MatchedRow } from './preview';
 import { listMergeTargets } from './publication';
 import { findLastEditedCompetition } from './queries';
 import { applyStoredGroups, demoteMatchedCandidates } from './row-groups';
@@ -25,6 +25,8 @@ type Division = PreparedImport['divisions'][number];
 
 /** The share of a sheet's matched groups that an area must hold to be taken as the competition's area. */
 const MIN_AREA_SHARE = 0.8;
+/** A name such as 東中 has hundreds of candidates nationwide, so only this many rows are matched to find the area. */
+const MAX_AREA_SAMPLE_SIZE = 40;
 
 /** A competition is one division on one date. Spellings of one division (高校A, 高等学校Ａの部) become the first one. */
 function assignDivisions(sheetRows: MatchedRow[], defaults: Division): Pick<PreparedImport, 'rows' | 'divisions'> {
@@ -57,7 +59,9 @@ async function inferPrefectures(
   sheet: ParsedSheet,
   lastPrefectures: Prefecture[],
 ): Promise<Prefecture[]> {
-  const rows = await matchRows(database, sheet.rows, { prefectures: [], groupType: null });
+  const stride = Math.ceil(sheet.rows.length / MAX_AREA_SAMPLE_SIZE);
+  const sample = sheet.rows.filter((_, rowIndex) => rowIndex % stride === 0);
+  const rows = await matchRows(database, sample, { prefectures: [], groupType: null });
   const groups = rows.flatMap((row) => row.groups);
   const areas: Prefecture[][] = [
     lastPrefectures,

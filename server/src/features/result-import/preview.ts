@@ -1,3 +1,4 @@
+import { findSingleGroupType } from '@wind-band/contract/division';
 import type { GroupType, MatchTarget } from '@wind-band/contract/groups';
 import type { Prefecture } from '@wind-band/contract/prefectures';
 import {
@@ -13,7 +14,6 @@ import type { UserContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
-import { findDivisionGroupType } from '../competitions/division';
 import { matchGroupNames } from '../schools/name-matcher';
 import { parseResultSheet, type ParsedSheet } from './parser/parse-result-sheet';
 import type { ParsedRow } from './parser/types';
@@ -29,14 +29,6 @@ interface MatchScope {
   /** Empty for the whole country. */
   prefectures: Prefecture[];
   groupType: GroupType | null;
-}
-
-/** Returns null for a division of several types, such as 中学校・高等学校の部. */
-export function findSingleGroupType(division: string): GroupType | null {
-  const typeCount = [/小学/, /中学/, /高等|高校/, /大学/, /職場|一般/].filter((pattern) =>
-    pattern.test(division),
-  ).length;
-  return typeCount === 1 ? findDivisionGroupType(division) : null;
 }
 
 export function parseSheetWithinLimits(text: string, today: string): ParsedSheet {

@@ -1,11 +1,10 @@
 import type { Competition } from '@wind-band/contract/competitions';
+import { findSingleGroupType, normalizeDivision } from '@wind-band/contract/division';
 import type { ImportInput, MergeTargetQuery } from '@wind-band/contract/result-import';
 import type { ServerContext, UserContext } from '../../context';
-import { normalizeDivision } from '../competitions/division';
 import { writeRevision } from '../competitions/revision-writer';
 import { getCompetition } from '../competitions/service';
 import { rememberAlias } from '../schools/name-matcher';
-import { findSingleGroupType } from './preview';
 import { listCompetitionsInArea } from './queries';
 
 export async function listMergeTargets(context: ServerContext, query: MergeTargetQuery): Promise<Competition[][]> {

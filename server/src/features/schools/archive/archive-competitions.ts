@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { CompetitionFields } from '@wind-band/contract/competitions';
+import { normalizeDivision } from '@wind-band/contract/division';
 import { MAX_PERFORMANCE_COUNT } from '@wind-band/contract/performances';
-import { normalizeDivision } from '../../competitions/division';
 import { normalizeSearchText } from '../../groups/search-text';
 import type { ArchiveRow } from './archive-file';
 

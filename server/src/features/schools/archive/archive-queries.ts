@@ -1,8 +1,8 @@
+import { normalizeDivision } from '@wind-band/contract/division';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import { matchAnyId } from '../../../database/column-types';
 import type { Database } from '../../../database/connection';
 import type { ArchiveImport } from '../../../database/schema';
-import { normalizeDivision } from '../../competitions/division';
 import type { ArchiveCompetition } from './archive-competitions';
 
 /** Returns the record of an earlier import, and makes a concurrent import of the same competition wait. */

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { FieldChange, PerformanceChange } from '@wind-band/contract/competitions';
+import { normalizeDivision } from '@wind-band/contract/division';
 import { getTokyoDayStart } from '@wind-band/contract/tokyo-time';
 import type { Database } from '../../../database/connection';
 import type { PerformanceRow } from '../../competitions/changes';
-import { normalizeDivision } from '../../competitions/division';
 import { inferGroupType, replacePerformances } from '../../competitions/performance-queries';
 import { upsertCompetition, type StoredCompetition } from '../../competitions/queries';
 import { insertRevision } from '../../competitions/revision-queries';

@@ -1,7 +1,7 @@
+import { findDivisionGroupType } from '@wind-band/contract/division';
 import type { NameMatch } from '@wind-band/contract/groups';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
-import { findDivisionGroupType } from '../../competitions/division';
 import { hasIdenticalGroup, insertGroup } from '../../groups/queries';
 import { matchGroupNames } from '../name-matcher';
 import type { ArchiveRow } from './archive-file';

@@ -1,6 +1,6 @@
 import type { GroupType } from '@wind-band/contract/groups';
 import type { SchoolKind } from '../../../database/schema';
-import { listAbbreviations, listPartialNames } from './abbreviation';
+import { listPartialNames } from './abbreviation';
 import { getPlaceName, type Founder } from './founder';
 import type { ListedName } from './listed-name';
 import { normalizeName } from './name-text';
@@ -67,13 +67,11 @@ function compareProperNames(printed: Interpretation, listed: ListedName, entry: 
   // 川口市立川口 was one of the schools that merged into 川口市立高等学校; only 市立川口 abbreviates the latter.
   if (hasSameFounder && (listed.properName === '' || printed.properName === '')) return FIT.conflicting;
   if (listed.spellings.includes(printed.properName)) return FIT.sameProperName;
-
-  const abbreviations = listed.spellings.flatMap(listAbbreviations);
-  if (printed.abbreviations.some((text) => abbreviations.includes(text))) return FIT.abbreviated;
+  if (printed.abbreviations.some((text) => listed.abbreviations.includes(text))) return FIT.abbreviated;
 
   if (entry.isPublic || listed.founder.authority !== '') return FIT.none;
   const { withoutCorporation } = printed;
-  if (abbreviations.includes(withoutCorporation)) {
+  if (listed.abbreviations.includes(withoutCorporation)) {
     // Any corporation can name a school after its city: ○○学園横浜 need not be 横浜高等学校.
     const isGeneric = isLocationOf(withoutCorporation, entry) && !printed.properName.startsWith(withoutCorporation);
     return isGeneric ? FIT.conflicting : FIT.abbreviated;

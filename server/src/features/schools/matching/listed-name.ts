@@ -1,4 +1,5 @@
 import type { SchoolKind } from '../../../database/schema';
+import { listAbbreviations } from './abbreviation';
 import { getPlaceName, NO_FOUNDER, splitPublicFounder, type Founder, type FounderSplit } from './founder';
 import { removeLegalTerms, splitAtKindWord } from './kind-word';
 import { getFullText, normalizeName, SEPARATOR, splitSeriesWord } from './name-text';
@@ -13,6 +14,7 @@ export interface ListedName {
   branch: string;
   /** The proper name, also with its municipality (水戸第四) or without a repeated corporation (茗渓学園). */
   spellings: string[];
+  abbreviations: string[];
 }
 
 /** The school's location tells whether a name without 立 starts with a founder: 福井市大東, 北海道札幌南. */
@@ -57,12 +59,14 @@ export function parseListedName(name: string, location: Location): ListedName {
   // A university's founder is part of its proper name: 県立広島大学 is not 広島大学.
   const split =
     kind === 'university' ? { founder: NO_FOUNDER, properName: `${stem}大学` } : splitListedFounder(stem, location);
+  const spellings = listSpellings(split);
   return {
     founder: split.founder,
     properName: split.properName,
     fullText,
     kind,
     branch,
-    spellings: listSpellings(split),
+    spellings,
+    abbreviations: spellings.flatMap(listAbbreviations),
   };
 }

@@ -1,4 +1,4 @@
-import { findDivisionGroupType, normalizeDivision } from './division';
+import { findDivisionGroupType, normalizeDivision, suggestGroupType } from './division';
 
 test.each([
   ['高等学校Ａの部', '高校A'],
@@ -21,4 +21,15 @@ test.each([
   ['小編成', null],
 ])('%s names the group type %s', (division, expectedGroupType) => {
   expect(findDivisionGroupType(division)).toBe(expectedGroupType);
+});
+
+test.each([
+  ['青葉', '中学校A', 'junior_high'],
+  ['青葉高校', '小編成', 'high'],
+  ['青葉吹奏楽クラブ', '中学生の部', 'other'],
+  ['青葉中学校ブラスバンド', '中学生の部', 'junior_high'],
+  ['青葉高校OB吹奏楽団', '職場・一般の部', 'community'],
+  ['青葉', '中学校・高等学校の部', undefined],
+])('suggests for %s in %s the group type %s', (groupName, division, expectedGroupType) => {
+  expect(suggestGroupType(groupName, division)).toBe(expectedGroupType);
 });
