@@ -20,6 +20,7 @@ import { flyerGeneratorMigration } from './0019-flyer-generator';
 import { suspensionsAndArticleReviewMigration } from './0020-suspensions-and-article-review';
 import { groupProfileRevisionsMigration } from './0021-group-profile-revisions';
 import { organizerTransferMigration } from './0022-organizer-transfer';
+import { undatedRevisionsMigration } from './0023-undated-revisions';
 
 /** The SQL of each migration, by name. A released migration is never edited; a change is a new entry. */
 export const MIGRATIONS: Record<string, string> = {
@@ -45,4 +46,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0020-suspensions-and-article-review': suspensionsAndArticleReviewMigration,
   '0021-group-profile-revisions': groupProfileRevisionsMigration,
   '0022-organizer-transfer': organizerTransferMigration,
+  '0023-undated-revisions': undatedRevisionsMigration,
 };

@@ -8,6 +8,7 @@ import {
 } from '@wind-band/contract/performances';
 
 export type PerformanceRow = PerformanceInput & { id: string };
+type DatedFields = CompetitionFields & { hasDate: boolean };
 type PerformanceVersion = NonNullable<PerformanceChange['after']>;
 
 const COMPETITION_FIELD_NAMES = CompetitionFields.props.map((property) => property.key);
@@ -34,11 +35,16 @@ export function listPerformanceChanges(rowsBefore: PerformanceRow[], rowsAfter: 
     );
 }
 
-export function listFieldChanges(before: CompetitionFields | undefined, after: CompetitionFields): FieldChange[] {
+/** An unknown date is empty, like any other missing value. */
+function formatField(fields: DatedFields, field: keyof CompetitionFields): string {
+  return field === 'date' && !fields.hasDate ? '' : String(fields[field] ?? '');
+}
+
+export function listFieldChanges(before: DatedFields | undefined, after: DatedFields): FieldChange[] {
   return COMPETITION_FIELD_NAMES.map((field) => ({
     field,
-    before: String(before?.[field] ?? ''),
-    after: String(after[field] ?? ''),
+    before: before === undefined ? '' : formatField(before, field),
+    after: formatField(after, field),
   })).filter((change) => change.before !== change.after);
 }
 

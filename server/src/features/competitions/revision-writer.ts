@@ -34,13 +34,14 @@ export async function writeRevision(
   await writeCompetitionRow(transaction, { stored, input, plan, savedAt });
   await replacePerformances(transaction, competitionId, plan.rows);
   await replacePiecePerformances(transaction, input, plan.rows);
+  const competition = await getStoredCompetition(transaction, competitionId);
   await insertRevision(transaction, {
     competitionId,
     revision,
     status,
     editorId,
     createdAt: savedAt,
-    fieldChanges: listFieldChanges(stored, input),
+    fieldChanges: listFieldChanges(stored, competition),
     performanceChanges: plan.savedChanges,
   });
   if (status === 'published') await markGroupsActive(transaction, groupIds);
@@ -55,7 +56,7 @@ export async function writeRevision(
       retractions: plan.retractions,
     });
   }
-  return getStoredCompetition(transaction, competitionId);
+  return competition;
 }
 
 interface CompetitionWrite {

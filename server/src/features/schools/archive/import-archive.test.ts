@@ -1,9 +1,16 @@
+import { sql } from 'kysely';
 import { buildArchiveFile } from '../../../../../test/factories/archives';
-import { buildPerformance, createCompetition, reviseFirstRow } from '../../../../../test/factories/competitions';
+import {
+  buildPerformance,
+  createCompetition,
+  reviseCompetition,
+  reviseFirstRow,
+} from '../../../../../test/factories/competitions';
 import { createGroup } from '../../../../../test/factories/groups';
 import { createSchools } from '../../../../../test/factories/schools';
 import { createEditor, createFollower } from '../../../../../test/factories/users';
 import { setUpTestServer } from '../../../../../test/server/test-server';
+import { undatedRevisionsMigration } from '../../../database/migrations/0023-undated-revisions';
 import { parseArchive } from './archive-file';
 import { importArchive } from './import-archive';
 import { formatOmissions } from './report-text';
@@ -150,4 +157,33 @@ test('skips a competition that an editor has already entered', async () => {
   const lines = await runImport([{}]);
 
   expect(lines).toEqual([expect.stringContaining('another competition already has these results')]);
+});
+
+describe('the revision history of an undated competition', () => {
+  async function importThenSetDate(cells) {
+    await createDefaultGroup();
+    await runImport([cells]);
+    const [competition] = await listCompetitions();
+    return reviseCompetition(server, competition, { date: '2016-08-05' });
+  }
+
+  async function listDateChanges(competition) {
+    const { client } = await createEditor(server);
+    const { items } = await client.competitions.listRevisions({ competitionId: competition.id });
+    return items.flatMap((revision) => revision.fieldChanges).filter((change) => change.field === 'date');
+  }
+
+  test('has no date until an editor sets one', async () => {
+    const competition = await importThenSetDate({});
+
+    expect(await listDateChanges(competition)).toEqual([{ field: 'date', before: '', after: '2016-08-05' }]);
+  });
+
+  test('loses a recorded April 1 in the migration', async () => {
+    const competition = await importThenSetDate({ date: '2016-04-01' });
+
+    await sql.raw(undatedRevisionsMigration).execute(server.database);
+
+    expect(await listDateChanges(competition)).toEqual([{ field: 'date', before: '', after: '2016-08-05' }]);
+  });
 });

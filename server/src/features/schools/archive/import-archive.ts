@@ -42,7 +42,7 @@ async function importCompetition(
     return { competition, status: 'duplicate', unmatchedRows: [] };
   }
 
-  const fieldChanges = listFieldChanges(stored, competition.fields);
+  const fieldChanges = listFieldChanges(stored, { ...competition.fields, hasDate: competition.hasDate });
   const performanceChanges = listPerformanceChanges(storedRows, rows);
   if (rows.length === 0 || fieldChanges.length + performanceChanges.length === 0) {
     return { competition, status: 'unchanged', unmatchedRows };
