@@ -1,85 +1,116 @@
-import { CELL_GAP, cleanText, collapseSpaces } from '../parser/text';
+import { stringify } from 'csv-stringify/sync';
 import { parseOrder } from '../parser/values';
+import { COMPLETE_NAME_PATTERN } from '../parser/vocabulary/names';
+import { formatCell, getFontSize, listLineTexts, splitBox, type Bounds, type TextBox } from './text-boxes';
+import { formatUnborderedRow, groupUnborderedRows } from './unbordered-rows';
 
-/** A run of text and its bounds, with y growing downwards. */
-export interface TextBox {
-  text: string;
-  left: number;
-  right: number;
-  top: number;
-  bottom: number;
+/** Borders closer than this are one border: a double line, or the edges of two adjacent cells. */
+const MIN_CELL_SIZE_PT = 4;
+
+interface Row {
+  boxes: TextBox[];
+  /** The x of each vertical border, in ascending order. Empty outside a bordered table. */
+  columnEdges: number[];
 }
 
-// Distances as a share of the font size.
-const MIN_ROW_OVERLAP = 0.05;
-const MAX_WRAPPED_LINE_GAP = 0.7;
-const MIN_CELL_PADDING = 0.15;
-const MIN_CELL_GAP = 0.6;
-const MIN_WORD_GAP = 0.2;
-
-function getFontSize(box: TextBox): number {
-  return box.bottom - box.top;
+/** Returns a point inside the first character, since long text can overflow its cell. */
+function getAnchor(box: TextBox): { x: number; y: number } {
+  return { x: box.left + getFontSize(box) / 4, y: box.bottom - getFontSize(box) / 3 };
 }
 
-/** Groups boxes whose extents along one axis overlap, or are at most `maxGap` font sizes apart. */
-function groupBoxes(boxes: TextBox[], start: 'top' | 'left', end: 'bottom' | 'right', maxGap: number): TextBox[][] {
-  const groups: TextBox[][] = [];
-  let groupEnd = -Infinity;
-  for (const box of [...boxes].sort((left, right) => left[start] - right[start])) {
-    if (box[start] - groupEnd > maxGap * getFontSize(box)) groups.push([]);
-    groups.at(-1)?.push(box);
-    groupEnd = Math.max(groupEnd, box[end]);
-  }
-  return groups;
+function isVertical(border: Bounds): boolean {
+  return border.bottom - border.top > border.right - border.left;
 }
 
-function groupRows(boxes: TextBox[]): TextBox[][] {
-  return groupBoxes(boxes, 'top', 'bottom', -MIN_ROW_OVERLAP);
+function listColumnEdges(box: TextBox, borders: Bounds[]): number[] {
+  const { y } = getAnchor(box);
+  return borders
+    .filter((border) => border.top < y && y < border.bottom && isVertical(border))
+    .map((border) => border.left)
+    .sort((left, right) => left - right)
+    .filter((x, index, edges) => x - (edges[index - 1] ?? -Infinity) > MIN_CELL_SIZE_PT);
 }
 
-/** Joins the lines of a wrapped cell. Only Latin words need a space at the break. */
-function formatCell(boxes: TextBox[]): string {
-  const lineTexts = groupRows(boxes).map((lineBoxes) =>
-    groupBoxes(lineBoxes, 'left', 'right', MIN_WORD_GAP)
-      .map((wordBoxes) => wordBoxes.map((box) => cleanText(box.text)).join(''))
-      .join(' '),
+/** Returns the y of the border above `box`. Text in the margin belongs to the row beside it. */
+function findRowTop(box: TextBox, borders: Bounds[]): number {
+  const edges = listColumnEdges(box, borders);
+  if (edges.length < 2) return box.top;
+  const anchor = getAnchor(box);
+  const x = Math.min(Math.max(anchor.x, Math.min(...edges) + MIN_CELL_SIZE_PT), Math.max(...edges) - MIN_CELL_SIZE_PT);
+  const bordersAbove = borders.filter(
+    (border) => border.top < anchor.y && border.left <= x && x <= border.right && !isVertical(border),
   );
-  return collapseSpaces(lineTexts.join('\n').replace(/(?<![A-Za-z,.])\n|\n(?![A-Za-z])/g, ''));
+  return Math.max(0, ...bordersAbove.map((border) => border.top));
 }
 
-/** The letters of a justified cell are as far apart as cells are, so single letters are joined by one space. */
-function formatRow(boxes: TextBox[]): string {
-  return groupBoxes(boxes, 'left', 'right', MIN_CELL_GAP)
-    .map(formatCell)
-    .join(CELL_GAP)
-    .replace(/(?<=(?:^| )[\p{Lo}\p{Lm}]) (?= [\p{Lo}\p{Lm}](?: |$))/gu, '');
-}
-
-function isNumbered(row: TextBox[]): boolean {
-  return parseOrder(formatRow(row).split(CELL_GAP)[0] ?? '') !== null;
-}
-
-/** Returns the vertical distance between two rows in font sizes. */
-function measureGap(upperRow: TextBox[] | undefined, [topBox]: TextBox[]): number {
-  if (upperRow === undefined || topBox === undefined) return Infinity;
-  return (topBox.top - Math.max(...upperRow.map((box) => box.bottom))) / getFontSize(topBox);
-}
-
-/** In top-aligned cells, a wrapped line is closer to its row than the numbered rows are to one another. */
-function joinWrappedRows(rows: TextBox[][]): TextBox[][] {
-  const rowGaps = rows.flatMap((row, index) => (isNumbered(row) ? measureGap(rows[index - 1], row) : []));
-  const maxGap = Math.min(MAX_WRAPPED_LINE_GAP, Math.min(...rowGaps) - MIN_CELL_PADDING);
-
-  const joinedRows: TextBox[][] = [];
-  for (const row of rows) {
-    const upperRow = joinedRows.at(-1);
-    if (upperRow && measureGap(upperRow, row) < maxGap && isNumbered(upperRow)) upperRow.push(...row);
-    else joinedRows.push([...row]);
+/** Groups the boxes under one horizontal border, and the runs of boxes outside any table, from top to bottom. */
+function groupBands(boxes: TextBox[], borders: Bounds[]): Row[] {
+  const sortedBoxes = boxes
+    .map((box) => ({ box, top: findRowTop(box, borders) }))
+    .sort((left, right) => left.top - right.top);
+  const bands: (Row & { top: number })[] = [];
+  for (const { box, top } of sortedBoxes) {
+    const band = bands.at(-1);
+    const isSameTop = band !== undefined && top - band.top <= MIN_CELL_SIZE_PT;
+    const columnEdges = isSameTop ? band.columnEdges : listColumnEdges(box, borders);
+    const continuesFreeText = columnEdges.length === 0 && band?.columnEdges.length === 0;
+    if (band !== undefined && (isSameTop || continuesFreeText)) band.boxes.push(box);
+    else bands.push({ boxes: [box], columnEdges, top });
   }
-  return joinedRows;
+  return bands;
 }
 
-/** Rebuilds a page's rows from positions, whatever the drawing order. A wrapped cell stays in its row. */
-export function layOutPage(boxes: TextBox[]): string {
-  return joinWrappedRows(groupRows(boxes)).map(formatRow).join('\n');
+/** Returns the boxes to the right of each column edge. The last cell has the text of both margins. */
+function splitCells({ boxes, columnEdges }: Row): TextBox[][] {
+  const cells = columnEdges.map((): TextBox[] => []);
+  const cellBoxes = columnEdges.reduce((parts, x) => parts.flatMap((box) => splitBox(box, x)), boxes);
+  for (const box of cellBoxes) cells.at(columnEdges.filter((x) => x < getAnchor(box).x).length - 1)?.push(box);
+  return cells;
+}
+
+function hasSeveralCells(row: Row): boolean {
+  return splitCells(row).filter((cell) => cell.length > 0).length > 1;
+}
+
+/** True if a cell stacks the numbers or names of several rows, which no border separates. */
+function hasStackedRows(band: Row): boolean {
+  const startsRow = (text: string): boolean =>
+    parseOrder(text) !== null || (COMPLETE_NAME_PATTERN.test(text) && text.includes('立'));
+  return splitCells(band).some((cell) => listLineTexts(cell).filter(startsRow).length > 1);
+}
+
+function splitBand(band: Row, borders: Bounds[]): Row[] {
+  if (hasSeveralCells(band) && !hasStackedRows(band)) return [band];
+  const borderTops = borders.filter((border) => !isVertical(border)).map((border) => border.top);
+  return groupUnborderedRows(band.boxes, borderTops).map((boxes) => ({ ...band, boxes }));
+}
+
+/** Returns the edges of the row with the most columns that has all the edges of `row`. They differ where cells are merged. */
+function findTableEdges(row: Row, rows: Row[]): number[] {
+  const hasEdge = (edges: number[], x: number): boolean => edges.some((edge) => Math.abs(edge - x) <= MIN_CELL_SIZE_PT);
+  return rows.reduce(
+    (tableEdges, { columnEdges }) =>
+      columnEdges.length > tableEdges.length && row.columnEdges.every((x) => hasEdge(columnEdges, x))
+        ? columnEdges
+        : tableEdges,
+    row.columnEdges,
+  );
+}
+
+function formatBorderedRow(row: Row, tableEdges: number[]): string {
+  const cells = splitCells(row);
+  const texts = tableEdges.map((x) =>
+    formatCell(cells[row.columnEdges.findIndex((edge) => Math.abs(edge - x) <= MIN_CELL_SIZE_PT)] ?? []),
+  );
+  return stringify([texts], { delimiter: '\t', eof: false }).replace(/\t$/, '');
+}
+
+/** Rebuilds a page's rows from positions, whatever the drawing order. The cells of a bordered table are separated by tabs. */
+export function layOutPage(boxes: TextBox[], borders: Bounds[]): string {
+  const rows = groupBands(boxes, borders).flatMap((band) => splitBand(band, borders));
+  return rows
+    .map((row) =>
+      hasSeveralCells(row) ? formatBorderedRow(row, findTableEdges(row, rows)) : formatUnborderedRow(row.boxes),
+    )
+    .join('\n');
 }

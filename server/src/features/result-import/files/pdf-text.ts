@@ -1,21 +1,24 @@
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { MAX_SHEET_PAGE_COUNT } from '@wind-band/contract/result-import';
 import { getDocumentProxy } from 'unpdf';
 import { ApiError } from '../../../http/api-error';
 import { resolvePackageFile } from '../../../package-files';
 import { REPLACEMENT_CHARACTER } from '../parser/text';
 import { requireBoundedPdf } from './expansion-limits';
-import { layOutPage, type TextBox } from './pdf-layout';
+import { readBorders, type PdfPage } from './pdf-borders';
+import { layOutPage } from './pdf-layout';
+import type { TextBox } from './text-boxes';
 
-type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
+/** A page with more lines holds a drawing, and comparing each with every run of text would block the event loop. */
+const MAX_BORDER_COUNT = 10_000;
 
 /** Many Japanese PDFs refer to Adobe's character maps, which pdfjs-dist ships and unpdf does not. */
 function findCharacterMapDirectory(): string {
   return `${path.dirname(resolvePackageFile('pdfjs-dist/package.json'))}/cmaps/`;
 }
 
-async function readPageBoxes(document: PdfDocument, pageNumber: number): Promise<TextBox[]> {
-  const page = await document.getPage(pageNumber);
+async function readTextBoxes(page: PdfPage): Promise<TextBox[]> {
   const viewport = page.getViewport({ scale: 1 });
   const { items } = await page.getTextContent();
 
@@ -31,6 +34,8 @@ async function readPageBoxes(document: PdfDocument, pageNumber: number): Promise
 async function readPageTexts(content: Buffer): Promise<string[]> {
   const document = await getDocumentProxy(new Uint8Array(content), {
     verbosity: 0,
+    // Reading the borders would otherwise decode every image.
+    maxImageSize: 0,
     cMapUrl: findCharacterMapDirectory(),
   });
   try {
@@ -42,7 +47,11 @@ async function readPageTexts(content: Buffer): Promise<string[]> {
     }
     const pageTexts: string[] = [];
     for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
-      pageTexts.push(layOutPage(await readPageBoxes(document, pageNumber)));
+      const page = await document.getPage(pageNumber);
+      const borders = await readBorders(page);
+      pageTexts.push(layOutPage(await readTextBoxes(page), borders.length > MAX_BORDER_COUNT ? [] : borders));
+      // PDF.js resolves its promises without yielding to other requests.
+      await setImmediate();
     }
     return pageTexts;
   } finally {

@@ -1,21 +1,12 @@
 import type { RowWarning } from '@wind-band/contract/result-import';
 import { findNameSpan } from './name-span';
 import { assignTextColumns, TEXT_ROLES } from './text-columns';
-import type { Token, TokenKind } from './tokens';
+import { ROLE_BY_KIND, type Token } from './tokens';
 import type { Cell, Column, ColumnRole, RowCells } from './types';
 import { parsePieceNumber } from './values';
 import { GIVEN_NAME_PATTERN, INLINE_LABELS } from './vocabulary/names';
 import { MARKS } from './vocabulary/outcomes';
 import { ORIGIN_PATTERN } from './vocabulary/places';
-
-const ROLE_BY_KIND: Partial<Record<TokenKind, ColumnRole>> = {
-  outcome: 'outcome',
-  prefecture: 'prefecture',
-  block: 'block',
-  division: 'division',
-  instrumentation: 'instrumentation',
-  pieceNumber: 'requiredPiece',
-};
 
 /** The columns that can hold any word. */
 const WORD_ROLES: ColumnRole[] = [...TEXT_ROLES, 'unknown'];
@@ -37,16 +28,18 @@ function assignCellsBeforeName(tokens: Token[], roles: ColumnRole[]): Cell[] {
 
 /** Returns the index of the token that is the number of the required piece, or -1. */
 function findPieceNumberIndex(tokens: Token[], roles: ColumnRole[] | null): number {
-  const index = tokens.findIndex((token) => token.startsCell && parsePieceNumber(token.text) !== null);
+  const index = tokens.findIndex(
+    (token, tokenIndex) => (token.startsCell || tokenIndex === 0) && parsePieceNumber(token.text) !== null,
+  );
   const isWord = (token: Token): boolean => token.kind === 'text' || token.kind === 'name';
   const followsText = tokens.slice(0, index).some(isWord);
-  if (roles === null) {
-    const isRoman = tokens[index]?.kind === 'pieceNumber';
-    return !followsText && (isRoman || tokens.slice(index).some(isWord)) ? index : -1;
-  }
+  if (roles === null) return followsText ? -1 : index;
   const columnIndex = roles.findIndex((role) => role === 'requiredPiece' || role === 'bothPieces');
   const canFollowText = roles.slice(0, columnIndex).some((role) => TEXT_ROLES.includes(role));
-  return columnIndex >= 0 && (!followsText || canFollowText) ? index : -1;
+  // The narrow column of the required piece often has no title.
+  const isBeforePiece = index === 0 && tokens.slice(1, 2).some(isWord) && !roles.includes('score');
+  if (columnIndex < 0) return isBeforePiece ? index : -1;
+  return !followsText || canFollowText ? index : -1;
 }
 
 /** Splits off the tokens from the first inline label on, each label with the words up to the next one. */
@@ -94,16 +87,21 @@ function assignCellsAfterName(tokensAfterName: Token[], roles: ColumnRole[] | nu
   const textTokens: Token[] = [];
   for (const [index, token] of tokens.entries()) {
     // Inside a title, words such as 3, Ⅱ or 大阪 are part of the title.
+    const endsTitle = index === lastWordIndex + 1 && parsePieceNumber(token.text) !== null && !roles?.includes('score');
     const isAmongWords =
-      index >= firstWordIndex && (index <= lastWordIndex || (firstWordIndex >= 0 && !token.startsCell));
+      firstWordIndex >= 0 && index >= firstWordIndex && (index <= lastWordIndex || !token.startsCell || endsTitle);
     const isOwnCell =
-      token.kind === 'outcome' || (token.startsCell && ['ignored', 'instrumentation'].includes(token.kind));
+      token.kind === 'outcome' ||
+      (token.kind === 'instrumentation' && roles?.includes('instrumentation')) ||
+      (token.startsCell && ['ignored', 'instrumentation'].includes(token.kind));
     if (index === pieceNumberIndex) cells.push({ role: 'requiredPiece', text: token.text });
     else if (isAmongWords && !isOwnCell) textTokens.push(token);
     else cells.push({ role: findRoleAfterName(token, tokens[index - 1], roles ?? []), text: token.text });
   }
   const textCells = assignTextColumns(textTokens, roles);
-  return { cells: [...cells, ...textCells.cells], warnings: textCells.warnings };
+  // Without a header or a piece after it, a digit can also be a rank or a number of players.
+  const isNumberGuessed = roles === null && textTokens.length === 0 && tokens[pieceNumberIndex]?.kind === 'number';
+  return { cells: [...cells, ...textCells.cells], warnings: isNumberGuessed ? ['MISSING_HEADER'] : textCells.warnings };
 }
 
 /** Without delimiters a mark has no column, but if the header has only one for marks, it is that one. */

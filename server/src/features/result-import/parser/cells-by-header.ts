@@ -3,6 +3,7 @@ import { classifyWord, type TokenKind } from './tokens';
 import type { Cell, Column, RowCells } from './types';
 import { isGroupName } from './values';
 import { MARKS } from './vocabulary/outcomes';
+import { ORIGIN_PATTERN } from './vocabulary/places';
 
 const FLAG_PATTERN = buildWholePattern(`[${MARKS}]`, '代表|推薦|出場');
 
@@ -30,6 +31,10 @@ export function assignCellsByHeader(texts: string[], columns: Column[]): RowCell
   const cells = texts.map((text, index): Cell => {
     if (index === nameIndex) return { role: 'groupName', text };
     const { role, title } = columns[index] ?? { role: 'note' };
+    if (role === 'groupName') return { role: 'unknown', text };
+    if (role === 'unknown' && !isNumbered && index < nameIndex && classifyWord(text) === 'number')
+      return { role: 'serial', text };
+    if (index < nameIndex && title === '' && ORIGIN_PATTERN.test(text)) return { role: 'origin', text };
     // The titles 代表 and 支部 head either where a band comes from or whether it advances.
     if (role === 'flag' && index < nameIndex && ['prefecture', 'area'].includes(classifyWord(text)))
       return { role: 'prefecture', text };

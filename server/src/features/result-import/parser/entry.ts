@@ -2,17 +2,12 @@ import type { RowWarning } from '@wind-band/contract/result-import';
 import { splitMarkedCell, splitNameCell } from './name-cell';
 import { normalizeMark, parseFlagTitle, parseOutcomeWords } from './outcome';
 import { splitBothPiecesCell, splitComposerCell, splitPieceCell, splitPieceNumber } from './piece-cells';
+import { hasStrayText } from './stray-text';
 import { compactText, splitWords } from './text';
-import { TEXT_ROLES } from './text-columns';
 import type { Cell, ColumnRole, Entry, Legend, OutcomeWord, RowCells } from './types';
 import { findDate, parseOrder, parsePrefecture, type DateContext } from './values';
 import { DIVISION_PATTERN } from './vocabulary/headings';
-import {
-  AFFIRMATIVE_PATTERN,
-  BLANK_CELL_PATTERN,
-  NEGATIVE_PATTERN,
-  STRAY_OUTCOME_PATTERN,
-} from './vocabulary/outcomes';
+import { AFFIRMATIVE_PATTERN, BLANK_CELL_PATTERN, NEGATIVE_PATTERN } from './vocabulary/outcomes';
 
 type PieceFields = Pick<Entry, 'requiredPieceNumber' | 'requiredPiece' | 'freePiece' | 'composer' | 'arranger'>;
 
@@ -43,7 +38,7 @@ function readOutcomeCell(cell: Cell, legend: Legend): OutcomeReading {
   if (cell.role === 'note') return { words: [], warning: 'UNREAD_TEXT' };
 
   // In the award column, a word outside the vocabulary is kept as printed.
-  const parts = splitWords(cell.text.replace(/[・、()（）]/g, ' '));
+  const parts = splitWords(cell.text.replace(/[・、()（）]/g, ' ').replace(/^[金銀銅]賞?(?:代表?)?/, '$& '));
   return {
     words: parts.flatMap((text) => parseOutcomeWords(text, legend) ?? [{ kind: 'grade', text }]),
     warning: 'UNKNOWN_AWARD',
@@ -73,23 +68,18 @@ function readPieceFields(cells: Cell[]): PieceFields {
   };
 }
 
-/** A column titled 編成 holds either an ensemble's instruments or a class such as A or 小編成. */
+/** 編成 heads either an ensemble's instruments or a class such as 小編成, and one piece's cell can hold both: 2／風紋. */
 function correctRole(cell: Cell): Cell {
-  return cell.role === 'instrumentation' && DIVISION_PATTERN.test(compactText(cell.text))
-    ? { ...cell, role: 'division' }
-    : cell;
+  const text = compactText(cell.text);
+  if (cell.role === 'instrumentation' && DIVISION_PATTERN.test(text)) return { ...cell, role: 'division' };
+  if (cell.role === 'requiredPiece' && /^[1-5IV]{1,3}\/./.test(text)) return { ...cell, role: 'bothPieces' };
+  if (cell.role === 'freePiece' && /^[1-5IV]{1,3}[/:]\D/.test(text)) return { ...cell, role: 'bothPieces' };
+  return cell;
 }
 
 function splitCell(cell: Cell): Cell[] {
   if (cell.role === 'groupName') return splitNameCell(cell.text);
   return ['order', 'serial', 'instrumentation'].includes(cell.role) ? splitMarkedCell(cell) : [cell];
-}
-
-function hasStrayOutcome({ role, text, title = '' }: Cell): boolean {
-  return (
-    [...TEXT_ROLES, 'instrumentation', 'unknown'].includes(role) &&
-    [title, text].some((value) => STRAY_OUTCOME_PATTERN.test(value))
-  );
 }
 
 /** Reads the values of one row from its cells. */
@@ -104,7 +94,7 @@ export function buildEntry(row: RowCells, context: DateContext & { legend: Legen
   const orderText = findText(cells, 'order') ?? findText(cells, 'serial');
   const order = parseOrder(orderText ?? '');
   const warnings = [...row.warnings, ...outcomes.flatMap((outcome) => outcome.warning ?? [])];
-  if ((orderText !== undefined && order === null) || cells.some(hasStrayOutcome)) warnings.push('UNREAD_TEXT');
+  if ((orderText !== undefined && order === null) || cells.some(hasStrayText)) warnings.push('UNREAD_TEXT');
 
   return {
     ...readPieceFields(cells),

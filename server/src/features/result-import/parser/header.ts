@@ -2,7 +2,7 @@ import { parseFlagTitle } from './outcome';
 import { buildWholePattern, compactText, splitWords } from './text';
 import type { Column, ColumnRole, Line } from './types';
 import { isGroupName } from './values';
-import { COLUMN_WORDS } from './vocabulary/columns';
+import { COLUMN_WORDS, READING_TITLE_PATTERN } from './vocabulary/columns';
 import { DIVISION_PATTERN } from './vocabulary/headings';
 
 const MAX_HEADER_LENGTH = 400;
@@ -15,7 +15,7 @@ const SPACED_TITLE_PATTERN = buildWholePattern(
 );
 const ROLE_PATTERNS = COLUMN_WORDS.map(([role, pattern]) => ({ role, pattern: buildWholePattern(pattern) }));
 
-function findVocabularyRole(title: string): ColumnRole | null {
+export function findVocabularyRole(title: string): ColumnRole | null {
   const word = compactText(title).replace(/(?<=.)\([^()]*\)|[・/.:()【】[\]_*-]/g, '');
   return ROLE_PATTERNS.find(({ pattern }) => pattern.test(word))?.role ?? null;
 }
@@ -45,6 +45,12 @@ function splitTitles(text: string): string[] {
   return titles;
 }
 
+/** A row such as 金賞 Aoba Band also consists of header words. A header with a column for one medal has the others too. */
+function hasRowContent(columns: Column[]): boolean {
+  const medalCount = columns.filter(({ title }) => /^[金銀銅]賞?(?:$|[・(（][^銀])/.test(title)).length;
+  return medalCount === 1 || columns.some(({ role, title }) => role === 'unknown' && isGroupName(title));
+}
+
 /** Returns the columns that `line` names, or null if it is not a header. */
 export function parseHeader(line: Pick<Line, 'text' | 'cells'>): Column[] | null {
   if (line.text.length > MAX_HEADER_LENGTH || /^\p{N}/u.test(line.text)) return null;
@@ -52,9 +58,13 @@ export function parseHeader(line: Pick<Line, 'text' | 'cells'>): Column[] | null
   const isDivision = DIVISION_PATTERN.test(compactText(line.text).replace(/^\P{L}|\P{L}$/gu, ''));
   if (isDivision || titles.filter((title) => title !== '').length > MAX_TITLE_COUNT) return null;
 
-  const columns = titles.map((title): Column => ({ title, role: findColumnRole(title) ?? 'unknown' }));
+  const roles = titles.map(findColumnRole);
+  const columns = titles.map((title, index): Column => {
+    const role = roles[index] ?? 'unknown';
+    const isReading = roles.slice(0, index).includes(role) && READING_TITLE_PATTERN.test(compactText(title));
+    return { title, role: isReading ? 'ignored' : role };
+  });
   const knownColumns = columns.filter(({ role }) => role !== 'unknown');
   const hasKeyColumn = columns.some(({ role }) => ['groupName', 'order', 'serial'].includes(role));
-  const hasData = columns.some(({ role, title }) => role === 'unknown' && isGroupName(title));
-  return knownColumns.length >= 2 && hasKeyColumn && !hasData ? columns : null;
+  return knownColumns.length >= 2 && hasKeyColumn && !hasRowContent(columns) ? columns : null;
 }

@@ -11,6 +11,7 @@ import {
   SIZE_REMARK_PATTERN,
   TITLE_PATTERN,
 } from './vocabulary/headings';
+import { CREDIT_PATTERN, NOTE_PATTERN, OUTCOME_SENTENCE_PATTERN } from './vocabulary/notes';
 import { AREA_PATTERN } from './vocabulary/places';
 
 /** What one line says about the rows below it. */
@@ -32,7 +33,8 @@ const DATE_PATTERN = new RegExp(
 );
 const TIME_PATTERN = /(?:午[前後])?[0-9０-９]{1,2}(?:[:：][0-9０-９]{2}|時(?:[0-9０-９]{1,2}分)?)|[~〜～]/g;
 const VENUE_PATTERN = /(?:^|[\s(（【])(?:会\s*場|場\s*所|於)[\s:：】・]*([^\s:：].*?)(?=[)）]?$|\s主催)/;
-const HALL_PATTERN = /(?:ホール|会館|劇場|センター|文化館|体育館|アリーナ|公会堂|プラザ)[)）]?$/;
+const HALL_PATTERN =
+  /(?:ホール|センター|アリーナ|プラザ|ドーム)[)）]?$|(?:会館|劇場|文化館|交流館|体育館|公会堂|会議場)(?!.*(?:楽団|バンド|。))/;
 const ORGANIZER_PATTERN = /主\s*催[\s:：】]*(.+)|(\S*連盟)(?=\s|$)/;
 const BLOCK_PATTERN = new RegExp(`[(（]?((?:${BLOCK_WORDS})(?:[\\s・]?(?:${BLOCK_WORDS}))?)[)）]?`);
 const DECORATION_PATTERN = new RegExp(
@@ -41,7 +43,7 @@ const DECORATION_PATTERN = new RegExp(
 );
 
 export function isDivision(text: string): boolean {
-  const compactedText = compactText(text);
+  const compactedText = compactText(text).replace(SIZE_REMARK_PATTERN, '');
   return compactedText.length > 1 && DIVISION_PATTERN.test(compactedText);
 }
 
@@ -64,6 +66,11 @@ export function isFiller(text: string): boolean {
   );
 }
 
+/** True for a sentence, a remark or a credit. */
+export function isNote(text: string): boolean {
+  return [NOTE_PATTERN, CREDIT_PATTERN, OUTCOME_SENTENCE_PATTERN].some((pattern) => pattern.test(compactText(text)));
+}
+
 function joinSingleCharacters(text: string): string {
   return text.replace(/(?<=^|\s)\S(?:\s\S(?=\s|$))+/g, (letters) => letters.replace(/\s/g, ''));
 }
@@ -74,7 +81,7 @@ function parseHeadingWords(text: string): Heading | null {
     joinSingleCharacters(text.replace(DECORATION_PATTERN, ' '))
       .replace(DOCUMENT_WORDS_PATTERN, ' ')
       .replace(/(?<=の部|部門|編成)(?=[(（][^()（）]*(?:大会|予選|選考会))/, ' ')
-      .replace(/(コンクール|コンテスト|大会)(?=[(（]?(?:[小中]学|高等学校|高校|大学|職場|一般))/, '$1 '),
+      .replace(/(コンクール|コンテスト|大会)・?(?=[(（]?(?:[小中]学|高等学校|高校|大学|職場|一般))/, '$1 '),
   ).filter((word) => !isFiller(word));
   const divisionWords = words.filter(isDivisionWord);
   const hallWords = words.filter((word) => HALL_PATTERN.test(word));
@@ -83,7 +90,7 @@ function parseHeadingWords(text: string): Heading | null {
   // 青葉高校（県大会） is a row.
   const isTitle = (word: string): boolean => TITLE_PATTERN.test(word.replace(/(?<=.)[(（][^()（）]*[)）]/g, ''));
   const hasTitle = otherWords.some(isTitle);
-  const isName = (word: string): boolean => isGroupName(word) && !isTitle(word);
+  const isName = (word: string): boolean => isGroupName(word) && (!isTitle(word) || /(?:楽団|バンド)$/.test(word));
   const isContext = (word: string): boolean =>
     /^(?:\(?\d[.)]?|.{2,5}年度?)$/.test(compactText(word)) ||
     (/[都道府県区部市][)）]?$/.test(word) &&
@@ -97,10 +104,17 @@ function parseHeadingWords(text: string): Heading | null {
   };
 }
 
+/** A last word after the weekday is the venue, whatever the hall is called: 7月27日（土） アルカス青葉. */
+function labelVenue(text: string): string {
+  return text.replace(/(?<=[(（][日月火水木金土][^()（）]{0,4}[)）]\s+)\S{3,}$/, (word) =>
+    isGroupName(word) || /[:：於]|[0-9０-９]|開催/.test(word) || parseHeading(word) !== null ? word : `会場：${word}`,
+  );
+}
+
 /** Reads a line of title, date, venue, organizer, division and block in any combination. Returns null for any other. */
 export function parseHeading(lineText: string): Heading | null {
   if (lineText.length > MAX_HEADING_LENGTH || NON_HEADING_PATTERN.test(compactText(lineText))) return null;
-  let text = lineText;
+  let text = labelVenue(lineText);
 
   function takeMatch(pattern: RegExp): string | undefined {
     const match = pattern.exec(text);
@@ -117,7 +131,7 @@ export function parseHeading(lineText: string): Heading | null {
   const organizer = takeMatch(ORGANIZER_PATTERN);
   // Beside a date, 第2日 adds nothing.
   if (dateText !== undefined) text = text.replace(/第?.日目|第.日/g, ' ');
-  const blockLabel = takeMatch(BLOCK_PATTERN);
+  const blockLabel = takeMatch(BLOCK_PATTERN)?.replace(/(?<=[前後]半)の部/, '');
 
   const heading = parseHeadingWords(text);
   // A numbered line is a row, whatever words it holds, unless it is an item such as "1 日時" or "2 中学校の部".

@@ -83,7 +83,8 @@ export function extractLegend(lines: Line[]): { legend: Legend; lines: Line[] } 
     }
     const earlierWords = legend.get(normalizeMark(mark)) ?? words;
     const isRedefined = !isDeepStrictEqual(toOutcome(earlierWords), toOutcome(words));
-    legend.set(normalizeMark(mark), isRedefined ? [{ kind: 'unknownMark', text: mark }] : words);
+    const dependsOnDivision = /(?:[A-CＡ-Ｃ]|部門|の部|編成|学校?|高校|一般)で?は/.test(meaning);
+    legend.set(normalizeMark(mark), isRedefined || dependsOnDivision ? [{ kind: 'unknownMark', text: mark }] : words);
     return '';
   }
 

@@ -43,7 +43,8 @@ function splitRecords(text: string, delimiter: string): string[][] {
   return text.split('\n').map((lineText) => lineText.split(delimiter));
 }
 
-function buildLine(record: string[], lineNumber: number, sourceLines: SheetLine[]): Line {
+function buildLine(printedCells: string[], lineNumber: number, sourceLines: SheetLine[]): Line {
+  const record = printedCells.map((cell) => cell.replace(/(?<=[金銀銅])[ \u3000]+賞/g, '賞'));
   const cells = record.map(collapseSpaces);
   const filledCells = cells.filter((cell) => cell !== '');
   const isDelimited = filledCells.length > 1;

@@ -49,6 +49,12 @@ export function splitNameCell(text: string): Cell[] {
     return attributes === null ? match : '';
   }
 
+  function takeInstrumentation(match: string, word: string): string {
+    if (classifyWord(word) !== 'instrumentation' || /学校|高校/.test(word)) return match;
+    cells.push({ role: 'instrumentation', text: word });
+    return '';
+  }
+
   // Only before a founder, since 福島・大島中学校 can be a joint band.
   function takePrefecture(match: string, prefix: string, rest: string): string {
     if (prefix.endsWith('市') && rest.startsWith(prefix)) return rest;
@@ -64,6 +70,7 @@ export function splitNameCell(text: string): Cell[] {
     .trim()
     .replace(EDGE_MARKS_PATTERN, takeOutcome)
     .replace(/^[・•]/, '')
+    .replace(/(?<=..)[・=＝]([^=＝]+)$/, takeInstrumentation)
     .replace(/^(.{2,4})[・/／](.+)/, takePrefecture)
     .replace(JAPANESE_SPACE_PATTERN, '');
   return [{ role: 'groupName', text: name.trim() }, ...cells];

@@ -2,7 +2,7 @@ import { compactText } from './text';
 import type { Token } from './tokens';
 import { COMPLETE_NAME_PATTERN, NAME_PREFIX_PATTERN, NAME_SUFFIX_PATTERN } from './vocabulary/names';
 
-const LATIN_WORD_PATTERN = /^[A-Za-z][A-Za-z'.&-]*$/;
+const LATIN_WORD_PATTERN = /^[A-Za-z][A-Za-z'’.&-]*(?:\(.*\))?$/;
 
 function isWord(token: Token): boolean {
   return token.kind === 'name' || token.kind === 'text';

@@ -88,7 +88,7 @@ export function toOutcome(words: OutcomeWord[]): Outcome {
   const isDecided = words.some((word) => word.kind !== 'unknownMark');
   return {
     award: listMedals(words)[0] ?? (isDecided ? 'none' : 'pending'),
-    awardLabel: [...new Set(labels)].join('・') || null,
+    awardLabel: labels.includes('失格') ? '失格' : [...new Set(labels)].join('・') || null,
     representative: words.some((word) => word.kind === 'representative'),
     runnerUp: words.some((word) => word.kind === 'runnerUp'),
   };

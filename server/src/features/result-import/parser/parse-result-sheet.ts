@@ -4,12 +4,14 @@ import {
   type SheetLine,
   type SheetLineError,
 } from '@wind-band/contract/result-import';
+import { inferColumns } from './column-inference';
 import { extractLegend } from './legend';
 import { splitLines } from './lines';
 import { listUnappliedNotes } from './notes';
+import { hasOriginLabels } from './origins';
 import { readLine } from './read-line';
 import { resolveReferences } from './references';
-import { fillDittoCells } from './repeated-cells';
+import { fillDittoBrackets, fillDittoCells } from './repeated-cells';
 import { finishRows } from './row-checks';
 import { createSheetState } from './sheet-state';
 import { stackSideBySideTables } from './side-by-side';
@@ -48,11 +50,16 @@ export function parseResultSheet(text: string, today: string): ParsedSheet | nul
   const errors = allLines.filter(isTooLong).flatMap((line) => listErrors(line, 'TEXT_TOO_LONG'));
 
   const { legend, lines: linesWithoutLegend } = extractLegend(
-    fillDittoCells(allLines.filter((line) => !isTooLong(line))),
+    fillDittoBrackets(fillDittoCells(allLines.filter((line) => !isTooLong(line)))),
   );
   const lines = joinWrappedLines(stackSideBySideTables(joinTwoLineHeaders(linesWithoutLegend)));
 
-  const state = createSheetState(legend, today);
+  const state = createSheetState({
+    legend,
+    inferredColumns: inferColumns(lines),
+    hasOriginLabels: hasOriginLabels(lines),
+    today,
+  });
   for (const line of lines) {
     const errorCode = readLine(state, line);
     if (errorCode !== null) {

@@ -1,3 +1,5 @@
+import { isComposerName, isPersonName } from './person-names';
+import { splitOutsideBrackets } from './text';
 import { parsePieceNumber } from './values';
 
 interface Credits {
@@ -6,7 +8,7 @@ interface Credits {
 }
 
 /** Brackets at the end of a title that hold no composer: (1947年版), (抜粋). */
-const TITLE_REMARK_PATTERN = /[0-9０-９Ⅰ-Ⅻ]|版|抜粋|より|から|楽章|ため|による|初演|不明/;
+const TITLE_REMARK_PATTERN = /[0-9０-９Ⅰ-Ⅻ](?!世)|版|抜粋|より|から|楽章|ため|による|初演|不明/;
 const LEADING_NUMBER_PATTERN =
   /^(?:課題曲|課)?\s?([[(（]?(?:[Ⅰ-Ⅴ①-⑤]|(?:IV|V|I{1,3}|[1-5１-５])(?![A-Za-z0-9０-９つ]))[\])）]?)[\s.．:：/／・,、]*(.*)$/;
 
@@ -25,10 +27,22 @@ export function splitComposerCell(text: string): Credits {
   };
 }
 
+/** A slash also separates movements (組曲より 前奏曲／終曲), so after より only a known composer ends the title. */
+function splitAtSlash(text: string): [title: string, credits: string] | null {
+  const parts = splitOutsideBrackets(text, '/／');
+  const listsMovements = /より./.test(parts[0] ?? '');
+  const creditIndex = listsMovements
+    ? parts.findIndex(
+        (part, index) => index >= Math.max(1, parts.length - 2) && isPersonName(part) && isComposerName(part),
+      )
+    : 1;
+  if (creditIndex < 0 || parts.length < 2) return null;
+  return [parts.slice(0, creditIndex).join('／'), parts.slice(creditIndex).join('/')];
+}
+
 /** Reads 曲名(作曲者/編曲者) and 曲名／作曲者. */
 export function splitPieceCell(text: string): Credits & { freePiece: string } {
-  const [, title, credits] =
-    /^((?:(?!より[^/／])[^/／(（])+)[/／](.+)$/.exec(text) ?? /^(.+)[(（]([^()（）]+)[)）]$/.exec(text) ?? [];
+  const [title, credits] = splitAtSlash(text) ?? /^(.+)[(（]([^()（）]+)[)）]$/.exec(text)?.slice(1) ?? [];
   if (title === undefined || credits === undefined || TITLE_REMARK_PATTERN.test(credits)) return { freePiece: text };
   return { freePiece: title.trim(), ...splitComposerCell(credits) };
 }

@@ -2,20 +2,29 @@ import { CELL_GAP } from './text';
 import type { Line } from './types';
 import { DITTO_PATTERN } from './vocabulary/outcomes';
 
-/** In a newspaper, （同） repeats the last word of the brackets before it. */
-function fillDittoBrackets(text: string): string {
-  let previousWord = '同';
-  return text.replace(/(?<=[(（、])[^()（）、]{1,20}(?=[)）])/g, (word) => {
-    if (word !== '同') previousWord = word;
-    return previousWord;
-  });
+/** In a newspaper, （同） and （同、岐阜） repeat words of the brackets before them, counted from the end. */
+export function fillDittoBrackets(lines: Line[]): Line[] {
+  let previousWords: string[] = [];
+
+  function fillContent(content: string): string {
+    const words = content.split('、');
+    previousWords = words.map((word, index) =>
+      word === '同' ? (previousWords.at(index - words.length)?.replace(/^以上/, '') ?? word) : word,
+    );
+    return previousWords.join('、');
+  }
+
+  return lines.map((line) => ({
+    ...line,
+    text: line.text.replace(/(?<=[(（])[^()（）]{1,40}(?=[)）])/g, fillContent),
+  }));
 }
 
-/** Replaces each 〃 with the cell above it, and each （同） with what it repeats. */
+/** Replaces each 〃 with the cell above it. */
 export function fillDittoCells(lines: Line[]): Line[] {
   let cellsAbove: string[] = [];
   return lines.map((line) => {
-    if (line.cells === null) return { ...line, text: fillDittoBrackets(line.text) };
+    if (line.cells === null) return line;
     const cells = line.cells.map((cell, index) => (DITTO_PATTERN.test(cell) && cellsAbove[index]) || cell);
     cellsAbove = cells;
     return { ...line, cells, text: cells.filter((cell) => cell !== '').join(CELL_GAP) };

@@ -6,6 +6,12 @@ function getBlockKey({ division, date, blockLabel }: Entry): string {
   return JSON.stringify([division, date, blockLabel]);
 }
 
+function countKeys(keys: string[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return counts;
+}
+
 function addWarning(entry: Entry, warning: RowWarning): Entry {
   return { ...entry, warnings: [...entry.warnings, warning] };
 }
@@ -43,13 +49,25 @@ function flagMissingHeaderOnce(entries: Entry[]): Entry[] {
   );
 }
 
+/** Among rows with a piece, the few that differ in having a composer or a required piece were probably split wrongly. */
+function flagUnusualPieces(entries: Entry[]): Entry[] {
+  const getShapeKey = (entry: Entry): string =>
+    [getBlockKey(entry), entry.composer === null, entry.requiredPieceNumber === null].join();
+  const entriesWithPiece = entries.filter((entry) => entry.freePiece !== null);
+  const blockCounts = countKeys(entriesWithPiece.map(getBlockKey));
+  const shapeCounts = countKeys(entriesWithPiece.map(getShapeKey));
+  return entries.map((entry) => {
+    const isUnusual = (shapeCounts.get(getShapeKey(entry)) ?? 0) * 3 <= (blockCounts.get(getBlockKey(entry)) ?? 0);
+    return entry.freePiece !== null && isUnusual ? addWarning(entry, 'GUESSED_COLUMNS') : entry;
+  });
+}
+
 /** Settles each entry's outcome and adds the warnings that depend on the other rows of its block. */
 export function finishRows(sheetEntries: Entry[]): ParsedRow[] {
-  const entries = flagMissingHeaderOnce(flagMixedCheckMarks(resolveOrigins(sheetEntries)));
+  const entries = flagUnusualPieces(flagMissingHeaderOnce(flagMixedCheckMarks(resolveOrigins(sheetEntries))));
   const awardedBlockKeys = new Set(entries.filter((entry) => hasMainAward(entry.outcomeWords)).map(getBlockKey));
   const getOrderKey = (entry: Entry): string => `${getBlockKey(entry)}${entry.order}`;
-  const orderCounts = new Map<string, number>();
-  for (const key of entries.map(getOrderKey)) orderCounts.set(key, (orderCounts.get(key) ?? 0) + 1);
+  const orderCounts = countKeys(entries.map(getOrderKey));
 
   return entries.map((entry) => {
     const { outcomeWords, isReference, hasOrigin, ...fields } = entry;

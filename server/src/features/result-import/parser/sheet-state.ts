@@ -1,3 +1,4 @@
+import type { Prefecture } from '@wind-band/contract/prefectures';
 import type { SheetLine } from '@wind-band/contract/result-import';
 import type { Heading } from './heading';
 import { hasMainAward } from './outcome';
@@ -19,6 +20,12 @@ interface OutcomeHeading {
 /** What the lines read so far say about the next row. */
 export interface SheetState extends DateContext {
   legend: Legend;
+  /** The columns of the lines that no header applies to. */
+  inferredColumns: Map<Line, Column[]>;
+  /** True if lines start with different words such as 関西代表, which then say where the bands come from. */
+  hasOriginLabels: boolean;
+  /** The prefecture that a label earlier on the current line names. */
+  prefecture: Prefecture | null;
   titles: string[];
   venue: string | null;
   organizer: string | null;
@@ -33,11 +40,13 @@ export interface SheetState extends DateContext {
   entries: Entry[];
 }
 
-export function createSheetState(legend: Legend, today: string): SheetState {
+export function createSheetState(
+  sheet: Pick<SheetState, 'legend' | 'inferredColumns' | 'hasOriginLabels' | 'today'>,
+): SheetState {
   return {
-    legend,
-    today,
+    ...sheet,
     schoolYear: null,
+    prefecture: null,
     titles: [],
     venue: null,
     organizer: null,
@@ -63,7 +72,9 @@ function qualifyDivision(state: SheetState, division: string): string {
 }
 
 function applyDivision(state: SheetState, printedDivision: string): void {
-  const division = qualifyDivision(state, printedDivision);
+  // 同B編成 repeats the group type of the division before it.
+  const groupType = /^(?:[小中高大]学?校?|高等学校|職場|一般)(?!等)/.exec(state.division ?? '')?.[0] ?? '';
+  const division = qualifyDivision(state, printedDivision.replace(/^同/, groupType));
   const isBlockUsed = state.entries.at(-1)?.blockLabel === state.blockLabel;
   if (division !== state.division && isBlockUsed) state.blockLabel = null;
   state.division = division;
@@ -124,5 +135,6 @@ export function addEntry(state: SheetState, entry: Entry): void {
   state.blockLabel = entry.blockLabel ?? state.blockLabel;
   state.date = entry.date ?? state.date;
   const { division, blockLabel, date } = state;
-  state.entries.push(inheritOutcome(state, { ...entry, division, blockLabel, date }));
+  const prefecture = entry.prefecture ?? state.prefecture;
+  state.entries.push(inheritOutcome(state, { ...entry, division, blockLabel, date, prefecture }));
 }

@@ -1,23 +1,14 @@
+import { isPersonName, isSpacedPersonName } from './person-names';
 import { splitPieceCell } from './piece-cells';
 import type { Token } from './tokens';
 import type { Cell, ColumnRole, RowCells } from './types';
-import { GIVEN_NAME_PATTERN, INITIALS_PATTERN, PERSON_NAME_PATTERN, SURNAME_PATTERN } from './vocabulary/names';
+import { PERSON_NAME_PATTERN, PIECE_END_PATTERN } from './vocabulary/names';
 
 /** The columns whose content is free text, which only its position tells apart. */
 export const TEXT_ROLES: ColumnRole[] = ['bothPieces', 'freePiece', 'composer', 'arranger', 'conductor'];
 
 function isPieceRole(role: ColumnRole): boolean {
   return role === 'freePiece' || role === 'bothPieces';
-}
-
-function isSpacedPersonName([first = '', second = '']: string[]): boolean {
-  return (
-    (SURNAME_PATTERN.test(first) && GIVEN_NAME_PATTERN.test(second)) || (INITIALS_PATTERN.test(first) && second !== '')
-  );
-}
-
-function isPersonName(text: string): boolean {
-  return PERSON_NAME_PATTERN.test(text.replace(' ', '')) || isSpacedPersonName(text.split(' '));
 }
 
 function joinCellWords(tokens: Token[]): string[] {
@@ -68,6 +59,12 @@ function distributeTexts(cellTexts: string[], roles: ColumnRole[]): Cell[] {
   return [...cells, { role: openRoles[0] ?? 'note', text: texts.join(' ') }];
 }
 
+/** True if the piece's ending shows where the composer starts, however many words the title has. */
+function isPieceDelimited([composer, piece]: Cell[], roles: ColumnRole[]): boolean {
+  if (roles.includes('conductor') || composer?.role !== 'composer' || piece?.role !== 'freePiece') return false;
+  return isPersonName(composer.text) && (!piece.text.includes(' ') || PIECE_END_PATTERN.test(piece.text));
+}
+
 /** Assigns the free text after the name to the piece and people columns among `headerRoles`. */
 export function assignTextColumns(tokens: Token[], headerRoles: ColumnRole[] | null): RowCells {
   const texts = joinCellWords(tokens);
@@ -76,7 +73,8 @@ export function assignTextColumns(tokens: Token[], headerRoles: ColumnRole[] | n
   const roles = headerRoles?.filter((role) => TEXT_ROLES.includes(role)) ?? guessRoles(texts);
   const cells = distributeTexts(texts, roles);
   if (headerRoles !== null) {
-    const fitsHeader = roles.length <= 1 || roles.length === texts.length;
+    const hasTextPerRole = roles.length === texts.length && cells.length === texts.length;
+    const fitsHeader = roles.length <= 1 || hasTextPerRole || isPieceDelimited(cells, roles);
     return { cells, warnings: fitsHeader ? [] : ['GUESSED_COLUMNS'] };
   }
   const isSplitCredible = cells.every(({ role, text }) =>

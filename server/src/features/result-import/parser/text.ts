@@ -14,13 +14,15 @@ const KANJI_BY_RADICAL: Record<string, string> = {
   '\u2f3e': '戸', '\u2fad': '青', '\u2fc8': '黄', '\u2fca': '黒',
 };
 
-/** Unifies line endings, drops invisible characters, and repairs half-width kana and radicals. */
+/** Unifies line endings, drops invisible characters, and repairs half-width kana and the look-alikes in PDF text. */
 export function cleanText(text: string): string {
   return text
     .replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n')
     .replace(/(?<!\p{Extended_Pictographic})\p{Cf}|\p{Surrogate}|\p{Variation_Selector}/gu, '')
     .replace(/[^\S\n\t\u3000]|[^\P{Cc}\n\t]/gu, ' ')
     .replace(/[\uff61-\uff9f]+|[\u2e80-\u2fdf]/g, (match) => KANJI_BY_RADICAL[match] ?? match.normalize('NFKC'))
+    .replace(/\u2027/g, '・')
+    .replace(/\u2215/g, '／')
     .normalize('NFC');
 }
 
@@ -35,6 +37,10 @@ export function collapseSpaces(text: string): string {
 
 export function splitWords(text: string): string[] {
   return text.split(/\s+/).filter((word) => word !== '');
+}
+
+export function hasOpenBracket(text: string): boolean {
+  return /[(（][^()（）]*$|[「『《][^」』》]*$/.test(text);
 }
 
 /** Returns the trimmed, non-empty parts of `text` between the `separators` that no bracket encloses. */

@@ -1,6 +1,7 @@
 import { isDivision } from './heading';
 import { parseOutcomeWords } from './outcome';
-import { compactText } from './text';
+import { compactText, splitWords } from './text';
+import type { ColumnRole } from './types';
 import { isGroupName, parseOrder, parsePieceNumber, parsePrefecture } from './values';
 import { BLOCK_PATTERN } from './vocabulary/headings';
 import { INSTRUMENTATION_PATTERN } from './vocabulary/names';
@@ -13,7 +14,8 @@ const TOKEN_TESTS = [
   ['pieceNumber', (word) => parsePieceNumber(word) !== null],
   [
     'ignored',
-    (word) => /^\(?(?:\d{1,2}[:時]\d{2}(?::\d{2}|分)?[~〜-]?){1,2}\)?$|^\(?[\d.]+[名人点]?\)?$|^[~〜]$/.test(word),
+    (word) =>
+      /^\(?(?:\d{1,2}[:時]\d{2}(?::\d{2}|分)?[~〜-]?){1,2}\)?$|^\(?\d+(?:\.\d+)?[名人点]?\)?$|^[~〜]$/.test(word),
   ],
   ['blank', (word) => BLANK_CELL_PATTERN.test(word)],
   ['letter', (word) => /^[A-E]$/.test(word)],
@@ -28,6 +30,16 @@ const TOKEN_TESTS = [
 
 export type TokenKind = (typeof TOKEN_TESTS)[number][0] | 'text';
 
+/** The kinds that say by themselves which column a word belongs to. */
+export const ROLE_BY_KIND: Partial<Record<TokenKind, ColumnRole>> = {
+  outcome: 'outcome',
+  prefecture: 'prefecture',
+  block: 'block',
+  division: 'division',
+  instrumentation: 'instrumentation',
+  pieceNumber: 'requiredPiece',
+};
+
 export interface Token {
   text: string;
   kind: TokenKind;
@@ -35,15 +47,20 @@ export interface Token {
   startsCell: boolean;
 }
 
-const SPACED_LETTERS_PATTERN =
-  /(?<=^|\s)[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}ー](?:\s[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}ー](?=\s|$))+/gu;
+const LETTER = '[\\p{sc=Han}\\p{sc=Hira}\\p{sc=Kana}ー]';
+const AWARD_AFTER_NAME = '(?<=\\S[校団中高]\\s)[金銀銅]';
+const SPACED_LETTERS_PATTERN = new RegExp(`(?<=^|\\s)(?!${AWARD_AFTER_NAME})${LETTER}(?:\\s${LETTER}(?=\\s|$))+`, 'gu');
 const ATTACHED_ORDER_PATTERN =
-  /^([①-⑳㉑-㉟]|[0-9０-９]{1,3}(?:[.．)）]|番)|[(（][0-9０-９]{1,3}[)）]|[0-9０-９]{1,3}(?=\S{0,8}[都道府県市区町村]立|[^\s年月日回]{2,12}(?:中学|高等学|高)校))(?=[^\s0-9０-９])/;
+  /^([①-⑳㉑-㉟]|[0-9０-９]{1,3}(?:[.．)）]|番)|[(（][0-9０-９]{1,3}[)）]|[0-9０-９]{1,3}(?=\S{0,8}[都道府県市区町村]立|(?![年月日回位人名組校]|団体)[^\s0-9０-９]{1,20}(?:[中大]学|高等学校|高校|楽[団部])|日[本大立]))(?=[^\s0-9０-９])/;
 const ATTACHED_AWARD_PATTERN =
   /(?<=学校|高校|楽団|[)）])(?=[金銀銅]賞?(?:\s|$|[・(（]|代表))|(?:[…‥]{1,20}|[・.]{3,40}|[:：→⇒])(?=\s?(?:[金銀銅]|優[秀良]))/g;
+const ATTACHED_ENSEMBLE_PATTERN = /(?<=\S{2}[中高大小校団部])(?=[金木管打混\p{sc=Kana}][\p{L}\d・]{1,15}重奏)/gu;
 const SPACED_ENSEMBLE_PATTERN = /(?<=[\p{sc=Kana}a-zー管器打弦合成])\s([2-9２-９二三四五六七八九])\s?重奏/gu;
-/** Spaces that no round bracket encloses. */
-const GAP_PATTERN = /(?=\s)(?!(?<=[(（][^()（）]{0,40})[^()（）]{0,40}[)）])\s+/g;
+const IN_BRACKETS = '(?<=[(（][^()（）]{0,40})[^()（）]{0,40}[)）]';
+const MOVEMENT_NUMBER = '(?:[IVXⅠ-Ⅻ]{1,4}|\\d)[.,、]?';
+const BEFORE_MOVEMENT_NUMBER = `(?<=より(?: ${MOVEMENT_NUMBER}){0,8}) ${MOVEMENT_NUMBER}(?:\\s|$)`;
+/** Spaces, except inside round brackets and between the movements in 交響曲より I. III. */
+const GAP_PATTERN = new RegExp(`(?=\\s)(?!${IN_BRACKETS}|${BEFORE_MOVEMENT_NUMBER})\\s+`, 'g');
 
 export function classifyWord(word: string): TokenKind {
   const compactedWord = compactText(word);
@@ -67,10 +84,17 @@ export function detachOrder(text: string): string {
   );
 }
 
+/** Returns the number that a line starts with, or that follows the award that it starts with. */
+export function findLeadingOrder(text: string): number | null {
+  const textAfterAward = text.replace(/^[金銀銅]\s?(?:[賞・(（]\S*)?\s+(?:(?:[◎○]|\S{0,3}代表)\s+)?(?=\S+\s+\S)/, '');
+  return parseOrder(splitWords(detachOrder(textAfterAward))[0] ?? '');
+}
+
 /** Splits a line into its words and finds what each one is. */
 export function splitTokens(lineText: string): Token[] {
   const text = detachOrder(closeSpacedLetters(lineText))
     .replace(ATTACHED_AWARD_PATTERN, ' ')
+    .replace(ATTACHED_ENSEMBLE_PATTERN, ' ')
     .replace(SPACED_ENSEMBLE_PATTERN, '$1重奏')
     .trim();
   const gaps = text.match(GAP_PATTERN) ?? [];

@@ -1,5 +1,5 @@
 import type { Award } from '@wind-band/contract/performances';
-import type { RowWarning, SheetLine, SheetRow } from '@wind-band/contract/result-import';
+import type { RowWarning, SheetLine, SheetLineError, SheetRow } from '@wind-band/contract/result-import';
 
 /** One logical line of a sheet. A quoted cell or a wrapped row spans several `sourceLines`. */
 export interface Line {
@@ -12,6 +12,8 @@ export interface Line {
   /** True if the parser decided that the line wraps, rather than reading that from quotes. */
   isJoined: boolean;
 }
+
+export type ErrorCode = SheetLineError['code'];
 
 export type ColumnRole =
   | 'order'

@@ -15,9 +15,11 @@ const MONTH_DAY_PATTERN = /(\d{1,2})(?:月|\/(?=\d{1,2}\([日月火水木金土]
 const MARKS_PATTERN = new RegExp(`[${MARKS}]`, 'g');
 const MAX_DAYS_AHEAD = 120;
 
-/** Reads 12, １２, ⑫, No.12, 12番, (12) and A-12. */
+/** Reads 12, １２, ⑫, No.12, 12番, (12), A-12 and A12. with its period. */
 export function parseOrder(text: string): number | null {
-  const digits = /^(?:no\.?|\(|[A-Z小中高大職般]{1,2}-)?(\d{1,4})(?:番|\.0*|[):])?$/i.exec(compactText(text))?.[1];
+  const digits = /^(?:no\.?|\(|[A-Z小中高大職般]{1,2}-|[A-Z](?=\d+\.))?(\d{1,4})(?:番|\.0*|[):])?$/i.exec(
+    compactText(text),
+  )?.[1];
   return Number(digits) || null;
 }
 

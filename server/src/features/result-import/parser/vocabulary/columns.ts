@@ -2,6 +2,10 @@ import type { ColumnRole } from '../types';
 
 const PERSON = '(?:者|家)?(?:氏?名)?';
 
+/** A column that spells another one out: 団体名（ふりがな）, 自由曲（原語）. */
+export const READING_TITLE_PATTERN =
+  /(?:ふりがな|フリガナ|よみ(?:がな)?|読み|カナ|英語|英文|欧文|原語|原題)(?:表記)?\)?$/;
+
 /** Header words, compared without spaces, punctuation and bracketed remarks. An outcome word heads a `flag` column. */
 export const COLUMN_WORDS: [role: ColumnRole, pattern: string][] = [
   [

@@ -2,7 +2,11 @@ import { MARKS } from './outcomes';
 
 /** Endings that only the name of a school or band has. */
 export const GROUP_NAME_PATTERN =
-  /.(?:学校|[中大]学|高校|高専|[中高]等部|[中小]学部|学[園院]|楽団|吹奏楽部|音楽[部隊]|クラブ|バンド|合同)(?:\(.{1,20}\))?$|^.{0,8}[都道府県市区町村]立.|.(?:ウ[イィ]ンズ|ウ[イィ]ンド・?(?:オーケストラ|アンサンブル)|ブラス|winds|orchestra|band|brass)$/i;
+  /.(?:学校|[中大]学|高校|高専|[中高]等部|[中小]学部|学[園院]|楽団|吹奏楽部|音楽[部隊]|クラブ|バンド|合同|研究会|同好会)(?:\(.{1,20}\))?$|^.{0,8}[都道府県市区町村]立.|.(?:ウ[イィ]ンズ|ウ[イィ]ンド・?オーケストラ|アンサンブル|ブラス|winds|ensemble|orchestra|band|brass)$/i;
+
+/** A school's full name anywhere in a text. The type alone (中学校の部, 全日本小学校…) is none. */
+export const SCHOOL_NAME_PATTERN =
+  /[\p{sc=Han}\p{sc=Kana}]{2}(?<![小中本国各])(?:[小中]学校|高等学校|高校)(?![生部A-D]|の部|[大中小]編成|以上|吹奏楽連盟)/u;
 
 /** Endings of abbreviated school names. Surnames such as 田中 are too short to match. */
 export const ABBREVIATED_NAME_PATTERN = /^.{2,}[^の][中高大小]$|^\p{Script=Han}{2}[中高大小]$/u;
@@ -45,6 +49,14 @@ export const SURNAME_PATTERN =
 export const GIVEN_NAME_PATTERN = /^(?:\p{Script=Han}{1,3}|(?!より)\p{Script=Hiragana}{2,3})$/u;
 export const INITIALS_PATTERN = /^(?:[A-ZＡ-Ｚ][.．・]){1,3}$/;
 
+export const JAPANESE_NAME_PATTERN = /^\p{sc=Han}{1,3} ?(?:\p{sc=Han}{1,3}|\p{sc=Hira}{2,3})$/u;
+
+/** Endings that a piece's title can have and a person's name cannot. */
+export const PIECE_END_PATTERN = /(?:[」』》〉”)）~〜～―!！0-9０-９Ⅰ-Ⅻ]|より|から|楽章|番|曲|[のと]\S{1,8})$/;
+
+/** Page furniture and captions, which no group is called: Source : 朝日新聞, 青葉中学校の演奏. */
+export const NON_NAME_PATTERN = /^[〈《[]|[【:：]|(?:学校|高校|楽団)[のはがを]|\d(?:校|団体)|ニュース|ページ|へ$/;
+
 /** A person's name in one word: 保科洋, C.T.スミス, リムスキー＝コルサコフ. */
 export const PERSON_NAME_PATTERN =
-  /^(?:\p{Script=Han}{3,6}|(?:[A-ZＡ-Ｚ][.．・]){0,3}[\p{Script=Katakana}ー＝=・]{2,16})$/u;
+  /^(?:\p{Script=Han}{3,6}|(?:[A-ZＡ-Ｚ][.．・]-?){0,3}[\p{Script=Katakana}ー＝=・]{2,16})$/u;

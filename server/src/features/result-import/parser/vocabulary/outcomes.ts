@@ -38,8 +38,9 @@ export const OUTCOME_WORDS: [kind: OutcomeWord['kind'], pattern: string][] = [
 /** Any other word of this shape is a special prize: 朝日新聞社賞, 教育長杯. */
 export const PRIZE_PATTERN = /^[^\d]{1,20}[賞杯]$/;
 
-/** In a name, a piece or an unknown column, one of these is part of an outcome that was not read. */
-export const STRAY_OUTCOME_PATTERN = /[金銀銅]賞|代表(?!者)|推薦|出場|進出|[◎○◯●]|^(?:あり|有|yes|true)$/i;
+/** Outside the outcome cells, one of these is part of an outcome that was not read. */
+export const STRAY_OUTCOME_PATTERN =
+  /[金銀銅]賞|代表(?!者)|推薦|出場|進出|次点|辞退|棄権|失格|[◎○◯●]|^(?:[金銀銅]|優[秀良]賞?|あり|有|yes|true)$/i;
 
 /** What a sheet prints in a cell that has no value. */
 export const BLANK_CELL_PATTERN = /^(?:[-‐–—―ー−×/.]*|なし|無|該当(?:団体|校)?なし|n\/a|null|none|no|false|0)$/i;

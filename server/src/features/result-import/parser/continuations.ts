@@ -1,0 +1,82 @@
+import { parseHeader } from './header';
+import { isFiller, isNote, parseHeading } from './heading';
+import { parseOutcomeHeading, parseOutcomeWords } from './outcome';
+import { splitLeadingLabel } from './paragraphs';
+import { hasOpenBracket, splitWords } from './text';
+import { findLeadingOrder } from './tokens';
+import type { Line } from './types';
+import { isGroupName, parseOrder } from './values';
+import { INLINE_LABELS } from './vocabulary/names';
+import { ORIGIN_PATTERN } from './vocabulary/places';
+
+function isOutcome(text: string): boolean {
+  return parseOutcomeWords(text) !== null;
+}
+
+/** True for a line that cannot be the continuation of a row. */
+export function isStructural(line: Line): boolean {
+  return (
+    isFiller(line.text) ||
+    isNote(line.text) ||
+    (parseHeader(line) ?? parseHeading(line.text) ?? parseOutcomeHeading(line.text)) !== null
+  );
+}
+
+/** True if awards stand above their rows. An award alone on a line then never belongs to the row before it. */
+export function hasOutcomeHeadings(lines: Line[]): boolean {
+  const firstRowIndex = lines.findIndex((line) => splitWords(line.text).some(isGroupName) && !isStructural(line));
+  return lines
+    .slice(0, Math.max(0, firstRowIndex))
+    .some(
+      (line, index) => parseOutcomeHeading(line.text) !== null && parseOrder(lines[index - 1]?.text ?? '') === null,
+    );
+}
+
+/** `rowLines` start with a number alone on its line: the table was copied with one cell per line. */
+export function continuesCellList(rowLines: Line[], line: Line, nextLine: Line | undefined): boolean {
+  const hasName = rowLines.some(({ text }) => isGroupName(text));
+  const isBeforeName = nextLine !== undefined && isGroupName(nextLine.text);
+  const order = parseOrder(line.text);
+  // A number directly after the name, and before no other name, is the required piece.
+  if (order !== null) return isGroupName(rowLines.at(-1)?.text ?? '') && !isBeforeName && order <= 5;
+  if (isOutcome(line.text)) return !hasName || !isBeforeName;
+  return hasName
+    ? !isStructural(line) || /[都道府県]$/.test(line.text)
+    : parseHeading(line.text)?.division === undefined;
+}
+
+export function continuesRow(rowLines: Line[], line: Line, nextLine: Line | undefined): boolean {
+  const words = rowLines.flatMap(({ text }) => splitWords(text)).filter((word) => !ORIGIN_PATTERN.test(word));
+  const order = findLeadingOrder(rowLines[0]?.text ?? '');
+  const nextOrder = findLeadingOrder(nextLine?.text ?? '');
+  if (isOutcome(line.text) && !/^[【◆◇■●＜<]./.test(line.text)) {
+    if (!words.some(isOutcome)) return order !== null || words.some(isGroupName);
+    if (order === null) return rowLines.length > 1;
+    return nextLine === undefined || (nextOrder ?? 0) > order;
+  }
+  const isNextRow = (findLeadingOrder(line.text) ?? 0) > (order ?? 0) && splitWords(line.text).length > 1;
+  const hasName = splitWords(line.text).some(isGroupName);
+  if (isNextRow || (hasName && findLeadingOrder(line.text) !== null) || isStructural(line)) return false;
+  const isLabelled = INLINE_LABELS.some(([, pattern]) => pattern.test(line.text));
+  if (order === null) return isLabelled && words.some(isGroupName);
+  if (isLabelled) return true;
+  const isAnotherName = words.some((word) => /(?:学校|高校)$/.test(word)) && hasName;
+  if (isAnotherName) return false;
+  if (!words.some(isOutcome)) return splitLeadingLabel(line.text) === null || /^[金銀銅]\S*\s/.test(line.text);
+  // A row that ends with its award is complete.
+  return (
+    !isOutcome(words.at(-1) ?? '') && !splitWords(line.text).some(isOutcome) && splitLeadingLabel(line.text) === null
+  );
+}
+
+/** A newspaper column breaks its lines anywhere, even inside a name. */
+export function continuesParagraph(paragraphLines: Line[], line: Line): boolean {
+  const text = paragraphLines.map((paragraphLine) => paragraphLine.text).join('');
+  if (!text.includes('、') || /[、。]$/.test(text) || (findLeadingOrder(text) ?? findLeadingOrder(line.text)) !== null)
+    return false;
+  if (hasOpenBracket(text) || /^[、(（＝]/.test(line.text)) return true;
+  const endsWithItem = /(?:[)）賞]|学校|高校|楽団)$/.test(text);
+  const startsWithLabel =
+    (splitLeadingLabel(line.text) ?? parseOutcomeHeading(line.text) ?? parseHeading(line.text)) !== null;
+  return !endsWithItem && !startsWithLabel && !/\s|^[※【〈《◆◇■]/.test(line.text) && !isFiller(line.text);
+}

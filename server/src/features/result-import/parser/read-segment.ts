@@ -1,0 +1,107 @@
+import { addRows } from './add-rows';
+import { assignCellsByContent } from './cells-by-content';
+import { findVocabularyRole } from './header';
+import { isDivision, isFiller, isNote, parseHeading } from './heading';
+import { splitListItems, splitRows } from './lists';
+import { hasMainAward, normalizeMark, parseOutcomeHeading, parseOutcomeWords } from './outcome';
+import { splitLeadingLabel } from './paragraphs';
+import { applyHeading, applyOutcomeHeading, type SheetState } from './sheet-state';
+import { compactText, splitWords } from './text';
+import type { Token } from './tokens';
+import type { ErrorCode, Line, RowCells } from './types';
+import { isGroupName, parseOrder, parsePrefecture } from './values';
+import { OUTCOME_SENTENCE_PATTERN } from './vocabulary/notes';
+import { BLANK_CELL_PATTERN } from './vocabulary/outcomes';
+import { ORIGIN_PATTERN } from './vocabulary/places';
+
+function hasAwardWord(text: string): boolean {
+  return splitWords(text).some((word) => hasMainAward(parseOutcomeWords(word) ?? []));
+}
+
+/** A list can name its bands by their numbers alone: 代表 3番、7番. */
+function assignListCells(tokens: Token[], state: SheetState): (RowCells | null)[] {
+  if (!tokens.every((token) => token.kind === 'number')) return [assignCellsByContent(tokens, state.columns)];
+  return tokens.map(({ text }) => ({ cells: [{ role: 'order', text }], warnings: [] }));
+}
+
+function readRows(state: SheetState, line: Line, text: string): ErrorCode | null {
+  const rows =
+    state.outcomeHeading === null || hasAwardWord(text)
+      ? splitRows(text).map((tokens) => assignCellsByContent(tokens, state.columns))
+      : splitListItems(text).flatMap((tokens) => assignListCells(tokens, state));
+  return addRows(state, line, rows);
+}
+
+function readLabelledText(state: SheetState, line: Line, label: string, rest: string): ErrorCode | null {
+  const words = parseOutcomeHeading(label);
+  if (words === null) {
+    state.prefecture = parsePrefecture(label);
+    if (state.prefecture === null) applyHeading(state, parseHeading(label) ?? { division: label }, label);
+    // A division and its class can precede a list, but a run of three or more is a menu of links.
+    const startsWithDivisions = splitWords(rest).slice(0, 2).filter(isDivision).length === 2;
+    return startsWithDivisions ? 'UNREADABLE_LINE' : readSegment(state, line, rest);
+  }
+  if (BLANK_CELL_PATTERN.test(compactText(rest))) return null;
+  const isScopeUncertain = !/[【〈《▽◆:：=＝、]/.test(line.text) && splitListItems(rest).length === 1;
+  applyOutcomeHeading(state, { line, words, isScopeUncertain });
+  return readRows(state, line, rest);
+}
+
+function addNote(state: SheetState, line: Line, text: string): void {
+  const match = OUTCOME_SENTENCE_PATTERN.exec(compactText(text));
+  const words = match && parseOutcomeHeading(match[1] ?? '代表');
+  if (words !== null) applyOutcomeHeading(state, { line, words, spansDivisions: true });
+  state.notes.push({ lineNumber: line.lineNumber, text });
+}
+
+/** Applies a heading that ends with the outcome of all the names below: 青葉県大会 金賞受賞団体. Returns false for other text. */
+function applyTitleWithOutcome(state: SheetState, line: Line, text: string): boolean {
+  const [, headingText = '', outcomeText = ''] = /^(.+)\s(\S+(?:団体|校)(?:一覧)?)$/.exec(text) ?? [];
+  const words = parseOutcomeHeading(outcomeText);
+  const heading = words && parseHeading(headingText);
+  if (words === null || heading === null) return false;
+  applyHeading(state, heading, headingText);
+  applyOutcomeHeading(state, { line, words, spansDivisions: heading.division === undefined });
+  return true;
+}
+
+/** Reads a line, or one part of a paragraph, that is not a table row: a heading, a list, a note or a row. */
+export function readSegment(state: SheetState, line: Line, text: string): ErrorCode | null {
+  if (isFiller(text) || findVocabularyRole(text) === 'groupName') return null;
+  const [firstWord = ''] = splitWords(text);
+
+  const outcomeWords = parseOutcomeHeading(text);
+  if (outcomeWords !== null) {
+    applyOutcomeHeading(state, { line, words: outcomeWords });
+    return null;
+  }
+  if (state.outcomeHeading !== null && BLANK_CELL_PATTERN.test(compactText(text))) {
+    state.outcomeHeading.entryCount += 1;
+    return null;
+  }
+
+  if (applyTitleWithOutcome(state, line, text)) return null;
+
+  const hasAward = hasAwardWord(text);
+  const heading = hasAward ? null : parseHeading(text);
+  if (heading !== null) {
+    applyHeading(state, heading, text);
+    return null;
+  }
+
+  const labelledText = splitLeadingLabel(text);
+  // In ○金賞 青葉中学校, a mark that the legend defines belongs to the row and is not a bullet.
+  const isMarkedRow = hasAward && state.legend.has(normalizeMark(text.charAt(0))) && !text.includes('、');
+  const startsWithOrigin = state.hasOriginLabels && ORIGIN_PATTERN.test(firstWord);
+  const isSentence = /^\S*[はがを]\s.*[すた]。$/.test(text);
+  if (labelledText !== null && !isMarkedRow && !startsWithOrigin && !isSentence)
+    return readLabelledText(state, line, labelledText.label, labelledText.rest);
+
+  const isRow = hasAward || parseOrder(firstWord) !== null || (isGroupName(firstWord) && !/[はがを。]/.test(firstWord));
+  const isListEnd = state.outcomeHeading !== null && /^[^※*]*[^\p{sc=Hira}]。$/u.test(text) && !/[はがを]/.test(text);
+  if (!isRow && !isListEnd && isNote(text)) {
+    addNote(state, line, text);
+    return null;
+  }
+  return readRows(state, line, text);
+}
