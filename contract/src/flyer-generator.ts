@@ -65,8 +65,8 @@ export const FlyerInput = type({
 export type FlyerInput = typeof FlyerInput.infer;
 
 export const FlyerSetup = type({
-  /** Filled from the concert and its program. */
-  content: FlyerContent,
+  /** Filled from the concert and its program. `pieces` can exceed its limit, so that the organizer chooses which to omit. */
+  content: FlyerContent.merge({ pieces: 'string' }),
   /** The backgrounds generated for the concert, newest first. */
   backgrounds: Image.array(),
   /** How many more the user can generate today. Null if no image service is configured. */

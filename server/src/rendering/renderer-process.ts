@@ -13,7 +13,8 @@ const MAX_QUEUE_LENGTH = 8;
 const RENDERS_PER_USER: RateLimit = { name: 'renders_per_user', maxCount: 120, windowSeconds: HOUR_SECONDS };
 
 // A small heap makes V8 collect garbage early, which keeps the process below 400 MB for the longest text.
-const HEAP_ARGUMENTS = ['--max-old-space-size=200', '--max-semi-space-size=2'];
+// For such small collections, helper threads cost more CPU time than they save.
+const HEAP_ARGUMENTS = ['--max-old-space-size=200', '--max-semi-space-size=2', '--single-threaded-gc'];
 
 const limitConcurrency = pLimit(1);
 

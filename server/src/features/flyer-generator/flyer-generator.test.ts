@@ -1,4 +1,4 @@
-import { FLYER_FILE_PATH } from '@wind-band/contract/flyer-generator';
+import { FLYER_FILE_PATH, MAX_FLYER_PIECE_COUNT } from '@wind-band/contract/flyer-generator';
 import sharp from 'sharp';
 import { createGroup } from '../../../../test/factories/groups';
 import { createImage, fetchImageStatus } from '../../../../test/factories/media';
@@ -36,6 +36,13 @@ test('fills the pieces from the program', async () => {
   await saveProgram(organizer, { items });
 
   expect((await buildFlyerInput(organizer)).content.pieces).toBe('宝島／和泉宏隆');
+});
+
+test('fills in every piece of a program that has more than a flyer holds', async () => {
+  const organizer = await createOrganizer(server);
+  await saveProgram(organizer, { items: Array(MAX_FLYER_PIECE_COUNT + 1).fill(buildProgramItem()) });
+
+  expect((await buildFlyerInput(organizer)).content.pieces.split('\n')).toHaveLength(MAX_FLYER_PIECE_COUNT + 1);
 });
 
 test('renders the print file as A4 at 300 dpi', async () => {

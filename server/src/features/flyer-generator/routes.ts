@@ -1,4 +1,5 @@
 import { forUser } from '../../http/access';
+import { forUnsuspendedUser } from '../moderation/access';
 import { generateBackground } from './backgrounds';
 import { getFlyerSetup, previewFlyer, setConcertFlyer } from './service';
 
@@ -8,7 +9,7 @@ export const flyerGeneratorRoutes = {
     generateBackground(context, input),
   ),
   preview: forUser.flyerGenerator.preview.handler(({ context, input }) => previewFlyer(context, input)),
-  setConcertFlyer: forUser.flyerGenerator.setConcertFlyer.handler(({ context, input }) =>
+  setConcertFlyer: forUnsuspendedUser.flyerGenerator.setConcertFlyer.handler(({ context, input }) =>
     setConcertFlyer(context, input),
   ),
 };

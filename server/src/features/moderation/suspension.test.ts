@@ -25,6 +25,10 @@ test.each([
   'PUT /me/concert-claims/ID',
   'POST /me/concert-claims/ID/as-representative',
   'PUT /organizer/concerts/ID',
+  'PUT /organizer/concerts/ID/program',
+  'PUT /organizer/concerts/ID/survey',
+  'POST /organizer/concerts/ID/survey/open',
+  'PUT /organizer/concerts/ID/generated-flyer',
 ])('%s refuses a suspended user', async (route) => {
   const [method, path] = route.replace('ID', randomUUID()).split(' ');
   const { token } = await createSuspendedUser(server);

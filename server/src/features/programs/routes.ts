@@ -1,4 +1,5 @@
 import { forAnyone, forEditor, forGuestOrUser, forUser } from '../../http/access';
+import { forUnsuspendedUser } from '../moderation/access';
 import { findProgram, updateProgramState } from './queries';
 import {
   findPublicProgram,
@@ -18,7 +19,7 @@ export const programsRoutes = {
   ),
 
   get: forUser.programs.get.handler(({ context, input }) => getOwnProgram(context, input.concertId)),
-  save: forUser.programs.save.handler(({ context, input }) => saveProgram(context, input)),
+  save: forUnsuspendedUser.programs.save.handler(({ context, input }) => saveProgram(context, input)),
   unpublish: forUser.programs.unpublish.handler(({ context, input }) => unpublishProgram(context, input.concertId)),
 
   getTakedown: forEditor.programs.getTakedown.handler(async ({ context, input }) => {

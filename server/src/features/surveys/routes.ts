@@ -1,4 +1,5 @@
 import { forAnyone, forUser } from '../../http/access';
+import { forUnsuspendedUser } from '../moderation/access';
 import { answerSurvey } from './answer-service';
 import {
   closeSurvey,
@@ -16,8 +17,8 @@ export const surveysRoutes = {
   })),
   answer: forAnyone.surveys.answer.handler(({ context, input }) => answerSurvey(context, input)),
   getOverview: forUser.surveys.getOverview.handler(({ context, input }) => getSurveyOverview(context, input.concertId)),
-  save: forUser.surveys.save.handler(({ context, input }) => saveSurvey(context, input)),
-  open: forUser.surveys.open.handler(({ context, input }) => openSurvey(context, input.concertId)),
+  save: forUnsuspendedUser.surveys.save.handler(({ context, input }) => saveSurvey(context, input)),
+  open: forUnsuspendedUser.surveys.open.handler(({ context, input }) => openSurvey(context, input.concertId)),
   close: forUser.surveys.close.handler(({ context, input }) => closeSurvey(context, input.concertId)),
   listTextAnswers: forUser.surveys.listTextAnswers.handler(({ context, input }) => listTextAnswers(context, input)),
   deleteAnswers: forUser.surveys.deleteAnswers.handler(({ context, input }) =>

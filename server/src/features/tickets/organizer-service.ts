@@ -58,6 +58,16 @@ export async function closeBooking(context: UserContext, concertId: string): Pro
   await updateBookingState(context.database, concertId, false);
 }
 
+/** Removes one occurrence of each of `issuedNames`. A list repeats a name to issue several tickets under it. */
+function subtractNames(holderNames: string[], issuedNames: string[]): string[] {
+  const remainingNames = [...holderNames];
+  for (const issuedName of issuedNames) {
+    const nameIndex = remainingNames.indexOf(issuedName);
+    if (nameIndex !== -1) remainingNames.splice(nameIndex, 1);
+  }
+  return remainingNames;
+}
+
 export async function issueTickets(context: UserContext, input: TicketIssueInput): Promise<void> {
   await requireActiveOrganizer(context, input.concertId);
 
@@ -66,8 +76,7 @@ export async function issueTickets(context: UserContext, input: TicketIssueInput
     if (settings === undefined) throw createMissingSettingsError(input.concertId);
 
     // After a lost response, the organizer can add names before retrying.
-    const issuedNames = new Set(await listIssuedNames(transaction, input));
-    const holderNames = input.holderNames.filter((holderName) => !issuedNames.has(holderName));
+    const holderNames = subtractNames(input.holderNames, await listIssuedNames(transaction, input));
     if (holderNames.length === 0) return;
     await insertTicketBatch(transaction, { ...input, holderNames, bookingCode: null, userId: null }, settings.capacity);
   });

@@ -54,13 +54,18 @@ test('named tickets and bookings share the capacity', async () => {
   await expect(issueTickets(organizer, ['青木', '石田'])).rejects.toMatchObject({ code: 'NOT_ENOUGH_SEATS' });
 });
 
-test('a retried list issues only the names that were added to it', async () => {
-  const [organizer, requestId] = [await createTicketOrganizer(server), randomUUID()];
+test.each([
+  ['nothing', ['青木'], ['青木']],
+  ['another name', ['青木', '石田'], ['石田', '青木']],
+  ['the same name again', ['青木', '青木'], ['青木', '青木']],
+])('a retried list to which %s was added has one ticket per line', async (_description, holderNames, expectedNames) => {
+  const organizer = await createTicketOrganizer(server);
+  const requestId = randomUUID();
   await issueTickets(organizer, ['青木'], requestId);
 
-  await issueTickets(organizer, ['青木', '石田'], requestId);
+  await issueTickets(organizer, holderNames, requestId);
 
-  expect(await listHolderNames(organizer)).toEqual(['石田', '青木']);
+  expect(await listHolderNames(organizer)).toEqual(expectedNames);
 });
 
 test('counts issued and checked-in tickets without the cancelled ones', async () => {

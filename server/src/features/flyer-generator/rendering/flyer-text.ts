@@ -2,8 +2,8 @@ import type { Locale } from '@wind-band/contract/fields';
 import type { FlyerContent } from '@wind-band/contract/flyer-generator';
 import type { PhrasedText } from './layout';
 
-// BudouX does not split at these points: 第25回|定期演奏会, クリスマス|コンサート.
-const PHRASE_BOUNDARY_PATTERN = /(?<=[\s・]|第[\d０-９]+回)(?!\s)|(?<=[ァ-ヶー])(?=コンサート)/;
+// BudouX does not split at these points: 第25回|定期演奏会, クリスマス|コンサート, 演奏会|〜春の響き〜.
+const PHRASE_BOUNDARY_PATTERN = /(?<=[\s・]|第[\d０-９]+回)(?!\s)|(?<=[ァ-ヶー])(?=コンサート)|(?=[〜～].+[〜～])/;
 
 const LABELS = {
   ja: { doors: '開場', start: '開演', qrCode: '詳細はこちら' },

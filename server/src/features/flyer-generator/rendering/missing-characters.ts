@@ -1,6 +1,6 @@
 import type { FlyerContent } from '@wind-band/contract/flyer-generator';
-import satori from 'satori';
-import { loadFonts, SANS } from './fonts';
+import satori, { type Font } from 'satori';
+import { BODY_FONT_STYLE } from './fonts';
 import { createText, PAGE_WIDTH } from './layout';
 
 const TEXT_FIELD_NAMES = ['groupName', 'title', 'subtitle', 'venue', 'admissionNote', 'pieces', 'note'] as const;
@@ -10,12 +10,12 @@ function splitGraphemes(text: string): string[] {
 }
 
 /** Lists the graphemes of `text` that none of the fonts can draw, such as emoji. */
-async function listMissingCharacters(text: string): Promise<string[]> {
+async function listMissingCharacters(text: string, fonts: Font[]): Promise<string[]> {
   const graphemes = [...new Set(splitGraphemes(text))].filter((grapheme) => grapheme.trim() !== '');
   let missingText = '';
-  await satori(createText(SANS, graphemes.join(' ')), {
+  await satori(createText(BODY_FONT_STYLE, graphemes.join(' ')), {
     width: PAGE_WIDTH,
-    fonts: await loadFonts(),
+    fonts,
     embedFont: false,
     loadAdditionalAsset(_languageCode, segment) {
       missingText += segment;
@@ -28,8 +28,10 @@ async function listMissingCharacters(text: string): Promise<string[]> {
 /** A missing Latin letter loses its accent (ř becomes r); any other missing character is left out. */
 export async function replaceMissingCharacters(
   content: FlyerContent,
+  fonts: Font[],
 ): Promise<{ printableContent: FlyerContent; missingCharacters: string[] }> {
-  const missingCharacters = await listMissingCharacters(TEXT_FIELD_NAMES.map((name) => content[name]).join('\n'));
+  const text = TEXT_FIELD_NAMES.map((name) => content[name]).join('\n');
+  const missingCharacters = await listMissingCharacters(text, fonts);
   const replaceGrapheme = (grapheme: string): string =>
     missingCharacters.includes(grapheme) ? grapheme.normalize('NFKD').replace(/[^ -~]/g, '') : grapheme;
 

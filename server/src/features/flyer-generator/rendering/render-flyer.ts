@@ -5,6 +5,7 @@ import QRCode from 'qrcode';
 import sharp from 'sharp';
 import { classicTemplate } from '../templates/classic';
 import { popTemplate } from '../templates/pop';
+import { listRegions } from '../templates/regions';
 import { sakuraTemplate } from '../templates/sakura';
 import { QR_CODE_AREA, type FlyerTemplate } from '../templates/template';
 import { buildFlyerText } from './flyer-text';
@@ -41,7 +42,8 @@ async function drawQrCode(url: string): Promise<string> {
 export async function renderFlyer(flyer: Flyer): Promise<FlyerPreview> {
   const { backgroundBase64, dotsPerInch } = flyer;
   const template = TEMPLATES[flyer.template];
-  const { printableContent, missingCharacters } = await replaceMissingCharacters(flyer.content);
+  const fonts = await template.style.displayFont.loadFonts();
+  const { printableContent, missingCharacters } = await replaceMissingCharacters(flyer.content, fonts);
   const phraseParser = loadDefaultJapaneseParser();
   const text = buildFlyerText(printableContent, flyer.locale, (line) => phraseParser.parse(line));
   const backdrop =
@@ -53,7 +55,7 @@ export async function renderFlyer(flyer: Flyer): Promise<FlyerPreview> {
     <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${PAGE_WIDTH} ${PAGE_HEIGHT}" preserveAspectRatio="none"
       width="${Math.round(A4_WIDTH_INCHES * dotsPerInch)}" height="${Math.round(A4_HEIGHT_INCHES * dotsPerInch)}">
       ${backdrop}
-      ${await typesetRegions(template.listRegions(text))}
+      ${await typesetRegions(listRegions(template, text), fonts)}
       ${await drawQrCode(flyer.url)}
     </svg>`;
   const jpeg = await sharp(Buffer.from(svg))

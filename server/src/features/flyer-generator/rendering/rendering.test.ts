@@ -2,11 +2,16 @@ import type { FlyerContent } from '@wind-band/contract/flyer-generator';
 import sharp from 'sharp';
 import { classicTemplate } from '../templates/classic';
 import { popTemplate } from '../templates/pop';
+import { listRegions } from '../templates/regions';
 import { sakuraTemplate } from '../templates/sakura';
+import type { FlyerTemplate } from '../templates/template';
 import { buildFlyerText } from './flyer-text';
+import { SERIF } from './fonts';
 import { PAGE_WIDTH, type Region } from './layout';
 import { replaceMissingCharacters } from './missing-characters';
 import { typesetRegions } from './typesetting';
+
+const TEMPLATES = Object.entries({ classic: classicTemplate, pop: popTemplate, sakura: sakuraTemplate });
 
 function buildContent(values: Partial<FlyerContent>): FlyerContent {
   const emptyTexts = { groupName: '', subtitle: '', venue: '', admissionNote: '', pieces: '', note: '' };
@@ -17,8 +22,12 @@ function buildText(values: Partial<FlyerContent>) {
   return buildFlyerText(buildContent(values), 'en', (text) => [text]);
 }
 
-async function countPixelsOutsideRegions(regions: Region[]): Promise<number> {
-  const opacities = await sharp(Buffer.from(await typesetRegions(regions)))
+async function drawRegions(template: FlyerTemplate, regions: Region[]): Promise<Buffer> {
+  return Buffer.from(await typesetRegions(regions, await template.style.displayFont.loadFonts()));
+}
+
+async function countPixelsOutsideRegions(template: FlyerTemplate, regions: Region[]): Promise<number> {
+  const opacities = await sharp(await drawRegions(template, regions))
     .extractChannel('alpha')
     .raw()
     .toBuffer();
@@ -28,11 +37,7 @@ async function countPixelsOutsideRegions(regions: Region[]): Promise<number> {
   return opacities.filter((opacity) => opacity > 0).length;
 }
 
-test.each([
-  ['classic', classicTemplate],
-  ['pop', popTemplate],
-  ['sakura', sakuraTemplate],
-])('%s keeps a long title and 30 pieces within their regions', async (_name, template) => {
+test.each(TEMPLATES)('%s keeps a long title and 30 pieces within their regions', async (_name, template) => {
   const text = buildText({
     groupName: '青葉学園青葉大学附属第二高等学校・中学校吹奏楽部'.repeat(3),
     title: '創部50周年記念 半世紀の感謝を込めて贈る特別演奏会'.repeat(7),
@@ -41,12 +46,24 @@ test.each([
     note: '後援：青葉市教育委員会、'.repeat(25),
   });
 
-  expect(await countPixelsOutsideRegions(template.listRegions(text))).toBe(0);
+  expect(await countPixelsOutsideRegions(template, listRegions(template, text))).toBe(0);
+});
+
+test.each(TEMPLATES)('%s prints a group name of 26 characters on one line', async (_name, template) => {
+  const [groupNameRegion] = listRegions(template, buildText({ groupName: '校'.repeat(26) }));
+
+  const { info } = await sharp(await drawRegions(template, [groupNameRegion]))
+    .trim()
+    .toBuffer({ resolveWithObject: true });
+
+  expect(info.height).toBeLessThanOrEqual(groupNameRegion.maxFontSize + 1);
 });
 
 test.each([
   ['第25回定期演奏会', ['第25回', '定期演奏会']],
   ['クリスマスコンサート', ['クリスマス', 'コンサート']],
+  ['演奏会〜春の響き〜', ['演奏会', '〜春の響き〜']],
+  ['1〜3年生', ['1〜3年生']],
 ])('splits the title %s into phrases', (title, expectedPhrases) => {
   expect(buildText({ title }).title).toEqual([expectedPhrases]);
 });
@@ -55,7 +72,7 @@ test.each([
   ['宝島／和泉宏隆', { title: '宝島', composer: '和泉宏隆' }],
   ['First Suite / Holst', { title: 'First Suite', composer: 'Holst' }],
   ['6/8のマーチ', { title: '6/8のマーチ', composer: '' }],
-])('reads the piece %s', (pieces, expectedPiece) => {
+])('parses the piece %s', (pieces, expectedPiece) => {
   expect(buildText({ pieces }).pieces).toEqual([expectedPiece]);
 });
 
@@ -64,7 +81,7 @@ test.each([
   ['演奏会🎺', '演奏会', ['🎺']],
   ['Dvořák', 'Dvorák', ['ř']],
 ])('prints %s as %s', async (title, expectedTitle, missingCharacters) => {
-  expect(await replaceMissingCharacters(buildContent({ title }))).toMatchObject({
+  expect(await replaceMissingCharacters(buildContent({ title }), await SERIF.loadFonts())).toMatchObject({
     printableContent: { title: expectedTitle },
     missingCharacters,
   });

@@ -1,30 +1,11 @@
 import { SERIF } from '../rendering/fonts';
 import { PAGE_HEIGHT } from '../rendering/layout';
-import {
-  createGroupName,
-  createPieceList,
-  createSchedule,
-  createTitle,
-  getTitleFontSize,
-  listFooterRegions,
-  type BlockStyle,
-} from './blocks';
-import { BEAMED_NOTES, drawImage, EIGHTH_NOTE, placeShapes, SPARKLE } from './shapes';
+import { BEAMED_NOTES, drawImage, EIGHTH_NOTE, drawShapes, SPARKLE } from './shapes';
 import type { FlyerTemplate } from './template';
 
 const NAVY = '#0A1530';
 const GOLD = '#E0BC6E';
 const IVORY = '#FBF5E6';
-
-const STYLE: BlockStyle = {
-  displayFont: SERIF,
-  titleColor: GOLD,
-  textColor: IVORY,
-  accentColor: GOLD,
-  paperColor: NAVY,
-  alignment: 'center',
-};
-const TEXT_AREA = { left: 76, width: 688, justifyContent: 'center' } as const;
 
 const FRAME = `
   <g fill="none" stroke="${GOLD}">
@@ -41,22 +22,38 @@ function drawStaff(): string {
 }
 
 export const classicTemplate: FlyerTemplate = {
+  style: {
+    displayFont: SERIF,
+    titleColor: GOLD,
+    textColor: IVORY,
+    accentColor: GOLD,
+    onAccentColor: NAVY,
+    alignment: 'center',
+  },
+  margin: 76,
+  areas: {
+    groupName: { top: 66, height: 64 },
+    title: { top: 134, height: 310 },
+    schedule: { top: 590, height: 184 },
+    pieces: { top: 786, height: 202 },
+  },
+
   drawArtwork: () => `
     <radialGradient id="spotlight" cx="0.5" cy="0.22" r="0.75">
       <stop offset="0" stop-color="#24407C"/><stop offset="1" stop-color="${NAVY}"/>
     </radialGradient>
     <rect width="100%" height="100%" fill="url(#spotlight)"/>
     ${drawStaff()}
-    ${placeShapes(EIGHTH_NOTE, GOLD, [
+    ${drawShapes(EIGHTH_NOTE, GOLD, [
       [118, 548, 0.85, 10],
       [372, 548, 0.7, -6],
       [716, 514, 0.85, 6],
     ])}
-    ${placeShapes(BEAMED_NOTES, GOLD, [
+    ${drawShapes(BEAMED_NOTES, GOLD, [
       [226, 562, 0.75, 4],
       [528, 522, 0.75, -6],
     ])}
-    ${placeShapes(SPARKLE, GOLD, [
+    ${drawShapes(SPARKLE, GOLD, [
       [62, 446, 0.9, 0],
       [178, 492, 0.5, 0],
       [458, 478, 0.6, 0],
@@ -75,24 +72,4 @@ export const classicTemplate: FlyerTemplate = {
     </linearGradient>
     <rect width="100%" height="100%" fill="url(#scrim)"/>
     ${FRAME}`,
-
-  listRegions: (text) => [
-    {
-      ...TEXT_AREA,
-      top: 66,
-      height: 64,
-      maxFontSize: 32,
-      content: createGroupName(text, STYLE),
-    },
-    {
-      ...TEXT_AREA,
-      top: 134,
-      height: 310,
-      maxFontSize: getTitleFontSize(text.title, TEXT_AREA.width),
-      content: createTitle(text, STYLE),
-    },
-    { ...TEXT_AREA, top: 590, height: 184, maxFontSize: 30, content: createSchedule(text, STYLE) },
-    { ...TEXT_AREA, top: 786, height: 202, maxFontSize: 23, content: createPieceList(text, STYLE) },
-    ...listFooterRegions(text, IVORY),
-  ],
 };

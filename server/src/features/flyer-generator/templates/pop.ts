@@ -1,14 +1,5 @@
 import { SANS_BLACK } from '../rendering/fonts';
-import { createColumn, createPhrasedText } from '../rendering/layout';
-import {
-  createPieceList,
-  createSchedule,
-  createTitle,
-  getTitleFontSize,
-  listFooterRegions,
-  type BlockStyle,
-} from './blocks';
-import { BEAMED_NOTES, drawImage, EIGHTH_NOTE, placeShapes, SPARKLE } from './shapes';
+import { BEAMED_NOTES, drawImage, EIGHTH_NOTE, drawShapes, SPARKLE } from './shapes';
 import type { FlyerTemplate } from './template';
 
 const YELLOW = '#FFD23F';
@@ -16,16 +7,6 @@ const RED = '#D9362B';
 const TEAL = '#0F9B9B';
 const INK = '#1B1F3B';
 const CREAM = '#FFFAEC';
-
-const STYLE: BlockStyle = {
-  displayFont: SANS_BLACK,
-  titleColor: INK,
-  textColor: INK,
-  accentColor: RED,
-  paperColor: CREAM,
-  alignment: 'left',
-};
-const TEXT_AREA = { left: 64, width: 712, justifyContent: 'center' } as const;
 
 const LOWER_PANEL = `
   <path d="M0 596L840 536V1188H0z" fill="${INK}"/>
@@ -41,25 +22,42 @@ const TRUMPET = `
   <path d="M0-14q18 2 26 9H250q84-2 122-62V67Q334 7 250 7H26q-8 6-26 8z"/>
   <rect x="76" y="22" width="204" height="42" rx="21" fill="none" stroke="${INK}" stroke-width="11"/>
   <ellipse cx="374" rx="15" ry="68" fill="${CREAM}" stroke="${INK}" stroke-width="7"/>
-  ${placeShapes(VALVE, INK, [
+  ${drawShapes(VALVE, INK, [
     [146, 0, 1, 0],
     [176, 0, 1, 0],
     [206, 0, 1, 0],
   ])}`;
 
 export const popTemplate: FlyerTemplate = {
+  style: {
+    displayFont: SANS_BLACK,
+    titleColor: INK,
+    textColor: INK,
+    accentColor: RED,
+    onAccentColor: CREAM,
+    alignment: 'left',
+    groupNameStyle: { alignSelf: 'flex-start', padding: '0.25em 0.6em', backgroundColor: INK, color: CREAM },
+  },
+  margin: 64,
+  areas: {
+    groupName: { top: 48, height: 64 },
+    title: { top: 116, height: 284 },
+    schedule: { top: 614, height: 174 },
+    pieces: { top: 798, height: 192 },
+  },
+
   drawArtwork: () => `
     <rect width="100%" height="620" fill="${YELLOW}"/>
     <circle cx="690" cy="560" r="330" fill="#FFDF6E"/>
     <circle cx="690" cy="560" r="240" fill="#FFEB9F"/>
     <circle cx="690" cy="560" r="156" fill="${RED}"/>
     ${LOWER_PANEL}
-    ${placeShapes(TRUMPET, INK, [[250, 522, 1, -8]])}
-    ${placeShapes(BEAMED_NOTES, CREAM, [[690, 508, 1.15, 8]])}
-    ${placeShapes(EIGHTH_NOTE, CREAM, [[780, 522, 0.75, 16]])}
-    ${placeShapes(EIGHTH_NOTE, TEAL, [[78, 540, 1.3, -12]])}
-    ${placeShapes(BEAMED_NOTES, RED, [[156, 500, 0.95, -8]])}
-    ${placeShapes(SPARKLE, CREAM, [
+    ${drawShapes(TRUMPET, INK, [[250, 522, 1, -8]])}
+    ${drawShapes(BEAMED_NOTES, CREAM, [[690, 508, 1.15, 8]])}
+    ${drawShapes(EIGHTH_NOTE, CREAM, [[780, 522, 0.75, 16]])}
+    ${drawShapes(EIGHTH_NOTE, TEAL, [[78, 540, 1.3, -12]])}
+    ${drawShapes(BEAMED_NOTES, RED, [[156, 500, 0.95, -8]])}
+    ${drawShapes(SPARKLE, CREAM, [
       [186, 552, 1.4, 0],
       [282, 452, 1.7, 0],
       [34, 440, 1.1, 0],
@@ -75,29 +73,4 @@ export const popTemplate: FlyerTemplate = {
     </linearGradient>
     <rect width="100%" height="480" fill="url(#scrim)"/>
     ${LOWER_PANEL}`,
-
-  listRegions: (text) => [
-    {
-      ...TEXT_AREA,
-      top: 48,
-      height: 64,
-      maxFontSize: 28,
-      content: createColumn({ ...SANS_BLACK, alignItems: 'flex-start' }, [
-        createPhrasedText(
-          { padding: '0.25em 0.6em', lineHeight: 1.25, backgroundColor: INK, color: CREAM },
-          text.groupName,
-        ),
-      ]),
-    },
-    {
-      ...TEXT_AREA,
-      top: 116,
-      height: 284,
-      maxFontSize: getTitleFontSize(text.title, TEXT_AREA.width),
-      content: createTitle(text, STYLE),
-    },
-    { ...TEXT_AREA, top: 614, height: 174, maxFontSize: 30, content: createSchedule(text, STYLE) },
-    { ...TEXT_AREA, top: 798, height: 192, maxFontSize: 22, content: createPieceList(text, STYLE) },
-    ...listFooterRegions(text, INK),
-  ],
 };

@@ -1,30 +1,11 @@
 import { SERIF } from '../rendering/fonts';
 import { PAGE_HEIGHT } from '../rendering/layout';
-import {
-  createGroupName,
-  createPieceList,
-  createSchedule,
-  createTitle,
-  getTitleFontSize,
-  listFooterRegions,
-  type BlockStyle,
-} from './blocks';
-import { drawImage, EIGHTH_NOTE, placeShapes } from './shapes';
+import { drawImage, EIGHTH_NOTE, drawShapes } from './shapes';
 import type { FlyerTemplate } from './template';
 
 const PLUM = '#43222F';
 const ROSE = '#B02F5B';
 const PAPER = '#FFFAF7';
-
-const STYLE: BlockStyle = {
-  displayFont: SERIF,
-  titleColor: ROSE,
-  textColor: PLUM,
-  accentColor: ROSE,
-  paperColor: PAPER,
-  alignment: 'center',
-};
-const TEXT_AREA = { left: 84, width: 672, justifyContent: 'center' } as const;
 
 const PETAL = '<path d="M0 0C-17-11-18-31-6-41L0-34L6-41C18-31 17-11 0 0z"/>';
 const STAMEN = `<path d="M0 0V-13" stroke="${ROSE}" stroke-width="0.9"/><circle cy="-14" r="1.7" fill="${ROSE}"/>`;
@@ -42,13 +23,29 @@ const BRANCH = `
 const SCHEDULE_RULES = `<path d="M130 594H710M130 788H710" stroke="${ROSE}" stroke-width="1.2"/>`;
 
 export const sakuraTemplate: FlyerTemplate = {
+  style: {
+    displayFont: SERIF,
+    titleColor: ROSE,
+    textColor: PLUM,
+    accentColor: ROSE,
+    onAccentColor: PAPER,
+    alignment: 'center',
+  },
+  margin: 84,
+  areas: {
+    groupName: { top: 228, height: 60 },
+    title: { top: 292, height: 282 },
+    schedule: { top: 602, height: 174 },
+    pieces: { top: 800, height: 190 },
+  },
+
   drawArtwork: () => `
     <linearGradient id="sky" x2="0" y2="1">
       <stop offset="0" stop-color="#CFE7F5"/><stop offset="0.26" stop-color="${PAPER}"/>
       <stop offset="0.7" stop-color="${PAPER}"/><stop offset="1" stop-color="#FAD5DF"/>
     </linearGradient>
     <rect width="100%" height="100%" fill="url(#sky)"/>
-    ${placeShapes(BLOSSOM, '#FDE9EE', [
+    ${drawShapes(BLOSSOM, '#FDE9EE', [
       [800, 150, 1.5, 10],
       [640, 24, 1.3, 40],
       [520, 168, 0.9, 20],
@@ -56,7 +53,7 @@ export const sakuraTemplate: FlyerTemplate = {
       [40, 40, 1.5, 25],
     ])}
     ${BRANCH}
-    ${placeShapes(BLOSSOM, '#F9C4D2', [
+    ${drawShapes(BLOSSOM, '#F9C4D2', [
       [776, 62, 1.35, 30],
       [612, 128, 1.15, 5],
       [470, 66, 0.95, 50],
@@ -65,7 +62,7 @@ export const sakuraTemplate: FlyerTemplate = {
       [18, 700, 1.2, 10],
       [826, 900, 1.1, 30],
     ])}
-    ${placeShapes(BLOSSOM, '#F4A3BA', [
+    ${drawShapes(BLOSSOM, '#F4A3BA', [
       [700, 112, 0.95, 55],
       [692, 198, 0.65, 20],
       [548, 76, 0.85, 25],
@@ -75,7 +72,7 @@ export const sakuraTemplate: FlyerTemplate = {
       [46, 764, 0.6, 40],
       [806, 842, 0.55, 0],
     ])}
-    ${placeShapes(PETAL, '#F6B3C5', [
+    ${drawShapes(PETAL, '#F6B3C5', [
       [96, 210, 0.55, -50],
       [44, 330, 0.5, 30],
       [792, 290, 0.6, 60],
@@ -84,7 +81,7 @@ export const sakuraTemplate: FlyerTemplate = {
       [780, 660, 0.5, 140],
       [40, 950, 0.5, 70],
     ])}
-    ${placeShapes(EIGHTH_NOTE, '#EE93AE', [
+    ${drawShapes(EIGHTH_NOTE, '#EE93AE', [
       [788, 570, 0.6, 14],
       [36, 440, 0.55, -12],
     ])}
@@ -94,24 +91,4 @@ export const sakuraTemplate: FlyerTemplate = {
     ${drawImage(imageUrl, PAGE_HEIGHT)}
     <rect x="40" y="200" width="760" height="952" rx="6" fill="${PAPER}" fill-opacity="0.86"/>
     ${SCHEDULE_RULES}`,
-
-  listRegions: (text) => [
-    {
-      ...TEXT_AREA,
-      top: 228,
-      height: 60,
-      maxFontSize: 30,
-      content: createGroupName(text, STYLE),
-    },
-    {
-      ...TEXT_AREA,
-      top: 292,
-      height: 282,
-      maxFontSize: getTitleFontSize(text.title, TEXT_AREA.width),
-      content: createTitle(text, STYLE),
-    },
-    { ...TEXT_AREA, top: 602, height: 174, maxFontSize: 29, content: createSchedule(text, STYLE) },
-    { ...TEXT_AREA, top: 800, height: 190, maxFontSize: 22, content: createPieceList(text, STYLE) },
-    ...listFooterRegions(text, PLUM),
-  ],
 };

@@ -1,7 +1,7 @@
 import { PAGE_WIDTH } from '../rendering/layout';
 
 /** The position, scale and rotation in degrees of one shape. */
-type Placement = [x: number, y: number, scale: number, rotation: number];
+type ShapeTransform = [x: number, y: number, scale: number, rotation: number];
 
 export const EIGHTH_NOTE = `
   <ellipse rx="11" ry="8" transform="rotate(-22)"/>
@@ -14,8 +14,8 @@ export const BEAMED_NOTES = `
 
 export const SPARKLE = '<path d="M0-12Q1-1 12 0Q1 1 0 12Q-1 1-12 0Q-1-1 0-12z"/>';
 
-export function placeShapes(shape: string, fill: string, placements: Placement[]): string {
-  return placements
+export function drawShapes(shape: string, fill: string, transforms: ShapeTransform[]): string {
+  return transforms
     .map(
       ([x, y, scale, rotation]) =>
         `<g fill="${fill}" transform="translate(${x} ${y}) scale(${scale}) rotate(${rotation})">${shape}</g>`,
