@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
-import { Text } from '../../ui/text';
 import { OutcomeSummary } from './outcome-summary';
 import { usePieceLines } from './piece-lines';
 import { ResultRow } from './result-row';
@@ -19,14 +18,18 @@ export function GroupResultRow({ result, arePiecesHidden = false }: GroupResultR
   const { formatCompetitionDate } = useFormatters();
   const { competition } = result;
   const pieceLines = usePieceLines(result, competition.year);
+  const details = joinDetails([formatCompetitionDate(competition), competition.division]);
 
   return (
     <ResultRow
       pieceLines={arePiecesHidden ? [] : pieceLines}
       onPress={() => navigation.navigate('CompetitionDetail', { competitionId: competition.id })}
     >
-      <OutcomeSummary title={t(`levels.${competition.level}`)} caption={competition.name} outcome={result} />
-      <Text variant="caption">{joinDetails([formatCompetitionDate(competition), competition.division])}</Text>
+      <OutcomeSummary
+        title={t(`levels.${competition.level}`)}
+        caption={`${competition.name}\n${details}`}
+        outcome={result}
+      />
     </ResultRow>
   );
 }

@@ -5,7 +5,6 @@ import type { ScreenProps } from '../../navigation/types';
 import { List } from '../../ui/list';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
-import { ScrollBody } from '../../ui/scroll-body';
 import { EmptyState } from '../../ui/states';
 import { useHasSession } from '../auth/hooks';
 import { PushPermissionPrompt } from '../notifications/push-permission-prompt';
@@ -42,7 +41,7 @@ export function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>): React
           )}
         </QueryContent>
       ) : (
-        <ScrollBody>{emptyState}</ScrollBody>
+        emptyState
       )}
     </Screen>
   );

@@ -47,11 +47,11 @@ function PiecePerformanceRow({ result }: { result: GroupResult }): ReactNode {
   const { t } = useTranslation('competitions');
   const navigation = useStackNavigation();
   const { id, level, name, division } = result.competition;
+  const details = joinDetails([t(`levels.${level}`), result.instrumentation ?? division]);
 
   return (
     <RowContainer onPress={() => navigation.navigate('CompetitionDetail', { competitionId: id })}>
-      <OutcomeSummary title={result.groupName} caption={name} outcome={result} />
-      <Text variant="caption">{joinDetails([t(`levels.${level}`), result.instrumentation ?? division])}</Text>
+      <OutcomeSummary title={result.groupName} caption={`${name}\n${details}`} outcome={result} />
     </RowContainer>
   );
 }

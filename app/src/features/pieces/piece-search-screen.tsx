@@ -6,7 +6,6 @@ import { Column } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { ScrollBody } from '../../ui/scroll-body';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
 import { SPACING } from '../../ui/theme';
@@ -49,9 +48,7 @@ export function PieceSearchScreen(): ReactNode {
         <SearchField label={t('search')} onSearch={setText} autoFocus />
       </Column>
       {text === '' ? (
-        <ScrollBody>
-          <EmptyState icon="musical-notes-outline" title={t('prompt')} message={t('promptHint')} />
-        </ScrollBody>
+        <EmptyState icon="musical-notes-outline" title={t('prompt')} message={t('promptHint')} />
       ) : (
         <PieceSearchResults text={text} />
       )}
