@@ -11,7 +11,7 @@ import { GroupCreationSheet } from '../groups/group-creation-form';
 import { GroupPickerSheet } from '../groups/group-picker-sheet';
 
 export function EditorConsoleScreen({ navigation }: ScreenProps<'EditorConsole'>): ReactNode {
-  const { t } = useTranslation(['editorConsole', 'competitionEditor', 'errors', 'groups']);
+  const { t } = useTranslation(['editorConsole', 'competitionEditor', 'errors', 'groups', 'moderation']);
   const isEditor = useIsEditor();
   const [isCreatingGroup, setIsCreatingGroup] = useState(false);
   const [isPickingGroup, setIsPickingGroup] = useState(false);
@@ -69,6 +69,11 @@ export function EditorConsoleScreen({ navigation }: ScreenProps<'EditorConsole'>
           icon="chatbubbles-outline"
           title={t('moderatedContent')}
           onPress={() => navigation.navigate('ModeratedContent')}
+        />
+        <ListRow
+          icon="hand-left-outline"
+          title={t('moderation:suspendedUsers')}
+          onPress={() => navigation.navigate('SuspendedUsers')}
         />
         <ListRow icon="funnel-outline" title={t('wordLists')} onPress={() => navigation.navigate('WordLists')} />
       </ScrollBody>

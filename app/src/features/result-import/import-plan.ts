@@ -3,7 +3,7 @@ import { mergePerformances } from '@wind-band/contract/merge-performances';
 import { PerformanceFields, toPerformanceInput } from '@wind-band/contract/performances';
 import type { EventFields, ImportInput, SheetRow } from '@wind-band/contract/result-import';
 import { getRowKey, type DivisionValues, type ImportFormValues } from './form-values';
-import { hasChosenGroups } from './review-items';
+import { hasChosenGroups } from './row-edits';
 
 /** One competition that publishing creates or changes. */
 export interface DivisionPlan {

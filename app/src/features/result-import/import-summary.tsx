@@ -8,6 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { useFormatEditedDate } from '../competitions/editor/use-format-edited-date';
 import type { DivisionPlan } from './import-plan';
 
 interface ImportSummaryProps {
@@ -20,7 +21,8 @@ interface ImportSummaryProps {
 /** Every prefilled value, so that none is published unseen, and the choice between merging and a new competition. */
 export function ImportSummary({ event, plans, onEditDetails, onChooseCompetition }: ImportSummaryProps): ReactNode {
   const { t } = useTranslation(['resultImport', 'competitions']);
-  const { formatDate, formatPlace } = useFormatters();
+  const { formatPlace } = useFormatters();
+  const formatEditedDate = useFormatEditedDate();
 
   return (
     <>
@@ -30,7 +32,7 @@ export function ImportSummary({ event, plans, onEditDetails, onChooseCompetition
             <Text variant="subtitle" color={event.name === '' ? 'danger' : 'text'}>
               {event.name || t('noName')}
             </Text>
-            {plans.map(({ division, rows }) => (
+            {plans.map(({ division, rows, mergeTarget }) => (
               <Text
                 key={division.newCompetitionId}
                 variant="label"
@@ -38,7 +40,7 @@ export function ImportSummary({ event, plans, onEditDetails, onChooseCompetition
               >
                 {joinDetails([
                   division.division || t('noDivision'),
-                  formatDate(division.date),
+                  formatEditedDate(division.date, mergeTarget),
                   t('rowCount', { count: rows.length }),
                 ])}
               </Text>

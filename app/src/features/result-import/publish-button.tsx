@@ -10,7 +10,7 @@ import { useConfirm } from '../../ui/use-confirm';
 import { PublicationSheet } from '../competitions/editor/publication-sheet';
 import type { ImportFormValues } from './form-values';
 import { buildImportInput } from './import-plan';
-import { listAttentionItems } from './review-items';
+import { countAttentionItems } from './review-items';
 
 interface PublishButtonProps {
   /** Called on each attempt, so that the rows are merged into the latest revisions. */
@@ -55,7 +55,7 @@ export function PublishButton({ fetchMergeTargets, onInvalidDetails, onPublished
       confirmLabel: t('continue'),
       isDestructive: false,
     };
-    const isChecked = listAttentionItems(values.rows, values.lineErrors).length === 0;
+    const isChecked = countAttentionItems(values.rows, values.lineErrors) === 0;
     if (isChecked || (await confirmAction(confirmation))) previewImport.mutate(values);
   }, onInvalidDetails);
 

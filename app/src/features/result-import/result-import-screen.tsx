@@ -36,7 +36,7 @@ export function ResultImportScreen({ route }: ScreenProps<'ResultImport'>): Reac
           />
         )}
         {tab === 'text' && <TextTab competitionId={competitionId} onRead={showReview} />}
-        {tab === 'details' && <DetailsTab onDone={showReview} />}
+        {tab === 'details' && <DetailsTab competitionId={competitionId} onDone={showReview} />}
         {tab === 'review' && (
           <ReviewTab
             onEditDetails={() => setSelectedTab('details')}

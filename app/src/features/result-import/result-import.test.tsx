@@ -107,6 +107,31 @@ test('remembers the group that the editor finds for an unknown name', async () =
   expect(rows).toMatchObject([{ groups: [{ id: group.id }] }]);
 });
 
+test("creates an unknown group with the sheet's name, prefecture and group type", async () => {
+  await pasteSheet(HEADING, '1 青葉高等学校 金賞');
+
+  await pressButton('Find or create the group');
+  await pressButton('New group');
+  await pressButton('Create group');
+  await publishSheet();
+
+  const { items } = await server.client.groups.search({});
+  expect(items).toMatchObject([{ name: '青葉高等学校', prefecture: '大阪府', type: 'high' }]);
+});
+
+test.each([
+  ['All 2 look right', ['1 青葉高等学校 金賞 ☆', '2 若松高等学校 金賞 ☆']],
+  ['Ignore all 2', ['1 青葉高等学校 金賞', '打楽器搬入', '2 若松高等学校 金賞', '打楽器搬出']],
+])('"%s" clears the items that share a problem', async (buttonLabel, lines) => {
+  await createGroup(server, { name: '青葉高等学校' });
+  await createGroup(server, { name: '若松高等学校' });
+  await pasteSheet(HEADING, ...lines);
+
+  await pressButton(buttonLabel);
+
+  expect(screen.queryByText(/Needs attention/)).not.toBeOnTheScreen();
+});
+
 test('disables publishing while a row has no group', async () => {
   await pasteSheet(HEADING, '1 青葉高等学校 金賞');
 

@@ -1,9 +1,13 @@
-import type { GroupSummary } from '@wind-band/contract/groups';
-import type { EditablePerformance } from '@wind-band/contract/performances';
-import type { SheetLineError, SheetRow } from '@wind-band/contract/result-import';
-import { createNextPerformance } from '../competitions/editor/form-values';
+import type { RowWarning, SheetLineError, SheetRow } from '@wind-band/contract/result-import';
 
-export function needsAttention(row: SheetRow): boolean {
+/** A batch precedes the lines that share an error, or the rows that share their warnings, and clears them together. */
+export type ReviewItem =
+  | { kind: 'flaggedRow' | 'batchedRow' | 'readyRow'; row: SheetRow }
+  | { kind: 'error'; error: SheetLineError }
+  | { kind: 'errorBatch'; errors: SheetLineError[] }
+  | { kind: 'warningBatch'; warnings: RowWarning[]; rows: SheetRow[] };
+
+function needsAttention(row: SheetRow): boolean {
   return row.groups.length === 0 || row.warnings.length > 0;
 }
 
@@ -13,68 +17,37 @@ function listOpenErrors(errors: SheetLineError[], rows: SheetRow[]): SheetLineEr
   return errors.filter((error) => !rowKeys.has(`${error.lineNumber}:${error.text}`));
 }
 
-/** Lists what blocks publishing first: rows without a group, then unread lines, then rows with a warning. */
-export function listAttentionItems(rows: SheetRow[], errors: SheetLineError[]): (SheetRow | SheetLineError)[] {
+export function countAttentionItems(rows: SheetRow[], errors: SheetLineError[]): number {
+  return rows.filter(needsAttention).length + listOpenErrors(errors, rows).length;
+}
+
+/** The smallest batch comes first, so that a rare problem is not hidden below a common one. */
+function splitIntoBatches<Item>(items: Item[], getKey: (item: Item) => string): Item[][] {
+  return [...new Set(items.map(getKey))]
+    .map((key) => items.filter((item) => getKey(item) === key))
+    .sort((left, right) => left.length - right.length);
+}
+
+function listErrorItems(errors: SheetLineError[]): ReviewItem[] {
+  const items = errors.map((error): ReviewItem => ({ kind: 'error', error }));
+  return errors.length === 1 ? items : [{ kind: 'errorBatch', errors }, ...items];
+}
+
+function listWarningItems(rows: SheetRow[]): ReviewItem[] {
+  if (rows.length === 1) return rows.map((row) => ({ kind: 'flaggedRow', row }));
   return [
-    ...rows.filter((row) => row.groups.length === 0),
-    ...listOpenErrors(errors, rows),
-    ...rows.filter((row) => row.groups.length > 0 && row.warnings.length > 0),
+    { kind: 'warningBatch', warnings: rows[0]?.warnings ?? [], rows },
+    ...rows.map((row): ReviewItem => ({ kind: 'batchedRow', row })),
   ];
 }
 
-/** Returns an empty row for an unread line, in the division and block of the row above it. */
-export function createRowForLine({ lineNumber, text }: SheetLineError, rows: SheetRow[]): SheetRow {
-  const neighbor = rows.filter((row) => row.lineNumber <= lineNumber).at(-1) ?? rows[0];
-  const { id, ...fields } = createNextPerformance(neighbor && { ...neighbor, id: null });
-  return {
-    ...fields,
-    lineNumber,
-    sourceText: text,
-    division: neighbor?.division ?? null,
-    date: neighbor?.date ?? null,
-    prefecture: null,
-    warnings: [],
-    matchStatus: 'unmatched',
-    candidates: [],
-  };
-}
-
-/** Links `group` to `chosenRow`, and to the other rows with that unknown name. An ambiguous name can differ by row. */
-export function assignGroup(rows: SheetRow[], chosenRow: SheetRow, group: GroupSummary): SheetRow[] {
-  const hasSameName = (row: SheetRow): boolean =>
-    row.matchStatus === 'unmatched' && row.groups.length === 0 && row.groupName === chosenRow.groupName;
-  return rows.map((row) => (row === chosenRow || hasSameName(row) ? { ...row, groups: [group] } : row));
-}
-
-/** Replaces `editedRow` by its edited version, or inserts it at its line if it is new. */
-export function saveRow(rows: SheetRow[], editedRow: SheetRow, { id, ...fields }: EditablePerformance): SheetRow[] {
-  const listGroupIds = (groups: GroupSummary[]): string => groups.map((group) => group.id).join();
-  const isMatchOverruled =
-    editedRow.matchStatus === 'matched' && listGroupIds(fields.groups) !== listGroupIds(editedRow.groups);
-  const savedRow: SheetRow = {
-    ...editedRow,
-    ...fields,
-    warnings: [],
-    matchStatus: isMatchOverruled ? 'unmatched' : editedRow.matchStatus,
-  };
-  if (rows.includes(editedRow)) return rows.map((row) => (row === editedRow ? savedRow : row));
-  const index = rows.filter((row) => row.lineNumber <= savedRow.lineNumber).length;
-  return [...rows.slice(0, index), savedRow, ...rows.slice(index)];
-}
-
-/** True if a person, not the matcher, linked the row's groups. */
-export function hasChosenGroups(row: SheetRow): boolean {
-  return row.matchStatus !== 'matched' && row.groups.length > 0;
-}
-
-/** Takes the matches of `rematchedRows`, keeping every edit and every group that a person chose. */
-export function applyMatches(rows: SheetRow[], rematchedRows: SheetRow[]): SheetRow[] {
-  const getKey = (row: SheetRow): string => `${row.lineNumber}:${row.sourceText}`;
-  const unusedRows = [...rematchedRows];
-  return rows.map((row) => {
-    const index = unusedRows.findIndex((rematchedRow) => getKey(rematchedRow) === getKey(row));
-    const [match] = index < 0 ? [] : unusedRows.splice(index, 1);
-    if (match === undefined || hasChosenGroups(row)) return row;
-    return { ...row, matchStatus: match.matchStatus, groups: match.groups, candidates: match.candidates };
-  });
+/** Lists what blocks publishing first: rows without a group, unread lines, rows with a warning, then the other rows. */
+export function listReviewItems(rows: SheetRow[], errors: SheetLineError[]): ReviewItem[] {
+  const warnedRows = rows.filter((row) => row.groups.length > 0 && row.warnings.length > 0);
+  return [
+    ...rows.filter((row) => row.groups.length === 0).map((row): ReviewItem => ({ kind: 'flaggedRow', row })),
+    ...splitIntoBatches(listOpenErrors(errors, rows), (error) => error.code).flatMap(listErrorItems),
+    ...splitIntoBatches(warnedRows, (row) => row.warnings.join()).flatMap(listWarningItems),
+    ...rows.filter((row) => !needsAttention(row)).map((row): ReviewItem => ({ kind: 'readyRow', row })),
+  ];
 }

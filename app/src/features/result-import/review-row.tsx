@@ -1,5 +1,5 @@
 import type { GroupSummary } from '@wind-band/contract/groups';
-import type { SheetRow } from '@wind-band/contract/result-import';
+import type { RowWarning, SheetRow } from '@wind-band/contract/result-import';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/use-formatters';
@@ -36,6 +36,36 @@ export function RowSummary({ row }: { row: SheetRow }): ReactNode {
   );
 }
 
+export function WarningLines({ warnings }: { warnings: RowWarning[] }): ReactNode {
+  const { t } = useTranslation('resultImport');
+  return warnings.map((warning) => (
+    <Text key={warning} variant="label" color="accent">
+      {t(`warnings.${warning}`)}
+    </Text>
+  ));
+}
+
+interface HighlightedRowProps {
+  row: SheetRow;
+  onEdit: () => void;
+  children?: ReactNode;
+}
+
+/** A row with its position on the sheet and, if it has warnings, the text that it was read from. */
+export function HighlightedRow({ row, onEdit, children }: HighlightedRowProps): ReactNode {
+  const { t } = useTranslation('resultImport');
+  return (
+    <RowContainer background="accentSurface" onPress={onEdit}>
+      <Text variant="caption">
+        {joinDetails([t('line', { lineNumber: row.lineNumber }), row.division, row.blockLabel])}
+      </Text>
+      <RowSummary row={row} />
+      {row.warnings.length > 0 && <Text variant="caption">{t('printedAs', { text: row.sourceText })}</Text>}
+      {children}
+    </RowContainer>
+  );
+}
+
 interface AttentionRowProps {
   row: SheetRow;
   onEdit: () => void;
@@ -61,23 +91,14 @@ export function AttentionRow({
 
   return (
     <Column style={{ paddingBottom: SPACING.md }}>
-      <RowContainer background="accentSurface" onPress={onEdit}>
-        <Text variant="caption">
-          {joinDetails([t('line', { lineNumber: row.lineNumber }), row.division, row.blockLabel])}
-        </Text>
-        <RowSummary row={row} />
-        {row.warnings.map((warning) => (
-          <Text key={warning} variant="label" color="accent">
-            {t(`warnings.${warning}`)}
-          </Text>
-        ))}
-        {row.warnings.length > 0 && <Text variant="caption">{t('printedAs', { text: row.sourceText })}</Text>}
+      <HighlightedRow row={row} onEdit={onEdit}>
+        <WarningLines warnings={row.warnings} />
         {row.groups.length === 0 && (
           <Text variant="label" color="accent">
             {candidateCount > 0 ? t('ambiguous') : t('unmatched')}
           </Text>
         )}
-      </RowContainer>
+      </HighlightedRow>
       {row.groups.length > 0 ? (
         <ListRow icon="checkmark" title={t('confirmRow')} trailing={false} onPress={onConfirm} />
       ) : (

@@ -9,7 +9,7 @@ import type { ImportFormValues } from './form-values';
 import { getEventFields, planDivisions } from './import-plan';
 import { ImportSummary } from './import-summary';
 import { PublishButton } from './publish-button';
-import { applyMatches } from './review-items';
+import { applyMatches } from './row-edits';
 import { SheetReviewList } from './sheet-review-list';
 
 interface ReviewTabProps {

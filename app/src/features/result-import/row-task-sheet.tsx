@@ -1,3 +1,4 @@
+import { suggestGroupType } from '@wind-band/contract/division';
 import type { Prefecture } from '@wind-band/contract/prefectures';
 import type { SheetRow } from '@wind-band/contract/result-import';
 import { useState, type ReactNode } from 'react';
@@ -8,7 +9,7 @@ import { Sheet } from '../../ui/sheet';
 import { PerformanceSheet } from '../competitions/editor/performance-sheet';
 import { GroupPickerSheet } from '../groups/group-picker-sheet';
 import { useDescribeGroup } from '../groups/hooks';
-import { assignGroup, saveRow } from './review-items';
+import { assignGroup, saveRow } from './row-edits';
 
 export interface RowTask {
   kind: 'edit' | 'search' | 'candidates';
@@ -46,6 +47,7 @@ export function RowTaskSheet({
       <GroupPickerSheet
         initialText={row.groupName}
         initialPrefecture={prefecture}
+        newGroupType={suggestGroupType(row.groupName, row.division ?? '')}
         onSelect={(group) => onChange(assignGroup(rows, row, group))}
         onClose={onClose}
       />
@@ -73,6 +75,7 @@ export function RowTaskSheet({
       title={t('line', { lineNumber: row.lineNumber })}
       performance={{ ...row, id: null }}
       prefecture={prefecture}
+      division={row.division ?? ''}
       onSave={(performance) => finishEditing(saveRow(rows, row, performance))}
       onDelete={rows.includes(row) ? () => finishEditing(rows.filter((otherRow) => otherRow !== row)) : undefined}
       onClose={onClose}

@@ -7,9 +7,11 @@ import { List } from '../../ui/list';
 import { ListRow, RowContainer } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { EmptyState } from '../../ui/states';
+import { ErrorBatchRow, WarningBatchRow } from './batch-rows';
 import { LineErrorRow, OtherLinesSheet } from './line-rows';
-import { assignGroup, createRowForLine, listAttentionItems, needsAttention } from './review-items';
-import { AttentionRow, RowSummary } from './review-row';
+import { countAttentionItems, listReviewItems, type ReviewItem } from './review-items';
+import { AttentionRow, HighlightedRow, RowSummary } from './review-row';
+import { assignGroup, clearWarnings, createRowForLine } from './row-edits';
 import { RowTaskSheet, type RowTask } from './row-task-sheet';
 
 interface SheetReviewListProps extends SheetPreview {
@@ -33,48 +35,70 @@ export function SheetReviewList({
   const { t } = useTranslation('resultImport');
   const [task, setTask] = useState<RowTask | null>(null);
   const [areOtherLinesOpen, setAreOtherLinesOpen] = useState(false);
-  const attentionItems = listAttentionItems(rows, errors);
+  const attentionTitle = t('attention', { itemCount: countAttentionItems(rows, errors) });
 
-  function getSectionTitle(item: SheetRow | SheetLineError): string {
-    if ('code' in item || needsAttention(item)) return t('attention', { itemCount: attentionItems.length });
-    return joinDetails([item.division, item.blockLabel]) || t('ready');
+  function getSectionTitle(item: ReviewItem): string {
+    if (item.kind !== 'readyRow') return attentionTitle;
+    return joinDetails([item.row.division, item.row.blockLabel]) || t('ready');
   }
 
-  function renderContent(item: SheetRow | SheetLineError): ReactNode {
-    if ('code' in item) {
-      return (
-        <LineErrorRow
-          error={item}
-          onAddRow={() => setTask({ kind: 'edit', row: createRowForLine(item, rows) })}
-          onIgnore={onErrorsChange && (() => onErrorsChange(errors.filter((error) => error !== item)))}
-        />
-      );
+  const editRow = (row: SheetRow): void => setTask({ kind: 'edit', row });
+  const ignoreErrors = (ignoredErrors: SheetLineError[]): void =>
+    onErrorsChange?.(errors.filter((error) => !ignoredErrors.includes(error)));
+
+  function renderContent(item: ReviewItem): ReactNode {
+    switch (item.kind) {
+      case 'errorBatch':
+        return (
+          <ErrorBatchRow
+            lineCount={item.errors.length}
+            onIgnore={onErrorsChange && (() => ignoreErrors(item.errors))}
+          />
+        );
+      case 'error':
+        return (
+          <LineErrorRow
+            error={item.error}
+            onAddRow={() => editRow(createRowForLine(item.error, rows))}
+            onIgnore={onErrorsChange && (() => ignoreErrors([item.error]))}
+          />
+        );
+      case 'warningBatch':
+        return (
+          <WarningBatchRow
+            warnings={item.warnings}
+            rowCount={item.rows.length}
+            onConfirm={() => onChange(clearWarnings(rows, item.rows))}
+          />
+        );
+      case 'batchedRow':
+        return <HighlightedRow row={item.row} onEdit={() => editRow(item.row)} />;
+      case 'flaggedRow':
+        return (
+          <AttentionRow
+            row={item.row}
+            onEdit={() => editRow(item.row)}
+            onChooseGroup={(group) => onChange(assignGroup(rows, item.row, group))}
+            onShowCandidates={() => setTask({ kind: 'candidates', row: item.row })}
+            onSearch={() => setTask({ kind: 'search', row: item.row })}
+            onConfirm={() => onChange(clearWarnings(rows, [item.row]))}
+          />
+        );
+      case 'readyRow':
+        return (
+          <RowContainer onPress={() => editRow(item.row)}>
+            <RowSummary row={item.row} />
+          </RowContainer>
+        );
     }
-    const editRow = (): void => setTask({ kind: 'edit', row: item });
-    if (!needsAttention(item)) {
-      return (
-        <RowContainer onPress={editRow}>
-          <RowSummary row={item} />
-        </RowContainer>
-      );
-    }
-    return (
-      <AttentionRow
-        row={item}
-        onEdit={editRow}
-        onChooseGroup={(group) => onChange(assignGroup(rows, item, group))}
-        onShowCandidates={() => setTask({ kind: 'candidates', row: item })}
-        onSearch={() => setTask({ kind: 'search', row: item })}
-        onConfirm={() => onChange(rows.map((row) => (row === item ? { ...row, warnings: [] } : row)))}
-      />
-    );
   }
 
   return (
     <>
       <List
-        items={[...attentionItems, ...rows.filter((row) => !needsAttention(row))]}
-        getKey={(item, index) => `${item.lineNumber}:${index}`}
+        items={listReviewItems(rows, errors)}
+        getKey={(item, index) => `${item.kind}:${index}`}
+        getItemType={(item) => item.kind}
         renderItem={(item, { previousItem }) => (
           <>
             {(previousItem && getSectionTitle(previousItem)) !== getSectionTitle(item) && (

@@ -10,6 +10,7 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { Text } from '../../ui/text';
 import { useConfirm } from '../../ui/use-confirm';
 import { toFormValues, type ImportFormValues } from './form-values';
+import { restoreChosenGroups } from './row-edits';
 import { SheetInput } from './sheet-input';
 
 interface TextTabProps {
@@ -32,7 +33,10 @@ export function TextTab({ competitionId, onRead }: TextTabProps): ReactNode {
     },
     meta: { hasInlineError: true, invalidates: 'none' },
     onSuccess(preparedImport, text) {
-      form.reset(toFormValues(preparedImport, { text, competitionId, generateId }), { keepDefaultValues: true });
+      const rows = restoreChosenGroups(preparedImport.rows, form.getValues('rows'));
+      form.reset(toFormValues({ ...preparedImport, rows }, { text, competitionId, generateId }), {
+        keepDefaultValues: true,
+      });
       onRead();
     },
   });

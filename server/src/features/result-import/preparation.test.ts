@@ -39,6 +39,15 @@ describe('prepare', () => {
     expect(event).toMatchObject({ name: '北地区大会', venue: '北ホール', prefectures: ['大阪府'] });
   });
 
+  test("a source that named the last competition names the sheet's", async () => {
+    const { client } = await createEditor(server);
+    await client.competitions.save(buildCompetitionInput({ name: '北地区大会', sourceNote: '北地区大会 主催者発表' }));
+
+    const { event } = await client.resultImport.prepare({ text: '大阪府吹奏楽コンクール\n1 青葉高校 金賞' });
+
+    expect(event.sourceNote).toBe('大阪府吹奏楽コンクール 主催者発表');
+  });
+
   test("ignores the last competition if the sheet's groups are in another prefecture", async () => {
     const { client } = await createEditor(server);
     await client.competitions.save(buildCompetitionInput({ venue: '北ホール', prefectures: ['大阪府'] }));
@@ -83,8 +92,8 @@ describe('prepare', () => {
 describe('an ambiguous name', () => {
   async function createSchools() {
     return {
-      prefectural: await createGroup(server, { name: '大阪府立青葉高等学校' }),
-      municipal: await createGroup(server, { name: '堺市立青葉高等学校' }),
+      prefectural: await createGroup(server, { name: '大阪府立青葉高等学校', municipality: '豊中市' }),
+      municipal: await createGroup(server, { name: '堺市立青葉高等学校', municipality: '堺市' }),
       other: await createGroup(server, { name: '若松高等学校' }),
     };
   }
@@ -109,6 +118,18 @@ describe('an ambiguous name', () => {
 
     expect(await prepareFirstRow('1 青葉高校 金', '2 若松高校 銀')).toMatchObject({ matchStatus: 'ambiguous' });
   });
+
+  test.each(['豊中市', '堺市'])(
+    'lists the candidate in %s first if another row is from there',
+    async (municipality) => {
+      await createSchools();
+      await createGroup(server, { name: '白鳥高等学校', municipality });
+
+      const { candidates } = await prepareFirstRow('1 青葉高校 金', '2 白鳥高校 銀');
+
+      expect(candidates[0].municipality).toBe(municipality);
+    },
+  );
 
   test.each(['大阪府立青葉高等学校', '堺市立青葉高等学校'])('lists %s last if another row names it', async (name) => {
     await createSchools();

@@ -19,7 +19,7 @@ import { INSTRUMENTATION_PATTERN } from './parser/vocabulary/names';
 import { matchRows, parseSheetWithinLimits, type MatchedRow } from './preview';
 import { listMergeTargets } from './publication';
 import { findLastEditedCompetition } from './queries';
-import { applyStoredGroups, demoteMatchedCandidates } from './row-groups';
+import { applyStoredGroups, rankCandidates } from './row-groups';
 
 type Division = PreparedImport['divisions'][number];
 
@@ -89,7 +89,8 @@ function buildEventFields(
     category: category ?? (isEnsemble ? 'ensemble' : previous?.category) ?? 'concours',
     level: level ?? previous?.level ?? (prefectures.length > 1 ? 'regional' : 'district'),
     venue: sheet.venue ?? previous?.venue ?? '',
-    sourceNote: printedSource ?? previous?.sourceNote ?? (name && `${name} 主催者発表`),
+    sourceNote:
+      printedSource ?? previous?.sourceNote.replace(previous.name, () => name) ?? (name && `${name} 主催者発表`),
     sourceUrl: previous?.sourceUrl ?? null,
   };
 }
@@ -146,7 +147,7 @@ export async function prepareImport(
   const mergeTargetsByDivision = await listMergeTargets(context, { ...event, divisions });
   const rows = divisions.flatMap(({ division, date }, divisionIndex) => {
     const divisionRows = preparedImport.rows.filter((row) => row.division === division && row.date === date);
-    return demoteMatchedCandidates(applyStoredGroups(divisionRows, mergeTargetsByDivision[divisionIndex] ?? []));
+    return rankCandidates(applyStoredGroups(divisionRows, mergeTargetsByDivision[divisionIndex] ?? []));
   });
   return { ...preparedImport, rows };
 }

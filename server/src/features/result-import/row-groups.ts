@@ -30,13 +30,25 @@ export function applyStoredGroups(rows: SheetRow[], mergeTargets: Competition[])
   return competition === undefined ? rows : rows.map((row) => adoptStoredGroups(row, competition));
 }
 
-/** Only ensembles enter one division twice, so a candidate that another of its `rows` matched is the least likely. */
-export function demoteMatchedCandidates(rows: SheetRow[]): SheetRow[] {
-  const matchedGroupIds = new Set(rows.flatMap((row) => row.groups.map((group) => group.id)));
-  const getRank = (group: GroupSummary): number => (matchedGroupIds.has(group.id) ? 1 : 0);
-  return rows.map((row) =>
-    row.instrumentation === null
-      ? { ...row, candidates: [...row.candidates].sort((left, right) => getRank(left) - getRank(right)) }
-      : row,
-  );
+/** A lower rank is more likely. `matchedGroups` are those of the division's other rows. */
+function getCandidateRank(candidate: GroupSummary, row: SheetRow, matchedGroups: GroupSummary[]): number {
+  const { id, prefecture, municipality } = candidate;
+  // Only ensembles enter one division twice.
+  if (row.instrumentation === null && matchedGroups.some((group) => group.id === id)) return 3;
+  if (municipality === null) return 2;
+  if (row.groupName.includes(municipality)) return 0;
+  // A district draws on a few municipalities.
+  return matchedGroups.some((group) => group.prefecture === prefecture && group.municipality === municipality) ? 1 : 2;
+}
+
+/** Sorts the candidates of one division's rows. Those of equal rank keep the matcher's order. */
+export function rankCandidates(rows: SheetRow[]): SheetRow[] {
+  const matchedGroups = rows.flatMap((row) => row.groups);
+  return rows.map((row) => ({
+    ...row,
+    candidates: row.candidates
+      .map((candidate) => ({ candidate, rank: getCandidateRank(candidate, row, matchedGroups) }))
+      .sort((left, right) => left.rank - right.rank)
+      .map(({ candidate }) => candidate),
+  }));
 }

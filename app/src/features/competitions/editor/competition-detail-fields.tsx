@@ -1,4 +1,4 @@
-import type { CompetitionFields } from '@wind-band/contract/competitions';
+import type { CompetitionFields, CompetitionSummary } from '@wind-band/contract/competitions';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,19 +7,23 @@ import { DateField } from '../../../ui/form/date-field';
 import { PrefectureListField } from '../../../ui/form/prefecture-fields';
 import { TextField } from '../../../ui/form/text-field';
 import { useCategoryOptions, useLevelOptions } from '../hooks';
+import { useFormatEditedDate } from './use-format-edited-date';
 
 interface CompetitionFieldsProps {
   /** For a form that asks for these once per division. */
   omittedFields?: ('division' | 'date')[];
+  /** The competition that the form edits. */
+  stored?: CompetitionSummary;
 }
 
 /** The fields that identify a competition. They need a FormProvider. */
-export function CompetitionBasicFields({ omittedFields = [] }: CompetitionFieldsProps): ReactNode {
+export function CompetitionBasicFields({ omittedFields = [], stored }: CompetitionFieldsProps): ReactNode {
   const { control } = useFormContext<CompetitionFields>();
   const { t } = useTranslation('competitionEditor');
   const categoryOptions = useCategoryOptions();
   const levelOptions = useLevelOptions();
-  const level = useWatch({ control, name: 'level' });
+  const formatEditedDate = useFormatEditedDate();
+  const [level, date] = useWatch({ control, name: ['level', 'date'] });
 
   return (
     <>
@@ -32,7 +36,14 @@ export function CompetitionBasicFields({ omittedFields = [] }: CompetitionFields
       {level !== 'national' && (
         <PrefectureListField control={control} name="prefectures" label={t('fields.prefectures')} />
       )}
-      {!omittedFields.includes('date') && <DateField control={control} name="date" label={t('fields.date')} />}
+      {!omittedFields.includes('date') && (
+        <DateField
+          control={control}
+          name="date"
+          label={t('fields.date')}
+          valueLabel={stored && formatEditedDate(date, stored)}
+        />
+      )}
       <TextField control={control} name="venue" label={t('fields.venue')} />
     </>
   );

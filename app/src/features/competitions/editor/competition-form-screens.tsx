@@ -30,7 +30,7 @@ export function CompetitionCreationScreen(): ReactNode {
 
   return (
     <Screen title={t('create')}>
-      <CompetitionForm draftName="competition:new" initialValues={initialValues} savedStatus={null} />
+      <CompetitionForm draftName="competition:new" initialValues={initialValues} />
     </Screen>
   );
 }
@@ -60,16 +60,16 @@ export function CompetitionEditScreen({ navigation, route }: ScreenProps<'Compet
       ]}
     >
       <FreshQueryContent query={competitionQuery}>
-        {({ revision, status, performances, ...fields }) => (
+        {(competition) => (
           <CompetitionForm
             draftName={`competition:${competitionId}`}
             initialValues={{
-              ...CompetitionFields.assert(fields),
+              ...CompetitionFields.assert(competition),
               competitionId,
-              expectedRevision: revision,
-              performances,
+              expectedRevision: competition.revision,
+              performances: competition.performances,
             }}
-            savedStatus={status}
+            stored={competition}
           />
         )}
       </FreshQueryContent>

@@ -1,36 +1,39 @@
 import { useMutation } from '@tanstack/react-query';
-import { hasSource, type CompetitionFields, type CompetitionStatus } from '@wind-band/contract/competitions';
+import { hasSource, type Competition, type CompetitionFields } from '@wind-band/contract/competitions';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
-import { joinDetails, useFormatters } from '../../../i18n/use-formatters';
+import { joinDetails } from '../../../i18n/use-formatters';
 import { useServices } from '../../../services-context';
 import { FormBody } from '../../../ui/form/form-screen';
 import { SubmitButton } from '../../../ui/form/submit-button';
 import { useFormDraft } from '../../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { RowContainer } from '../../../ui/list-row';
 import { Footer } from '../../../ui/screen';
 import { SegmentedTabs } from '../../../ui/segmented-tabs';
+import { Text } from '../../../ui/text';
 import { CompetitionDetailFields } from './competition-detail-fields';
 import { CompetitionFormValues, toSaveInput } from './form-values';
 import { PerformanceListEditor } from './performance-list-editor';
 import { PublicationSheet } from './publication-sheet';
 import { DeleteDraftButton, WithdrawButton } from './removal-buttons';
 import { StaleRevisionActions } from './stale-revision-actions';
+import { useFormatEditedDate } from './use-format-edited-date';
 
 interface CompetitionFormProps {
   draftName: string;
   initialValues: CompetitionFormValues;
-  /** Null for a competition that has not been saved. */
-  savedStatus: CompetitionStatus | null;
+  /** Absent for a competition that has not been saved. */
+  stored?: Competition;
 }
 
-export function CompetitionForm({ draftName, initialValues, savedStatus }: CompetitionFormProps): ReactNode {
+export function CompetitionForm({ draftName, initialValues, stored }: CompetitionFormProps): ReactNode {
   const { t } = useTranslation(['competitionEditor', 'common']);
   const { api } = useServices();
-  const { formatDate } = useFormatters();
-  const [tab, setTab] = useState<'details' | 'rows'>(savedStatus === null ? 'details' : 'rows');
+  const formatEditedDate = useFormatEditedDate();
+  const [tab, setTab] = useState<'details' | 'rows'>(stored === undefined ? 'details' : 'rows');
   const form = useSchemaForm(CompetitionFormValues, initialValues);
   const rowsField = useController({ control: form.control, name: 'performances' }).field;
   const { closeForm } = useFormDraft(draftName, form);
@@ -53,7 +56,7 @@ export function CompetitionForm({ draftName, initialValues, savedStatus }: Compe
   }
 
   function describeCompetition({ name, division, date }: CompetitionFields): string {
-    return `${name}\n${joinDetails([division, formatDate(date)])}`;
+    return `${name}\n${joinDetails([division, formatEditedDate(date, stored)])}`.trim();
   }
 
   const showDetails = (): void => setTab('details');
@@ -75,7 +78,9 @@ export function CompetitionForm({ draftName, initialValues, savedStatus }: Compe
       fieldErrors={form.formState.errors}
       isPending={previewPublication.isPending || saveCompetition.isPending}
       onPress={submitForPreview}
-      secondaryAction={savedStatus === 'published' ? undefined : { label: t('common:saveDraft'), onPress: submitDraft }}
+      secondaryAction={
+        stored?.status === 'published' ? undefined : { label: t('common:saveDraft'), onPress: submitDraft }
+      }
     />
   );
 
@@ -92,16 +97,22 @@ export function CompetitionForm({ draftName, initialValues, savedStatus }: Compe
       {tab === 'details' ? (
         <FormBody footer={footer}>
           <FormProvider {...form}>
-            <CompetitionDetailFields />
+            <CompetitionDetailFields stored={stored} />
           </FormProvider>
-          {savedStatus === 'published' && <WithdrawButton reference={initialValues} onDone={closeForm} />}
-          {savedStatus === 'draft' && <DeleteDraftButton reference={initialValues} onDone={closeForm} />}
+          {stored?.status === 'published' && <WithdrawButton reference={initialValues} onDone={closeForm} />}
+          {stored?.status === 'draft' && <DeleteDraftButton reference={initialValues} onDone={closeForm} />}
         </FormBody>
       ) : (
         <>
+          <RowContainer background="background">
+            <Text variant="label" numberOfLines={3}>
+              {describeCompetition(form.getValues())}
+            </Text>
+          </RowContainer>
           <PerformanceListEditor
             performances={rowsField.value}
             prefectures={form.getValues('prefectures')}
+            division={form.getValues('division')}
             onChange={rowsField.onChange}
           />
           <Footer>{footer}</Footer>

@@ -15,7 +15,7 @@ import { CompetitionRow } from '../competition-row';
 export function EditorCompetitionListScreen({ navigation }: ScreenProps<'EditorCompetitionList'>): ReactNode {
   const { t } = useTranslation('competitionEditor');
   const { api } = useServices();
-  const [status, setStatus] = useState<CompetitionStatus>('draft');
+  const [status, setStatus] = useState<CompetitionStatus>('published');
   const listQuery = useInfiniteQuery(
     api.competitions.listForEditor.infiniteOptions({
       ...CURSOR_PAGING,
@@ -29,8 +29,8 @@ export function EditorCompetitionListScreen({ navigation }: ScreenProps<'EditorC
         value={status}
         onChange={setStatus}
         options={[
-          { value: 'draft', label: t('statuses.draft') },
           { value: 'published', label: t('statuses.published') },
+          { value: 'draft', label: t('statuses.draft') },
         ]}
       />
       <PagedList

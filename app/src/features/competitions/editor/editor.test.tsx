@@ -16,9 +16,10 @@ async function startNewCompetition() {
   return device;
 }
 
-async function editPublishedCompetition() {
+async function editPublishedCompetition({ hasDate = true } = {}) {
   const group = await createGroup(server, { name: '青葉高校' });
   const competition = await createCompetition(server, { performances: [buildPerformance(group, { award: 'gold' })] });
+  await server.database.updateTable('competition').set({ hasDate }).execute();
   await renderApp(server, { user: await createEditor(server), linkPath: `competitions/${competition.id}` });
   await pressButton('Edit');
   await screen.findByText('Entries (1)');
@@ -37,6 +38,7 @@ test('a saved draft appears in the list of drafts', async () => {
 
   await pressButton('Save draft');
   await pressButton('Manage competitions');
+  await selectSegment('Draft');
 
   expect(await screen.findByText('北摂地区大会')).toBeOnTheScreen();
 });
@@ -67,12 +69,18 @@ test('a corrected award is shown with the time of the correction', async () => {
   expect(await screen.findByText('Corrected on Mon, Aug 10, 2026 19:05')).toBeOnTheScreen();
 });
 
-test('the confirmation names the competition, its division and its date', async () => {
+test('the Entries tab names the competition, its division and its date', async () => {
   await editPublishedCompetition();
 
-  await changeAwardToSilver();
+  expect(screen.getByText('大阪府吹奏楽コンクール 高等学校A · Mon, Aug 10, 2026')).toBeOnTheScreen();
+});
 
-  expect(await screen.findByText('大阪府吹奏楽コンクール 高等学校A · Mon, Aug 10, 2026')).toBeOnTheScreen();
+test('the form shows only the year of an undated competition', async () => {
+  await editPublishedCompetition({ hasDate: false });
+
+  await selectSegment('Details');
+
+  expect(await screen.findByRole('button', { name: /^Date/ })).toHaveTextContent(/2026 season/);
 });
 
 test("the revision history shows a changed level in the user's words", async () => {

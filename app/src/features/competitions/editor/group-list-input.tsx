@@ -1,4 +1,4 @@
-import type { GroupSummary } from '@wind-band/contract/groups';
+import type { GroupSummary, GroupType } from '@wind-band/contract/groups';
 import type { Prefecture } from '@wind-band/contract/prefectures';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +12,19 @@ import { useDescribeGroup } from '../../groups/hooks';
 interface GroupListInputProps {
   groups: GroupSummary[];
   prefecture: Prefecture | undefined;
+  newGroupType: GroupType | undefined;
   errorMessage: string | undefined;
   onChange: (groups: GroupSummary[]) => void;
 }
 
 /** The groups that a performance links to: one, or several for a joint band. */
-export function GroupListInput({ groups, prefecture, errorMessage, onChange }: GroupListInputProps): ReactNode {
+export function GroupListInput({
+  groups,
+  prefecture,
+  newGroupType,
+  errorMessage,
+  onChange,
+}: GroupListInputProps): ReactNode {
   const { t } = useTranslation(['competitionEditor', 'groups']);
   const describeGroup = useDescribeGroup();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -46,6 +53,7 @@ export function GroupListInput({ groups, prefecture, errorMessage, onChange }: G
       {isPickerOpen && (
         <GroupPickerSheet
           initialPrefecture={prefecture}
+          newGroupType={newGroupType}
           onSelect={(group) => onChange([...omitGroup(group), group])}
           onClose={() => setIsPickerOpen(false)}
         />

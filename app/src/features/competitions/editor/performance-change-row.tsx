@@ -1,6 +1,6 @@
 import type { PerformanceChange } from '@wind-band/contract/competitions';
 import { OUTCOME_LABELS } from '@wind-band/contract/outcome-labels';
-import { hasSameGroups, PERFORMANCE_FIELD_NAMES, type PerformanceFields } from '@wind-band/contract/performances';
+import { formatRequiredPieceNumber, hasSameGroups, type PerformanceFields } from '@wind-band/contract/performances';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../i18n/use-formatters';
@@ -10,6 +10,11 @@ import { Text } from '../../../ui/text';
 import { OutcomeBadges } from '../outcome-badges';
 
 const KIND_COLORS = { added: 'success', changed: 'accent', removed: 'danger' } as const;
+// prettier-ignore
+const FIELD_NAMES_IN_DISPLAY_ORDER: (keyof PerformanceFields)[] = [
+  'award', 'awardLabel', 'representative', 'runnerUp', 'groupName', 'blockLabel', 'order', 'instrumentation',
+  'requiredPieceNumber', 'requiredPiece', 'freePiece', 'composer', 'arranger',
+];
 
 interface PerformanceChangeRowProps {
   change: Pick<PerformanceChange, 'before' | 'after'>;
@@ -33,6 +38,7 @@ export function PerformanceChangeRow({ change, onPress, children }: PerformanceC
 
   function formatValue(row: PerformanceFields, field: keyof PerformanceFields): string {
     if (field === 'award') return outcomeLabels[row.award];
+    if (field === 'requiredPieceNumber' && row[field] !== null) return formatRequiredPieceNumber(row[field]);
     const value = row[field];
     if (typeof value === 'boolean') return value ? t('yes') : t('no');
     return String(value || t('none'));
@@ -52,9 +58,13 @@ export function PerformanceChangeRow({ change, onPress, children }: PerformanceC
       {before && after && !hasSameGroups(before, after) && <Text variant="caption">{t('groupsChanged')}</Text>}
       {before &&
         after &&
-        PERFORMANCE_FIELD_NAMES.filter((field) => before[field] !== after[field]).map((field) => (
+        FIELD_NAMES_IN_DISPLAY_ORDER.filter((field) => before[field] !== after[field]).map((field) => (
           <Text key={field} variant="caption">
-            {`${t(`rowFields.${field}`)}: ${formatValue(before, field)} → ${formatValue(after, field)}`}
+            {t('changedValue', {
+              field: t(`rowFields.${field}`),
+              before: formatValue(before, field),
+              after: formatValue(after, field),
+            })}
           </Text>
         ))}
       {children}

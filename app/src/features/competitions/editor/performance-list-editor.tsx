@@ -14,10 +14,16 @@ interface PerformanceListEditorProps {
   performances: EditablePerformance[];
   /** The competition's area. If it is one prefecture, the group search starts there. */
   prefectures: Prefecture[];
+  division?: string;
   onChange: (performances: EditablePerformance[]) => void;
 }
 
-export function PerformanceListEditor({ performances, prefectures, onChange }: PerformanceListEditorProps): ReactNode {
+export function PerformanceListEditor({
+  performances,
+  prefectures,
+  division,
+  onChange,
+}: PerformanceListEditorProps): ReactNode {
   const { t } = useTranslation('competitionEditor');
   // performances.length stands for a new row.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -57,6 +63,7 @@ export function PerformanceListEditor({ performances, prefectures, onChange }: P
           title={editedIndex < performances.length ? t('editRow') : t('addRow')}
           performance={performances[editedIndex] ?? createNextPerformance(performances.at(-1))}
           prefecture={prefectures.length === 1 ? prefectures[0] : undefined}
+          division={division}
           onSave={(performance) => replaceRow(editedIndex, [performance])}
           onDelete={editedIndex < performances.length ? () => replaceRow(editedIndex, []) : undefined}
           onClose={() => setEditedIndex(null)}

@@ -1,3 +1,4 @@
+import { suggestGroupType } from '@wind-band/contract/division';
 import { GroupSummary } from '@wind-band/contract/groups';
 import { OUTCOME_LABELS } from '@wind-band/contract/outcome-labels';
 import {
@@ -42,6 +43,8 @@ interface PerformanceSheetProps {
   performance: EditablePerformance;
   /** Where the group search starts. */
   prefecture?: Prefecture;
+  /** Suggests the type of a group that the editor creates. */
+  division?: string;
   onSave: (performance: EditablePerformance) => void;
   onDelete?: () => void;
   onClose: () => void;
@@ -51,6 +54,7 @@ export function PerformanceSheet({
   title,
   performance,
   prefecture,
+  division = '',
   onSave,
   onDelete,
   onClose,
@@ -89,6 +93,7 @@ export function PerformanceSheet({
       <GroupListInput
         groups={groupsField.value}
         prefecture={prefecture}
+        newGroupType={suggestGroupType(performance.groupName, division)}
         errorMessage={errors.groups?.message}
         onChange={changeGroups}
       />

@@ -1,0 +1,8 @@
+import type { CompetitionSummary } from '@wind-band/contract/competitions';
+import { useFormatters } from '../../../i18n/use-formatters';
+
+/** An undated competition's form holds its sort key, which is shown as the year until the editor picks a date. */
+export function useFormatEditedDate(): (date: string, stored: CompetitionSummary | undefined) => string {
+  const { formatDate, formatCompetitionDate } = useFormatters();
+  return (date, stored) => (date === stored?.date ? formatCompetitionDate(stored) : formatDate(date));
+}
