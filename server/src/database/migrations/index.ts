@@ -21,6 +21,7 @@ import { suspensionsAndArticleReviewMigration } from './0020-suspensions-and-art
 import { groupProfileRevisionsMigration } from './0021-group-profile-revisions';
 import { organizerTransferMigration } from './0022-organizer-transfer';
 import { undatedRevisionsMigration } from './0023-undated-revisions';
+import { wordListsMigration } from './0024-word-lists';
 
 /** The SQL of each migration, by name. A released migration is never edited; a change is a new entry. */
 export const MIGRATIONS: Record<string, string> = {
@@ -47,4 +48,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0021-group-profile-revisions': groupProfileRevisionsMigration,
   '0022-organizer-transfer': organizerTransferMigration,
   '0023-undated-revisions': undatedRevisionsMigration,
+  '0024-word-lists': wordListsMigration,
 };

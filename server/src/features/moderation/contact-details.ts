@@ -9,7 +9,7 @@ const DIGIT_SEPARATOR_PATTERN = /(?<=\d)[\s\p{Pd}−ー._・/()の]{1,3}(?=\d)/g
 
 // These apply after each separator has become a hyphen. A mobile prefix is evidence enough in any grouping.
 const MOBILE_NUMBER_PATTERN = /(?<!\d)0-?[5789]-?0(?:-?\d){8}(?!-?\d)/;
-const INTERNATIONAL_NUMBER_PATTERN = /\+\d(?:-?\d){9,14}/;
+const INTERNATIONAL_NUMBER_PATTERN = /\+\d(?:-?\d){9,14}(?![\d点])/;
 const LANDLINE_NUMBER_PATTERN = /(?<!\d-?)(?:0[1-9]\d{0,3}-?\d{1,4}-?\d{4}|0120-\d{3}-\d{3})(?!\d)/g;
 
 const CONTACT_PATTERNS = [

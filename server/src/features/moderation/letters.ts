@@ -21,7 +21,7 @@ function removeElongation(text: string): string {
       .replace(/ー+/g, 'ー')
       // Before more hiragana, ねー is the casual form of ない, as in 「後悔しねーよ」.
       .replace(/ねー(?=[ぁ-ゖ])/g, 'ねえ')
-      .replace(/(?<![ァ-ヶ])ー|ー(?![ァ-ヶ])/g, '')
+      .replace(/(?<![ァ-ヶ])ー|ー(?![ァ-ヶ])/g, ' ')
   );
 }
 

@@ -7,6 +7,8 @@ export interface LetterSequence {
   gapIndexes: Set<number>;
   /** The indexes at which the segmenter starts a word. */
   segmentIndexes: Set<number>;
+  /** The indexes at which a segment starts or ends that is too long to be a fragment of another word. */
+  longSegmentIndexes: Set<number>;
   /** The indexes of small kana that only stress the preceding word, as in きもっ. */
   emphasisIndexes: Set<number>;
 }
@@ -18,14 +20,17 @@ const KANJI_PAIR_PATTERN = /\p{Script=Han}{2}/u;
 const KANJI_HIRAGANA_PAIR_PATTERN = /\p{Script=Han}[ぁ-ゖ]/u;
 const EMPHASIS_PATTERN = /[ぁぃぅぇぉっァィゥェォッ]{1,9}(?![ぁ-ヶ])/g;
 
+const MIN_LONG_SEGMENT_LENGTH = 3;
+
 // The segmenter's dictionary lacks slang and most hiragana spellings, so it often cuts a run of hiragana wrongly.
-// A neighbouring function word is the second source of evidence for a boundary there.
+// A boundary there needs more evidence: a long segment or one of these function words beside it.
 const PRONOUNS = 'おまえ あんた きさま こいつ あいつ そいつ やつ みんな ぜんいん この あの その';
-const ADVERBS = 'まじ がち ほんと ほんま めっちゃ もう はやく はよ';
+const ADVERBS = 'まじ がち ほんと ほんま めちゃ めっちゃ やっぱ もう はやく はよ';
 const PRECEDING_PARTICLES = 'は が も の に で と を な ね よ ら て けど';
 const FOLLOWING_PARTICLES = 'は が も の に で と を な ね よ か わ ぞ って けど しか ばかり ばっか';
 const COPULAS = 'だ や じゃ ちゃう んだ んで んよ んじゃ っす';
-const SUFFIXES = 'ども たち すぎ みたい っぽ さん くん ちゃん';
+const SUFFIXES =
+  'ども たち すぎ みたい っぽ さん くん ちゃん せんせい せんぱい くせに ごとき いらな いらん いらね おつ';
 
 const PRECEDING_FUNCTION_WORDS = [PRONOUNS, ADVERBS, PRECEDING_PARTICLES].join(' ').split(' ');
 const FOLLOWING_FUNCTION_WORDS = [PRONOUNS, ADVERBS, FOLLOWING_PARTICLES, COPULAS, SUFFIXES].join(' ').split(' ');
@@ -35,16 +40,21 @@ const wordSegmenter = new Intl.Segmenter('ja', { granularity: 'word' });
 export function parseLetterSequence(text: string): LetterSequence {
   const gapIndexes = new Set([0]);
   const segmentIndexes = new Set<number>();
+  const longSegmentIndexes = new Set<number>();
   const emphasisIndexes = new Set<number>();
   let letters = '';
 
   for (const letterRun of listLetterRuns(text)) {
-    for (const { index } of wordSegmenter.segment(letterRun)) segmentIndexes.add(letters.length + index);
+    for (const { segment, index } of wordSegmenter.segment(letterRun)) {
+      const start = letters.length + index;
+      segmentIndexes.add(start);
+      if (segment.length >= MIN_LONG_SEGMENT_LENGTH) longSegmentIndexes.add(start).add(start + segment.length);
+    }
     for (const { index } of letterRun.matchAll(EMPHASIS_PATTERN)) emphasisIndexes.add(letters.length + index);
     letters += letterRun;
     gapIndexes.add(letters.length);
   }
-  return { letters, gapIndexes, segmentIndexes, emphasisIndexes };
+  return { letters, gapIndexes, segmentIndexes, longSegmentIndexes, emphasisIndexes };
 }
 
 /** True if the letters before and after `index` have no gap between them and match `pairPattern`. */
@@ -83,14 +93,16 @@ export function isProbableWordStart(sequence: LetterSequence, index: number): bo
 
 export function isCertainWordStart(sequence: LetterSequence, index: number): boolean {
   if (!isSegmentBoundary(sequence, index) || isOkurigana(sequence, index)) return false;
-  return !isInsidePair(sequence, index, HIRAGANA_PAIR_PATTERN) || followsFunctionWord(sequence, index);
+  if (!isInsidePair(sequence, index, HIRAGANA_PAIR_PATTERN)) return true;
+  return sequence.longSegmentIndexes.has(index) || followsFunctionWord(sequence, index);
 }
 
-/** Hiragana that is not a function word continues the word, in any script: くずれる, ハゲみ. */
+/** Without evidence of a boundary, hiragana continues the word before it: くずれる, ハゲみ. */
 export function isProbableWordEnd(sequence: LetterSequence, index: number): boolean {
   if (sequence.gapIndexes.has(index) || sequence.emphasisIndexes.has(index)) return true;
-  if (HIRAGANA_PATTERN.test(sequence.letters.charAt(index))) return precedesFunctionWord(sequence, index);
-  return !isInsideNoun(sequence, index);
+  if (!HIRAGANA_PATTERN.test(sequence.letters.charAt(index))) return !isInsideNoun(sequence, index);
+  if (precedesFunctionWord(sequence, index)) return true;
+  return sequence.longSegmentIndexes.has(index) && !isInsidePair(sequence, index, HIRAGANA_PAIR_PATTERN);
 }
 
 export function isCertainWordEnd(sequence: LetterSequence, index: number): boolean {
