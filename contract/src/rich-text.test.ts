@@ -8,6 +8,7 @@ import {
   MAX_RICH_TEXT_LINK_COUNT,
   MAX_RICH_TEXT_NODE_COUNT,
   RichTextInput,
+  TypedLinkUrl,
 } from './rich-text';
 import { type } from './schema';
 
@@ -57,6 +58,24 @@ test.each([
 ])('a link to %j gives isAccepted=%s', (href, expected) => {
   expect(isAccepted(buildDocument(buildLink(href)))).toBe(expected);
 });
+
+test.each([
+  ['example.jp/form', 'https://example.jp/form'],
+  ['ｅｘａｍｐｌｅ．ｊｐ', 'https://example.jp'],
+  ['example.jp/@band', 'https://example.jp/@band'],
+  ['wind.band@example.jp', 'mailto:wind.band@example.jp'],
+  ['mailto:band@example.jp', 'mailto:band@example.jp'],
+  ['http://example.jp', 'http://example.jp'],
+])('the typed address %s links to %s', (address, expectedUrl) => {
+  expect(TypedLinkUrl(address)).toBe(expectedUrl);
+});
+
+test.each(['申込フォーム', '045.123.4567', 'javascript:a.b', 'example.jp/a b'])(
+  'refuses the typed address %s',
+  (address) => {
+    expect(TypedLinkUrl(address)).toBeInstanceOf(type.errors);
+  },
+);
 
 test.each([
   ['an image', { type: 'image', attrs: { src: 'https://example.com/a.png' } }],

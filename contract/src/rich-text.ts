@@ -1,4 +1,4 @@
-import { MAX_URL_LENGTH } from './fields';
+import { HalfWidthText, MAX_URL_LENGTH } from './fields';
 import { type } from './schema';
 
 export const MAX_RICH_TEXT_LENGTH = 20_000;
@@ -35,6 +35,17 @@ export interface RichText {
 }
 
 export const LinkUrl = type(/^(https?:\/\/|mailto:)[^\s/\p{C}][^\s\p{C}]*$/u).atMostLength(MAX_URL_LENGTH);
+
+const EMAIL_ADDRESS_PATTERN = /^[^\s:/@]+@[\w-]+(\.[\w-]+)+$/;
+const HOST_NAME_PATTERN = /^([\w-]+\.)+[a-z]{2,}([/?#]|$)/i;
+
+function addMissingScheme(address: string): string {
+  if (EMAIL_ADDRESS_PATTERN.test(address)) return `mailto:${address}`;
+  return HOST_NAME_PATTERN.test(address) ? `https://${address}` : address;
+}
+
+/** A link's address as a writer types it, with or without its scheme. */
+export const TypedLinkUrl = HalfWidthText.pipe(addMissingScheme).to(LinkUrl);
 
 const { doc: RichTextStructure } = type.module({
   mark: type({ type: type.enumerated(...RICH_TEXT_STYLES) }).or({ type: "'link'", attrs: { href: LinkUrl } }),

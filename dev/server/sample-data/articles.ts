@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ArticleSaveInput } from '@wind-band/contract/articles';
 import { getTokyoDayStart } from '@wind-band/contract/tokyo-time';
 import { insertArticle, replaceArticlePhotos } from '@wind-band/server/features/articles/queries';
+import { hideArticleForReview } from '@wind-band/server/features/articles/review';
 import { storeImage } from '@wind-band/server/features/media/service';
 import sharp from 'sharp';
 import { buildSampleBody } from './rich-text';
@@ -12,6 +13,7 @@ interface SampleArticle extends Pick<ArticleSaveInput, 'kind' | 'title' | 'statu
   blocks: string[];
   /** The background of the article's picture, if it has one. */
   photoColor?: string;
+  isInReview?: boolean;
 }
 
 const ARTICLES: SampleArticle[] = [
@@ -54,6 +56,14 @@ const ARTICLES: SampleArticle[] = [
   },
   {
     kind: 'activity',
+    status: 'published',
+    ageDays: 2,
+    title: '3年生からのメッセージ',
+    isInReview: true,
+    blocks: ['入部した日、自分の音に「へたくそ」と言いました。', '3年間続けて、本当によかったです。'],
+  },
+  {
+    kind: 'activity',
     status: 'draft',
     ageDays: 1,
     title: '定期演奏会の曲が決まりました',
@@ -76,7 +86,7 @@ function drawStage(color: string): Promise<Buffer> {
 
 export async function insertArticles(sample: Sample): Promise<void> {
   const authorId = sample.userIds.representative;
-  for (const { ageDays, blocks, photoColor, ...fields } of ARTICLES) {
+  for (const { ageDays, blocks, photoColor, isInReview, ...fields } of ARTICLES) {
     const article = {
       ...fields,
       articleId: randomUUID(),
@@ -85,6 +95,7 @@ export async function insertArticles(sample: Sample): Promise<void> {
     };
     const updatedAt = getTokyoDayStart(sample.getDateFromToday(-ageDays));
     await insertArticle(sample.database, article, { authorId, updatedAt });
+    if (isInReview) await hideArticleForReview(sample.database, article.articleId, updatedAt);
     if (photoColor === undefined) continue;
 
     const photo = await storeImage(sample, authorId, await drawStage(photoColor));

@@ -21,11 +21,13 @@ import { useFormatPostDate } from './hooks';
 import { VisibilityNotice } from './visibility-notice';
 
 function ArticleContent({ article }: { article: Article }): ReactNode {
-  const { id, group, author, kind, title, body, photos, status, isHidden } = article;
+  const { id, group, author, kind, title, body, photos, isHidden } = article;
   const { t } = useTranslation('articles');
   const formatPostDate = useFormatPostDate();
-  const blockedUserIds = useBlockedUserIds();
-  if (blockedUserIds.has(author.id)) return <EmptyState icon="ban-outline" title={t('blockedAuthor')} />;
+  const isBlocked = useBlockedUserIds().has(author.id);
+  const isEditor = useIsEditor();
+  // An editor must be able to review the article despite their own block.
+  if (isBlocked && !isEditor) return <EmptyState icon="ban-outline" title={t('blockedAuthor')} />;
 
   return (
     <ScrollBody>
@@ -40,17 +42,12 @@ function ArticleContent({ article }: { article: Article }): ReactNode {
             <Text variant="caption">{formatPostDate(article)}</Text>
             <Text variant="caption">{t('byline', { name: author.displayName })}</Text>
           </Column>
-          <ContentMenuButton content={{ kind: 'article', id, author }} />
+          {!isHidden && <ContentMenuButton content={{ kind: 'article', id, author }} />}
         </Row>
         <VisibilityNotice article={article} />
         <RichTextView document={body} />
         {photos.map((photo, index) => (
-          <ZoomableImage
-            key={photo.id}
-            image={photo}
-            label={t('photo', { number: index + 1 })}
-            isPrivate={isHidden || status === 'draft'}
-          />
+          <ZoomableImage key={photo.id} image={photo} label={t('photo', { number: index + 1 })} isPrivate={isHidden} />
         ))}
       </Column>
     </ScrollBody>

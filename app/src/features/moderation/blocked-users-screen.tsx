@@ -28,7 +28,12 @@ export function BlockedUsersScreen(): ReactNode {
               <ListRow
                 title={displayName}
                 trailing={
-                  <Button variant="secondary" label={t('unblock')} onPress={() => unblockUser.mutate({ userId: id })} />
+                  <Button
+                    variant="secondary"
+                    label={t('unblock')}
+                    isPending={unblockUser.isPending && unblockUser.variables.userId === id}
+                    onPress={() => unblockUser.mutate({ userId: id })}
+                  />
                 }
               />
             )}

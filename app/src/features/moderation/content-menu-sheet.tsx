@@ -2,13 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { REPORT_REASONS, type Author, type ContentReference, type ReportReason } from '@wind-band/contract/moderation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ActivityIndicator, ScrollView } from 'react-native';
 import { useStackNavigation } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
 import { useConfirm } from '../../ui/use-confirm';
 import { useIsEditor } from '../account/hooks';
 import { useEnsureSession } from '../auth/hooks';
@@ -21,6 +22,10 @@ export interface AuthoredContent extends ContentReference {
 interface MenuProps {
   content: AuthoredContent;
   onClose: () => void;
+}
+
+function RowSpinner(): ReactNode {
+  return <ActivityIndicator color={useColors().accent} />;
 }
 
 function ReportReasonRows({ content: { kind, id }, onClose }: MenuProps): ReactNode {
@@ -45,6 +50,7 @@ function ReportReasonRows({ content: { kind, id }, onClose }: MenuProps): ReactN
         <ListRow
           key={reason}
           title={t(`reasons.${reason}`)}
+          trailing={reportContent.isPending && reportContent.variables === reason && <RowSpinner />}
           onPress={reportContent.isPending ? undefined : () => reportContent.mutate(reason)}
         />
       ))}
@@ -82,7 +88,15 @@ function BlockRow({ content: { author }, onClose }: MenuProps): ReactNode {
     if (isConfirmed) blockAuthor.mutate();
   }
 
-  return <ListRow icon="ban-outline" title={t('blockAuthor')} subtitle={t('blockHint')} onPress={confirmBlock} />;
+  return (
+    <ListRow
+      icon="ban-outline"
+      title={t('blockAuthor')}
+      subtitle={t('blockHint')}
+      trailing={blockAuthor.isPending && <RowSpinner />}
+      onPress={confirmBlock}
+    />
+  );
 }
 
 function EditorRows({ content: { kind, id, author }, onClose }: MenuProps): ReactNode {
@@ -101,6 +115,7 @@ function EditorRows({ content: { kind, id, author }, onClose }: MenuProps): Reac
         icon="eye-off-outline"
         title={t('hideForEveryone')}
         subtitle={t('hideHint')}
+        trailing={setContentStatus.isPending && <RowSpinner />}
         onPress={() => setContentStatus.mutate({ kind, id, status: 'hidden' }, { onSuccess: onClose })}
       />
       <ListRow icon="person-outline" title={t('reviewAuthor')} subtitle={t('reviewAuthorHint')} onPress={openAuthor} />

@@ -26,7 +26,7 @@ function AuthorButton({ content: { authorId, kind } }: { content: ModeratedConte
   return (
     <Button
       variant="plain"
-      label={t('reviewAuthor')}
+      label={t('author')}
       onPress={() => navigation.navigate('ModeratedUser', { userId: authorId, kind })}
     />
   );
@@ -34,11 +34,23 @@ function AuthorButton({ content: { authorId, kind } }: { content: ModeratedConte
 
 function StatusButton({ content: { kind, id, status } }: { content: ModeratedContent }): ReactNode {
   const { t } = useTranslation('moderation');
-  const { mutate } = useSetContentStatus();
+  const { mutate, isPending, variables } = useSetContentStatus();
+  // The list can recycle this row for another post during the request.
+  const isSaving = isPending && variables.id === id;
   return status === 'hidden' ? (
-    <Button variant="plain" label={t('restore')} onPress={() => mutate({ kind, id, status: 'visible' })} />
+    <Button
+      variant="plain"
+      label={t('restore')}
+      isPending={isSaving}
+      onPress={() => mutate({ kind, id, status: 'visible' })}
+    />
   ) : (
-    <Button variant="destructive" label={t('hide')} onPress={() => mutate({ kind, id, status: 'hidden' })} />
+    <Button
+      variant="destructive"
+      label={t('hide')}
+      isPending={isSaving}
+      onPress={() => mutate({ kind, id, status: 'hidden' })}
+    />
   );
 }
 

@@ -39,7 +39,7 @@ export function ModeratedUserScreen({ route }: ScreenProps<'ModeratedUser'>): Re
   const userQuery = useQuery(api.moderation.getUser.queryOptions({ input: { userId } }));
 
   return (
-    <Screen title={t('authorTitle')}>
+    <Screen title={t('author')}>
       <QueryContent query={userQuery}>
         {(user) => (
           <>

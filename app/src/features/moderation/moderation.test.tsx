@@ -68,7 +68,7 @@ test('an author whom an editor suspends from a post reads the reason on My Page'
   const author = await createUser(server);
   await sendSupportMessage(author, await createGroup(server));
   const editorDevice = await openEditorScreen('Messages and articles');
-  await pressButton('Review the author');
+  await pressButton('Author');
   await pressButton('Suspend from posting');
   await typeText('Reason', '中傷の繰り返し');
   await pressButton('Suspend from posting');

@@ -18,6 +18,7 @@ function ReportReview({ content, openReasons }: ReportedContent): ReactNode {
   const { t } = useTranslation('moderation');
   const navigation = useStackNavigation();
   const setContentStatus = useSetContentStatus();
+  const pendingStatus = setContentStatus.isPending ? setContentStatus.variables.status : undefined;
 
   function decideReport(status: ModerationStatus): void {
     setContentStatus.mutate({ kind: content.kind, id: content.id, status }, { onSuccess: () => navigation.goBack() });
@@ -50,10 +51,11 @@ function ReportReview({ content, openReasons }: ReportedContent): ReactNode {
           <SubmitButton
             label={t(`reportDecisions.${content.status}.uphold`)}
             error={null}
-            isPending={setContentStatus.isPending}
+            isPending={pendingStatus === 'hidden'}
             onPress={() => decideReport('hidden')}
             secondaryAction={{
               label: t(`reportDecisions.${content.status}.dismiss`),
+              isPending: pendingStatus === 'visible',
               onPress: () => decideReport('visible'),
             }}
           />

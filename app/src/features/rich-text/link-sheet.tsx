@@ -1,5 +1,4 @@
-import { HalfWidthText } from '@wind-band/contract/fields';
-import { LinkUrl } from '@wind-band/contract/rich-text';
+import { TypedLinkUrl } from '@wind-band/contract/rich-text';
 import { type } from '@wind-band/contract/schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { FormSheet } from '../../ui/form/form-sheet';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 
-const LinkInput = type({ url: HalfWidthText.to(LinkUrl) });
+const LinkInput = type({ url: TypedLinkUrl });
 
 interface LinkSheetProps {
   url: string | undefined;

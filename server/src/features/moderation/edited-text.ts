@@ -1,6 +1,5 @@
 import type { Database } from '../../database/connection';
-import { createWordMatcher } from './blocked-words';
-import { getWordLists } from './word-queries';
+import { loadTextFilter } from './word-queries';
 
 /**
  * Checks the lines of `editedText` that `publicText` lacks, so that a line that an editor accepted survives later
@@ -9,6 +8,5 @@ import { getWordLists } from './word-queries';
 export async function hasNewBlockedWord(database: Database, editedText: string, publicText: string): Promise<boolean> {
   const publicLines = new Set(publicText.split('\n'));
   const newLines = editedText.split('\n').filter((line) => !publicLines.has(line));
-  const hasBlockedWord = createWordMatcher(await getWordLists(database));
-  return hasBlockedWord(newLines.join('\n'));
+  return (await loadTextFilter(database)).hasBlockedWord(newLines.join('\n'));
 }
