@@ -6,7 +6,7 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const ENTRY_POINTS = ['app/index.ts', 'server/src/main.ts'];
-const COMPOSING_FEATURES = '{editor-console,group-page,my-page,organizer-tools,review-queue}';
+const COMPOSING_FEATURES = ['editor-console', 'group-page', 'my-page', 'organizer-tools', 'review-queue'];
 
 const WORKSPACE_ZONES = [
   { target: './contract', from: ['./app', './server'] },
@@ -67,14 +67,14 @@ export default defineConfig(
   },
   {
     files: ['app/src/features/**'],
-    ignores: [`app/src/features/${COMPOSING_FEATURES}/**`],
+    ignores: COMPOSING_FEATURES.map((name) => `app/src/features/${name}/**`),
     rules: {
       'no-restricted-imports': [
         'error',
         {
           patterns: [
             {
-              regex: '/(editor-console|group-page|my-page|organizer-tools|review-queue)/',
+              regex: `/(${COMPOSING_FEATURES.join('|')})/`,
               message: 'A feature must not import a feature that composes others.',
             },
           ],

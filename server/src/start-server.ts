@@ -3,7 +3,11 @@ import { connectDatabase, type DatabaseConnection } from './database/connection'
 import { createRequestListener } from './http/http-app';
 import { startHttpServer } from './http/http-server';
 import { createRateLimiter } from './http/rate-limiter';
+import { JOB_TIMEOUT_MS } from './jobs/job';
 import { startWorker } from './jobs/worker';
+
+// Below the app's request timeout of 15 s, so that the app receives the 503.
+const REQUEST_STATEMENT_TIMEOUT_MS = 10_000;
 
 export interface RunningServer {
   port: number;
@@ -18,8 +22,16 @@ export async function startServer(config: ServerConfig, dependencies: ServerDepe
   }
 
   // Separate pools keep a push fan-out from taking the connections that requests need.
-  const requestConnection = connectDatabase(config.databaseUrl, dependencies.logger.child({ component: 'http' }));
-  const workerConnection = connectDatabase(config.databaseUrl, dependencies.logger.child({ component: 'worker' }));
+  const requestConnection = connectDatabase(
+    config.databaseUrl,
+    dependencies.logger.child({ component: 'http' }),
+    REQUEST_STATEMENT_TIMEOUT_MS,
+  );
+  const workerConnection = connectDatabase(
+    config.databaseUrl,
+    dependencies.logger.child({ component: 'worker' }),
+    JOB_TIMEOUT_MS,
+  );
   const context = createContext(requestConnection);
 
   const worker = await startWorker(createContext(workerConnection), workerConnection.pool);

@@ -18,3 +18,6 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React's development build captures a stack trace for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;

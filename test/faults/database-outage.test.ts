@@ -53,7 +53,7 @@ beforeAll(async () => {
     }
   }
 
-  function waitForMore(records) {
+  function waitForMoreRecords(records) {
     const expectedCount = records.length + 20;
     return waitUntil(() => records.length >= expectedCount);
   }
@@ -61,9 +61,9 @@ beforeAll(async () => {
   const writers = Array.from({ length: 8 }, writeContinuously);
   try {
     for (let outageIndex = 0; outageIndex < 3; outageIndex += 1) {
-      await waitForMore(acknowledgedIds);
+      await waitForMoreRecords(acknowledgedIds);
       proxy.dropConnections();
-      await waitForMore(errors);
+      await waitForMoreRecords(errors);
       proxy.acceptConnections();
     }
   } finally {

@@ -29,7 +29,7 @@ export async function startDeployment() {
 
     /** The result can be passed to the factories in place of a TestServer. */
     async startInstance(databaseUrl = getDatabaseUrl(databaseName)) {
-      const instance = await startProductionProcess(['--import', 'tsx', 'server/src/main.ts'], {
+      const instance = await startProductionProcess(['server/dist/main.js'], {
         ...buildApnsEnvironment(pushService.origin),
         DATABASE_URL: databaseUrl,
         AUTH_SECRET: authSecret,

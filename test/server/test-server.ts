@@ -56,7 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     authSecret: 'test-only-secret',
     mediaDirectory,
     trustedProxyCount: 0,
-    getRendererArguments: (name) => ['--import', 'tsx', `server/src/renderers/${name}.ts`],
+    getRendererArguments: (name) => [`server/dist/renderers/${name}.js`],
     operator: SAMPLE_OPERATOR,
     responseCacheTtlMs: 0,
     ...options.config,

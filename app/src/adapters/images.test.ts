@@ -19,3 +19,12 @@ test.each([
   const [{ width, height }] = jest.mocked(ImageCropPicker.openCropper).mock.lastCall;
   expect({ width, height }).toEqual(expectedSize);
 });
+
+test.each([
+  ['E_PICKER_CANCELLED', null],
+  ['E_NO_LIBRARY_PERMISSION', PHOTO.uri],
+])('cropPhoto resolves the rejection %s with %s', async (code, expectedUri) => {
+  jest.mocked(ImageCropPicker.openCropper).mockRejectedValueOnce(Object.assign(new Error(), { code }));
+
+  expect(await createNativeImages().cropPhoto(PHOTO, LABELS)).toBe(expectedUri);
+});

@@ -67,6 +67,19 @@ test('loads by itself once the server answers again', async () => {
   expect(screen.queryByText(OFFLINE_BANNER)).not.toBeOnTheScreen();
 });
 
+test('offers a retry if one route keeps failing while the server is ready', async () => {
+  const device = createDevice(server);
+  const { fetch } = device.network;
+  device.network.fetch = async (url, init) =>
+    url.endsWith('/ready') ? fetch(url, init) : new Response('Bad Gateway', { status: 502 });
+  await startApp(device);
+
+  await screen.findByText('Try again');
+  await waitFor(() => expect(screen.queryByText(OFFLINE_BANNER)).not.toBeOnTheScreen());
+
+  expect(screen.getByText('Try again')).toBeOnTheScreen();
+});
+
 test('refetches when the connection returns', async () => {
   await createCompetition(server, { name: '北摂地区大会' });
   const device = createDevice(server);

@@ -82,12 +82,16 @@ export function PagedList<Item>({
 
   function loadNextPage(): void {
     // A covered screen's list can have no height, which counts as having reached its end.
-    if (navigation.isFocused() && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    if (!navigation.isFocused()) return;
+    // FlashList reports the end again after every render, so a failed page would be requested in an endless loop.
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) void query.fetchNextPage();
   }
 
   function renderFooter(): ReactElement | undefined {
     if (query.isFetchingNextPage) return <ActivityIndicator color={colors.accent} style={styles.spinner} />;
-    return query.isFetchNextPageError ? <ErrorState error={query.error} onRetry={loadNextPage} /> : undefined;
+    return query.isFetchNextPageError ? (
+      <ErrorState error={query.error} onRetry={() => query.fetchNextPage()} />
+    ) : undefined;
   }
 
   return (

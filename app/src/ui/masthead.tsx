@@ -8,6 +8,8 @@ const MAX_DISPLAY_TITLE_LENGTH = 13;
 /** How many full-width characters of the `title` variant fit on a line of a 360 pt screen. */
 const MAX_LINE_LENGTH = 18;
 const SPACE_BEFORE_LAST_JAPANESE_WORD = /\s(?=\S*[ぁ-ヶ一-龠]\S*$)/;
+/** The position before a subtitle such as 〜感謝を込めて〜. */
+const SUBTITLE_START = /(?<=\S)\s*(?=[〜～][^〜～]+[〜～]$)/;
 
 interface MastheadProps {
   overline?: string;
@@ -17,7 +19,8 @@ interface MastheadProps {
 
 /** Japanese text wraps between any two characters, which can leave the last one alone on a line. */
 function insertLineBreak(title: string): string {
-  return title.length > MAX_LINE_LENGTH ? title.replace(SPACE_BEFORE_LAST_JAPANESE_WORD, '\n') : title;
+  if (title.length <= MAX_LINE_LENGTH) return title;
+  return title.replace(SUBTITLE_START.test(title) ? SUBTITLE_START : SPACE_BEFORE_LAST_JAPANESE_WORD, '\n');
 }
 
 /** The centred opening of a detail screen, closed by a double rule. */

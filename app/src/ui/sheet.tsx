@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
@@ -9,6 +9,7 @@ import { Footer } from './screen';
 import { Text } from './text';
 import { SPACING, useColors } from './theme';
 import { useConfirmDiscard } from './use-confirm';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 interface SheetProps {
   title: string;
@@ -51,9 +52,13 @@ export function Sheet({
         onPress={requestClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The open keyboard covers the bottom inset, for which the sheet already has padding.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      >
         <Column
-          aria-modal
           testID="sheet"
           onAccessibilityEscape={requestClose}
           background="surface"
@@ -81,9 +86,12 @@ export function Sheet({
 
 /** Padded, scrolling content of a sheet. */
 export function SheetBody({ children }: { children: ReactNode }): ReactNode {
+  const { scrollViewProps, contentProps } = useFocusedInputScroll();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-      {children}
+    <ScrollView {...scrollViewProps} keyboardShouldPersistTaps="handled">
+      <View {...contentProps} style={styles.body}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

@@ -8,7 +8,7 @@ const UNREACHABLE_CODES = [
   'EHOSTUNREACH',
 ];
 
-// Connection exception, insufficient resources and operator intervention.
+// Connection exception, insufficient resources and operator intervention, which includes a statement timeout.
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)\w{3}$/;
 
 // pg gives these errors no code.

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './schema';
@@ -23,8 +23,11 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return typeParsers;
 }
 
-/** Creates a pool that connects on first use. Close it with `pool.end()`. */
-export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseConnection {
+/**
+ * Creates a pool that connects on first use. Close it with `pool.end()`. PostgreSQL cancels a statement that runs or
+ * waits for a lock for longer than `statementTimeoutMs`; 0 means no timeout.
+ */
+export function connectDatabase(databaseUrl: string, logger: Logger, statementTimeoutMs = 0): DatabaseConnection {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
@@ -38,7 +41,13 @@ export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseCo
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   const database = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool,
+      // pg's statement_timeout option is a startup parameter, which PgBouncer refuses.
+      async onCreateConnection(connection) {
+        await connection.executeQuery(CompiledQuery.raw(`set statement_timeout = ${statementTimeoutMs}`));
+      },
+    }),
     plugins: [new CamelCasePlugin()],
     log: (event) => logger.trace({ sql: event.query.sql, durationMs: event.queryDurationMillis }, 'sql statement'),
   });

@@ -30,11 +30,14 @@ export function createErrorResponse(error: ApiError): Response {
   return Response.json(error.toJSON(), { status: error.status });
 }
 
+export function createNotFoundResponse(): Response {
+  return createErrorResponse(new ApiError('NOT_FOUND', 'no route matches the method and path'));
+}
+
 /** Answers a request for a route of the contract. */
 export async function handleApiRequest(request: Request, context: ApiContext): Promise<Response> {
   const { response } = await apiHandler.handle(request, { prefix: API_PREFIX, context });
-  if (response === undefined)
-    return createErrorResponse(new ApiError('NOT_FOUND', 'no route matches the method and path'));
+  if (response === undefined) return createNotFoundResponse();
 
   response.headers.set('cache-control', 'no-store');
   return response;

@@ -2,8 +2,7 @@ import type { RequestListener } from 'node:http';
 import { API_PREFIX, MAX_JSON_BODY_BYTES, PUBLIC_PATH_PREFIX } from '@wind-band/contract/route';
 import { Hono } from 'hono';
 import type { ServerContext } from '../context';
-import { ApiError } from './api-error';
-import { createErrorResponse, handleApiRequest } from './api-handler';
+import { createErrorResponse, createNotFoundResponse, handleApiRequest } from './api-handler';
 import { limitBodySize } from './body-limit';
 import { toApiError } from './error-mapping';
 import { toRequestListener } from './http-server';
@@ -14,10 +13,6 @@ import { logRequests } from './request-log';
 import { cacheResponses } from './response-cache';
 
 const PUBLIC_API_PREFIX = API_PREFIX + PUBLIC_PATH_PREFIX;
-
-function createNotFoundResponse(): Response {
-  return createErrorResponse(new ApiError('NOT_FOUND', 'no route matches the method and path'));
-}
 
 function createHttpApp(context: ServerContext): Hono<HttpEnvironment> {
   const app = new Hono<HttpEnvironment>();

@@ -1,4 +1,4 @@
-// The colours are those of LOOK.md.
+// The colors are those of LOOK.md.
 export const STYLESHEET = `
 :root {
   color-scheme: light dark;
@@ -22,7 +22,7 @@ body {
 main { max-width: 40rem; margin: 0 auto; padding: 1rem 1rem 3rem; }
 a { color: var(--accent); }
 img, svg { max-width: 100%; height: auto; }
-h1 { margin: .25rem 0; font: 600 1.375rem/1.45 var(--serif); word-break: auto-phrase; }
+h1 { margin: .25rem 0; font: 600 1.375rem/1.45 var(--serif); word-break: keep-all; text-wrap: balance; }
 h2 { display: flex; align-items: center; gap: .75rem; margin: 1.75rem 0 .5rem; color: var(--accent); font-size: .875rem; letter-spacing: .06em; }
 h2::after { content: ''; flex: 1; border-top: 1px solid; }
 .site-header { display: flex; align-items: center; justify-content: space-between; gap: 1rem; min-height: 3rem; padding: 0 1rem; background: #14213D; color: #FBF6EA; }

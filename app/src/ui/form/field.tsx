@@ -40,7 +40,7 @@ export function FieldErrorSummary({ errors }: { errors: FieldErrors }): ReactNod
   return <Notice tone="danger" message={t('validation.summary')} />;
 }
 
-/** A label above a control, and its error or hint below. */
+/** A label above a control, and its error and hint below. */
 export function FieldFrame({
   label,
   hint,
@@ -52,7 +52,7 @@ export function FieldFrame({
       <Text variant="label">{label}</Text>
       {children}
       <FieldError message={errorMessage} />
-      {errorMessage === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}
+      {hint !== undefined && <Text variant="caption">{hint}</Text>}
     </Column>
   );
 }
