@@ -3,6 +3,7 @@ import { ConcertReference } from './concerts';
 import { Cursor, Id, Integer, NoContent, Text, Timestamp } from './fields';
 import { SearchText } from './groups';
 import { type } from './schema';
+import { addDays, getTokyoDate } from './tokyo-time';
 
 export const MAX_CAPACITY = 3000;
 export const MAX_PARTY_SIZE = 10;
@@ -140,6 +141,11 @@ export type DoorInvitation = typeof DoorInvitation.infer;
 
 const DoorAssignment = type({ label: 'string', expiresAt: Timestamp, concert: TicketConcert });
 export type DoorAssignment = typeof DoorAssignment.infer;
+
+/** An invitation expires at midnight in Asia/Tokyo. Returns the date that ends then. */
+export function getLastValidDate({ expiresAt }: DoorInvitation | DoorAssignment): string {
+  return addDays(getTokyoDate(new Date(expiresAt)), -1);
+}
 
 const TicketKey = type({ concertId: Id, ticketId: Id });
 export type TicketKey = typeof TicketKey.infer;

@@ -78,7 +78,8 @@ test('of 521 tickets, the last 21 fill three pages of a second PDF', async () =>
 });
 
 test('the PDF is refused to another organizer', async () => {
-  const [{ concertId }, { token }] = [await createTicketOrganizer(server), await createOrganizer(server)];
+  const { concertId } = await createTicketOrganizer(server);
+  const { token } = await createOrganizer(server);
 
   expect((await fetchPdf({ concertId, token })).status).toBe(403);
 });
@@ -166,6 +167,15 @@ test("an invitation's page links to the scanner in the app", async () => {
   expect(await page.getByRole('link', { name: 'Scan tickets in the app' }).getAttribute('href')).toBe(
     `windband://door/${code}`,
   );
+});
+
+test("an invitation's page gives the concert's date as its last valid one", async () => {
+  server.clock.setTime('2030-03-01T12:00:00+09:00');
+  const { code } = await createDoorInvitation(await createTicketOrganizer(server, { date: '2030-03-20' }));
+
+  const page = await browser.openPage(`${server.url}/door/${code}`);
+
+  expect(await page.locator('main').innerText()).toContain('Valid through Wed, Mar 20, 2030.');
 });
 
 test("a booking's page says that its concert was withdrawn, instead of confirming the booking", async () => {

@@ -28,6 +28,7 @@ function FlyerContentForm({ concertId, defaultContent }: FlyerContentFormProps):
   const confirmDiscard = useConfirmDiscard();
   const form = useFlyerForm(concertId, defaultContent);
   const { control } = form;
+  const lineCountHint = t('lineCountHint', { limit: MAX_FLYER_LINE_COUNT });
 
   async function discardEdits(): Promise<void> {
     if (await confirmDiscard()) form.reset(defaultContent);
@@ -45,13 +46,25 @@ function FlyerContentForm({ concertId, defaultContent }: FlyerContentFormProps):
       }
     >
       <TextField control={control} name="groupName" label={t('fields.groupName')} />
-      <TextField control={control} name="title" label={t('fields.title')} />
+      <TextField
+        control={control}
+        name="title"
+        label={t('fields.title')}
+        hint={t('titleHint', { limit: MAX_FLYER_LINE_COUNT })}
+        multiline
+      />
       <TextField control={control} name="subtitle" label={t('fields.subtitle')} />
       <DateField control={control} name="date" label={t('fields.date')} />
       <TimeField control={control} name="doorsTime" label={t('fields.doorsTime')} />
       <TimeField control={control} name="startTime" label={t('fields.startTime')} />
       <TextField control={control} name="venue" label={t('fields.venue')} />
-      <TextField control={control} name="admissionNote" label={t('fields.admissionNote')} />
+      <TextField
+        control={control}
+        name="admissionNote"
+        label={t('fields.admissionNote')}
+        hint={lineCountHint}
+        multiline
+      />
       <TextField
         control={control}
         name="pieces"
@@ -59,13 +72,7 @@ function FlyerContentForm({ concertId, defaultContent }: FlyerContentFormProps):
         hint={t('piecesHint', { limit: MAX_FLYER_PIECE_COUNT })}
         multiline
       />
-      <TextField
-        control={control}
-        name="note"
-        label={t('fields.note')}
-        hint={t('noteHint', { limit: MAX_FLYER_LINE_COUNT })}
-        multiline
-      />
+      <TextField control={control} name="note" label={t('fields.note')} hint={lineCountHint} multiline />
       <Button variant="plain" icon="refresh" label={t('discardEdits')} onPress={discardEdits} />
     </FormBody>
   );

@@ -10,7 +10,7 @@ function pickEditedFields(values: FlyerFormInput, defaultValues: Record<string, 
   return Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== defaultValues[name]));
 }
 
-/** Unlike useFormDraft, this keeps only the edited fields, and keeps them for good. The others follow the concert. */
+/** Unlike useFormDraft, this stores only the edited fields and never discards them. The others follow the concert. */
 export function useFlyerForm(
   concertId: string,
   defaultContent: FlyerContent,

@@ -6,7 +6,6 @@ import { CURSOR_PAGING, type PageCursor, type PagedQuery } from '../../api/pagin
 import { useStackNavigation } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
 import { RowContainer } from '../../ui/list-row';
 import { Masthead } from '../../ui/masthead';
@@ -18,12 +17,12 @@ import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useAccount } from '../account/hooks';
 import { useIsSignedIn } from '../auth/hooks';
-import { useFormatSchedule } from '../concerts/hooks';
 import { useHasPlan } from '../plans/hooks';
 import { PlanOffer } from '../plans/plan-offer';
 import { PurchaseTerms } from '../plans/purchase-terms';
 import { ReadOnlyNotice } from '../plans/read-only-notice';
 import { SubscriptionActions } from '../plans/subscription-actions';
+import { ConcertHeading } from '../tickets/concert-heading';
 import { ConcertStatusBadge } from './status-badges';
 
 function UpgradeOffer(): ReactNode {
@@ -45,22 +44,12 @@ function UpgradeOffer(): ReactNode {
 
 function OrganizedConcertRow({ concert }: { concert: Concert }): ReactNode {
   const navigation = useStackNavigation();
-  const formatSchedule = useFormatSchedule();
   return (
     <RowContainer onPress={() => navigation.navigate('OrganizerConcert', { concertId: concert.id })}>
-      <Row gap="sm" justify="space-between">
-        <Text variant="label" color="accent">
-          {formatSchedule(concert)}
-        </Text>
-        <ConcertStatusBadge status={concert.status} />
-      </Row>
-      <Text variant="subtitle">{concert.title}</Text>
-      {concert.group !== null && (
-        <Text variant="caption" color="text">
-          {concert.group.name}
-        </Text>
-      )}
-      <Text variant="caption">{concert.venue}</Text>
+      <ConcertHeading
+        concert={{ ...concert, groupName: concert.group?.name ?? null }}
+        badge={<ConcertStatusBadge status={concert.status} />}
+      />
     </RowContainer>
   );
 }

@@ -5,7 +5,7 @@ import { createConcert } from '../../../../test/factories/concerts';
 import { createApplication } from '../../../../test/factories/group-representatives';
 import { createGroup } from '../../../../test/factories/groups';
 import { createClaimant, createOrganizer } from '../../../../test/factories/organizers';
-import { createPurchaser, createSubscriber } from '../../../../test/factories/plans';
+import { createPurchaser, createSubscriber, expirePlan } from '../../../../test/factories/plans';
 import { createEditor, createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
@@ -59,6 +59,28 @@ describe('plan', () => {
     await waitFor(() =>
       expect(device.purchases.openManagementPage).toHaveBeenCalledWith(`/store/subscriptions/${user.billingId}`),
     );
+  });
+
+  test('a cancelled subscription cannot be cancelled again', async () => {
+    const user = await createPurchaser(server, 'concertmaster');
+    await server.paymentProvider.store.updateEntitlement(user.billingId, { willRenew: false });
+    await server.waitForJobs();
+
+    await renderApp(server, { user, linkPath: 'plan' });
+
+    await screen.findByText(/will not renew/);
+    expect(screen.queryByText('Cancel subscription')).not.toBeOnTheScreen();
+  });
+
+  test('an organizer whose plan has expired is offered only the plan with the tools', async () => {
+    const organizer = await createOrganizer(server);
+    await expirePlan(server, organizer);
+    await renderApp(server, { user: organizer, linkPath: `organizer/concerts/${organizer.concertId}/tickets` });
+
+    await pressButton('See plans');
+
+    await screen.findByText('Subscribe to Concertmaster');
+    expect(screen.queryByText('Subscribe to Part Leader')).not.toBeOnTheScreen();
   });
 });
 

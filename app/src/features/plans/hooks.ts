@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Plan } from '@wind-band/contract/account';
-import { getActivePlan, hasPlan, PLAN_PRODUCT_IDS, type PaidPlan } from '@wind-band/contract/plans';
+import { getActivePlan, hasPlan, PLAN_PRODUCT_IDS, type PaidPlan, type Subscription } from '@wind-band/contract/plans';
 import { useServices } from '../../services-context';
 import { useAccount } from '../account/hooks';
 
@@ -15,6 +15,12 @@ export function useActivePlan(): Plan {
 export function useHasPlan(minPlan: Plan): boolean {
   const { data: account, dataUpdatedAt } = useAccount();
   return hasPlan(account ?? SIGNED_OUT_PLAN, minPlan, new Date(dataUpdatedAt));
+}
+
+/** Needs a signed-in user. It is always refetched, because the subscription changes in the store's app. */
+export function useSubscription(): UseQueryResult<Subscription> {
+  const { api } = useServices();
+  return useQuery(api.plans.getSubscription.queryOptions({ staleTime: 0 }));
 }
 
 export function useStorePrice(plan: PaidPlan): UseQueryResult<string> {

@@ -8,7 +8,7 @@ import { useAccount } from '../account/hooks';
 import { useHasPlan } from './hooks';
 
 /** Explains why an organizer tool is read-only. Renders nothing while the Concertmaster plan is active. */
-export function ReadOnlyNotice(): ReactNode {
+export function ReadOnlyNotice({ detail }: { detail?: string }): ReactNode {
   const { t } = useTranslation('plans');
   const navigation = useStackNavigation();
   const account = useAccount().data;
@@ -17,8 +17,12 @@ export function ReadOnlyNotice(): ReactNode {
 
   return (
     <Column gap="sm" padding="lg">
-      <Notice message={t('readOnly')} />
-      <Button variant="secondary" label={t('seePlans')} onPress={() => navigation.navigate('Plan')} />
+      <Notice message={detail === undefined ? t('readOnly') : `${t('readOnly')}\n${detail}`} />
+      <Button
+        variant="secondary"
+        label={t('seePlans')}
+        onPress={() => navigation.navigate('Plan', { minPlan: 'concertmaster' })}
+      />
     </Column>
   );
 }

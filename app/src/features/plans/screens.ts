@@ -1,9 +1,11 @@
+import type { Plan } from '@wind-band/contract/account';
 import type { ScreenRegistry } from '../../navigation/types';
 import { PlanScreen } from './plan-screen';
 
 declare global {
   interface ScreenParameters {
-    Plan: undefined;
+    /** With `minPlan`, the screen offers only the plans that include it. */
+    Plan: { minPlan: Plan } | undefined;
   }
 }
 

@@ -6,12 +6,13 @@ import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { useConfirm } from '../../ui/use-confirm';
 import { useRequireSignIn } from '../auth/hooks';
-import { useActivePlan } from './hooks';
+import { useActivePlan, useSubscription } from './hooks';
 
 function ManagementButtons(): ReactNode {
   const { t } = useTranslation('plans');
   const { api, dialogs, purchases } = useServices();
   const confirmAction = useConfirm();
+  const willRenew = useSubscription().data?.willRenew ?? true;
   const openStore = useMutation({
     meta: { invalidates: 'none' },
     async mutationFn() {
@@ -40,12 +41,14 @@ function ManagementButtons(): ReactNode {
         isPending={openStore.isPending}
         onPress={() => openStore.mutate()}
       />
-      <Button
-        variant="destructive"
-        label={t('cancel')}
-        isDisabled={openStore.isPending}
-        onPress={confirmCancellation}
-      />
+      {willRenew && (
+        <Button
+          variant="destructive"
+          label={t('cancel')}
+          isDisabled={openStore.isPending}
+          onPress={confirmCancellation}
+        />
+      )}
     </>
   );
 }

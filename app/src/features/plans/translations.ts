@@ -13,6 +13,7 @@ export const en = {
     flyers: 'Flyers with AI background art',
   },
   comparison: 'Compare plans',
+  eligiblePlans: 'Plans with this feature',
   yourPlan: 'Your plan',
   currentPlan: 'Current plan',
   renewsOn: 'Renews on {{date}}',
@@ -44,6 +45,7 @@ export const en = {
   seePlans: 'See plans',
   readOnly:
     'Your Concertmaster plan has ended, so these tools are read-only. What you published stays public, and you can still unpublish it.',
+  reopeningNeedsPlan: 'Without the plan, this can only be turned off.',
   errors: { PLAN_REQUIRED: 'Your plan does not include this, or it has ended.', PAYMENT_UNAVAILABLE: 'Try later' },
 };
 
@@ -62,6 +64,7 @@ export const ja: typeof en = {
     flyers: 'AI背景つきのチラシ作成',
   },
   comparison: 'プランの比較',
+  eligiblePlans: 'この機能が使えるプラン',
   yourPlan: 'ご利用中のプラン',
   currentPlan: '利用中',
   renewsOn: '{{date}}に自動更新されます',
@@ -69,7 +72,7 @@ export const ja: typeof en = {
   monthlyPrice: '月額 {{price}}',
   subscribe: '{{planName}}に登録',
   changePlan: '{{planName}}に変更',
-  tryLater: 'あとでお試しください',
+  tryLater: '時間をおいてお試しください',
   storeUnavailable: 'ただいまストアに接続できません。プランは変更されていません。',
   subscribed: 'プランが有効になりました',
   awaitingConfirmation:
@@ -92,9 +95,10 @@ export const ja: typeof en = {
   upgradeTitle: '{{planName}}プランで利用できます',
   seePlans: 'プランを見る',
   readOnly:
-    'コンサートマスタープランが終了したため、閲覧のみできます。公開中の内容はそのまま残り、公開の停止はいつでもできます。',
+    'コンサートマスタープランが終了したため、閲覧のみとなります。公開中の内容はそのまま残り、公開の停止はいつでもできます。',
+  reopeningNeedsPlan: '受付の再開にはプランが必要です。',
   errors: {
     PLAN_REQUIRED: 'ご利用のプランに含まれていないか、プランの期限が切れています。',
-    PAYMENT_UNAVAILABLE: 'あとでお試しください',
+    PAYMENT_UNAVAILABLE: '時間をおいてお試しください',
   },
 };

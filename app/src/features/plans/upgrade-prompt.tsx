@@ -13,7 +13,7 @@ export function UpgradePrompt({ minPlan, message }: { minPlan: Plan; message?: s
       icon="lock-closed-outline"
       title={t('upgradeTitle', { planName: t(`names.${minPlan}`) })}
       message={message}
-      action={{ label: t('seePlans'), variant: 'primary', onPress: () => navigation.navigate('Plan') }}
+      action={{ label: t('seePlans'), variant: 'primary', onPress: () => navigation.navigate('Plan', { minPlan }) }}
     />
   );
 }

@@ -103,7 +103,7 @@ export const ja: typeof en = {
     namesHint: `1行に1人ずつ、${MAX_MEMBERS_PER_INSTRUMENT}人まで（1人${MAX_PROGRAM_NAME_LENGTH}文字以内）。`,
     showsMembersOnWeb: '氏名をウェブにも表示する',
     showsMembersOnWebHint:
-      'オフの間はアプリ内だけに表示されます。本人と保護者の同意を得てください。検索エンジンには掲載しないよう指定されます。',
+      'オフの間はアプリ内だけに表示されます。本人と保護者の同意を得てください。ページは検索結果に出ないよう設定されます。',
   },
   builder: {
     title: 'プログラム作成',

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
-import { type ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { FormBody } from '../../ui/form/form-screen';
 import { SubmitButton } from '../../ui/form/submit-button';

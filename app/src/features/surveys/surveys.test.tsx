@@ -44,9 +44,22 @@ test('the organizer moves a new question up', async () => {
   await chooseOption('Rating');
   await pressButton('Done');
 
-  await pressButton('Move up');
+  await pressButton('Move up: 2. 満足度');
 
   expect(await saveQuestions(organizer)).toMatchObject([{ kind: 'rating', text: '満足度' }, { kind: 'text' }]);
+});
+
+test('the organizer deletes a question', async () => {
+  const organizer = await createOrganizer(server);
+  await createSurvey(organizer, [buildQuestion('text'), buildQuestion('rating', { text: '満足度' })]);
+  await openManagement(organizer);
+  await pressButton('Edit questions');
+  await pressButton('2. 満足度');
+
+  await pressButton('Delete');
+  await screen.findByText('Questions (1 of 10)');
+
+  expect(await saveQuestions(organizer)).toMatchObject([{ kind: 'text' }]);
 });
 
 test('the organizer opens a closed survey', async () => {

@@ -22,7 +22,7 @@ export const en = {
   },
   builder: {
     title: 'Edit questions',
-    count: '{{questionCount}} of {{limit}} questions',
+    count: 'Questions ({{questionCount}} of {{limit}})',
     add: 'Add question',
     useTemplate: 'Start with common questions',
     question: 'Question',
@@ -76,7 +76,7 @@ export const ja: typeof en = {
   kinds: { singleChoice: '単一選択', multipleChoice: '複数選択', rating: '5段階評価', text: '自由記述' },
   answer: {
     open: 'アンケートに回答する',
-    anonymous: '回答は匿名で、主催者だけが読みます。',
+    anonymous: '回答は匿名で、主催者にだけ届きます。',
     hints: {
       singleChoice: '1つ選んでください。',
       multipleChoice: 'あてはまるものをすべて選んでください。',
@@ -94,7 +94,7 @@ export const ja: typeof en = {
   },
   builder: {
     title: '質問を編集',
-    count: '{{questionCount}} / {{limit}}問',
+    count: '質問（{{questionCount}} / {{limit}}問）',
     add: '質問を追加',
     useTemplate: '定番の質問から始める',
     question: '質問',

@@ -17,26 +17,18 @@ import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useEnsureSession } from '../auth/hooks';
-import { useConcert, useFormatSchedule } from '../concerts/hooks';
+import { useConcert } from '../concerts/hooks';
+import { useRequestPushPermission } from '../notifications/use-push-permission';
+import { ConcertHeading } from './concert-heading';
 import { useBookingAvailability } from './hooks';
 
-function ConcertHeading({ concertId }: { concertId: string }): ReactNode {
+function ConcertDetails({ concertId }: { concertId: string }): ReactNode {
   const concert = useConcert(concertId).data;
-  const formatSchedule = useFormatSchedule();
   if (concert === undefined) return null;
 
   return (
-    <Column gap="xs">
-      <Text role="heading" variant="title">
-        {concert.title}
-      </Text>
-      <Text variant="caption">{formatSchedule(concert)}</Text>
-      {concert.group !== null && (
-        <Text variant="caption" color="text">
-          {concert.group.name}
-        </Text>
-      )}
-      <Text variant="caption">{concert.venue}</Text>
+    <Column gap="sm">
+      <ConcertHeading concert={{ ...concert, groupName: concert.group?.name ?? null }} />
       {concert.admissionNote !== '' && <Text>{concert.admissionNote}</Text>}
     </Column>
   );
@@ -47,6 +39,7 @@ function BookingForm({ concertId, availability }: { concertId: string; availabil
   const { api, dialogs, generateId, queryClient } = useServices();
   const navigation = useStackNavigation();
   const ensureSession = useEnsureSession();
+  const requestPushPermission = useRequestPushPermission();
   const form = useSchemaForm(BookingInput, { concertId, requestId: generateId(), holderName: '', partySize: 1 });
   const { discardDraft } = useFormDraft(`booking:${concertId}`, form);
   const bookTickets = useMutation({
@@ -59,6 +52,8 @@ function BookingForm({ concertId, availability }: { concertId: string; availabil
       discardDraft();
       dialogs.showToast(t('booking.booked'));
       navigation.replace('ConcertTickets', { concertId });
+      // Holders get a push if the concert is rescheduled or withdrawn.
+      void requestPushPermission();
     },
     onError: () => void queryClient.invalidateQueries({ queryKey: api.tickets.key() }),
   });
@@ -85,7 +80,7 @@ function BookingForm({ concertId, availability }: { concertId: string; availabil
         />
       }
     >
-      <ConcertHeading concertId={concertId} />
+      <ConcertDetails concertId={concertId} />
       <TextField
         control={form.control}
         name="holderName"

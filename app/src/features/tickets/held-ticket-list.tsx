@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { isTicketUnused, type HeldTicket, type TicketConcert } from '@wind-band/contract/tickets';
+import { isTicketUnused, type HeldTicket } from '@wind-band/contract/tickets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LONG_STALE_TIME_MS } from '../../api/query-client';
@@ -8,37 +8,15 @@ import { useServices } from '../../services-context';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
-import { Masthead } from '../../ui/masthead';
 import { Notice } from '../../ui/notice';
 import { Footer } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useEnsureSession } from '../auth/hooks';
-import { useFormatSchedule } from '../concerts/hooks';
+import { ConcertHeading } from './concert-heading';
 import { useMyTickets } from './hooks';
 import { NoTicketsState } from './no-tickets-state';
 import { TicketCard } from './ticket-card';
-
-function ConcertMasthead({ concert }: { concert: TicketConcert }): ReactNode {
-  const { t } = useTranslation('tickets');
-  const navigation = useStackNavigation();
-  const formatSchedule = useFormatSchedule();
-
-  return (
-    <Masthead overline={concert.groupName ?? undefined} title={concert.title}>
-      <Text variant="caption" align="center">
-        {`${formatSchedule(concert)}\n${concert.venue}`}
-      </Text>
-      {concert.isWithdrawn && <Notice tone="danger" message={t('withdrawn')} />}
-      {concert.isPublished && (
-        <Button
-          variant="plain"
-          label={t('openConcert')}
-          onPress={() => navigation.navigate('ConcertDetail', { concertId: concert.id })}
-        />
-      )}
-    </Masthead>
-  );
-}
+import { TicketCountBadge } from './ticket-count';
 
 function AddTicketsButton({ codes }: { codes: string[] }): ReactNode {
   const { t } = useTranslation(['tickets', 'common']);
@@ -67,6 +45,7 @@ interface HeldTicketListProps {
 
 export function HeldTicketList({ tickets, onRefresh }: HeldTicketListProps): ReactNode {
   const { t } = useTranslation('tickets');
+  const navigation = useStackNavigation();
   const concert = tickets[0]?.concert;
   if (concert === undefined) return <NoTicketsState />;
 
@@ -77,11 +56,23 @@ export function HeldTicketList({ tickets, onRefresh }: HeldTicketListProps): Rea
         items={tickets}
         getKey={(ticket) => ticket.id}
         renderItem={(ticket) => <TicketCard key={ticket.id} ticket={ticket} />}
-        header={<ConcertMasthead concert={concert} />}
+        header={
+          <Column gap="sm" padding="lg">
+            <ConcertHeading concert={concert} badge={<TicketCountBadge concert={concert} tickets={tickets} />} />
+            {concert.isWithdrawn && <Notice tone="danger" message={t('withdrawn')} />}
+          </Column>
+        }
         footer={
           <Column gap="sm" padding="lg">
             <Text variant="caption">{t('showAtDoor')}</Text>
             {concert.admissionNote !== '' && <Text variant="caption">{concert.admissionNote}</Text>}
+            {concert.isPublished && (
+              <Button
+                variant="secondary"
+                label={t('openConcert')}
+                onPress={() => navigation.navigate('ConcertDetail', { concertId: concert.id })}
+              />
+            )}
           </Column>
         }
         onRefresh={onRefresh}

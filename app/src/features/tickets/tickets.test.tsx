@@ -27,6 +27,16 @@ test('a signed-out fan books for a party and sees the tickets after an offline c
   await waitFor(() => expect(screen.getAllByRole('img', { name: 'QR code' })).toHaveLength(2));
 });
 
+test('booking registers the phone for pushes', async () => {
+  const { concertId } = await createTicketOrganizer(server);
+  await renderApp(server, { linkPath: `concerts/${concertId}/book` });
+  await typeText('Your name', '佐藤 太郎');
+
+  await pressButton('Book');
+
+  await waitFor(async () => expect(await server.database.selectFrom('device').selectAll().execute()).toHaveLength(1));
+});
+
 test("a ticket added from a link is among the user's tickets offline", async () => {
   const { code } = await issueTicket(await createTicketOrganizer(server));
   const device = await renderApp(server, { linkPath: `tickets/${code}` });
@@ -41,7 +51,8 @@ test("a ticket added from a link is among the user's tickets offline", async () 
 });
 
 test('the list and the ticket say that their concert was withdrawn', async () => {
-  const [{ client, concertId }, user] = [await createTicketOrganizer(server), await createUser(server)];
+  const { client, concertId } = await createTicketOrganizer(server);
+  const user = await createUser(server);
   await bookTickets(user, concertId);
   await client.organizers.withdrawConcert({ concertId });
   await renderApp(server, { user });
@@ -59,7 +70,7 @@ test('a cancelled ticket loses its QR code', async () => {
 
   await pressButton('Cancel ticket');
 
-  await screen.findByText('Cancelled');
+  await screen.findAllByText('Cancelled');
   expect(screen.queryByRole('img', { name: 'QR code' })).not.toBeOnTheScreen();
 });
 

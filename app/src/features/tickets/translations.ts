@@ -70,7 +70,7 @@ export const ja: typeof en = {
   addMine: 'マイチケットに追加',
   shareLink: 'リンクを送る',
   cancel: {
-    action: 'キャンセルする',
+    action: 'チケットをキャンセル',
     title: 'このチケットをキャンセルしますか？',
     message: 'QRコードは使えなくなります。この操作は取り消せません。',
     keep: '戻る',

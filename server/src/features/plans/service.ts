@@ -15,32 +15,32 @@ export const BILLING_REQUESTS_PER_USER: RateLimit = {
 };
 
 /** Counts the request against the user's limit and returns the user's billing id. */
-async function admitBillingRequest({ database, rateLimiter, user }: UserContext): Promise<string> {
+async function prepareBillingRequest({ database, rateLimiter, user }: UserContext): Promise<string> {
   await rateLimiter.consume(BILLING_REQUESTS_PER_USER, user.id);
   return ensureBillingId(database, user.id);
 }
 
 export async function startPurchase(context: UserContext, plan: PaidPlan): Promise<Checkout> {
-  // A purchase resumes after sign-in, and another store would bill the same plan a second time.
+  // The app's copy of the plan can be stale, and another store would bill the same plan a second time.
   if (getActivePlan(context.user, context.clock.getCurrentTime()) === plan) {
     throw new ApiError('CONFLICT', `the user already has plan=${plan}`);
   }
-  const billingId = await admitBillingRequest(context);
+  const billingId = await prepareBillingRequest(context);
   return callPaymentProvider(context, (provider) => provider.start(billingId, plan));
 }
 
 export async function startRestore(context: UserContext): Promise<{ billingId: string }> {
   requirePaymentProvider(context);
-  return { billingId: await admitBillingRequest(context) };
+  return { billingId: await prepareBillingRequest(context) };
 }
 
 export async function startCancellation(context: UserContext): Promise<{ managementUrl: string | null }> {
-  const billingId = await admitBillingRequest(context);
+  const billingId = await prepareBillingRequest(context);
   return { managementUrl: await callPaymentProvider(context, (provider) => provider.cancel(billingId)) };
 }
 
 export async function refreshSubscription(context: UserContext): Promise<Subscription> {
-  const billingId = await admitBillingRequest(context);
+  const billingId = await prepareBillingRequest(context);
   await syncSubscription(context, billingId);
   return getSubscription(context.database, context.user.id);
 }

@@ -19,7 +19,7 @@ const ja: typeof en = {
   ended: 'この演奏会は終了しました。',
   book: 'チケットを予約する',
   soldOut: '満席のため、予約の受付を終了しています。',
-  answerSurvey: 'アンケートに答える',
+  answerSurvey: 'アンケートに回答する',
   greeting: 'ごあいさつ',
   program: 'プログラム',
   members: '出演者',

@@ -28,7 +28,7 @@ const en = {
 
 const ja: typeof en = {
   title: 'アンケート',
-  anonymous: '回答は匿名で、主催者だけが読みます。',
+  anonymous: '回答は匿名で、主催者にだけ届きます。',
   required: '必須',
   hints: {
     singleChoice: '1つ選んでください。',

@@ -68,7 +68,8 @@ test('rejects an answer that skips every question', async () => {
 });
 
 test('simultaneous retries store one answer', async () => {
-  const [organizer, requestId] = [await createSurveyOrganizer(), randomUUID()];
+  const organizer = await createSurveyOrganizer();
+  const requestId = randomUUID();
 
   await Promise.all([1, 2, 3].map(() => answerSurvey(server, organizer.concertId, ['最高'], { requestId })));
 

@@ -87,7 +87,8 @@ test.each([
   ['party size', { holderName: '佐藤', partySize: 2 }, ['佐藤', '佐藤']],
 ])('a form submitted again with another %s is a new booking', async (_field, input, expectedNames) => {
   const { concertId } = await createTicketOrganizer(server);
-  const [guest, requestId] = [await createGuest(server), randomUUID()];
+  const guest = await createGuest(server);
+  const requestId = randomUUID();
   await bookTickets(guest, concertId, { holderName: '佐藤', partySize: 1, requestId });
 
   const tickets = await bookTickets(guest, concertId, { ...input, requestId });
@@ -159,7 +160,8 @@ test("a user's list starts with the next concert and ends with past ones", async
 
 test("adding a ticket to one's list never takes it from another user", async () => {
   const { concertId } = await createTicketOrganizer(server);
-  const [owner, companion] = [await createGuest(server), await createGuest(server)];
+  const owner = await createGuest(server);
+  const companion = await createGuest(server);
   const [{ code }] = await bookTickets(owner, concertId);
 
   await companion.client.tickets.addMine({ codes: [code] });
@@ -170,7 +172,8 @@ test("adding a ticket to one's list never takes it from another user", async () 
 
 test("a guest's tickets move to the account on sign-in", async () => {
   const { concertId } = await createTicketOrganizer(server);
-  const [guest, user] = [await createGuest(server), await createUser(server)];
+  const guest = await createGuest(server);
+  const user = await createUser(server);
   const [{ code }] = await bookTickets(guest, concertId);
 
   const { challengeId } = await guest.client.auth.requestSignInCode({ email: user.email, locale: 'ja' });

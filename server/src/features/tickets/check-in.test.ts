@@ -106,7 +106,8 @@ test("an invitation checks in without a token, even after the organizer's plan e
 });
 
 test("an invitation does not check in another concert's ticket", async () => {
-  const [{ invitation }, { ticket }] = [await createConcertWithTicket(), await createConcertWithTicket()];
+  const { invitation } = await createConcertWithTicket();
+  const { ticket } = await createConcertWithTicket();
 
   expect(await scanAtDoor(invitation, ticket.code)).toEqual({ status: 'otherConcert', ticket: null });
 });

@@ -1,5 +1,6 @@
 import { APP_LINK_PREFIX } from '@wind-band/contract/app-identity';
-import { formatTimestamp } from '@wind-band/contract/date-format';
+import { formatDate } from '@wind-band/contract/date-format';
+import { getLastValidDate } from '@wind-band/contract/tickets';
 import type { Context } from 'hono';
 import { html } from 'hono/html';
 import type { HttpEnvironment } from '../../http/request-context';
@@ -21,7 +22,7 @@ export async function renderDoorPage(http: Context<HttpEnvironment>, invitationC
     });
   }
 
-  const { concert, label, expiresAt } = assignment;
+  const { concert, label } = assignment;
   const appPath = `door/${invitationCode}`;
   return renderPage(http, {
     title: `${texts.doorTitle} – ${concert.title}`,
@@ -31,6 +32,6 @@ export async function renderDoorPage(http: Context<HttpEnvironment>, invitationC
       <h2>${label}</h2>
       <p>${texts.doorInstructions}</p>
       <a class="button" href="${APP_LINK_PREFIX + appPath}">${texts.openScanner}</a>
-      <p class="caption">${texts.formatExpiry(formatTimestamp(expiresAt, locale))}</p>`,
+      <p class="caption">${texts.formatExpiry(formatDate(getLastValidDate(assignment), locale))}</p>`,
   });
 }

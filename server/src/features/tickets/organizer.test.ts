@@ -162,7 +162,8 @@ test("deleting the organizer's account removes settings, tickets and invitations
 });
 
 test("deleting a holder's account removes their tickets, cancelled ones too", async () => {
-  const [organizer, holder] = [await createTicketOrganizer(server), await createUser(server)];
+  const organizer = await createTicketOrganizer(server);
+  const holder = await createUser(server);
   const [{ code }] = await bookTickets(holder, organizer.concertId, { partySize: 2 });
   await holder.client.tickets.cancel({ code });
 

@@ -16,7 +16,7 @@ const en = {
   rateLimitError: 'Too many bookings came from your network. Wait a while and try again.',
   ticketTitle: 'Ticket',
   keepPage: 'Show the QR code at the door. No email is sent, so bookmark this page or take a screenshot.',
-  booked: 'Your booking is complete.',
+  formatBooked: (partySize: number) => `Your booking for ${partySize} is complete.`,
   withdrawn: 'This concert is no longer listed. Ask the organizer whether it takes place.',
   qrCode: 'QR code',
   formatCheckedIn: (time: string) => `Checked in at ${time}`,
@@ -31,7 +31,7 @@ const en = {
   doorInstructions:
     'Open this invitation in the app to scan tickets at the door. You need no account and no plan. If nothing opens, install the app first.',
   openScanner: 'Scan tickets in the app',
-  formatExpiry: (time: string) => `Expires ${time}. Do not pass this link on.`,
+  formatExpiry: (date: string) => `Valid through ${date}. Do not pass this link on.`,
   doorInvalid: 'This invitation has expired or was revoked. Ask the organizer for a new one.',
 };
 
@@ -52,10 +52,10 @@ const ja: typeof en = {
   ticketTitle: '電子チケット',
   keepPage:
     '受付でQRコードをご提示ください。確認メールは届きませんので、このページをブックマークするか、スクリーンショットを保存してください。',
-  booked: 'ご予約が完了しました。',
+  formatBooked: (partySize) => `${partySize}名分のご予約が完了しました。`,
   withdrawn: 'この演奏会の掲載は取り下げられました。開催については主催者にご確認ください。',
   qrCode: 'QRコード',
-  formatCheckedIn: (time) => `${time} に入場済み`,
+  formatCheckedIn: (time) => `${time}に入場済み`,
   cancelled: 'このチケットはキャンセルされました。',
   openTicket: 'この1枚だけ送る・キャンセルする',
   cancelTicket: 'このチケットをキャンセルする',
@@ -67,7 +67,7 @@ const ja: typeof en = {
   doorInstructions:
     'この招待をアプリで開くと、受付でチケットを読み取れます。会員登録や有料プランは不要です。開かない場合は、先にアプリをインストールしてください。',
   openScanner: 'アプリで受付を始める',
-  formatExpiry: (time) => `有効期限：${time}。このリンクは他の人に転送しないでください。`,
+  formatExpiry: (date) => `${date}まで有効です。このリンクは他の人に転送しないでください。`,
   doorInvalid: 'この招待は期限切れか、取り消されています。主催者に新しい招待を依頼してください。',
 };
 

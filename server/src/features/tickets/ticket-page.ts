@@ -91,7 +91,12 @@ export function renderPartyPage(
       ${renderTicketContent(ticket, http.var.context.config.publicUrl, locale)}
       ${tickets.length > 1 && isTicketUnused(ticket) && html`<a href="/tickets/${ticket.code}">${texts.openTicket}</a>`}
     </section>`;
-  const content = html`${tickets.some(isAwaitingAdmission) && html`<p class="notice success"><b>${texts.booked}</b> ${texts.keepPage}</p>`}
-  ${tickets.map(renderSection)} ${tickets.some(isTicketUnused) && renderCancelForm(http, texts.cancelBooking)}`;
-  return renderFrame(http, tickets[0].concert, content);
+  const partySize = tickets.filter((ticket) => ticket.cancelledAt === null).length;
+  const sections = [
+    tickets.some(isAwaitingAdmission) &&
+      html`<p class="notice success"><b>${texts.formatBooked(partySize)}</b> ${texts.keepPage}</p>`,
+    ...tickets.map(renderSection),
+    tickets.some(isTicketUnused) && renderCancelForm(http, texts.cancelBooking),
+  ];
+  return renderFrame(http, tickets[0].concert, html`${sections}`);
 }

@@ -12,14 +12,14 @@ interface EntryRowProps {
   title: string;
   subtitle: string;
   background?: ColorName;
-  hasError: boolean;
+  hasError?: boolean;
   index: number;
   entryCount: number;
   onEdit: () => void;
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 
-/** A row of the builder's lists, which opens for editing and moves up or down. */
+/** A row of the program and survey builders, which opens for editing and moves up or down. */
 export function EntryRow({
   title,
   subtitle,

@@ -8,15 +8,12 @@ import { Text } from '../../../ui/text';
 import { EntrySheet } from './entry-sheet';
 import type { ProgramForm } from './form-values';
 
-export function GreetingEditor({ form: { control, trigger } }: { form: ProgramForm }): ReactNode {
+export function GreetingEditor({ form }: { form: ProgramForm }): ReactNode {
   const { t } = useTranslation('programs');
+  const { control } = form;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const greeting = useWatch({ control, name: 'greeting' });
   const { errors } = useFormState({ control });
-
-  async function closeSheetIfValid(): Promise<void> {
-    if (await trigger('greeting')) setIsSheetOpen(false);
-  }
 
   return (
     <>
@@ -28,7 +25,7 @@ export function GreetingEditor({ form: { control, trigger } }: { form: ProgramFo
         <FieldError message={errors.greeting?.message} />
       </RowContainer>
       {isSheetOpen && (
-        <EntrySheet title={t('greeting')} onDone={closeSheetIfValid} onClose={() => setIsSheetOpen(false)}>
+        <EntrySheet title={t('greeting')} form={form} path="greeting" onClose={() => setIsSheetOpen(false)}>
           <TextField
             control={control}
             name="greeting"

@@ -4,71 +4,16 @@ import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../i18n/use-formatters';
 import { Button } from '../../../ui/button';
-import { TextField } from '../../../ui/form/text-field';
 import { Column } from '../../../ui/layout';
 import { List } from '../../../ui/list';
 import { Notice } from '../../../ui/notice';
 import { SectionHeader } from '../../../ui/section-header';
 import { EntryRow } from './entry-row';
-import { EntrySheet } from './entry-sheet';
 import type { ProgramForm } from './form-values';
 import { GreetingEditor } from './greeting-editor';
+import { ItemSheet } from './list-entry-sheets';
 
-interface ItemSheetProps {
-  form: ProgramForm;
-  index: number;
-  onDelete: () => void;
-  onClose: () => void;
-}
-
-function ItemSheet({ form: { control, getValues, trigger }, index, onDelete, onClose }: ItemSheetProps): ReactNode {
-  const { t } = useTranslation('programs');
-  const path = `items.${index}` as const;
-  const { kind } = getValues(path);
-
-  function closeOrDeleteIfBlank(): void {
-    const { title, composer, arranger, notes } = getValues(path);
-    if ([title, composer, arranger, notes].every((text) => text.trim() === '')) onDelete();
-    else onClose();
-  }
-
-  async function closeIfValid(): Promise<void> {
-    if (await trigger(path)) onClose();
-  }
-
-  return (
-    <EntrySheet
-      title={t(`builder.kinds.${kind}`)}
-      onDone={closeIfValid}
-      onClose={closeOrDeleteIfBlank}
-      onDelete={onDelete}
-    >
-      {kind === 'part' ? (
-        <TextField
-          control={control}
-          name={`${path}.title`}
-          label={t('fields.partTitle')}
-          hint={t('fields.partTitleHint')}
-        />
-      ) : (
-        <>
-          <TextField control={control} name={`${path}.title`} label={t('fields.pieceTitle')} />
-          <TextField control={control} name={`${path}.composer`} label={t('fields.composer')} />
-          <TextField control={control} name={`${path}.arranger`} label={t('fields.arranger')} />
-        </>
-      )}
-      <TextField
-        control={control}
-        name={`${path}.notes`}
-        label={t('fields.notes')}
-        hint={t('fields.notesHint')}
-        multiline
-      />
-    </EntrySheet>
-  );
-}
-
-export function ItemListEditor({ form }: { form: ProgramForm }): ReactNode {
+export function ItemListEditor({ form, header }: { form: ProgramForm; header: ReactNode }): ReactNode {
   const { t } = useTranslation(['programs', 'common']);
   const locale = useLocale();
   const { control } = form;
@@ -106,6 +51,7 @@ export function ItemListEditor({ form }: { form: ProgramForm }): ReactNode {
         )}
         header={
           <>
+            {header}
             <GreetingEditor form={form} />
             <SectionHeader title={t('builder.runningOrder')} />
           </>

@@ -5,54 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../i18n/use-formatters';
 import { Button } from '../../../ui/button';
 import { SwitchField } from '../../../ui/form/choice-fields';
-import { TextField } from '../../../ui/form/text-field';
 import { Column } from '../../../ui/layout';
 import { List } from '../../../ui/list';
 import { RowContainer } from '../../../ui/list-row';
 import { SectionHeader } from '../../../ui/section-header';
-import { Text } from '../../../ui/text';
 import { EntryRow } from './entry-row';
-import { EntrySheet } from './entry-sheet';
 import { toInstrumentSection, toSectionFormInput, type ProgramForm } from './form-values';
+import { SectionSheet } from './list-entry-sheets';
 import { splitNames } from './member-list-parser';
 import { MemberPasteSheet } from './member-paste-sheet';
-
-interface SectionSheetProps {
-  form: ProgramForm;
-  index: number;
-  onDelete: () => void;
-  onClose: () => void;
-}
-
-function SectionSheet({
-  form: { control, getValues, trigger },
-  index,
-  onDelete,
-  onClose,
-}: SectionSheetProps): ReactNode {
-  const { t } = useTranslation('programs');
-  const path = `members.${index}` as const;
-
-  function closeOrDeleteIfBlank(): void {
-    const { instrument, names } = getValues(path);
-    if (instrument.trim() === '' && names.trim() === '') onDelete();
-    else onClose();
-  }
-
-  async function closeIfValid(): Promise<void> {
-    if (await trigger(path)) onClose();
-  }
-
-  return (
-    <EntrySheet title={t('members')} onDone={closeIfValid} onClose={closeOrDeleteIfBlank} onDelete={onDelete}>
-      <TextField control={control} name={`${path}.instrument`} label={t('fields.instrument')} />
-      <Column gap="xs">
-        <TextField control={control} name={`${path}.names`} label={t('fields.names')} multiline />
-        <Text variant="caption">{t('fields.namesHint')}</Text>
-      </Column>
-    </EntrySheet>
-  );
-}
 
 export function MemberListEditor({ form }: { form: ProgramForm }): ReactNode {
   const { t } = useTranslation('programs');

@@ -12,6 +12,7 @@ import { useHasPlan } from '../../plans/hooks';
 import { ReadOnlyNotice } from '../../plans/read-only-notice';
 import { ProgramEditor } from './program-editor';
 import { ProgramPreview } from './program-preview';
+import { TakedownNotice } from './takedown-notice';
 import { useUnpublishAction } from './use-unpublish-action';
 
 function ReadOnlyProgram({ concertId, program }: { concertId: string; program: Program }): ReactNode {
@@ -20,6 +21,7 @@ function ReadOnlyProgram({ concertId, program }: { concertId: string; program: P
     <>
       <ScrollBody>
         <ReadOnlyNotice />
+        <TakedownNotice reason={program.takedownReason} />
         <ProgramPreview program={program} />
       </ScrollBody>
       {program.published && (

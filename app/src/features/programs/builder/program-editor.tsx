@@ -3,13 +3,11 @@ import type { Program } from '@wind-band/contract/programs';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
-import { useStackNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import type { ButtonProps } from '../../../ui/button';
 import { SubmitButton } from '../../../ui/form/submit-button';
 import { useFormDraft } from '../../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
-import { Notice } from '../../../ui/notice';
 import { Footer } from '../../../ui/screen';
 import { ScrollBody } from '../../../ui/scroll-body';
 import { SegmentedTabs } from '../../../ui/segmented-tabs';
@@ -18,30 +16,26 @@ import { ProgramFormValues, toInstrumentSection, toProgramFormInput } from './fo
 import { ItemListEditor } from './item-list-editor';
 import { MemberListEditor } from './member-list-editor';
 import { ProgramPreview } from './program-preview';
+import { TakedownNotice } from './takedown-notice';
 import { useUnpublishAction } from './use-unpublish-action';
 
 const TABS = ['pieces', 'members', 'preview'] as const;
 
 export function ProgramEditor({ concertId, program }: { concertId: string; program: Program }): ReactNode {
   const { t } = useTranslation(['programs', 'common']);
-  const { api, dialogs } = useServices();
-  const navigation = useStackNavigation();
+  const { api } = useServices();
   const [tab, setTab] = useState<(typeof TABS)[number]>('pieces');
   const form = useSchemaForm(ProgramFormValues, toProgramFormInput(program));
-  const { discardDraft } = useFormDraft(`program:${concertId}`, form);
+  const { closeForm } = useFormDraft(`program:${concertId}`, form);
   const unpublishAction = useUnpublishAction(concertId);
   const saveProgram = useMutation(
     api.programs.save.mutationOptions({
       meta: { hasInlineError: true },
-      onSuccess(_result, { published }) {
-        discardDraft();
-        dialogs.showToast(t(published ? 'builder.published' : 'common:saved'));
-        navigation.goBack();
-      },
+      onSuccess: (_result, { published }) => closeForm(t(published ? 'builder.published' : 'common:saved')),
     }),
   );
 
-  // An error such as PROGRAM_EMPTY describes the submitted values, so it goes when they change.
+  // An error such as PROGRAM_EMPTY describes the submitted values, so it is cleared when they change.
   const { subscribe } = form;
   const { isError, reset: clearError } = saveProgram;
   useEffect(
@@ -69,7 +63,7 @@ export function ProgramEditor({ concertId, program }: { concertId: string; progr
   return (
     <>
       <SegmentedTabs value={tab} onChange={setTab} options={TABS.map((value) => ({ value, label: t(value) }))} />
-      {tab === 'pieces' && <ItemListEditor form={form} />}
+      {tab === 'pieces' && <ItemListEditor form={form} header={<TakedownNotice reason={program.takedownReason} />} />}
       {tab === 'members' && <MemberListEditor form={form} />}
       {tab === 'preview' && (
         <ScrollBody>
@@ -79,9 +73,6 @@ export function ProgramEditor({ concertId, program }: { concertId: string; progr
         </ScrollBody>
       )}
       <Footer>
-        {program.takedownReason !== null && (
-          <Notice tone="danger" message={t('takedown.notice', { reason: program.takedownReason })} />
-        )}
         <SubmitButton
           {...getSubmitActions()}
           error={saveProgram.error}

@@ -13,15 +13,13 @@ function computeAverageRating({ optionCounts, answerCount }: QuestionResult): nu
   return optionCounts.reduce((sum, optionCount, optionIndex) => sum + optionCount * (optionIndex + 1), 0) / answerCount;
 }
 
-function OptionBar({
-  label,
-  optionCount,
-  answerCount,
-}: {
+interface OptionBarProps {
   label: string;
   optionCount: number;
   answerCount: number;
-}): ReactNode {
+}
+
+function OptionBar({ label, optionCount, answerCount }: OptionBarProps): ReactNode {
   const { t } = useTranslation('surveys');
   const percent = answerCount === 0 ? 0 : Math.round((100 * optionCount) / answerCount);
 

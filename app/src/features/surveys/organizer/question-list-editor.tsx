@@ -4,11 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../i18n/use-formatters';
-import { Button, IconButton } from '../../../ui/button';
-import { DeleteIconButton } from '../../../ui/destructive-button';
+import { Button } from '../../../ui/button';
 import { splitLines } from '../../../ui/form/split-lines';
-import { Column, Divider, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
+import { Column } from '../../../ui/layout';
+import { List } from '../../../ui/list';
+import { SectionHeader } from '../../../ui/section-header';
+import { EntryRow } from '../../programs/builder/entry-row';
 import { QuestionSheet } from './question-sheet';
 
 function buildTemplateQuestions(t: TFunction<['surveys', 'common']>): SurveyQuestion[] {
@@ -24,7 +25,7 @@ function buildTemplateQuestions(t: TFunction<['surveys', 'common']>): SurveyQues
 
 export function QuestionListEditor({ control }: { control: Control<SurveyInput, unknown, unknown> }): ReactNode {
   const { t } = useTranslation(['surveys', 'common']);
-  const { fields: questions, append, remove, replace, swap, update } = useFieldArray({ control, name: 'questions' });
+  const { fields: questions, append, move, remove, replace, update } = useFieldArray({ control, name: 'questions' });
   // questions.length stands for a new question.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
 
@@ -34,64 +35,58 @@ export function QuestionListEditor({ control }: { control: Control<SurveyInput, 
     setEditedIndex(null);
   }
 
+  function deleteQuestion(questionIndex: number): void {
+    setEditedIndex(null);
+    remove(questionIndex);
+  }
+
   return (
     <>
-      {questions.map((question, index) => (
-        <Column key={question.id} gap="xs">
-          <Text variant="strong">
-            {index + 1}. {question.text}
-          </Text>
-          {question.options.length > 0 && <Text variant="caption">{question.options.join(' / ')}</Text>}
-          <Row>
-            <Column flex={1}>
-              <Text variant="label" color="accent">
-                {joinDetails([t(`kinds.${question.kind}`), question.isRequired && t('required')])}
-              </Text>
-            </Column>
-            <IconButton
-              icon="arrow-up"
-              label={t('builder.moveUp')}
-              isDisabled={index === 0}
-              onPress={() => swap(index, index - 1)}
+      <List
+        items={questions}
+        getKey={(question) => question.id}
+        renderItem={(question, { index }) => (
+          <EntryRow
+            title={`${index + 1}. ${question.text}`}
+            subtitle={joinDetails([
+              t(`kinds.${question.kind}`),
+              question.isRequired && t('required'),
+              question.options.join(' / '),
+            ])}
+            index={index}
+            entryCount={questions.length}
+            onEdit={() => setEditedIndex(index)}
+            onMove={move}
+          />
+        )}
+        header={
+          <SectionHeader title={t('builder.count', { questionCount: questions.length, limit: MAX_QUESTION_COUNT })} />
+        }
+        footer={
+          <Column gap="sm" padding="lg">
+            <Button
+              variant="secondary"
+              icon="add"
+              label={t('builder.add')}
+              isDisabled={questions.length >= MAX_QUESTION_COUNT}
+              onPress={() => setEditedIndex(questions.length)}
             />
-            <IconButton
-              icon="arrow-down"
-              label={t('builder.moveDown')}
-              isDisabled={index === questions.length - 1}
-              onPress={() => swap(index, index + 1)}
-            />
-            <IconButton icon="create-outline" label={t('common:edit')} onPress={() => setEditedIndex(index)} />
-            <DeleteIconButton
-              label={t('common:delete')}
-              confirmation={{ title: t('builder.deleteTitle') }}
-              onConfirm={() => remove(index)}
-            />
-          </Row>
-          <Divider />
-        </Column>
-      ))}
-      <Button
-        variant="secondary"
-        icon="add"
-        label={t('builder.add')}
-        isDisabled={questions.length >= MAX_QUESTION_COUNT}
-        onPress={() => setEditedIndex(questions.length)}
+            {questions.length === 0 && (
+              <Button
+                variant="plain"
+                icon="clipboard-outline"
+                label={t('builder.useTemplate')}
+                onPress={() => replace(buildTemplateQuestions(t))}
+              />
+            )}
+          </Column>
+        }
       />
-      {questions.length === 0 && (
-        <Button
-          variant="secondary"
-          icon="clipboard-outline"
-          label={t('builder.useTemplate')}
-          onPress={() => replace(buildTemplateQuestions(t))}
-        />
-      )}
-      <Text variant="caption" align="center">
-        {t('builder.count', { questionCount: questions.length, limit: MAX_QUESTION_COUNT })}
-      </Text>
       {editedIndex !== null && (
         <QuestionSheet
           question={questions[editedIndex]}
           onSubmit={(question) => storeQuestion(editedIndex, question)}
+          onDelete={() => deleteQuestion(editedIndex)}
           onClose={() => setEditedIndex(null)}
         />
       )}

@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
+import { DestructiveButton } from '../../../ui/destructive-button';
 import { ChoiceField, SwitchField } from '../../../ui/form/choice-fields';
 import { FormSheet } from '../../../ui/form/form-sheet';
 import { splitLines } from '../../../ui/form/split-lines';
@@ -26,12 +27,14 @@ interface QuestionSheetProps {
   /** Undefined for a new question. */
   question: SurveyQuestion | undefined;
   onSubmit: (question: SurveyQuestion) => void;
+  onDelete: () => void;
   onClose: () => void;
 }
 
-export function QuestionSheet({ question = NEW_QUESTION, onSubmit, onClose }: QuestionSheetProps): ReactNode {
+export function QuestionSheet({ question, onSubmit, onDelete, onClose }: QuestionSheetProps): ReactNode {
   const { t } = useTranslation(['surveys', 'common']);
-  const form = useSchemaForm(QuestionFormValues, { ...question, options: question.options.join('\n') });
+  const { options, ...otherFields } = question ?? NEW_QUESTION;
+  const form = useSchemaForm(QuestionFormValues, { ...otherFields, options: options.join('\n') });
   const hasOptions = isChoiceKind(useWatch({ control: form.control, name: 'kind' }));
   const optionsHint = t('builder.optionsHint', {
     minCount: MIN_OPTION_COUNT,
@@ -64,6 +67,14 @@ export function QuestionSheet({ question = NEW_QUESTION, onSubmit, onClose }: Qu
         <TextField control={form.control} name="options" label={t('builder.options')} hint={optionsHint} multiline />
       )}
       <SwitchField control={form.control} name="isRequired" label={t('builder.isRequired')} />
+      {question && (
+        <DestructiveButton
+          icon="trash-outline"
+          label={t('common:delete')}
+          confirmation={{ title: t('builder.deleteTitle') }}
+          onConfirm={onDelete}
+        />
+      )}
     </FormSheet>
   );
 }

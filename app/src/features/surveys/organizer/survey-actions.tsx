@@ -13,18 +13,19 @@ import { SavingToggle } from '../../../ui/saving-toggle';
 import { useHasPlan } from '../../plans/hooks';
 
 export function SurveyActions({ concertId, overview }: { concertId: string; overview: SurveyOverview }): ReactNode {
-  const { t } = useTranslation('surveys');
+  const { t } = useTranslation(['surveys', 'plans']);
   const { api, links, serverUrl } = useServices();
   const navigation = useStackNavigation();
   const canEdit = useHasPlan('concertmaster');
   const hasAnswers = overview.answerCount > 0;
+  const planNote = canEdit ? undefined : t('plans:reopeningNeedsPlan');
 
   return (
     <>
       <ListRow
         icon="clipboard-outline"
         title={t('management.isOpen')}
-        subtitle={overview.isConcertPublished ? undefined : t('management.notPublished')}
+        subtitle={overview.isConcertPublished ? planNote : t('management.notPublished')}
         trailing={
           <SavingToggle
             label={t('management.isOpen')}

@@ -4,14 +4,13 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
-import { type ScreenProps } from '../../../navigation/types';
+import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
-import { FormBody } from '../../../ui/form/form-screen';
 import { SubmitButton } from '../../../ui/form/submit-button';
 import { useFormDraft } from '../../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { FreshQueryContent } from '../../../ui/query-content';
-import { Screen } from '../../../ui/screen';
+import { Footer, Screen } from '../../../ui/screen';
 import { EditConflictActions } from '../../../ui/form/edit-conflict-actions';
 import { QuestionListEditor } from './question-list-editor';
 
@@ -33,8 +32,9 @@ function SurveyBuilderForm({ concertId, overview }: { concertId: string; overvie
   );
 
   return (
-    <FormBody
-      footer={
+    <>
+      <QuestionListEditor control={form.control} />
+      <Footer>
         <SubmitButton
           label={t('save')}
           error={saveSurvey.error}
@@ -53,10 +53,8 @@ function SurveyBuilderForm({ concertId, overview }: { concertId: string; overvie
           isPending={saveSurvey.isPending}
           onPress={form.handleSubmit((input) => saveSurvey.mutate(input))}
         />
-      }
-    >
-      <QuestionListEditor control={form.control} />
-    </FormBody>
+      </Footer>
+    </>
   );
 }
 

@@ -30,7 +30,8 @@ function openManagement(organizer: TestOrganizer) {
 /** Opens an invitation on a signed-out phone. */
 async function openDoorScanner(permission?: string) {
   const organizer = await createTicketOrganizer(server);
-  const [ticket, invitation] = [await issueTicket(organizer), await createDoorInvitation(organizer)];
+  const ticket = await issueTicket(organizer);
+  const invitation = await createDoorInvitation(organizer);
   return {
     organizer,
     ticket,
@@ -150,7 +151,17 @@ test('with the camera denied, the scanner links to Settings', async () => {
 
   await pressButton('Open Settings');
 
-  expect(device.links.openSettings).toHaveBeenCalled();
+  await waitFor(() => expect(device.links.openSettings).toHaveBeenCalled());
+});
+
+test('with the camera denied, the scanner starts if the system prompts again and the helper allows it', async () => {
+  const { device } = await openDoorScanner('denied');
+  device.camera.requestPermission.mockResolvedValue('granted');
+
+  await pressButton('Open Settings');
+
+  await screen.findByText('Point the camera at a ticket');
+  expect(device.links.openSettings).not.toHaveBeenCalled();
 });
 
 test('the organizer undoes a scan', async () => {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { Detection } from '../../../ports/scanner';
 import { useServices } from '../../../services-context';
 import { Column } from '../../../ui/layout';
-import { ScrollBody } from '../../../ui/scroll-body';
 import { EmptyState } from '../../../ui/states';
 import { useCameraPermission } from '../../media/use-camera-permission';
 import { createDetectionFilter } from './detection-filter';
@@ -27,21 +26,24 @@ export function ScanCamera({ checkIn, children }: ScanCameraProps): ReactNode {
     if (shouldStartScan(detection, checkIn.isPending)) checkIn.mutate(detection.text);
   }
 
+  // Android also reports `denied` where it would prompt again, as after "Only this time".
+  async function requestPermissionOrOpenSettings(): Promise<void> {
+    if ((await requestPermission()) === 'denied') await links.openSettings();
+  }
+
   if (permission === undefined) return null;
   if (permission !== 'granted') {
     const action =
       permission === 'denied'
-        ? { label: t('common:openSettings'), onPress: () => links.openSettings() }
+        ? { label: t('common:openSettings'), onPress: requestPermissionOrOpenSettings }
         : { label: t('checkIn.camera.allow'), onPress: requestPermission };
     return (
-      <ScrollBody>
-        <EmptyState
-          icon="camera-outline"
-          title={t('checkIn.camera.title')}
-          message={t('checkIn.camera.message')}
-          action={action}
-        />
-      </ScrollBody>
+      <EmptyState
+        icon="camera-outline"
+        title={t('checkIn.camera.title')}
+        message={t('checkIn.camera.message')}
+        action={action}
+      />
     );
   }
 

@@ -108,6 +108,7 @@ export function ScanStatus({ checkIn, undoAction }: ScanStatusProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  panel: { minHeight: 232 },
+  // Holds a result with two lines of detail, so that the camera's preview is not resized by each scan.
+  panel: { minHeight: 248 },
   title: { fontSize: 26, lineHeight: 34, fontWeight: '700' },
 });

@@ -42,7 +42,7 @@ export const ja: typeof en = {
   manual: '入場済みにする',
   statuses: {
     checkedIn: '入場OK',
-    alreadyCheckedIn: '{{time}} に入場済みです',
+    alreadyCheckedIn: '{{time}}に入場済みです',
     cancelled: 'キャンセル済みです',
     otherConcert: '別の演奏会のチケットです',
     unknown: '登録のないコードです',

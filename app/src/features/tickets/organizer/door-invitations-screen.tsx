@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { DoorInvitation } from '@wind-band/contract/tickets';
+import { getLastValidDate, type DoorInvitation } from '@wind-band/contract/tickets';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters';
@@ -14,12 +14,13 @@ import { QueryContent } from '../../../ui/query-content';
 import { Footer, Screen } from '../../../ui/screen';
 import { EmptyState } from '../../../ui/states';
 import { useHasPlan } from '../../plans/hooks';
+import { ReadOnlyNotice } from '../../plans/read-only-notice';
 import { InvitationCreationSheet, InvitationSheet } from './invitation-sheets';
 
 export function DoorInvitationsScreen({ route }: ScreenProps<'DoorInvitations'>): ReactNode {
   const { t } = useTranslation('tickets');
   const { api } = useServices();
-  const { formatTimestamp } = useFormatters();
+  const { formatDate } = useFormatters();
   const { concertId } = route.params;
   const canEdit = useHasPlan('concertmaster');
   const [isCreating, setIsCreating] = useState(false);
@@ -35,14 +36,18 @@ export function DoorInvitationsScreen({ route }: ScreenProps<'DoorInvitations'>)
           <ListRow
             icon="qr-code-outline"
             title={invitation.label}
-            subtitle={t('organizer.door.expiry', { time: formatTimestamp(invitation.expiresAt) })}
+            subtitle={t('organizer.door.expiry', { date: formatDate(getLastValidDate(invitation)) })}
             onPress={() => setSelectedInvitation(invitation)}
           />
         )}
         header={
-          <Column padding="lg">
-            <Notice message={t('organizer.door.explanation')} />
-          </Column>
+          canEdit ? (
+            <Column padding="lg">
+              <Notice message={t('organizer.door.explanation')} />
+            </Column>
+          ) : (
+            <ReadOnlyNotice detail={t('organizer.checkInNeedsPlan')} />
+          )
         }
         emptyState={
           <QueryContent query={invitationsQuery}>

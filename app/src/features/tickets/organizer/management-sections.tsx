@@ -54,10 +54,11 @@ export function BookingSection({
   isConcertBookable,
   onEditSettings,
 }: BookingSectionProps): ReactNode {
-  const { t } = useTranslation('tickets');
+  const { t } = useTranslation(['tickets', 'plans']);
   const { api, links, serverUrl } = useServices();
   const canEdit = useHasPlan('concertmaster');
   const { capacity, maxPartySize, isBookingOpen } = settings;
+  const planNote = canEdit ? undefined : t('plans:reopeningNeedsPlan');
 
   return (
     <>
@@ -65,7 +66,7 @@ export function BookingSection({
       <ListRow
         icon="calendar-outline"
         title={t('organizer.bookingOpen')}
-        subtitle={isConcertBookable ? undefined : t('organizer.notBookable')}
+        subtitle={isConcertBookable ? planNote : t('organizer.notBookable')}
         trailing={
           <SavingToggle
             label={t('organizer.bookingOpen')}

@@ -28,7 +28,7 @@ export function TicketManagementScreen({ navigation, route }: ScreenProps<'Ticke
   return (
     <Screen title={t('title')}>
       <ScrollBody>
-        <ReadOnlyNotice />
+        <ReadOnlyNotice detail={t('organizer.checkInNeedsPlan')} />
         <QueryContent query={overviewQuery}>
           {(overview) =>
             settings === null ? (
