@@ -1,6 +1,6 @@
-import type { WordList } from '@wind-band/contract/moderation';
+import type { WordInput, WordList } from '@wind-band/contract/moderation';
 import { convertToHiragana } from '../groups/search-text';
-import { extractLetters, foldKana, listLetterRuns } from './letters';
+import { extractLetters, foldKana, getWordKey, listLetterRuns } from './letters';
 import {
   isCertainWordEnd,
   isCertainWordStart,
@@ -27,6 +27,7 @@ interface ListedWordIndexes {
 
 const LATIN_WORD_PATTERN = /^[a-z\d]+$/;
 const KANA_WORD_PATTERN = /^[ぁ-ゖー]+$/;
+const KATAKANA_WORD_PATTERN = /^[ァ-ヶー]+$/;
 
 function findOccurrences(letters: string, words: string[]): Occurrence[] {
   const occurrences: Occurrence[] = [];
@@ -72,8 +73,10 @@ function isBlockedWordIntended(sequence: LetterSequence, occurrence: Occurrence,
 
   const startsWord = followsListedWord || isProbableWordStart(sequence, start);
   if (isKanaWord && word.length === 3) return startsWord && (precedesListedWord || isProbableWordEnd(sequence, end));
-  // Any other word may be a stem, such as ぶっ殺, so any ending may follow it.
-  return startsWord && (precedesListedWord || !isInsideNoun(sequence, end));
+
+  // Any other word may be a stem, so any ending may follow it, also in katakana: ぶっころ in ブッコロスゾ.
+  const isWrittenInKatakana = KATAKANA_WORD_PATTERN.test(sequence.letters.slice(start, end));
+  return startsWord && (precedesListedWord || isWrittenInKatakana || !isInsideNoun(sequence, end));
 }
 
 /** Maps the index of each letter of an allowed word to the last end of the allowed words that cover it. */
@@ -89,11 +92,23 @@ function listSpellings(words: string[]): string[] {
   return words.map(extractLetters).filter((letters) => letters !== '');
 }
 
+/** An allowed word counts as listed or wholly in hiragana, so that だしね does not excuse 「下手だシネ」. */
+function listAllowedSpellings(words: string[]): string[] {
+  return listSpellings(words).flatMap((word) => [word, convertToHiragana(word)]);
+}
+
+/** True if `list` already covers this spelling of `word`, or if the other list has a variant that would cancel it. */
+export function isWordListed(lists: WordLists, { list, word }: WordInput): boolean {
+  const key = getWordKey(word);
+  if (lists.blocked.map(getWordKey).includes(key)) return true;
+  if (list === 'blocked') return lists.allowed.map(getWordKey).includes(key);
+  return listAllowedSpellings(lists.allowed).includes(extractLetters(word));
+}
+
 /** Returns a function that is true for a text with a blocked word that is not part of an allowed word. */
 export function createWordMatcher(lists: WordLists): (text: string) => boolean {
   const blockedWords = listSpellings(lists.blocked).map(foldKana);
-  // An allowed word counts as listed or wholly in hiragana, so that だしね does not excuse 「下手だシネ」.
-  const allowedWords = listSpellings(lists.allowed).flatMap((word) => [word, convertToHiragana(word)]);
+  const allowedWords = listAllowedSpellings(lists.allowed);
   // A word that is listed with gaps, such as チョン・ミョンフン, may have gaps in the text too.
   const allowedPhrases = new Set(listSpellings(lists.allowed.filter((word) => listLetterRuns(word).length > 1)));
 

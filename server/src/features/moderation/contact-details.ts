@@ -19,9 +19,9 @@ const CONTACT_PATTERNS = [
   /\w ?(?:@|\(at\)|\[at\]) ?[a-z\d-]+\.[a-z]{2}/,
   /(?:@|\bat|あっと|アット|まーく|マーク)\W{0,2}(?:gmail|hotmail|outlook|icloud|yahoo|docomo|ezweb|ジーメール)/,
   // A social media handle. A venue, as in 「@NHKホール」, has no underscore or trailing number, and (@_@) has no letter.
-  /@(?:[a-z\d]+_+[a-z\d]|_+[a-z\d]{3}|[a-z\d]*[a-z]{3}[\d_])/,
+  /@(?:[a-z\d]+_+[a-z\d]|_+[a-z\d]{3}|[a-z\d]*[a-z]{3}\.?[\d_])/,
   // A messenger id, and an invitation to add an account or to send it a direct message.
-  /\bid ?[:は→] ?[a-z][\w.-]{3}/,
+  /\bid ?[:は→] ?[a-z][\w.-]{3}|[a-z]{3}#\d{4}(?![\d\p{L}])/u,
   /(?:\bline|(?<![ァ-ヶー])ライン) ?(?:の?id\b|追加)/,
   /\bdm[をに]? ?(?:して|ください|下さい|送って|待って)/,
   // A URL, also with its first letter dropped.

@@ -10,8 +10,8 @@ import { ApiError } from '../../http/api-error';
 import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { lockUser } from '../account/queries';
 import { insertBlock, listBlockedUsers } from './block-queries';
+import { isWordListed } from './blocked-words';
 import { findContent, updateContentStatus } from './content-queries';
-import { getWordKey } from './letters';
 import { closeOpenReports, countOpenReports, findReportTarget, insertReport } from './report-queries';
 import { getWordLists, insertWord } from './word-queries';
 
@@ -58,10 +58,8 @@ export async function blockUser({ database, user }: UserContext, blockedUserId: 
   });
 }
 
-/** A word on both lists would never be blocked, so the duplicate check covers both. */
 export async function addWord({ database }: ServerContext, input: WordInput): Promise<void> {
-  const { blocked, allowed } = await getWordLists(database);
-  if ([...blocked, ...allowed].map(getWordKey).includes(getWordKey(input.word))) {
+  if (isWordListed(await getWordLists(database), input)) {
     throw new ApiError('DUPLICATE_WORD', 'word, or a width, kana or spacing variant of it, is already on a list');
   }
   await insertWord(database, input);

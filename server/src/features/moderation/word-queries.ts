@@ -1,21 +1,34 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Page } from '@wind-band/contract/fields';
 import type { ListedWord, WordInput, WordListInput } from '@wind-band/contract/moderation';
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { buildPage, isAboveCursor } from '../../database/pagination';
 import type { WordLists } from './blocked-words';
 import { getWordKey } from './letters';
 import { createTextFilter, type TextFilter } from './text-filter';
 
+// Building a filter takes about 50 times as long as checking a message, so the last one is kept with its lists.
+let cachedFilter: { lists: WordLists; filter: TextFilter } | undefined;
+
 export async function getWordLists(database: Database): Promise<WordLists> {
-  const rows = await database.selectFrom('moderationWord').select(['list', 'word']).execute();
+  const rows = await database
+    .selectFrom('moderationWord')
+    .select(['list', sql<string[]>`json_agg(word order by word)`.as('words')])
+    .groupBy('list')
+    .execute();
   const lists: WordLists = { blocked: [], allowed: [] };
-  for (const { list, word } of rows) lists[list].push(word);
+  for (const { list, words } of rows) lists[list] = words;
   return lists;
 }
 
 /** Reads the lists on every call, so that an editor's change applies at once on every instance. */
 export async function loadTextFilter(database: Database): Promise<TextFilter> {
-  return createTextFilter(await getWordLists(database));
+  const lists = await getWordLists(database);
+  if (cachedFilter === undefined || !isDeepStrictEqual(cachedFilter.lists, lists)) {
+    cachedFilter = { lists, filter: createTextFilter(lists) };
+  }
+  return cachedFilter.filter;
 }
 
 export async function listWords(
