@@ -50,6 +50,7 @@ export const RowWarning = type.enumerated(
   'UNKNOWN_AWARD',
   'MISSING_AWARD',
   'INHERITED_AWARD',
+  'MISSING_ORDER',
   'DUPLICATE_ORDER',
 );
 export type RowWarning = typeof RowWarning.infer;

@@ -34,8 +34,16 @@ export function buildWorkbook(cellsByWorksheet: Record<string, CellValues>): Buf
   );
 }
 
+/** A run of text, or drawing operators. */
+type PdfItem = { text: string; x: number; y: number } | string;
+
+function formatPdfItem(item: PdfItem): string {
+  if (typeof item === 'string') return item;
+  return `BT /F1 10 Tf ${item.x} ${item.y} Td <${Buffer.from(item.text, 'utf16le').swap16().toString('hex')}> Tj ET`;
+}
+
 /** Returns a PDF in a 10 pt Japanese font that is not embedded, so that reading it needs Adobe's character maps. */
-export async function buildPdf(pages: { text: string; x: number; y: number }[][]): Promise<Buffer> {
+export async function buildPdf(pages: PdfItem[][]): Promise<Buffer> {
   const document = await PDFDocument.create();
   const { context } = document;
   const font = context.obj({
@@ -55,9 +63,7 @@ export async function buildPdf(pages: { text: string; x: number; y: number }[][]
   });
 
   for (const items of pages) {
-    const operators = items.map(
-      ({ text, x, y }) => `BT /F1 10 Tf ${x} ${y} Td <${Buffer.from(text, 'utf16le').swap16().toString('hex')}> Tj ET`,
-    );
+    const operators = items.map(formatPdfItem);
     const { node } = document.addPage();
     node.setFontDictionary(PDFName.of('F1'), context.register(font));
     node.addContentStream(context.register(context.flateStream(operators.join('\n'))));

@@ -60,6 +60,7 @@ export const en = {
     UNKNOWN_AWARD: 'The award on this line is not clear.',
     MISSING_AWARD: 'This entry has no award, although others do.',
     INHERITED_AWARD: 'The award was taken from a line above.',
+    MISSING_ORDER: 'This entry has no number, although others do.',
     DUPLICATE_ORDER: 'Another entry has the same number.',
   },
   lineErrors: {
@@ -142,6 +143,7 @@ export const ja: typeof en = {
     UNKNOWN_AWARD: '賞の表記を確認してください。',
     MISSING_AWARD: 'ほかの団体には賞がありますが、この行にはありません。',
     INHERITED_AWARD: '上の行と同じ賞として読み取りました。',
+    MISSING_ORDER: 'ほかの団体には出演順がありますが、この行にはありません。',
     DUPLICATE_ORDER: '同じ出演順の行がほかにあります。',
   },
   lineErrors: {

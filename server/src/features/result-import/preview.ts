@@ -45,7 +45,7 @@ export async function matchRows(database: Database, rows: ParsedRow[], scope: Ma
   const matches = await matchGroupNames(
     database,
     rows.map((row) => ({
-      name: row.groupName,
+      name: row.municipality === null ? row.groupName : `${row.groupName}（${row.municipality}）`,
       prefectures: row.prefecture === null ? scope.prefectures : [row.prefecture],
       groupType: findSingleGroupType(row.division ?? '') ?? scope.groupType,
     })),

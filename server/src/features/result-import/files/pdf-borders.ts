@@ -1,3 +1,4 @@
+import { isFloat32Array } from 'node:util/types';
 import { type } from '@wind-band/contract/schema';
 import { getResolvedPDFJS, type getDocumentProxy } from 'unpdf';
 import type { Bounds } from './text-boxes';
@@ -7,7 +8,7 @@ export type PdfPage = Awaited<ReturnType<Awaited<ReturnType<typeof getDocumentPr
 type Point = [x: number, y: number];
 
 /** The operands of `constructPath`: the operator that paints the path, its commands, and its bounds. */
-const PathOperands = type(['number', ['TypedArray.Float32 | null'], 'unknown']);
+const PathOperands = type(['number', ['unknown'], 'unknown']);
 
 // The commands of a path in a PDF.js operator list. Each is followed by its coordinates.
 const MOVE_TO = 0;
@@ -16,8 +17,7 @@ const CLOSE_PATH = 3;
 
 const MAX_BORDER_WIDTH_PT = 3;
 
-function listSubpaths(commands: Iterable<number>): Point[][] {
-  const values = [...commands];
+function listSubpaths(values: Float32Array): Point[][] {
   const subpaths: Point[][] = [];
   for (let index = 0; index < values.length; index += 1) {
     const command = values[index];
@@ -63,9 +63,9 @@ export async function readBorders(page: PdfPage): Promise<Bounds[]> {
   const shapes: Point[][] = [];
 
   function addShapes([paintOperator, [commands]]: typeof PathOperands.infer): void {
-    if (paintOperator === OPS.endPath) return;
+    if (paintOperator === OPS.endPath || !isFloat32Array(commands)) return;
     const isFilled = paintOperator === OPS.fill || paintOperator === OPS.eoFill;
-    for (const subpath of listSubpaths(commands ?? [])) {
+    for (const subpath of listSubpaths(commands)) {
       const points = subpath.map(([x, y]): Point => [x, y]);
       for (const point of points) Util.applyTransform(point, matrix);
       for (const shape of isFilled ? [points] : listEdges(points)) shapes.push(shape);

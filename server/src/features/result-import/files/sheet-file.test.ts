@@ -23,34 +23,6 @@ test("reads every worksheet, with the worksheet's name as its division", async (
   ]);
 });
 
-test('rebuilds a PDF row that is drawn out of order and has a wrapped cell', async () => {
-  const pdf = await buildPdf([
-    [
-      { text: '金賞', x: 300, y: 700 },
-      { text: '青葉市立', x: 100, y: 706 },
-      { text: '東中学校', x: 100, y: 694 },
-      { text: '１', x: 50, y: 700 },
-    ],
-  ]);
-
-  expect((await parseFile(pdf)).rows).toMatchObject([{ order: 1, groupName: '青葉市立東中学校', award: 'gold' }]);
-});
-
-test('joins a wrapped line to its top-aligned PDF row', async () => {
-  const pdf = await buildPdf([
-    [
-      { text: '１', x: 50, y: 700 },
-      { text: '青葉市立', x: 100, y: 700 },
-      { text: '金賞', x: 300, y: 700 },
-      { text: '東中学校', x: 100, y: 688 },
-      { text: '２', x: 50, y: 668 },
-      { text: '若松中学校', x: 100, y: 668 },
-    ],
-  ]);
-
-  expect((await parseFile(pdf)).rows.map((row) => row.groupName)).toEqual(['青葉市立東中学校', '若松中学校']);
-});
-
 test('reports a scanned page among pages with text', async () => {
   const pdf = await buildPdf([[{ text: '金賞　青葉中学校', x: 50, y: 700 }], []]);
 

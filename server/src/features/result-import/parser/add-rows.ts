@@ -21,11 +21,16 @@ export function addRows(state: SheetState, line: Line, rows: (RowCells | null)[]
 
   const entries = rows.map((row) => buildEntry(row, state));
   const { outcomeHeading } = state;
-  const areCredible = entries.every(({ groupName, order, outcomeWords }) => {
+  const areCredible = entries.every(({ groupName, order, outcomeWords, prefecture, instrumentation }) => {
     if (STRAY_OUTCOME_PATTERN.test(groupName) || NON_NAME_PATTERN.test(groupName)) return false;
     if (groupName === '') return order !== null && outcomeHeading !== null;
     const hasOutcome = outcomeWords.some((word) => word.kind !== 'unknownMark');
-    return order !== null || hasOutcome || outcomeHeading !== null || isGroupName(groupName);
+    return (
+      (order ?? prefecture ?? instrumentation) !== null ||
+      hasOutcome ||
+      outcomeHeading !== null ||
+      isGroupName(groupName)
+    );
   });
   if (!areCredible) return 'UNREADABLE_LINE';
 

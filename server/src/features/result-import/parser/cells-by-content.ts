@@ -1,7 +1,7 @@
 import type { RowWarning } from '@wind-band/contract/result-import';
 import { findNameSpan } from './name-span';
 import { assignTextColumns, TEXT_ROLES } from './text-columns';
-import { ROLE_BY_KIND, type Token } from './tokens';
+import { isWord, ROLE_BY_KIND, type Token } from './tokens';
 import type { Cell, Column, ColumnRole, RowCells } from './types';
 import { parsePieceNumber } from './values';
 import { GIVEN_NAME_PATTERN, INLINE_LABELS } from './vocabulary/names';
@@ -29,9 +29,9 @@ function assignCellsBeforeName(tokens: Token[], roles: ColumnRole[]): Cell[] {
 /** Returns the index of the token that is the number of the required piece, or -1. */
 function findPieceNumberIndex(tokens: Token[], roles: ColumnRole[] | null): number {
   const index = tokens.findIndex(
-    (token, tokenIndex) => (token.startsCell || tokenIndex === 0) && parsePieceNumber(token.text) !== null,
+    ({ text, startsCell }, tokenIndex) =>
+      parsePieceNumber(text) !== null && (startsCell || !tokens.slice(0, tokenIndex).some(isWord)),
   );
-  const isWord = (token: Token): boolean => token.kind === 'text' || token.kind === 'name';
   const followsText = tokens.slice(0, index).some(isWord);
   if (roles === null) return followsText ? -1 : index;
   const columnIndex = roles.findIndex((role) => role === 'requiredPiece' || role === 'bothPieces');
@@ -69,10 +69,13 @@ function correctSurnames(tokens: Token[], roles: ColumnRole[]): Token[] {
 
 /** Directly after the award, a place or a number can say that the band advances: 金 東海. */
 function findRoleAfterName(token: Token, previousToken: Token | undefined, roles: ColumnRole[]): ColumnRole {
+  if (token.kind === 'number' && roles.some((role) => role === 'order' || role === 'serial')) return 'order';
   const isPlace = token.kind === 'prefecture' || token.kind === 'area';
   if (previousToken?.kind === 'outcome') {
     if (roles.at(-1) === 'flag' && (isPlace || token.kind === 'number')) return 'flag';
     if (isPlace) return 'origin';
+  } else if (ORIGIN_PATTERN.test(token.text) && !roles.includes('flag')) {
+    return 'origin';
   }
   return ROLE_BY_KIND[token.kind] ?? 'ignored';
 }
@@ -80,7 +83,7 @@ function findRoleAfterName(token: Token, previousToken: Token | undefined, roles
 function assignCellsAfterName(tokensAfterName: Token[], roles: ColumnRole[] | null): RowCells {
   const { tokens, cells } = splitLabelledCells(correctSurnames(tokensAfterName, roles ?? []));
   const pieceNumberIndex = findPieceNumberIndex(tokens, roles);
-  const isWordByIndex = tokens.map((token) => token.kind === 'text' || token.kind === 'name');
+  const isWordByIndex = tokens.map(isWord);
   const firstWordIndex = isWordByIndex.indexOf(true);
   const lastWordIndex = isWordByIndex.lastIndexOf(true);
 

@@ -1,7 +1,9 @@
 import { parseHeader } from './header';
 import { isFiller, isNote, parseHeading } from './heading';
 import { parseOutcomeHeading, parseOutcomeWords } from './outcome';
-import { splitLeadingLabel } from './paragraphs';
+import { removeDivisionLabel, splitLeadingLabel } from './paragraphs';
+import { isPersonName } from './person-names';
+import { splitPieceCell } from './piece-cells';
 import { hasOpenBracket, splitWords } from './text';
 import { findLeadingOrder } from './tokens';
 import type { Line } from './types';
@@ -9,7 +11,7 @@ import { isGroupName, parseOrder } from './values';
 import { INLINE_LABELS } from './vocabulary/names';
 import { ORIGIN_PATTERN } from './vocabulary/places';
 
-function isOutcome(text: string): boolean {
+export function isOutcome(text: string): boolean {
   return parseOutcomeWords(text) !== null;
 }
 
@@ -28,7 +30,9 @@ export function hasOutcomeHeadings(lines: Line[]): boolean {
   return lines
     .slice(0, Math.max(0, firstRowIndex))
     .some(
-      (line, index) => parseOutcomeHeading(line.text) !== null && parseOrder(lines[index - 1]?.text ?? '') === null,
+      (line, index) =>
+        parseOutcomeHeading(removeDivisionLabel(line.text)) !== null &&
+        parseOrder(lines[index - 1]?.text ?? '') === null,
     );
 }
 
@@ -42,7 +46,7 @@ export function continuesCellList(rowLines: Line[], line: Line, nextLine: Line |
   if (isOutcome(line.text)) return !hasName || !isBeforeName;
   return hasName
     ? !isStructural(line) || /[都道府県]$/.test(line.text)
-    : parseHeading(line.text)?.division === undefined;
+    : parseHeading(line.text)?.division === undefined && parseHeader(line) === null;
 }
 
 export function continuesRow(rowLines: Line[], line: Line, nextLine: Line | undefined): boolean {
@@ -54,14 +58,15 @@ export function continuesRow(rowLines: Line[], line: Line, nextLine: Line | unde
     if (order === null) return rowLines.length > 1;
     return nextLine === undefined || (nextOrder ?? 0) > order;
   }
-  const isNextRow = (findLeadingOrder(line.text) ?? 0) > (order ?? 0) && splitWords(line.text).length > 1;
+  const isNextRow = (findLeadingOrder(line.text) ?? 0) > (order ?? 0) && parseOrder(line.text) === null;
   const hasName = splitWords(line.text).some(isGroupName);
   if (isNextRow || (hasName && findLeadingOrder(line.text) !== null) || isStructural(line)) return false;
   const isLabelled = INLINE_LABELS.some(([, pattern]) => pattern.test(line.text));
   if (order === null) return isLabelled && words.some(isGroupName);
-  if (isLabelled) return true;
+  if (isLabelled || (/^(?:[Ⅰ-Ⅴ]|[IV]{1,3}\b)/.test(line.text) && !hasName)) return true;
   const isAnotherName = words.some((word) => /(?:学校|高校)$/.test(word)) && hasName;
   if (isAnotherName) return false;
+  if (isPersonName(splitPieceCell(line.text).composer ?? '')) return true;
   if (!words.some(isOutcome)) return splitLeadingLabel(line.text) === null || /^[金銀銅]\S*\s/.test(line.text);
   // A row that ends with its award is complete.
   return (
@@ -74,9 +79,10 @@ export function continuesParagraph(paragraphLines: Line[], line: Line): boolean 
   const text = paragraphLines.map((paragraphLine) => paragraphLine.text).join('');
   if (!text.includes('、') || /[、。]$/.test(text) || (findLeadingOrder(text) ?? findLeadingOrder(line.text)) !== null)
     return false;
-  if (hasOpenBracket(text) || /^[、(（＝]/.test(line.text)) return true;
-  const endsWithItem = /(?:[)）賞]|学校|高校|楽団)$/.test(text);
+  if (hasOpenBracket(text)) return true;
+  if (/^[、(（＝]/.test(line.text)) return !isNote(line.text) && !/^.[金銀銅]賞/.test(line.text);
+  const endsWithItem = /(?:[)）賞]\P{L}?|学校|高校|楽団)$/u.test(text);
   const startsWithLabel =
     (splitLeadingLabel(line.text) ?? parseOutcomeHeading(line.text) ?? parseHeading(line.text)) !== null;
-  return !endsWithItem && !startsWithLabel && !/\s|^[※【〈《◆◇■]/.test(line.text) && !isFiller(line.text);
+  return !endsWithItem && !startsWithLabel && !/\s|^[※【〈《◆◇■▽▼]/.test(line.text) && !isFiller(line.text);
 }

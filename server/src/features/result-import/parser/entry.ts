@@ -91,10 +91,12 @@ export function buildEntry(row: RowCells, context: DateContext & { legend: Legen
   const outcomes = cells
     .filter(({ role }) => role === 'outcome' || role === 'flag' || role === 'note')
     .map((cell) => readOutcomeCell(cell, context.legend));
-  const orderText = findText(cells, 'order') ?? findText(cells, 'serial');
+  const orderText = findText(cells, 'order') ?? findText(cells, 'serial') ?? findText(cells, 'bracketedNumber');
   const order = parseOrder(orderText ?? '');
   const warnings = [...row.warnings, ...outcomes.flatMap((outcome) => outcome.warning ?? [])];
   if ((orderText !== undefined && order === null) || cells.some(hasStrayText)) warnings.push('UNREAD_TEXT');
+  // In 青葉中学校（4）, the number can also be the band's size or its team.
+  if (cells.some(({ role }) => role === 'bracketedNumber')) warnings.push('GUESSED_COLUMNS');
 
   return {
     ...readPieceFields(cells),
@@ -112,6 +114,7 @@ export function buildEntry(row: RowCells, context: DateContext & { legend: Legen
         .filter(({ role }) => role === 'prefecture' || role === 'origin')
         .map(({ text }) => parsePrefecture(text.replace(/代表$/, '')))
         .find(Boolean) ?? null,
+    municipality: findText(cells, 'municipality') ?? null,
     instrumentation: findText(cells, 'instrumentation') ?? null,
     outcomeWords: outcomes.flatMap((outcome) => outcome.words),
     isReference: false,

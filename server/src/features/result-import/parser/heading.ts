@@ -27,7 +27,7 @@ export interface Heading {
 const MAX_HEADING_LENGTH = 200;
 const NON_HEADING_PATTERN = /^\d+$|^※|。|[金銀銅]賞|(?:大会|コンクール)(?:へ|出場(?!団体|校)|推薦|代表(?!選考))/;
 const NUMBER = '\\s?[0-9０-９元]{1,4}\\s?';
-const WEEKDAY = '(?:\\s?[(（][日月火水木金土][^()（）]{0,4}[)）])?';
+const WEEKDAY = '(?:\\s?[(（][日月火水木金土祝][^()（）]{0,4}[)）])?';
 const DATE_PATTERN = new RegExp(
   `(?:(?:期\\s*日|日\\s*[時程付]|開催日時?)[\\s:：]*)?(?:(?:(?:令和|平成|昭和|[RH])?${NUMBER}年(?:[(（][^()（）]{1,8}[)）])?)?${NUMBER}月${NUMBER}日|[RH]?${NUMBER}[./／-]${NUMBER}[./／-][0-9０-９]{1,2}|${NUMBER}[/／]${NUMBER}(?=[(（]))${WEEKDAY}(?:\\s?[・、,~〜～](?:${NUMBER}月)?${NUMBER}日${WEEKDAY})*(?:開催|実施)?`,
 );
@@ -75,6 +75,12 @@ function joinSingleCharacters(text: string): string {
   return text.replace(/(?<=^|\s)\S(?:\s\S(?=\s|$))+/g, (letters) => letters.replace(/\s/g, ''));
 }
 
+/** Drops enclosing brackets, and the brackets and dots that are left over from a date or block between them. */
+function joinWords(words: string[]): string | undefined {
+  const text = words.join(' ').replace(/^[(（](.*)[)）]$/, '$1');
+  return text.replace(/[\s(（・/／-]+$|(?<=^[^(（]*)[)）]$/g, '') || undefined;
+}
+
 /** Reads the words that remain once the labelled parts are gone. Returns null if one of them belongs to no heading. */
 function parseHeadingWords(text: string): Heading | null {
   const words = splitWords(
@@ -99,8 +105,8 @@ function parseHeadingWords(text: string): Heading | null {
 
   return {
     title: hasTitle ? otherWords.join(' ').replace(/第 ?(\S{1,3}) 回/, '第$1回') : undefined,
-    division: divisionWords.join(' ').replace(/^[(（](.*)[)）]$/, '$1') || undefined,
-    venue: hallWords.join(' ').replace(/^[(（](.*)[)）]$/, '$1') || undefined,
+    division: joinWords(divisionWords)?.replace(/^部門 /, ''),
+    venue: joinWords(hallWords),
   };
 }
 
@@ -125,7 +131,7 @@ export function parseHeading(lineText: string): Heading | null {
 
   const dateText = takeMatch(DATE_PATTERN);
   text = text.split(DATE_PATTERN).join(' ');
-  const isUpdateTime = takeMatch(/(?:最終)?更新日?|現在|掲載日?|投稿日?/) !== undefined;
+  const isUpdateTime = takeMatch(/(?:最終)?更新日?|現在|掲載日?|投稿日?|印刷日?/) !== undefined;
   text = text.replace(TIME_PATTERN, ' ').replace(SIZE_REMARK_PATTERN, ' ').trim();
   const venue = takeMatch(VENUE_PATTERN);
   const organizer = takeMatch(ORGANIZER_PATTERN);

@@ -1,7 +1,8 @@
+import { splitNameCell } from './name-cell';
 import { isNamePart } from './name-span';
 import { parseOutcomeWords } from './outcome';
 import { splitOutsideBrackets } from './text';
-import { splitTokens, type Token } from './tokens';
+import { isWord, splitTokens, type Token } from './tokens';
 
 const RANGE_REMARK_PATTERN = /[(（=＝]以上[、,\s]?([^()（）]+)[)）]?$/;
 
@@ -53,7 +54,29 @@ function normalizeSeparators(list: string): string {
     .replace(/。$/, '')
     .replace(/(?<=[^\s、]{2}[府県]|東京都|北海道)／/g, '・')
     .replace(/(?<=[\p{L})）])(?=[◎○]\p{L})/gu, '、');
-  return /^[^\s、]+[)）]$/.test(text) ? text.replace(/(?<=[)）])(?=[◎○☆★\p{L}])/gu, '、') : text;
+  return /^[^\s、]+[)）]$/.test(text) ? text.replace(/(?<=[)）])(?=[◎○☆★]?\p{L})/gu, '、') : text;
+}
+
+/** True if spaces separate names, as in 青葉 若松 白鳥吹奏楽団, and not a name from its piece or its prefecture. */
+function isNameList(tokens: Token[]): boolean {
+  const isShortName = ({ kind, text }: Token): boolean =>
+    ['text', 'prefecture', 'area'].includes(kind) && !/^[(（]|[都道府県]$/.test(text);
+  const looksLikeName = ({ kind, text }: Token): boolean =>
+    kind === 'name' ||
+    splitNameCell(text).some(({ role }) => ['outcome', 'prefecture', 'instrumentation'].includes(role));
+  const isName = (token: Token): boolean => isWord(token) || (isShortName(token) && tokens[0]?.kind === 'text');
+  return tokens.every(isShortName) || (tokens.every(isName) && tokens.slice(1).some(looksLikeName));
+}
+
+function splitNames(tokens: Token[]): Token[][] {
+  const names: Token[][] = [];
+  for (const [index, token] of tokens.entries()) {
+    const previousToken = tokens[index - 1];
+    const areTwoNames = previousToken?.kind === 'name' && token.kind === 'name' && !/^[附付]属/.test(token.text);
+    if (!areTwoNames && isNamePart(previousToken, token)) names.at(-1)?.push(token);
+    else names.push([token]);
+  }
+  return names;
 }
 
 /** Returns the tokens of each item listed under an outcome heading. Newspapers omit 中学校, so any word is a name. */
@@ -67,10 +90,6 @@ export function splitListItems(text: string): Token[][] {
   );
   if (items.length > 1 && !hasPiece) return expandRangeRemarks(items).map(splitItemTokens);
 
-  const words = splitOutsideBrackets(text, ' \u3000');
-  const isBareName = (token: Token): boolean =>
-    ['text', 'prefecture', 'area'].includes(token.kind) && !/^[(（A-Za-z]|[都道府県]$/.test(token.text);
-  if (items.length === 1 && tokens.every(isBareName))
-    return words.map((word) => splitTokens(word.replace(/[、。]$/, '')));
+  if (items.length === 1 && isNameList(tokens)) return splitNames(tokens);
   return splitRows(text.replace(/[、。]$/, ''));
 }

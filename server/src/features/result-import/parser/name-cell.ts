@@ -4,27 +4,30 @@ import { classifyWord, closeSpacedLetters } from './tokens';
 import type { Cell } from './types';
 import { parsePrefecture } from './values';
 import { MARKS } from './vocabulary/outcomes';
-import { ORIGIN_PATTERN } from './vocabulary/places';
+import { MUNICIPALITY_PATTERN, ORIGIN_PATTERN } from './vocabulary/places';
 
-const CONDUCTOR_OR_READING_PATTERN = /^指揮|^[\p{Script=Hiragana}ー\s]+$/u;
+/** A conductor, a reading, or how often the band has taken part. */
+const IGNORED_REMARK_PATTERN = /^指揮|^[\p{Script=Hiragana}ー\s]+$|^初(?:出場)?$|[回度]目$/u;
 /** A space beside kana, kanji or a full-width bracket comes from justification or a line break. */
 const JAPANESE_SPACE_PATTERN = /(?<=[\u3001-\u9fff（）])\s|\s(?=[\u3001-\u9fff（）])/g;
 const EDGE_MARKS_PATTERN = new RegExp(`^[${MARKS}]{1,3}|[${MARKS}]{1,3}$`, 'g');
 
 /** Reads the content of brackets such as （打八、長野）. Returns null if it is part of the name, as （後期課程） is. */
 function parseAttributes(text: string): Cell[] | null {
-  if (CONDUCTOR_OR_READING_PATTERN.test(text)) return [];
+  if (IGNORED_REMARK_PATTERN.test(text)) return [];
   const cells: Cell[] = [];
   for (const word of splitWords(text.replace(/[、,，・/／=＝:：]/g, ' '))) {
     const kind = classifyWord(word);
     if (ORIGIN_PATTERN.test(word)) cells.push({ role: 'origin', text: word });
+    else if (kind === 'number') cells.push({ role: 'bracketedNumber', text: word });
+    else if ((kind === 'text' || word.endsWith('市')) && MUNICIPALITY_PATTERN.test(word))
+      cells.push({ role: 'municipality', text: word });
     else if (kind === 'area' || kind === 'ignored') cells.push({ role: 'ignored', text: word });
     else if (kind === 'prefecture' || kind === 'instrumentation' || kind === 'outcome')
       cells.push({ role: kind, text: word });
     else cells.push({ role: 'note', text: word });
   }
-  // A municipality tells schools of the same name apart, so it stays for the matcher.
-  return /^[^、,，・]+市$/.test(text) || cells.every((cell) => cell.role === 'note') ? null : cells;
+  return cells.every((cell) => cell.role === 'note') ? null : cells;
 }
 
 /** Separates the marks from a value such as ◎1 or 金管八重奏○. */
@@ -58,20 +61,20 @@ export function splitNameCell(text: string): Cell[] {
   // Only before a founder, since 福島・大島中学校 can be a joint band.
   function takePrefecture(match: string, prefix: string, rest: string): string {
     if (prefix.endsWith('市') && rest.startsWith(prefix)) return rest;
-    if (parsePrefecture(prefix) === null || !(/[都道府県]$/.test(prefix) || rest.includes('立'))) return match;
+    if (parsePrefecture(prefix) === null || !/^.{2,3}[都道府県]|[立=＝]/.test(match)) return match;
     cells.push({ role: 'prefecture', text: prefix });
     return rest;
   }
 
   const name = closeSpacedLetters(text)
+    .replace(/^[・•]/, '')
     .replace(/[=＝][^=＝()（）]+$/, takeOutcome)
     .replace(EDGE_MARKS_PATTERN, takeOutcome)
     .replace(/[(（【[［]([^()（）【】[\]［］]+)[)）】\]］]/g, takeAttributes)
     .trim()
     .replace(EDGE_MARKS_PATTERN, takeOutcome)
-    .replace(/^[・•]/, '')
     .replace(/(?<=..)[・=＝]([^=＝]+)$/, takeInstrumentation)
-    .replace(/^(.{2,4})[・/／](.+)/, takePrefecture)
+    .replace(/^(.{2,4})[・/／=＝](.+)/, takePrefecture)
     .replace(JAPANESE_SPACE_PATTERN, '');
   return [{ role: 'groupName', text: name.trim() }, ...cells];
 }

@@ -1,12 +1,8 @@
 import { compactText } from './text';
-import type { Token } from './tokens';
+import { isWord, type Token } from './tokens';
 import { COMPLETE_NAME_PATTERN, NAME_PREFIX_PATTERN, NAME_SUFFIX_PATTERN } from './vocabulary/names';
 
-const LATIN_WORD_PATTERN = /^[A-Za-z][A-Za-z'’.&-]*(?:\(.*\))?$/;
-
-function isWord(token: Token): boolean {
-  return token.kind === 'name' || token.kind === 'text';
-}
+const LATIN_WORD_BREAK_PATTERN = /[A-Za-z]{2}[.’']?s? [A-Za-z&]|[&s] [A-Za-z]/;
 
 /** True if `token` continues a name that `previousToken` is part of. */
 export function isNamePart(previousToken: Token | undefined, token: Token | undefined): boolean {
@@ -19,7 +15,7 @@ export function isNamePart(previousToken: Token | undefined, token: Token | unde
   if (/(?:立|[附付]属|法人|・)$/.test(previousWord)) return true;
   if (token.kind === 'name' && NAME_PREFIX_PATTERN.test(previousWord)) return !/立.|大学$/.test(word);
   if (previousToken.kind === 'name') return false;
-  return !token.startsCell || (LATIN_WORD_PATTERN.test(previousWord) && LATIN_WORD_PATTERN.test(word));
+  return !token.startsCell || LATIN_WORD_BREAK_PATTERN.test(`${previousWord} ${word}`);
 }
 
 /** Each is true if the header has no other column for words on that side of the name. */

@@ -9,7 +9,7 @@ const MEDALS = ['gold', 'silver', 'bronze'] as const;
 const WORD_PATTERNS = OUTCOME_WORDS.map(([kind, pattern]) => ({ kind, pattern: new RegExp(`^(?:${pattern})`, 'i') }));
 const PART_PATTERN = new RegExp(`[${MARKS}]|[^${MARKS}\\s・、,/()【】<>〈〉《》[\\]=:+&→⇒]+`, 'g');
 const HEADING_DECORATION_PATTERN = new RegExp(
-  `^[${BULLETS}※]+|[【】<>〈〉《》「」『』〔〕[\\]:=~〜―─\\p{Emoji_Presentation}-]|第\\d+回`,
+  `^[${BULLETS}※]+|[【】<>〈〉《》「」『』〔〕[\\]:=.~〜―─\\p{Emoji_Presentation}-]|第\\d+回|アンサンブル(?=[金銀銅])`,
   'gu',
 );
 const STAGE_PATTERN = buildWholePattern(STAGE);
@@ -43,7 +43,8 @@ function parseParts(text: string, legend: Legend | undefined): OutcomeWord[] | n
 
 /** Reads a text such as 金・代表・朝日賞 or 金賞◎. Returns null unless all of it is about the outcome. */
 export function parseOutcomeWords(text: string, legend?: Legend): OutcomeWord[] | null {
-  if (text.length > MAX_OUTCOME_LENGTH) return null;
+  // Before the award, an event is the one that gave it: 県大会 金賞.
+  if (text.length > MAX_OUTCOME_LENGTH || /(?:大会|コンクール|コンテスト)\P{L}*[金銀銅]/u.test(text)) return null;
   const isSpacedOut = /(?:^|\s)\S\s+\S(?:\s|$)/.test(text);
   return (isSpacedOut ? parseParts(compactText(text), legend) : null) ?? parseParts(text.normalize('NFKC'), legend);
 }

@@ -2,10 +2,17 @@ import { isDivision } from './heading';
 import { parseOutcomeHeading } from './outcome';
 import { BULLETS, OTHER_DIVISION_PATTERN } from './vocabulary/headings';
 
-const BRACKETED_LABEL = '[【〈《＜<[［〔]([^【〈《＜<[［〔]{1,40}?)[】〉》＞>\\]］〕]';
+const OPENING_BRACKETS = '【〈《＜<[［〔';
+const BRACKETED_LABEL = `[${OPENING_BRACKETS}]([^${OPENING_BRACKETS}]{1,40}?)[】〉》＞>\\]］〕]`;
 const PLAIN_LABEL = '(代\\s+表|[^\\s:：=＝…]{1,40})(?=[\\s:：=＝…])';
 const LABEL_PATTERN = new RegExp(`^[${BULLETS}※]?\\s?(?:${BRACKETED_LABEL}|${PLAIN_LABEL})[\\s:：=＝…]*`);
-const AWARD_LIST_PATTERN = /^\P{L}?(?:[金銀銅]賞?|優[秀良]賞)[】〉》=＝:：]\s?\S/u;
+
+const AWARD = '(?:[金銀銅]|優[秀良]|奨励)';
+const AWARD_LIST_PATTERN = new RegExp(`^\\P{L}?${AWARD}賞?[】〉》=＝:：]\\s?\\S`, 'u');
+const PLAIN_AWARD_LABEL = `${AWARD}(?:賞?[=＝:：…]|賞\\s)`;
+const FIRST_PLAIN_AWARD_PATTERN = new RegExp(`^\\s*\\P{L}?${PLAIN_AWARD_LABEL}`, 'u');
+const NEXT_PLAIN_AWARD_PATTERN = new RegExp(`(?<=\\S)[、\\s●]+(?=${PLAIN_AWARD_LABEL})`);
+const SEGMENT_BOUNDARY_PATTERN = new RegExp(`(?<![▽▼◆◇■])(?=[▽▼◆◇■${OPENING_BRACKETS}][^▽▼◆◇■])|(?<=。)(?!。)`);
 
 /** Splits 【金賞】A、B or 中学校の部：A、B into its label (an outcome, a division or a prefecture) and the rest. */
 export function splitLeadingLabel(text: string): { label: string; rest: string } | null {
@@ -18,21 +25,30 @@ export function splitLeadingLabel(text: string): { label: string; rest: string }
   return isKnown || headsAwardList ? { label, rest } : null;
 }
 
-/** Splits 金賞＝A、B、銀賞＝C, where no bullet separates the lists. In a row such as A中学校 金賞 愛知, no list starts. */
-function splitAwardLists(text: string): string[] {
-  if (!/^\s*(?:【[^】]*】\s*)?\P{L}?[金銀銅]賞?[\s=＝:：]/u.test(text)) return [text];
-  return text.split(/(?<=[^\s】])[、\s]+(?=[金銀銅]賞?[=＝:：]|[金銀銅]賞\s)/);
+export function removeDivisionLabel(text: string): string {
+  const labelledText = splitLeadingLabel(text.trim());
+  return labelledText !== null && isDivision(labelledText.label) ? labelledText.rest : text;
 }
 
-/** Rewrites （福井）金賞＝A as 【福井】金賞＝A. */
+/** Splits 金賞＝A、B、銀賞＝C, where no bullet separates the lists. In a row such as A中学校 金賞 愛知, no list starts. */
+function splitAwardLists(text: string): string[] {
+  const lists = removeDivisionLabel(text);
+  if (!FIRST_PLAIN_AWARD_PATTERN.test(lists)) return [text];
+  const [firstList = '', ...otherLists] = lists.split(NEXT_PLAIN_AWARD_PATTERN);
+  return [text.slice(0, text.indexOf(lists)) + firstList, ...otherLists];
+}
+
+/** Round brackets usually follow a name. They hold labels in （福井）金賞＝A and in a line that starts （金賞）A. */
 function normalizeRoundLabels(text: string): string {
+  if (/^[(（][金銀銅]賞[)）]./.test(removeDivisionLabel(text)))
+    return text.replace(/[(（]([金銀銅]賞)[)）]/g, '【$1】');
   return text.replace(/(?<=^|[▽▼◆◇■】。])\s?[(（]([^()（）]{2,8})[)）](?=\s?\P{L}?[金銀銅]賞)/gu, '【$1】');
 }
 
 /** Splits a paragraph that runs several lists together: 【高校】▽金賞 A、B▽銀賞 C。銅賞 D. */
 export function splitParagraph(text: string): string[] {
   const segments: string[] = [];
-  for (const part of normalizeRoundLabels(text).split(/(?<![▽▼◆◇■])(?=[▽▼◆◇■【〈《][^▽▼◆◇■])|(?<=。)(?!。)/)) {
+  for (const part of normalizeRoundLabels(text).split(SEGMENT_BOUNDARY_PATTERN)) {
     const labelledPart = splitLeadingLabel(`${part.trim()} `);
     // In A中学校【金賞】 the label ends a row.
     const startsList = labelledPart !== null && (labelledPart.rest !== '' || isDivision(labelledPart.label));

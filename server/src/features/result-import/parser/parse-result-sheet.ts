@@ -4,11 +4,14 @@ import {
   type SheetLine,
   type SheetLineError,
 } from '@wind-band/contract/result-import';
+import { joinBrokenCells } from './broken-cells';
 import { inferColumns } from './column-inference';
+import { joinLabelledRecords } from './labelled-records';
 import { extractLegend } from './legend';
 import { splitLines } from './lines';
 import { listUnappliedNotes } from './notes';
 import { hasOriginLabels } from './origins';
+import { splitPrefecturePrefixes } from './prefecture-prefixes';
 import { readLine } from './read-line';
 import { resolveReferences } from './references';
 import { fillDittoBrackets, fillDittoCells } from './repeated-cells';
@@ -18,6 +21,15 @@ import { stackSideBySideTables } from './side-by-side';
 import { joinTwoLineHeaders } from './two-line-headers';
 import type { Line, ParsedRow } from './types';
 import { joinWrappedLines } from './wrapped-lines';
+
+/** Together these bring each header, row and paragraph onto one line. */
+const ROW_ASSEMBLY_STEPS = [
+  joinBrokenCells,
+  joinTwoLineHeaders,
+  joinLabelledRecords,
+  stackSideBySideTables,
+  joinWrappedLines,
+];
 
 export interface ParsedSheet {
   title: string | null;
@@ -52,7 +64,7 @@ export function parseResultSheet(text: string, today: string): ParsedSheet | nul
   const { legend, lines: linesWithoutLegend } = extractLegend(
     fillDittoBrackets(fillDittoCells(allLines.filter((line) => !isTooLong(line)))),
   );
-  const lines = joinWrappedLines(stackSideBySideTables(joinTwoLineHeaders(linesWithoutLegend)));
+  const lines = ROW_ASSEMBLY_STEPS.reduce((stepLines, step) => step(stepLines), linesWithoutLegend);
 
   const state = createSheetState({
     legend,
@@ -80,7 +92,7 @@ export function parseResultSheet(text: string, today: string): ParsedSheet | nul
     if (entryCount === 0 && !isReported) errors.push(...listErrors(line, 'UNREADABLE_LINE'));
   }
 
-  const { entries, unresolvedEntries } = resolveReferences(state.entries);
+  const { entries, unresolvedEntries } = resolveReferences(splitPrefecturePrefixes(state.entries));
   for (const { lineNumber, sourceText } of unresolvedEntries) {
     errors.push({ lineNumber, text: sourceText, code: 'UNRESOLVED_REFERENCE' });
   }

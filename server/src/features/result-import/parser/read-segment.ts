@@ -25,8 +25,9 @@ function assignListCells(tokens: Token[], state: SheetState): (RowCells | null)[
 }
 
 function readRows(state: SheetState, line: Line, text: string): ErrorCode | null {
+  const isList = state.outcomeHeading !== null || /^\S+(?:[中高校団]|重奏)、\S+$/.test(text);
   const rows =
-    state.outcomeHeading === null || hasAwardWord(text)
+    !isList || hasAwardWord(text)
       ? splitRows(text).map((tokens) => assignCellsByContent(tokens, state.columns))
       : splitListItems(text).flatMap((tokens) => assignListCells(tokens, state));
   return addRows(state, line, rows);
@@ -56,7 +57,8 @@ function addNote(state: SheetState, line: Line, text: string): void {
 
 /** Applies a heading that ends with the outcome of all the names below: 青葉県大会 金賞受賞団体. Returns false for other text. */
 function applyTitleWithOutcome(state: SheetState, line: Line, text: string): boolean {
-  const [, headingText = '', outcomeText = ''] = /^(.+)\s(\S+(?:団体|校)(?:一覧)?)$/.exec(text) ?? [];
+  const [, headingText = '', outcomeText = ''] =
+    /^(.+)[\s(（](\S+(?:団体|校)(?:一覧)?|[金銀銅]賞)[)）]?$/.exec(text) ?? [];
   const words = parseOutcomeHeading(outcomeText);
   const heading = words && parseHeading(headingText);
   if (words === null || heading === null) return false;
@@ -99,7 +101,8 @@ export function readSegment(state: SheetState, line: Line, text: string): ErrorC
 
   const isRow = hasAward || parseOrder(firstWord) !== null || (isGroupName(firstWord) && !/[はがを。]/.test(firstWord));
   const isListEnd = state.outcomeHeading !== null && /^[^※*]*[^\p{sc=Hira}]。$/u.test(text) && !/[はがを]/.test(text);
-  if (!isRow && !isListEnd && isNote(text)) {
+  const isMarkedItem = state.outcomeHeading !== null && state.legend.has(normalizeMark(text.charAt(0)));
+  if (!isRow && !isListEnd && isNote(isMarkedItem ? text.slice(1) : text)) {
     addNote(state, line, text);
     return null;
   }

@@ -14,12 +14,18 @@ test.each([
   ['MISSING_AWARD', ['1 若松中学校 金賞', '2 青葉中学校']],
   ['INHERITED_AWARD', ['金賞 若松中学校', '青葉中学校']],
   ['DUPLICATE_ORDER', ['1 若松中学校 金賞', '1 青葉中学校 金賞']],
+  ['MISSING_ORDER', ['1 若松中学校 金賞', '青葉中学校 金賞']],
   ['JOINED_LINES', ['1 青葉中学校', '金賞']],
   ['MISSING_HEADER', ['1 青葉中学校 風紋 保科洋 金賞']],
   ['GUESSED_COLUMNS', ['1 青葉中学校 交響詩「海」 より ドビュッシー 金賞']],
   ['GUESSED_ADVANCEMENT', ['金賞 若松高校', '金賞 青葉高校（山形県代表）']],
   ['GUESSED_ADVANCEMENT', ['順,団体名,賞,代表', '1,若松高校,金,◎', '2,青葉高校,金,○']],
   ['UNREAD_TEXT', ['順,団体名,賞,Rep', '1,青葉高校,金,Yes']],
+  ['UNREAD_TEXT', ['順,団体名,時刻,賞', '1,青葉高校,10:00 辞退,金']],
+  ['UNREAD_TEXT', ['順,団体名,指揮者,賞', '1,青葉高校,若松高等学校,金']],
+  ['UNKNOWN_MARK', ['◎＝高校Aは県代表', '1 ◎青葉高校 金賞']],
+  ['GUESSED_ADVANCEMENT', ['1 青葉高校 銅賞 代表']],
+  ['GUESSED_COLUMNS', ['順,団体名,曲名', '1,若松高校,風紋', '2,白鳥高校,復興', '3,青葉高校,舞曲（ダンス）']],
   ['INHERITED_AWARD', ['【金賞】', '若松中学校', '【佳良】', '青葉中学校']],
   ['INHERITED_AWARD', ['【金賞】', '若松中学校', '佳良', '青葉中学校']],
 ])('flags %s on the last row of %j', (warning, lines) => {
@@ -35,6 +41,8 @@ test.each([
   ['UNAPPLIED_NOTE', '※金賞の団体は県大会に出場します。'],
   ['UNAPPLIED_NOTE', '（太字は県代表）'],
   ['UNAPPLIED_NOTE', '以上2団体が県代表'],
+  ['UNAPPLIED_NOTE', '※白鳥中学校を追加'],
+  ['UNAPPLIED_NOTE', '銀賞に訂正しました。'],
   ['UNRESOLVED_REFERENCE', '代表：東中'],
   ['UNRESOLVED_REFERENCE', '代表：白鳥中学校'],
   ['TEXT_TOO_LONG', `3 ${'青'.repeat(200)}中学校 金賞`],
@@ -53,6 +61,18 @@ test('reports a sentence about advancement that names a row without it', () => {
 
 test('accepts a sentence about advancement that agrees with the rows', () => {
   expect(parseLines('青葉が県代表に選ばれた。', '【金賞】青葉（代表）、若松').errors).toEqual([]);
+});
+
+test("accepts a judge's school in the credits", () => {
+  expect(parseLines('審査員：見本太郎（白鳥高等学校）', '1 青葉中学校 金賞').errors).toEqual([]);
+});
+
+test('leaves the reason out of a disqualification', () => {
+  expect(parseLines('1 青葉中学校 失格 タイムオーバー').rows).toMatchObject([{ awardLabel: '失格' }]);
+});
+
+test('reads the look-alike of ・ in PDF text', () => {
+  expect(parseLines('1 青葉中学校\u2027高等学校 金賞').rows).toMatchObject([{ groupName: '青葉中学校・高等学校' }]);
 });
 
 test('does not take a mark without a legend for advancement', () => {

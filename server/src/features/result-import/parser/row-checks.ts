@@ -62,9 +62,19 @@ function flagUnusualPieces(entries: Entry[]): Entry[] {
   });
 }
 
+/** Among numbered rows, one without a number has lost it or is no entrant. */
+function flagMissingOrders(entries: Entry[]): Entry[] {
+  const numberedBlockKeys = new Set(entries.filter((entry) => entry.order !== null).map(getBlockKey));
+  return entries.map((entry) =>
+    entry.order === null && numberedBlockKeys.has(getBlockKey(entry)) ? addWarning(entry, 'MISSING_ORDER') : entry,
+  );
+}
+
+const SHEET_CHECKS = [resolveOrigins, flagMixedCheckMarks, flagMissingHeaderOnce, flagUnusualPieces, flagMissingOrders];
+
 /** Settles each entry's outcome and adds the warnings that depend on the other rows of its block. */
 export function finishRows(sheetEntries: Entry[]): ParsedRow[] {
-  const entries = flagUnusualPieces(flagMissingHeaderOnce(flagMixedCheckMarks(resolveOrigins(sheetEntries))));
+  const entries = SHEET_CHECKS.reduce((checkedEntries, check) => check(checkedEntries), sheetEntries);
   const awardedBlockKeys = new Set(entries.filter((entry) => hasMainAward(entry.outcomeWords)).map(getBlockKey));
   const getOrderKey = (entry: Entry): string => `${getBlockKey(entry)}${entry.order}`;
   const orderCounts = countKeys(entries.map(getOrderKey));
@@ -75,6 +85,8 @@ export function finishRows(sheetEntries: Entry[]): ParsedRow[] {
     const lacksAward = !hasMainAward(outcomeWords) && outcome.awardLabel === null;
     const warnings = new Set<RowWarning>(entry.warnings);
     if (outcomeWords.some((word) => word.kind === 'unknownMark')) warnings.add('UNKNOWN_MARK');
+    // Bronze bands do not advance, so the word or mark probably says where the band comes from.
+    if (outcome.representative && outcome.award === 'bronze') warnings.add('GUESSED_ADVANCEMENT');
     if (hasConflictingMedals(outcomeWords)) warnings.add('UNKNOWN_AWARD');
     if (lacksAward && awardedBlockKeys.has(getBlockKey(entry))) warnings.add('MISSING_AWARD');
     if (entry.order !== null && orderCounts.get(getOrderKey(entry)) !== 1) warnings.add('DUPLICATE_ORDER');

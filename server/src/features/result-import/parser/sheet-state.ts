@@ -1,7 +1,7 @@
 import type { Prefecture } from '@wind-band/contract/prefectures';
 import type { SheetLine } from '@wind-band/contract/result-import';
 import type { Heading } from './heading';
-import { hasMainAward } from './outcome';
+import { hasConflictingMedals, hasMainAward } from './outcome';
 import { compactText } from './text';
 import type { Column, Entry, Legend, Line, OutcomeWord } from './types';
 import { findDate, findYear, type DateContext } from './values';
@@ -113,6 +113,8 @@ function inheritOutcome(state: SheetState, entry: Entry): Entry {
   const heading = state.outcomeHeading;
   if (heading === null) return entry;
   const isOnHeadingLine = heading.line.lineNumber === entry.lineNumber;
+  // Another medal inside the list is probably the label of the next list.
+  if (hasConflictingMedals([...heading.words, ...entry.outcomeWords])) heading.isScopeUncertain = true;
   const repeatsHeading = heading.words.every(({ kind }) => entry.outcomeWords.some((word) => word.kind === kind));
   if (!isOnHeadingLine && hasMainAward(entry.outcomeWords)) {
     if (repeatsHeading) heading.entryCount += 1;

@@ -21,6 +21,7 @@ export function cleanText(text: string): string {
     .replace(/(?<!\p{Extended_Pictographic})\p{Cf}|\p{Surrogate}|\p{Variation_Selector}/gu, '')
     .replace(/[^\S\n\t\u3000]|[^\P{Cc}\n\t]/gu, ' ')
     .replace(/[\uff61-\uff9f]+|[\u2e80-\u2fdf]/g, (match) => KANJI_BY_RADICAL[match] ?? match.normalize('NFKC'))
+    .replace(/(?<=賞|代表)\p{Emoji_Presentation}+/gu, '')
     .replace(/\u2027/g, '・')
     .replace(/\u2215/g, '／')
     .normalize('NFC');

@@ -5,7 +5,7 @@ import type { ColumnRole } from './types';
 import { isGroupName, parseOrder, parsePieceNumber, parsePrefecture } from './values';
 import { BLOCK_PATTERN } from './vocabulary/headings';
 import { INSTRUMENTATION_PATTERN } from './vocabulary/names';
-import { BLANK_CELL_PATTERN } from './vocabulary/outcomes';
+import { BLANK_CELL_PATTERN, MARKS } from './vocabulary/outcomes';
 import { AREA_PATTERN } from './vocabulary/places';
 
 /** The first test that a compacted word passes gives its kind. */
@@ -52,15 +52,26 @@ const AWARD_AFTER_NAME = '(?<=\\S[校団中高]\\s)[金銀銅]';
 const SPACED_LETTERS_PATTERN = new RegExp(`(?<=^|\\s)(?!${AWARD_AFTER_NAME})${LETTER}(?:\\s${LETTER}(?=\\s|$))+`, 'gu');
 const ATTACHED_ORDER_PATTERN =
   /^([①-⑳㉑-㉟]|[0-9０-９]{1,3}(?:[.．)）]|番)|[(（][0-9０-９]{1,3}[)）]|[0-9０-９]{1,3}(?=\S{0,8}[都道府県市区町村]立|(?![年月日回位人名組校]|団体)[^\s0-9０-９]{1,20}(?:[中大]学|高等学校|高校|楽[団部])|日[本大立]))(?=[^\s0-9０-９])/;
+const MARK_BEFORE_ORDER_PATTERN = new RegExp(
+  `^[${MARKS}](?=[0-9０-９]{1,3}[\\s.．])|^[0-9０-９]{1,3}(?=[${MARKS}]\\s)`,
+);
 const ATTACHED_AWARD_PATTERN =
   /(?<=学校|高校|楽団|[)）])(?=[金銀銅]賞?(?:\s|$|[・(（]|代表))|(?:[…‥]{1,20}|[・.]{3,40}|[:：→⇒])(?=\s?(?:[金銀銅]|優[秀良]))/g;
-const ATTACHED_ENSEMBLE_PATTERN = /(?<=\S{2}[中高大小校団部])(?=[金木管打混\p{sc=Kana}][\p{L}\d・]{1,15}重奏)/gu;
+const ENSEMBLE_WORDS = '[木金]管|管[楽打弦]|打楽器|混[合成]|\\p{sc=Kana}{2}';
+const ATTACHED_ENSEMBLE_PATTERN = new RegExp(
+  `(?<=\\S[\\p{sc=Han})）])(?<![管打弦器音合成])[=＝・]?(?=(?:${ENSEMBLE_WORDS})[\\p{L}\\p{N}・]{1,15}重奏)`,
+  'gu',
+);
 const SPACED_ENSEMBLE_PATTERN = /(?<=[\p{sc=Kana}a-zー管器打弦合成])\s([2-9２-９二三四五六七八九])\s?重奏/gu;
 const IN_BRACKETS = '(?<=[(（][^()（）]{0,40})[^()（）]{0,40}[)）]';
 const MOVEMENT_NUMBER = '(?:[IVXⅠ-Ⅻ]{1,4}|\\d)[.,、]?';
 const BEFORE_MOVEMENT_NUMBER = `(?<=より(?: ${MOVEMENT_NUMBER}){0,8}) ${MOVEMENT_NUMBER}(?:\\s|$)`;
 /** Spaces, except inside round brackets and between the movements in 交響曲より I. III. */
 const GAP_PATTERN = new RegExp(`(?=\\s)(?!${IN_BRACKETS}|${BEFORE_MOVEMENT_NUMBER})\\s+`, 'g');
+
+export function isWord(token: Token): boolean {
+  return token.kind === 'name' || token.kind === 'text';
+}
 
 export function classifyWord(word: string): TokenKind {
   const compactedWord = compactText(word);
@@ -93,6 +104,7 @@ export function findLeadingOrder(text: string): number | null {
 /** Splits a line into its words and finds what each one is. */
 export function splitTokens(lineText: string): Token[] {
   const text = detachOrder(closeSpacedLetters(lineText))
+    .replace(MARK_BEFORE_ORDER_PATTERN, '$& ')
     .replace(ATTACHED_AWARD_PATTERN, ' ')
     .replace(ATTACHED_ENSEMBLE_PATTERN, ' ')
     .replace(SPACED_ENSEMBLE_PATTERN, '$1重奏')

@@ -37,7 +37,7 @@ function combineTitles(columns: Column[], lowerLine: Line): string[] {
       (_, index) => lowerTitles[index] || (columns[index]?.title ?? ''),
     );
   }
-  return columns.flatMap(({ role, title }) => {
+  const titles = columns.flatMap(({ role, title }) => {
     const spannedTitles = lowerTitles.filter((lowerTitle) =>
       SPANNED_ROLES[role]?.includes(findColumnRole(lowerTitle) ?? 'unknown'),
     );
@@ -45,6 +45,7 @@ function combineTitles(columns: Column[], lowerLine: Line): string[] {
       ? spannedTitles
       : [title, ...spannedTitles];
   });
+  return [...titles, ...lowerTitles.filter((title) => !titles.includes(title))];
 }
 
 function isLowerRow(line: Line | undefined, upperLine: Line | undefined): boolean {

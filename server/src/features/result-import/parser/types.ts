@@ -18,6 +18,7 @@ export type ErrorCode = SheetLineError['code'];
 export type ColumnRole =
   | 'order'
   | 'serial'
+  | 'bracketedNumber'
   | 'groupName'
   | 'outcome'
   | 'pastOutcome'
@@ -27,6 +28,7 @@ export type ColumnRole =
   | 'block'
   | 'date'
   | 'prefecture'
+  | 'municipality'
   | 'origin'
   | 'requiredPiece'
   | 'bothPieces'
@@ -68,7 +70,10 @@ export interface OutcomeWord {
 /** What each mark means. A mark that says nothing about the outcome (※は初出場) maps to no words. */
 export type Legend = Map<string, OutcomeWord[]>;
 
-export type ParsedRow = Omit<SheetRow, 'matchStatus' | 'groups' | 'candidates'>;
+export interface ParsedRow extends Omit<SheetRow, 'matchStatus' | 'groups' | 'candidates'> {
+  /** The city or town printed beside the name, which tells schools of the same name apart. */
+  municipality: string | null;
+}
 
 /** A row whose outcome can still be extended by a heading above it or a list below it. */
 export interface Entry extends Omit<ParsedRow, 'award' | 'awardLabel' | 'representative' | 'runnerUp'> {

@@ -4,7 +4,6 @@ import { CELL_GAP, hasOpenBracket, splitWords } from './text';
 import { findLeadingOrder } from './tokens';
 import type { Line } from './types';
 import { parseOrder } from './values';
-import { COMPLETE_NAME_PATTERN } from './vocabulary/names';
 
 const MAX_LINES_PER_ROW = 12;
 const MAX_LINES_PER_PARAGRAPH = 100;
@@ -15,11 +14,11 @@ const MIN_WRAPPED_LINE_RATIO = 0.6;
 function isBrokenWord(text: string, nextText: string): boolean {
   const hasCompleteName = splitWords(text).some((word) => /(?:学校|高校|楽団)$/.test(word));
   const completesName =
-    !hasCompleteName && COMPLETE_NAME_PATTERN.test(text.slice(-1) + (splitWords(nextText)[0] ?? ''));
+    !hasCompleteName && /(?:学校|高校|楽団|[中高])$/.test(text.slice(-1) + (splitWords(nextText)[0] ?? ''));
   return (
     hasOpenBracket(text) ||
     (completesName && /\p{L}$/u.test(text) && !/[都道府県]$/.test(text)) ||
-    /^[ァィゥェォャュョッーン・]|^.?重?奏/.test(nextText)
+    /^[ァィゥェォャュョッーン・]|^(?:.?重)?奏/.test(nextText)
   );
 }
 

@@ -27,7 +27,7 @@ export const TITLE_PATTERN = /コンクール|コンテスト|フェスティバ
 
 /** What can follow the outcome in a heading: 金賞受賞団体, 優勝(演奏順). */
 export const OUTCOME_HEADING_SUFFIX_PATTERN =
-  /(?:受賞)?(?:団体|校|グループ)?(?:一覧)?は?(?:\((?:(?:演奏順|出演順|プログラム順|順不同|代表(?:以外|を?除く)|\d+(?:団体|校|組))[・、,]?)+\))?$/;
+  /(?:受賞)?(?:団体|校|グループ)?(?:一覧)?は?(?:(?<=賞|代表)\s*\d+(?:団体|校|組))?(?:\((?:(?:演奏順|出演順|プログラム順|順不同|代表(?:以外|を?除く)|\d+(?:団体|校|組))[・、,]?)+\))?$/;
 
 /** Items of a timetable that are not performances. */
 export const BREAK_PATTERN =

@@ -19,7 +19,7 @@ export const NAME_SUFFIX_PATTERN =
   /^(?:[附付]属.*|・.+|(?:[小中]|高?等)?学?校|高校|[中高]等部|吹奏楽[部団]|音楽部|合同(?:バンド)?|(?:ウ[イィ]ンド)?(?:オーケストラ|アンサンブル)|ウ[イィ]ン[ドズ]|ブラス|バンド|\(.*\))$/;
 
 /** A name that is complete, so that a following name is another one. */
-export const COMPLETE_NAME_PATTERN = /(?:学校|高校|楽団|[中高])$/;
+export const COMPLETE_NAME_PATTERN = new RegExp(`(?:学校|高校|楽団|[中高]|[)）${MARKS}])$`);
 
 const INSTRUMENTS = [
   '[金木打管弦混](?:楽器?|[合成])?',
@@ -42,6 +42,7 @@ export const INLINE_LABELS = [
   ['composer', /^[[【（(]?作曲者?[\]】）):：/／]/],
   ['arranger', /^[[【（(]?編曲者?[\]】）):：/／]/],
   ['conductor', /^[[【（(]?指揮者?(?:[\]】）):：/／]|$)/],
+  ['ignored', /^[[【（(]?(?:演奏者|出演者|メンバー|人数)[\]】）):：]/],
 ] as const;
 
 export const SURNAME_PATTERN =

@@ -8,7 +8,7 @@ export const MARKS = '◎○◯〇●☆★◇◆□■△▲※*＊♪✓✔';
 /** Marks that typists use for one another. */
 export const MARK_VARIANTS: Record<string, string> = { '◯': '○', 〇: '○', '＊': '*' };
 
-export const STAGE = `(?:(?:${PLACE_NAMES}|本選|全国|全日本|[東西]日本|南九州|中部日本|全道|支部|地区|上位|[都道府県本])(?:支部|学校|地区)?)`;
+export const STAGE = `(?:(?:${PLACE_NAMES}|本選|全国|全日本|[東西]日本|南九州|中部日本|全道|支部|[一-龠]{0,4}地区|上位|[都道府県本])(?:支部|学校|地区)?)`;
 const EVENT = '(?:(?:吹奏楽|アンサンブル|マーチング)?(?:大会|コンクール|コンテスト))';
 const ADVANCEMENT = '(?:代表|推薦|出場権?|進出|選出)';
 
@@ -31,7 +31,7 @@ export const OUTCOME_WORDS: [kind: OutcomeWord['kind'], pattern: string][] = [
   ['runnerUp', '(?:代表)?(?:次点|補欠)\\d?'],
   [
     'representative',
-    `${STAGE}?${EVENT}?(?:への?|に)?${ADVANCEMENT}|${STAGE}${EVENT}へ?|${STAGE}へ|(?:[代推]|全[国道]|東日本)$`,
+    `${STAGE}?${EVENT}?(?:への?|に)?${ADVANCEMENT}(?:\\d$)?|${STAGE}${EVENT}へ?|${STAGE}へ|(?:[代推]|全[国道]|東日本)$`,
   ],
 ];
 
@@ -43,7 +43,7 @@ export const STRAY_OUTCOME_PATTERN =
   /[金銀銅]賞|代表(?!者)|推薦|出場|進出|次点|辞退|棄権|失格|[◎○◯●]|^(?:[金銀銅]|優[秀良]賞?|あり|有|yes|true)$/i;
 
 /** What a sheet prints in a cell that has no value. */
-export const BLANK_CELL_PATTERN = /^(?:[-‐–—―ー−×/.]*|なし|無|該当(?:団体|校)?なし|n\/a|null|none|no|false|0)$/i;
+export const BLANK_CELL_PATTERN = /^(?:[-‐–—―ー−×/.・•]*|なし|無|該当(?:団体|校)?なし|n\/a|null|none|no|false|0)$/i;
 
 /** What stands for "yes" in a column such as 代表, besides a mark. */
 export const AFFIRMATIVE_PATTERN = buildWholePattern('あり|有|はい|yes|true|1', STAGE);

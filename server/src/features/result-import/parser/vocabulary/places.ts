@@ -21,6 +21,10 @@ export const AREA_PATTERN = new RegExp(
   'u',
 );
 
+/** In brackets after a name: 北上市, or 浜松 without its suffix. A course or campus (定時制, 福山校) is none. */
+export const MUNICIPALITY_PATTERN =
+  /^(?:[\p{sc=Han}\p{sc=Hira}ヶケ]{1,7}[市区町村]|\p{sc=Han}{2,3}(?<![校程制部科同組]))$/u;
+
 /** Beside a name, 関西代表 or 県北地区代表 usually says where the band comes from. */
 export const ORIGIN_PATTERN = new RegExp(`^(?:${PLACE_NAMES}|.{1,6}(?:地区|支部))代表$`);
 
