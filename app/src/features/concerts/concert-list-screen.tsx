@@ -8,7 +8,7 @@ import { FilterChip, hasActiveFilter, PrefectureFilterChip } from '../../ui/filt
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
-import { FlyerRows } from './capture/flyer-rows';
+import { SendFlyerRow, UnsentFlyerRows } from './capture/flyer-rows';
 import { ConcertSchedule } from './concert-schedule';
 import { DateRangeChip } from './date-range-chip';
 import { useConcerts, useConcertTypeOptions } from './hooks';
@@ -48,7 +48,12 @@ export function ConcertListScreen({ navigation }: ScreenProps<'ConcertList'>): R
       <ConcertSchedule
         key={JSON.stringify([filters, text])}
         query={concertsQuery}
-        header={isSearching ? undefined : <FlyerRows />}
+        header={
+          <>
+            {!isSearching && <SendFlyerRow />}
+            <UnsentFlyerRows />
+          </>
+        }
         emptyState={
           isSearching ? (
             <EmptyState icon="search-outline" title={t('noMatch')} message={t('noMatchHint')} action={clearAction} />

@@ -11,7 +11,7 @@ const MONTH_FORMAT: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'long
 
 interface ConcertScheduleProps {
   query: PagedQuery<Concert>;
-  header: ReactElement | undefined;
+  header: ReactElement;
   emptyState: ReactElement;
 }
 

@@ -53,6 +53,7 @@ export const en = {
     venue: 'Venue (optional)',
     submit: 'Send for review',
     sendLater: 'Send later',
+    savedForLater: 'Saved in the Concerts tab',
     signInToSubmit: 'Sign in to send',
     submitted: 'Thank you! Your flyer is in review',
     submittedHint: 'You can follow it on My Page. We will email you once an editor has checked it.',
@@ -67,9 +68,11 @@ export const en = {
     published: 'Published',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw this concert?',
-    withdrawMessage: 'It disappears from the app and the web, with its flyer. You can publish it again later.',
+    withdrawMessage:
+      'It disappears from the app and the web, with its flyer, and ticket holders are notified. You can publish it again later.',
     withdrawn: 'Withdrawn',
-    withdrawnNotice: 'This concert is withdrawn. Publishing it again does not repeat the notification.',
+    withdrawnNotice:
+      'This concert is withdrawn. Publishing it again notifies its ticket holders, but not followers a second time.',
   },
   review: {
     title: 'Review concert',
@@ -138,10 +141,10 @@ export const ja: typeof en = {
     flyer: 'チラシ（任意）',
   },
   capture: {
-    hint: 'チラシ全体を写してください。あとで切り抜けます。',
+    hint: 'チラシ全体を写してください。撮影後にトリミングできます。',
     cameraUnavailable: 'カメラを起動できませんでした',
     cameraUnavailableHint: 'アルバムから写真を選ぶこともできます。',
-    crop: 'チラシを切り抜く',
+    crop: 'チラシをトリミング',
     retake: '写真を差し替える',
     keepPhoto: '前の写真に戻る',
     formHint: '写真だけで送れます。詳しい内容は編集部がチラシを見て入力します。',
@@ -150,6 +153,7 @@ export const ja: typeof en = {
     venue: '会場（任意）',
     submit: '編集部に送る',
     sendLater: '保存してあとで送る',
+    savedForLater: '演奏会タブに保存しました',
     signInToSubmit: 'ログインして送る',
     submitted: 'チラシを受け付けました',
     submittedHint: 'ありがとうございます。状況はマイページで確認でき、結果はメールでもお知らせします。',
@@ -164,9 +168,11 @@ export const ja: typeof en = {
     published: '公開しました',
     withdraw: '取り下げる',
     withdrawTitle: 'この演奏会を取り下げますか？',
-    withdrawMessage: 'チラシとともに、アプリとウェブに表示されなくなります。あとで再公開できます。',
+    withdrawMessage:
+      'チラシとともに、アプリとウェブに表示されなくなり、予約済みの方に通知されます。あとで再公開できます。',
     withdrawn: '取り下げました',
-    withdrawnNotice: 'この演奏会は取り下げ済みです。再公開しても、通知が重ねて送られることはありません。',
+    withdrawnNotice:
+      'この演奏会は取り下げ済みです。再公開すると予約済みの方に通知されます。お気に入り登録者への再通知はありません。',
   },
   review: {
     title: '演奏会の確認',

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { chooseOption, openTab, pressButton, typeText } from '../../../../test/app/actions';
+import { chooseOption, openTab, pressButton, returnToForeground, typeText } from '../../../../test/app/actions';
 import { renderApp } from '../../../../test/app/render-app';
 import { buildPerformance, reviseFirstRow } from '../../../../test/factories/competitions';
 import {
+  acceptContribution,
   createPendingCompetition,
   reportCompetition,
   SOURCE_URL,
@@ -93,6 +94,28 @@ describe('a contributor', () => {
     expect((await submitAndGetReview(device)).sourceImage).not.toBeNull();
   });
 
+  test('sends an added photo as a new contribution after the first attempt was reviewed', async () => {
+    const device = await openForm({ user });
+    await pressButton('Paste a sheet or program');
+    await typeText('Sheet text', '1 青葉高校 金賞');
+    await pressButton('Read sheet');
+    await pressButton('Use 1 entry');
+    await typeText('Link to the announcement', SOURCE_URL);
+    device.network.dropsResponses = true;
+    await pressButton('Submit');
+    await screen.findByText(/You are offline/);
+    device.network.dropsResponses = false;
+    await acceptContribution(editor, (await user.client.contributions.list({})).items[0].id);
+    returnToForeground();
+
+    await pressButton('Choose from gallery');
+    await screen.findByLabelText('Photo 1');
+    await pressButton('Submit');
+    await screen.findByText(/Your earlier attempt arrived/);
+
+    expect((await submitAndGetReview(device)).sourceImage).not.toBeNull();
+  });
+
   test('is asked for a source', async () => {
     await openForm({ user });
 
@@ -121,6 +144,12 @@ describe('an editor', () => {
     await pressButton('Review queue');
     await pressButton(/^Result ·/);
     return device;
+  }
+
+  async function submitUnlinkedRow() {
+    const after = buildPerformance({ id: '', name: 'わかくさ' }, { groupIds: [], order: 2, award: 'gold' });
+    const changes = { baseRowIds: competition.performances.map((row) => row.id), edits: [{ before: null, after }] };
+    await submitContribution(user, { competitionId: competition.id, changes });
   }
 
   async function acceptAndListAwards(device) {
@@ -191,9 +220,7 @@ describe('an editor', () => {
   });
 
   test('links an unmatched name to the group of an existing row without adding a row', async () => {
-    const after = buildPerformance({ id: '', name: 'わかくさ' }, { groupIds: [], order: 2, award: 'gold' });
-    const changes = { baseRowIds: competition.performances.map((row) => row.id), edits: [{ before: null, after }] };
-    await submitContribution(user, { competitionId: competition.id, changes });
+    await submitUnlinkedRow();
     const device = await openReview();
 
     await pressButton('Not linked to a group yet');
@@ -202,6 +229,14 @@ describe('an editor', () => {
     await pressButton('Done');
 
     expect(await acceptAndListAwards(device)).toEqual(['pending', 'gold']);
+  });
+
+  test('cannot accept while an entry has no group', async () => {
+    await submitUnlinkedRow();
+
+    await openReview();
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeDisabled();
   });
 
   test('applies a reported competition to the listed one that it duplicates', async () => {

@@ -86,6 +86,8 @@ export const en = {
     CONTRIBUTION_EMPTY: 'A link alone is not enough. Edit or paste entries, or add a photo.',
     CONTRIBUTION_ROW_UNLINKED: 'An entry is not linked to a group. Tap it to choose one or to delete it.',
     CONTRIBUTION_ALREADY_REVIEWED: 'This contribution has already been reviewed.',
+    CONTRIBUTION_CHANGED_AFTER_REVIEW:
+      'Your earlier attempt arrived and has been reviewed. Submit again to send this as a new contribution.',
     CONTRIBUTION_REVIEW_STALE:
       'Someone changed these entries after you opened the review. Load their changes and check the list. Your edits are kept.',
   },
@@ -173,6 +175,8 @@ export const ja: typeof en = {
     CONTRIBUTION_EMPTY: 'URLだけでは投稿できません。出演団体を入力するか、写真を追加してください。',
     CONTRIBUTION_ROW_UNLINKED: '団体が未選択の行があります。タップして団体を選ぶか、削除してください。',
     CONTRIBUTION_ALREADY_REVIEWED: 'この投稿はすでに確認済みです。',
+    CONTRIBUTION_CHANGED_AFTER_REVIEW:
+      '前回の送信は届いており、すでに確認済みです。もう一度「投稿する」を押すと、新しい投稿として送信します。',
     CONTRIBUTION_REVIEW_STALE:
       '確認中に、同じ出演団体がほかで変更されました。最新の内容を読み込んで確認してください。編集した内容は残ります。',
   },

@@ -37,7 +37,7 @@ export const en = {
   withdrawal: {
     title: 'Withdraw this concert?',
     message:
-      'It disappears from the app and the web, with its program, booking and survey. Ticket holders are not notified. Listing it again needs an editor’s review.',
+      'It disappears from the app and the web, with its program, booking and survey. Ticket holders get a push in the app; tell those who booked on the web yourself. Listing it again needs an editor’s review.',
     confirm: 'Withdraw the listing',
   },
 };
@@ -80,7 +80,7 @@ export const ja: typeof en = {
   withdrawal: {
     title: '掲載を取り下げますか？',
     message:
-      'プログラム・予約・アンケートとともに、アプリとウェブに表示されなくなります。予約済みの方には通知されません。再掲載には編集部の確認が必要です。',
+      'プログラム・予約・アンケートとともに、アプリとウェブに表示されなくなります。アプリでチケットをお持ちの方には通知されますが、ウェブで予約した方には別途ご連絡ください。再掲載には編集部の確認が必要です。',
     confirm: '掲載を取り下げる',
   },
 };

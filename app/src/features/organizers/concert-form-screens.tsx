@@ -61,6 +61,7 @@ function OrganizerConcertForm({ concert, submitLabel, onSaved }: OrganizerConcer
       }
     >
       {concert === undefined && <Notice message={t('form.reviewNotice')} />}
+      {concert?.status === 'published' && <Notice message={t('form.rescheduleNotice')} />}
       <ConcertFormFields control={form.control} />
     </FormBody>
   );

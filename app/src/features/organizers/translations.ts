@@ -12,6 +12,7 @@ export const en = {
     editTitle: 'Edit details',
     reviewNotice:
       'If you are the approved representative of the group you choose, the concert is listed at once. Otherwise an editor checks it first.',
+    rescheduleNotice: 'If you change the date, start time or venue, ticket holders get a push in the app.',
     create: 'Create concert',
     resubmit: 'Send for review',
   },
@@ -69,6 +70,7 @@ export const ja: typeof en = {
     createTitle: '演奏会を登録',
     editTitle: '演奏会の情報を編集',
     reviewNotice: '選んだ団体の代表者として承認済みなら、すぐに掲載されます。それ以外は編集部の確認後に掲載されます。',
+    rescheduleNotice: '開催日・開演時刻・会場を変更すると、アプリでチケットをお持ちの方に通知されます。',
     create: '登録する',
     resubmit: '掲載を申請する',
   },

@@ -134,6 +134,18 @@ describe('a reported competition', () => {
     expect(proposedRows).toMatchObject([{ groups: [{ id: group.id }] }]);
   });
 
+  test.each([
+    [{ level: 'district', prefectures: [] }, ['長野県']],
+    [{ level: 'district', prefectures: ['愛知県'] }, ['愛知県']],
+    [{ level: 'national', prefectures: [] }, []],
+  ])('with %j and a group from 長野県 is proposed with prefectures=%j', async (values, expectedPrefectures) => {
+    const contributionId = await reportCompetition(user, [await createGroup(server, { prefecture: '長野県' })], values);
+
+    const { reportedCompetition } = await editor.client.contributions.getReview({ contributionId });
+
+    expect(reportedCompetition.prefectures).toEqual(expectedPrefectures);
+  });
+
   test('is compared with the competitions of its date and area', async () => {
     await createCompetition(server, { prefectures: ['愛知県'] });
     await createCompetition(server, { date: '2026-08-11' });

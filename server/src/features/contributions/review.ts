@@ -4,7 +4,9 @@ import {
   type ContributionReview,
   type ContributionReviewInput,
   type RejectionInput,
+  type ReportedCompetition,
 } from '@wind-band/contract/contributions';
+import type { RowChanges } from '@wind-band/contract/row-changes';
 import type { ServerContext, UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { getCompetition } from '../competitions/service';
@@ -29,6 +31,14 @@ export function requirePending(
   }
 }
 
+/** A competition without an area is missing from the prefecture filter, so its groups' prefectures are the default. */
+function applyDefaultArea(reported: ReportedCompetition, { edits }: RowChanges): ReportedCompetition {
+  if (reported.level === 'national' || reported.prefectures.length > 0) return reported;
+
+  const groups = edits.flatMap(({ after }) => after?.groups ?? []);
+  return { ...reported, prefectures: [...new Set(groups.map((group) => group.prefecture))] };
+}
+
 export async function getContributionReview(
   context: ServerContext,
   input: ContributionReviewInput,
@@ -37,10 +47,12 @@ export async function getContributionReview(
   const contribution = await findContributionWithSource(database, input.contributionId);
   requirePending(contribution, input.contributionId);
 
-  const { reportedCompetition, changes } = await readPayload(database, contribution);
+  const payload = await readPayload(database, contribution);
+  const changes = await loadRowChanges(database, payload.changes);
+  const reportedCompetition = payload.reportedCompetition && applyDefaultArea(payload.reportedCompetition, changes);
   const competitionId = contribution.competitionId ?? input.competitionId;
   const competition = competitionId === undefined ? null : await getCompetition(context, competitionId);
-  const { rows, conflicts } = applyRowChanges(competition?.performances ?? [], await loadRowChanges(database, changes));
+  const { rows, conflicts } = applyRowChanges(competition?.performances ?? [], changes);
   return {
     ...contribution,
     kind: CompetitionContributionKind.assert(contribution.kind),

@@ -59,6 +59,27 @@ test('keeps the edits made before a retry', async () => {
   expect(await listContributions(user)).toMatchObject([{ kind: 'program' }]);
 });
 
+describe('a retry after the review', () => {
+  let contributionId;
+
+  beforeEach(async () => {
+    contributionId = await submitRowValues(user, competition, [{ award: 'gold' }]);
+    await acceptContribution(await createEditor(server), contributionId);
+  });
+
+  test('changes nothing', async () => {
+    await submitRowValues(user, competition, [{ award: 'gold' }], { contributionId });
+
+    expect(await listContributions(user)).toMatchObject([{ status: 'accepted' }]);
+  });
+
+  test('is rejected if it has further edits', async () => {
+    const response = submitRowValues(user, competition, [{ award: 'gold' }, { award: 'silver' }], { contributionId });
+
+    await expect(response).rejects.toMatchObject({ code: 'CONTRIBUTION_CHANGED_AFTER_REVIEW' });
+  });
+});
+
 test("does not replace another user's contribution", async () => {
   const contributionId = await submitRowValues(user, competition, [{ award: 'gold' }]);
   await submitRowValues(await createUser(server), competition, [{ freePiece: '宝島' }], {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   findContributionError,
   MAX_DAILY_CONTRIBUTION_COUNT,
@@ -9,7 +10,7 @@ import { DAY_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { getPublishedCompetition } from '../competitions/service';
 import { requireOwnImages } from '../media/service';
 import { formatCompetitionTitle, type ContributionPayload } from './payload';
-import { upsertSubmission } from './queries';
+import { lockContribution, upsertSubmission, type StoredContribution } from './queries';
 
 const CONTRIBUTIONS_PER_USER: RateLimit = {
   name: 'contributions_per_user',
@@ -31,6 +32,19 @@ async function getTarget(
   throw new ApiError('INVALID_INPUT', 'exactly one of competitionId and reportedCompetition must be null');
 }
 
+/** A reviewed contribution cannot be replaced, so a retry with other content must fail instead of being dropped. */
+function requireSameContent(
+  reviewed: StoredContribution,
+  payload: ContributionPayload,
+  sourceImageId: string | null,
+): void {
+  if (isDeepStrictEqual(reviewed.payload, payload) && reviewed.sourceImageId === sourceImageId) return;
+  throw new ApiError(
+    'CONTRIBUTION_CHANGED_AFTER_REVIEW',
+    `contributionId=${reviewed.id} was reviewed with other content; submit with a new contributionId`,
+  );
+}
+
 export async function submitContribution(context: UserContext, input: ContributionInput): Promise<void> {
   const { database, user, clock, rateLimiter } = context;
   const { contributionId, reportedCompetition, changes, ...columns } = input;
@@ -50,6 +64,11 @@ export async function submitContribution(context: UserContext, input: Contributi
 
   await rateLimiter.consume(CONTRIBUTIONS_PER_USER, user.id);
   await database.transaction().execute(async (transaction) => {
+    const stored = await lockContribution(transaction, contributionId);
+    if (stored?.userId === user.id && stored.status !== 'pending') {
+      return requireSameContent(stored, payload, input.sourceImageId);
+    }
+
     await requireOwnImages(transaction, user.id, [input.sourceImageId]);
     await upsertSubmission(transaction, {
       ...columns,

@@ -87,7 +87,9 @@ export function FlyerCamera({ onCapture, onCancel }: FlyerCameraProps): ReactNod
           )}
         </Column>
       ) : (
-        <CameraUnavailable isDenied={permission === 'denied'} />
+        <Column flex={1}>
+          <CameraUnavailable isDenied={permission === 'denied'} />
+        </Column>
       )}
       <Footer>
         {capturePhoto.isError && <Notice tone="danger" message={t('media:preparationFailed')} />}

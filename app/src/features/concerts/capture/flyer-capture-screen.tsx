@@ -26,7 +26,7 @@ import { FLYER_DRAFT_PREFIX, FlyerDraft } from './flyer-draft';
 /** Shows the camera, then the form, then a confirmation. */
 function FlyerCapture({ draftName, onDone }: { draftName: string; onDone: () => void }): ReactNode {
   const { t } = useTranslation(['concerts', 'common']);
-  const { api, generateId } = useServices();
+  const { api, dialogs, generateId } = useServices();
   const isSignedIn = useIsSignedIn();
   const requireSignIn = useRequireSignIn();
   const { uploadImages, progress } = useImageUpload();
@@ -68,6 +68,7 @@ function FlyerCapture({ draftName, onDone }: { draftName: string; onDone: () => 
 
   function closeWithDraft(): void {
     keepDraft();
+    dialogs.showToast(t('capture.savedForLater'));
     onDone();
   }
 

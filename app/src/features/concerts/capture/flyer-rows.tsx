@@ -8,11 +8,9 @@ import { SPACING } from '../../../ui/theme';
 import { Thumbnail } from '../../media/thumbnail';
 import { FLYER_DRAFT_PREFIX, type FlyerDraft } from './flyer-draft';
 
-/** A row that starts a capture, and one that reopens each unsent flyer. */
-export function FlyerRows(): ReactNode {
+export function SendFlyerRow(): ReactNode {
   const { t } = useTranslation('concerts');
   const navigation = useStackNavigation();
-  const drafts = useDraftList<FlyerDraft>(FLYER_DRAFT_PREFIX);
 
   return (
     <Column style={{ paddingTop: SPACING.xs }}>
@@ -23,16 +21,23 @@ export function FlyerRows(): ReactNode {
         subtitle={t('sendFlyerHint')}
         onPress={() => navigation.navigate('FlyerCapture')}
       />
-      {[...drafts].map(([draftName, { title, photo }]) => (
-        <ListRow
-          key={draftName}
-          icon="cloud-upload-outline"
-          title={t('unsentFlyer')}
-          subtitle={title}
-          trailing={photo && <Thumbnail image={photo} width={40} />}
-          onPress={() => navigation.navigate('FlyerCapture', { draftName })}
-        />
-      ))}
     </Column>
   );
+}
+
+export function UnsentFlyerRows(): ReactNode {
+  const { t } = useTranslation('concerts');
+  const navigation = useStackNavigation();
+  const drafts = useDraftList<FlyerDraft>(FLYER_DRAFT_PREFIX);
+
+  return [...drafts].map(([draftName, { title, photo }]) => (
+    <ListRow
+      key={draftName}
+      icon="cloud-upload-outline"
+      title={t('unsentFlyer')}
+      subtitle={title}
+      trailing={photo && <Thumbnail image={photo} width={40} />}
+      onPress={() => navigation.navigate('FlyerCapture', { draftName })}
+    />
+  ));
 }

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
 import type { ConcertSubmission } from '@wind-band/contract/concerts';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/types';
 import { FreshQueryContent } from '../../../ui/query-content';

@@ -15,6 +15,11 @@ import { ConflictList } from './conflict-list';
 import type { ReviewFormValues } from './form-values';
 import { SourcePanel } from './source-panel';
 
+function listUnlinkedFirst(edits: RowEdit[]): RowEdit[] {
+  const isUnlinked = ({ after }: RowEdit): boolean => after?.groups.length === 0;
+  return [...edits.filter(isUnlinked), ...edits.filter((edit) => !isUnlinked(edit))];
+}
+
 /** What acceptance would change. A tap amends a change or, for a removed row, restores the row. */
 export function ChangeList({ review, header }: { review: ContributionReview; header: ReactNode }): ReactNode {
   const { t } = useTranslation(['contributions', 'competitionEditor']);
@@ -23,7 +28,7 @@ export function ChangeList({ review, header }: { review: ContributionReview; hea
   const { control } = useFormContext<ReviewFormValues>();
   const rowsField = useController({ control, name: 'rows' }).field;
   const [baseRows, conflicts, prefectures] = useWatch({ control, name: ['baseRows', 'conflicts', 'prefectures'] });
-  const edits = listRowEdits(baseRows, rowsField.value);
+  const edits = listUnlinkedFirst(listRowEdits(baseRows, rowsField.value));
   const openEdit = editIndex === null ? undefined : edits[editIndex];
   const openRow = openEdit?.after ?? openEdit?.before;
 

@@ -10,6 +10,7 @@ import { FormBody } from '../../../ui/form/form-screen';
 import { SubmitButton } from '../../../ui/form/submit-button';
 import { useFormDraft } from '../../../ui/form/use-form-draft';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { Notice } from '../../../ui/notice';
 import { ReasonSheet } from '../../../ui/reason-sheet';
 import { Footer } from '../../../ui/screen';
 import { SegmentedTabs } from '../../../ui/segmented-tabs';
@@ -37,6 +38,7 @@ export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNo
   const form = useSchemaForm(ReviewFormValues, createInitialValues(review, t('review.photoSourceNote')));
   const rowsField = useController({ control: form.control, name: 'rows' }).field;
   const { closeForm } = useFormDraft(`contribution-review:${review.id}:${review.competition?.id ?? 'new'}`, form);
+  const hasUnlinkedRow = rowsField.value.some((row) => row.groups.length === 0);
   const tabs: Tab[] = review.competition === null ? ['changes', 'rows', 'details'] : ['changes', 'rows'];
 
   function closeReview(toastTitle: string): void {
@@ -82,19 +84,23 @@ export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNo
   }
 
   const footer = (
-    <SubmitButton
-      label={t('review.accept')}
-      error={acceptContribution.error}
-      errorActions={
-        getErrorCode(acceptContribution.error) === 'CONTRIBUTION_REVIEW_STALE' && (
-          <MergeChangesButton resolveConflict={rebaseForm} onResolved={acceptContribution.reset} />
-        )
-      }
-      fieldErrors={form.formState.errors}
-      isPending={acceptContribution.isPending}
-      onPress={form.handleSubmit(confirmAcceptance, () => setTab('details'))}
-      secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
-    />
+    <>
+      {hasUnlinkedRow && <Notice message={t('errors.CONTRIBUTION_ROW_UNLINKED')} />}
+      <SubmitButton
+        label={t('review.accept')}
+        error={acceptContribution.error}
+        errorActions={
+          getErrorCode(acceptContribution.error) === 'CONTRIBUTION_REVIEW_STALE' && (
+            <MergeChangesButton resolveConflict={rebaseForm} onResolved={acceptContribution.reset} />
+          )
+        }
+        fieldErrors={form.formState.errors}
+        isDisabled={hasUnlinkedRow}
+        isPending={acceptContribution.isPending}
+        onPress={form.handleSubmit(confirmAcceptance, () => setTab('details'))}
+        secondaryAction={{ label: t('review.reject'), onPress: () => setIsRejecting(true) }}
+      />
+    </>
   );
 
   return (

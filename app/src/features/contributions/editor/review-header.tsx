@@ -45,11 +45,14 @@ function TargetField({ review, onChangeTarget }: ReviewHeaderProps): ReactNode {
 }
 
 export function ReviewHeader({ review, onChangeTarget }: ReviewHeaderProps): ReactNode {
-  const { t } = useTranslation('contributions');
-  const { formatCompetitionDate, formatDate, formatTimestamp } = useFormatters();
+  const { t } = useTranslation(['contributions', 'competitions']);
+  const { formatCompetitionDate, formatDate, formatPlace, formatTimestamp } = useFormatters();
   const kindOptions = useKindOptions();
   const { control } = useFormContext<RowFormValues>();
-  const [name, division, date] = useWatch({ control, name: ['name', 'division', 'date'] });
+  const [name, division, date, category, level, prefectures] = useWatch({
+    control,
+    name: ['name', 'division', 'date', 'category', 'level', 'prefectures'],
+  });
   const { competition, reportedCompetition } = review;
 
   return (
@@ -59,6 +62,15 @@ export function ReviewHeader({ review, onChangeTarget }: ReviewHeaderProps): Rea
         <Text variant="caption">
           {joinDetails([division, competition === null ? formatDate(date) : formatCompetitionDate(competition)])}
         </Text>
+        {competition === null && (
+          <Text variant="caption">
+            {joinDetails([
+              t(`competitions:categories.${category}`),
+              t(`competitions:levels.${level}`),
+              ...prefectures.map(formatPlace),
+            ])}
+          </Text>
+        )}
         <Text variant="caption">
           {t('review.submittedBy', { name: review.submitterName, time: formatTimestamp(review.createdAt) })}
         </Text>

@@ -5,6 +5,7 @@ import { buildRowChangesInput } from '@wind-band/contract/row-changes';
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../../api/errors';
 import { joinDetails, useFormatters } from '../../../i18n/use-formatters';
 import { useServices } from '../../../services-context';
 import { ChoiceField } from '../../../ui/form/choice-fields';
@@ -54,6 +55,9 @@ export function ContributionForm({ competition }: { competition: Competition | n
       });
     },
     onSuccess: () => closeForm(t('form.sent')),
+    onError(error) {
+      if (getErrorCode(error) === 'CONTRIBUTION_CHANGED_AFTER_REVIEW') form.setValue('contributionId', generateId());
+    },
   });
 
   function submitValues(values: ContributionFormValues): void {

@@ -1,5 +1,5 @@
-import { ContributionFields, ReportedCompetition } from '@wind-band/contract/contributions';
 import type { Competition } from '@wind-band/contract/competitions';
+import { ContributionFields, ReportedCompetition } from '@wind-band/contract/contributions';
 import { FormImage } from '../../media/form-image';
 import { createEmptyReport, RowFormValues } from '../row-form-values';
 
