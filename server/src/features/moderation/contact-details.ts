@@ -17,7 +17,7 @@ const CONTACT_PATTERNS = [
   /ぜろ(?:きゅう|はち|なな)ぜろ|ゼロ(?:キュウ|ハチ|ナナ)ゼロ/,
   // An email address, and a mail provider after a spelled-out or separate @.
   /\w ?(?:@|\(at\)|\[at\]) ?[a-z\d-]+\.[a-z]{2}/,
-  /(?:@|\bat|あっと|アット|まーく|マーク)\W{0,2}(?:gmail|hotmail|outlook|icloud|yahoo|docomo|ezweb|ジーメール)/,
+  /(?:@|\bat|あっと|アット|まーく|マーク)\W{0,2}(?:gmail|hotmail|icloud|docomo|ezweb|ジーメール)/,
   // A social media handle. A venue, as in 「@NHKホール」, has no underscore or trailing number, and (@_@) has no letter.
   /@(?:[a-z\d]+_+[a-z\d]|_+[a-z\d]{3}|[a-z\d]*[a-z]{3}\.?[\d_])/,
   // A messenger id, and an invitation to add an account or to send it a direct message.

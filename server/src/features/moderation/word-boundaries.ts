@@ -87,10 +87,12 @@ export function isInsideNoun(sequence: LetterSequence, index: number): boolean {
   return isInsidePair(sequence, index, KATAKANA_PAIR_PATTERN) || isInsidePair(sequence, index, KANJI_PAIR_PATTERN);
 }
 
+/** True if the segmenter or a function word marks the start. */
 export function isProbableWordStart(sequence: LetterSequence, index: number): boolean {
   return isSegmentBoundary(sequence, index) || followsFunctionWord(sequence, index);
 }
 
+/** True if the segmenter marks the start and, inside hiragana, other evidence agrees. */
 export function isCertainWordStart(sequence: LetterSequence, index: number): boolean {
   if (!isSegmentBoundary(sequence, index) || isOkurigana(sequence, index)) return false;
   if (!isInsidePair(sequence, index, HIRAGANA_PAIR_PATTERN)) return true;
@@ -105,6 +107,7 @@ export function isProbableWordEnd(sequence: LetterSequence, index: number): bool
   return sequence.longSegmentIndexes.has(index) && !isInsidePair(sequence, index, HIRAGANA_PAIR_PATTERN);
 }
 
+/** True for a probable end that the segmenter or a small kana marks. */
 export function isCertainWordEnd(sequence: LetterSequence, index: number): boolean {
   if (sequence.emphasisIndexes.has(index)) return true;
   return isSegmentBoundary(sequence, index) && isProbableWordEnd(sequence, index);
