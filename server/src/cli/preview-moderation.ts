@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { Command } from 'commander';
 import { loadTextFilter } from '../features/moderation/word-queries';
+import { parseFile } from './parse-file';
 import { runWithDatabase } from './run-with-database';
 
 export const previewModerationCommand = new Command('preview-moderation')
@@ -8,7 +8,7 @@ export const previewModerationCommand = new Command('preview-moderation')
   .argument('<FILE>', 'a UTF-8 text file with one message per line')
   .action((filePath: string) =>
     runWithDatabase(async ({ database }) => {
-      const lines = new TextDecoder().decode(await readFile(filePath)).split(/\r?\n/);
+      const lines = await parseFile(filePath, (bytes) => new TextDecoder().decode(bytes).split(/\r?\n/));
       if (lines.at(-1) === '') lines.pop();
 
       const filter = await loadTextFilter(database);

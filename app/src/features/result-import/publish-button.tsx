@@ -75,6 +75,7 @@ export function PublishButton({ fetchMergeTargets, onInvalidDetails, onPublished
       />
       {previewImport.isSuccess && (
         <PublicationSheet
+          competitions={previewImport.data.input.competitions}
           preview={previewImport.data.preview}
           onConfirm={() => publishImport.mutate(previewImport.data.input)}
           onClose={previewImport.reset}

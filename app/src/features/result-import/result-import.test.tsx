@@ -179,6 +179,16 @@ describe('with a published running order', () => {
     expect(screen.getByText('Award: Pending → Gold')).toBeOnTheScreen();
   });
 
+  test('tells how many of its rows the results leave without an award', async () => {
+    await createRunningOrder();
+    await createGroup(server, { name: '若松高等学校' });
+    await pasteSheet(HEADING, '金賞 若松高校');
+
+    await pressButton('Publish…');
+
+    expect(await screen.findByText('1 entry still has no award.')).toBeOnTheScreen();
+  });
+
   test('creates a second competition if the editor declines the merge', async () => {
     await createRunningOrder();
     await pasteSheet(HEADING, '金賞 青葉高校');
@@ -225,6 +235,19 @@ test('restores the sheet and the chosen groups after the app is killed', async (
 
   await startApp(device);
   await openImportScreen();
+
+  expect(await screen.findByText('→ 堺市立青葉高等学校')).toBeOnTheScreen();
+});
+
+test('keeps a chosen group when the text is corrected and read again', async () => {
+  await createGroup(server, { name: '大阪府立青葉高等学校' });
+  await createGroup(server, { name: '堺市立青葉高等学校' });
+  await pasteSheet(HEADING, '1 青葉高校 金賞 ◎');
+  await pressButton('堺市立青葉高等学校');
+
+  await selectSegment('Text');
+  await typeText('Sheet text', `${HEADING}\n◎は代表\n1 青葉高校 金賞 ◎`);
+  await pressButton('Read sheet');
 
   expect(await screen.findByText('→ 堺市立青葉高等学校')).toBeOnTheScreen();
 });

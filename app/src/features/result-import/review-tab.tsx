@@ -41,6 +41,7 @@ export function ReviewTab({ onEditDetails, onPublished }: ReviewTabProps): React
     }),
   );
   if (reading === null) return null;
+  const onlyDivision = divisions.length === 1 ? divisions[0] : undefined;
   const plans = planDivisions(values, mergeTargetsQuery.data ?? []);
 
   return (
@@ -75,7 +76,7 @@ export function ReviewTab({ onEditDetails, onPublished }: ReviewTabProps): React
             label={t('rematch')}
             error={rematchNames.error}
             isPending={rematchNames.isPending}
-            onPress={() => rematchNames.mutate({ text: reading.text, prefectures, division: divisions[0]?.division })}
+            onPress={() => rematchNames.mutate({ text: reading.text, prefectures, division: onlyDivision?.division })}
           />
         )}
       </Footer>

@@ -11,7 +11,7 @@ export type PerformanceRow = PerformanceInput & { id: string };
 type DatedFields = CompetitionFields & { hasDate: boolean };
 type PerformanceVersion = NonNullable<PerformanceChange['after']>;
 
-const COMPETITION_FIELD_NAMES = CompetitionFields.props.map((property) => property.key);
+export const COMPETITION_FIELD_NAMES = CompetitionFields.props.map((property) => property.key);
 const OUTCOME_FIELD_NAMES = Outcome.props.map((property) => property.key);
 const ADVANCEMENT_FIELD_NAMES = ['representative', 'runnerUp'] as const;
 

@@ -58,6 +58,41 @@ describe('prepare', () => {
     expect(event).toMatchObject({ venue: '', prefectures: ['宮城県'] });
   });
 
+  test.each([
+    ['pending', '2026-08-11', '2026-08-10'],
+    ['pending', '2026-08-12', '2026-08-12'],
+    ['gold', '2026-08-11', '2026-08-11'],
+  ])(
+    'after a competition on 2026-08-10 with award=%s, an undated sheet pasted on %s is dated %s',
+    async (award, today, expectedDate) => {
+      const group = await createGroup(server, { name: '青葉高等学校' });
+      await createCompetition(server, { date: '2026-08-10', performances: [buildPerformance(group, { award })] });
+      server.clock.setTime(`${today}T00:30:00+09:00`);
+      const client = await createImportClient();
+
+      expect((await client.prepare({ text: '1 青葉高校 金賞' })).divisions).toMatchObject([{ date: expectedDate }]);
+    },
+  );
+
+  test("prefills an untitled sheet from its groups' running order", async () => {
+    const performances = [buildPerformance(await createGroup(server, { name: '青葉高等学校' }), { award: 'pending' })];
+    await createCompetition(server, { name: '北地区大会', division: '小編成', performances });
+    const client = await createImportClient();
+
+    expect(await client.prepare({ text: '2026年8月10日\n1 青葉高校 金賞' })).toMatchObject({
+      event: { name: '北地区大会' },
+      divisions: [{ division: '小編成' }],
+    });
+  });
+
+  test('takes an untitled sheet with groups of several regions for a national competition', async () => {
+    await createGroup(server, { name: '青葉高等学校', prefecture: '宮城県' });
+    await createGroup(server, { name: '若松高等学校', prefecture: '福岡県' });
+    const client = await createImportClient();
+
+    expect((await client.prepare({ text: '1 青葉高校 金賞\n2 若松高校 銀賞' })).event.level).toBe('national');
+  });
+
   test('takes an untitled sheet with instrumentations for an ensemble contest', async () => {
     const client = await createImportClient();
 

@@ -1,7 +1,9 @@
 import type { CompetitionFields } from '@wind-band/contract/competitions';
 import type { MergeTargetQuery } from '@wind-band/contract/result-import';
 import { sql } from 'kysely';
+import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
+import { COMPETITION_FIELD_NAMES } from '../competitions/changes';
 
 export function findLastEditedCompetition(
   database: Database,
@@ -10,9 +12,30 @@ export function findLastEditedCompetition(
   return database
     .selectFrom('competitionRevision')
     .innerJoin('competition', 'competition.id', 'competitionRevision.competitionId')
-    .select(['name', 'category', 'level', 'division', 'date', 'venue', 'prefectures', 'sourceNote', 'sourceUrl'])
+    .select(COMPETITION_FIELD_NAMES)
     .where('editorId', '=', editorId)
     .orderBy('competitionRevision.createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** Finds the competition on one of `dates` in which more than half of `groupIds` await their awards. */
+export function findRunningOrder(
+  database: Database,
+  groupIds: string[],
+  dates: string[],
+): Promise<CompetitionFields | undefined> {
+  return database
+    .selectFrom('performanceGroup')
+    .innerJoin('performance', 'performance.id', 'performanceGroup.performanceId')
+    .innerJoin('competition', 'competition.id', 'performance.competitionId')
+    .select(COMPETITION_FIELD_NAMES)
+    .where('groupId', '=', matchAnyId(groupIds))
+    .where('award', '=', 'pending')
+    .where('date', 'in', dates)
+    .groupBy('competition.id')
+    .having((builder) => builder.fn.count('groupId').distinct(), '>', Math.floor(new Set(groupIds).size / 2))
+    .orderBy('date', 'desc')
     .limit(1)
     .executeTakeFirst();
 }

@@ -23,7 +23,7 @@ export function CompetitionBasicFields({ omittedFields = [], stored }: Competiti
   const categoryOptions = useCategoryOptions();
   const levelOptions = useLevelOptions();
   const formatEditedDate = useFormatEditedDate();
-  const [level, date] = useWatch({ control, name: ['level', 'date'] });
+  const [level, prefectures, date] = useWatch({ control, name: ['level', 'prefectures', 'date'] });
 
   return (
     <>
@@ -33,7 +33,7 @@ export function CompetitionBasicFields({ omittedFields = [], stored }: Competiti
       )}
       <ChoiceField control={control} name="category" label={t('fields.category')} options={categoryOptions} />
       <ChoiceField control={control} name="level" label={t('fields.level')} options={levelOptions} />
-      {level !== 'national' && (
+      {(level !== 'national' || prefectures.length > 0) && (
         <PrefectureListField control={control} name="prefectures" label={t('fields.prefectures')} />
       )}
       {!omittedFields.includes('date') && (

@@ -120,6 +120,7 @@ export function CompetitionForm({ draftName, initialValues, stored }: Competitio
       )}
       {previewPublication.isSuccess && (
         <PublicationSheet
+          competitions={[previewPublication.variables]}
           preview={previewPublication.data}
           summary={describeCompetition(previewPublication.variables)}
           onConfirm={() => saveCompetition.mutate(previewPublication.variables)}

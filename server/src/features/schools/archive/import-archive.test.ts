@@ -79,6 +79,15 @@ test('reports an unmatched row with its line number and candidates', async () =>
   expect(lines).toEqual(['line 3: 市立青葉高校 is not matched; candidates: 大阪府立青葉高等学校 (D100000000009)']);
 });
 
+test('a name without its kind is not matched in a division of two school types', async () => {
+  await createDefaultGroup();
+  await createGroup(server, { name: '青葉中学校', type: 'junior_high' });
+
+  const lines = await runImport([{ division: '中学校・高等学校の部', group_name: '青葉' }]);
+
+  expect(lines).toEqual([expect.stringContaining('青葉 is not matched')]);
+});
+
 test('school_codes links a row whose name is no longer listed', async () => {
   await createSchools(server, [{ name: '大阪府立桜川高等学校', prefecture: '大阪府', code: 'D100000000009' }]);
 

@@ -1,4 +1,4 @@
-import { findDivisionGroupType } from '@wind-band/contract/division';
+import { findSingleGroupType } from '@wind-band/contract/division';
 import type { NameMatch } from '@wind-band/contract/groups';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
@@ -18,7 +18,7 @@ function matchNames(database: Database, rows: ArchiveRow[]): Promise<NameMatch[]
     rows.map(({ competition, group, performance }) => ({
       name: performance.groupName,
       prefectures: group.prefecture === null ? competition.prefectures : [group.prefecture],
-      groupType: group.newGroupType ?? findDivisionGroupType(competition.division),
+      groupType: group.newGroupType ?? findSingleGroupType(competition.division),
     })),
   );
 }
