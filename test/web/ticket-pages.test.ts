@@ -77,6 +77,15 @@ test('of 521 tickets, the last 21 fill three pages of a second PDF', async () =>
   expect(document.getPageCount()).toBe(3);
 });
 
+test('the PDF leaves out a cancelled ticket', async () => {
+  const organizer = await createTicketOrganizer(server);
+  const { code } = await issueTicket(organizer);
+
+  await server.client.tickets.cancel({ code });
+
+  expect((await fetchPdf(organizer)).status).toBe(404);
+});
+
 test('the PDF is refused to another organizer', async () => {
   const { concertId } = await createTicketOrganizer(server);
   const { token } = await createOrganizer(server);

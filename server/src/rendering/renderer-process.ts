@@ -8,7 +8,7 @@ import { HOUR_SECONDS, type RateLimit } from '../http/rate-limiter';
 
 const RENDER_TIMEOUT_MS = 60_000;
 const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
-const MAX_QUEUE_LENGTH = 8;
+export const MAX_QUEUE_LENGTH = 8;
 
 const RENDERS_PER_USER: RateLimit = { name: 'renders_per_user', maxCount: 120, windowSeconds: HOUR_SECONDS };
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_ANSWER_COUNT } from '@wind-band/contract/surveys';
 import { createOrganizer } from '../../../../test/factories/organizers';
 import { expirePlan } from '../../../../test/factories/plans';
 import { answerSurvey, buildQuestion, createSurvey, getSurveyOverview } from '../../../../test/factories/surveys';
@@ -74,6 +75,20 @@ test('simultaneous retries store one answer', async () => {
   await Promise.all([1, 2, 3].map(() => answerSurvey(server, organizer.concertId, ['最高'], { requestId })));
 
   expect(await getSurveyOverview(organizer)).toMatchObject({ answerCount: 1 });
+});
+
+test('of two simultaneous answers, a survey with room for one stores one', async () => {
+  const organizer = await createSurveyOrganizer();
+  const { id: surveyId } = await server.database.selectFrom('survey').select('id').executeTakeFirstOrThrow();
+  const earlierAnswer = { surveyId, requestId: randomUUID(), answers: '[]', createdAt: new Date() };
+  await server.database
+    .insertInto('surveyAnswer')
+    .values(Array(MAX_ANSWER_COUNT - 1).fill(earlierAnswer))
+    .execute();
+
+  await Promise.allSettled(['最高', '感動'].map((text) => answerSurvey(server, organizer.concertId, [text])));
+
+  expect(await getSurveyOverview(organizer)).toMatchObject({ answerCount: MAX_ANSWER_COUNT });
 });
 
 test('questions cannot change under existing answers', async () => {
