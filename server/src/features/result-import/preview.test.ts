@@ -6,6 +6,7 @@ import {
   SHEET_TEXT_PATH,
 } from '@wind-band/contract/result-import';
 import { createGroup } from '../../../../test/factories/groups';
+import { createSchools } from '../../../../test/factories/schools';
 import { createEditor, createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
@@ -33,6 +34,21 @@ describe('preview', () => {
     const hyogoSchool = await createGroup(server, { name: '青葉高等学校', prefecture: '兵庫県' });
 
     expect((await previewText('金賞 青葉高校（兵庫）')).rows).toMatchObject([{ groups: [{ id: hyogoSchool.id }] }]);
+  });
+
+  test('matches a shared name within the municipality printed beside it', async () => {
+    await createSchools(server, [
+      { name: '青葉市立東中学校', prefecture: '大阪府' },
+      { name: '若松市立東中学校', prefecture: '大阪府' },
+    ]);
+
+    expect((await previewText('金賞 東中（若松）')).rows).toMatchObject([{ groups: [{ name: '若松市立東中学校' }] }]);
+  });
+
+  test('only offers a school in another municipality than the printed one', async () => {
+    await createSchools(server, [{ name: '青葉市立東中学校', prefecture: '大阪府' }]);
+
+    expect((await previewText('金賞 東中（若松市）')).rows).toMatchObject([{ matchStatus: 'ambiguous' }]);
   });
 
   test('accepts 2,000 rows', async () => {

@@ -45,7 +45,8 @@ export async function matchRows(database: Database, rows: ParsedRow[], scope: Ma
   const matches = await matchGroupNames(
     database,
     rows.map((row) => ({
-      name: row.municipality === null ? row.groupName : `${row.groupName}（${row.municipality}）`,
+      name: row.groupName,
+      municipality: row.municipality,
       prefectures: row.prefecture === null ? scope.prefectures : [row.prefecture],
       groupType: findSingleGroupType(row.division ?? '') ?? scope.groupType,
     })),

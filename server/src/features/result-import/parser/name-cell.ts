@@ -1,4 +1,5 @@
 import { parseOutcomeWords } from './outcome';
+import { isSpacedPersonName } from './person-names';
 import { splitWords } from './text';
 import { classifyWord, closeSpacedLetters } from './tokens';
 import type { Cell } from './types';
@@ -14,7 +15,9 @@ const EDGE_MARKS_PATTERN = new RegExp(`^[${MARKS}]{1,3}|[${MARKS}]{1,3}$`, 'g');
 
 /** Reads the content of brackets such as （打八、長野）. Returns null if it is part of the name, as （後期課程） is. */
 function parseAttributes(text: string): Cell[] | null {
-  if (IGNORED_REMARK_PATTERN.test(text)) return [];
+  const isConductor =
+    isSpacedPersonName(splitWords(text)) && splitWords(text).every((word) => classifyWord(word) === 'text');
+  if (isConductor || IGNORED_REMARK_PATTERN.test(text)) return [];
   const cells: Cell[] = [];
   for (const word of splitWords(text.replace(/[、,，・/／=＝:：]/g, ' '))) {
     const kind = classifyWord(word);

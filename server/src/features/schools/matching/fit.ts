@@ -43,7 +43,7 @@ function hasFounder(founder: Founder, listed: ListedName, entry: DirectoryEntry)
   );
 }
 
-function isLocationOf(text: string, entry: DirectoryEntry): boolean {
+export function isLocationOf(text: string, entry: DirectoryEntry): boolean {
   const locations = [entry.prefecture, normalizeName(entry.municipality ?? '')];
   return locations.some((location) => text === location || text === getPlaceName(location));
 }

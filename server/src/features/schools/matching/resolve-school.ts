@@ -1,6 +1,7 @@
-import { calculateFit, FIT } from './fit';
+import { calculateFit, FIT, isLocationOf } from './fit';
 import { parseListedName, type ListedName } from './listed-name';
 import { listLookupKeys } from './match-keys';
+import { normalizeName } from './name-text';
 import type { PrintedName } from './printed-name';
 import type { DirectoryEntry, NameQuery } from './types';
 
@@ -92,8 +93,15 @@ function selectBestFits(sortedEntries: ScoredEntry[]): ScoredEntry[] {
 /** Resolves the name of one school or group. */
 export function resolveSchool(printed: PrintedName, query: NameQuery, index: DirectoryIndex): SchoolResolution {
   const scoredEntries = scoreEntries(printed, query, index);
-  const bestFits = selectBestFits(scoredEntries);
-  const onlyFit = bestFits.length === 1 ? bestFits[0] : undefined;
+  const municipality = normalizeName(query.municipality ?? '');
+  const localFits =
+    municipality === '' ? [] : selectBestFits(scoredEntries.filter(({ entry }) => isLocationOf(municipality, entry)));
+  const bestFits = localFits.length > 0 ? localFits : selectBestFits(scoredEntries);
+  const isInOtherMunicipality =
+    localFits.length === 0 &&
+    /[市町村]$/.test(municipality) &&
+    bestFits.some(({ entry }) => entry.municipality !== null);
+  const onlyFit = bestFits.length === 1 && !isInOtherMunicipality ? bestFits[0] : undefined;
   return {
     match: onlyFit?.entry ?? null,
     fittingEntries: bestFits.map(({ entry }) => entry),

@@ -12,6 +12,8 @@ export interface NameQuery {
   /** Empty for the whole country. */
   prefectures: Prefecture[];
   groupType: GroupType | null;
+  /** Printed beside the name: 浜松市, or 浜松, which can also be a federation's district. */
+  municipality?: string | null;
 }
 
 /** A group, or a listed school that has no group. The school's fields are null for a group without a school code. */
