@@ -34,7 +34,7 @@ export function useFocusedInputScroll(): FocusedInputScroll {
     },
     contentProps: {
       ref: contentRef,
-      onFocus: (event) => (focusedInputRef.current = event.target),
+      onFocus: ({ target }) => (focusedInputRef.current = 'measureLayout' in target ? target : null),
       onBlur: () => (focusedInputRef.current = null),
     },
   };
