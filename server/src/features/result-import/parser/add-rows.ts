@@ -2,6 +2,7 @@ import { MAX_GROUP_NAME_LENGTH } from '@wind-band/contract/groups';
 import { MAX_LABEL_LENGTH, MAX_PIECE_TEXT_LENGTH } from '@wind-band/contract/performances';
 import { buildEntry } from './entry';
 import { addEntry, type SheetState } from './sheet-state';
+import { compactText } from './text';
 import type { Cell, ErrorCode, Line, RowCells } from './types';
 import { isGroupName } from './values';
 import { NON_NAME_PATTERN } from './vocabulary/names';
@@ -22,7 +23,7 @@ export function addRows(state: SheetState, line: Line, rows: (RowCells | null)[]
   const entries = rows.map((row) => buildEntry(row, state));
   const { outcomeHeading } = state;
   const areCredible = entries.every(({ groupName, order, outcomeWords, prefecture, instrumentation }) => {
-    if (STRAY_OUTCOME_PATTERN.test(groupName) || NON_NAME_PATTERN.test(groupName)) return false;
+    if (STRAY_OUTCOME_PATTERN.test(groupName) || NON_NAME_PATTERN.test(compactText(groupName))) return false;
     if (groupName === '') return order !== null && outcomeHeading !== null;
     const hasOutcome = outcomeWords.some((word) => word.kind !== 'unknownMark');
     return (

@@ -34,7 +34,7 @@ export function assignCellsByHeader(texts: string[], columns: Column[]): RowCell
     if (role === 'groupName') return { role: 'unknown', text };
     if (role === 'unknown' && !isNumbered && index < nameIndex && classifyWord(text) === 'number')
       return { role: 'serial', text };
-    if (index < nameIndex && title === '' && ORIGIN_PATTERN.test(text)) return { role: 'origin', text };
+    if (index < nameIndex && ORIGIN_PATTERN.test(text)) return { role: 'origin', text };
     // The titles 代表 and 支部 head either where a band comes from or whether it advances.
     if (role === 'flag' && index < nameIndex && ['prefecture', 'area'].includes(classifyWord(text)))
       return { role: 'prefecture', text };

@@ -15,6 +15,11 @@ export function isOutcome(text: string): boolean {
   return parseOutcomeWords(text) !== null;
 }
 
+/** True if `text` starts with a label such as 自由曲：. */
+export function isLabelled(text: string): boolean {
+  return INLINE_LABELS.some(([, pattern]) => pattern.test(text));
+}
+
 /** True for a line that cannot be the continuation of a row. */
 export function isStructural(line: Line): boolean {
   return (
@@ -61,9 +66,8 @@ export function continuesRow(rowLines: Line[], line: Line, nextLine: Line | unde
   const isNextRow = (findLeadingOrder(line.text) ?? 0) > (order ?? 0) && parseOrder(line.text) === null;
   const hasName = splitWords(line.text).some(isGroupName);
   if (isNextRow || (hasName && findLeadingOrder(line.text) !== null) || isStructural(line)) return false;
-  const isLabelled = INLINE_LABELS.some(([, pattern]) => pattern.test(line.text));
-  if (order === null) return isLabelled && words.some(isGroupName);
-  if (isLabelled || (/^(?:[Ⅰ-Ⅴ]|[IV]{1,3}\b)/.test(line.text) && !hasName)) return true;
+  if (order === null) return isLabelled(line.text) && words.some(isGroupName);
+  if (isLabelled(line.text) || (/^(?:[Ⅰ-Ⅴ]|[IV]{1,3}\b)/.test(line.text) && !hasName)) return true;
   const isAnotherName = words.some((word) => /(?:学校|高校)$/.test(word)) && hasName;
   if (isAnotherName) return false;
   if (isPersonName(splitPieceCell(line.text).composer ?? '')) return true;

@@ -7,7 +7,12 @@ import { compactText, splitWords } from './text';
 import type { Cell, ColumnRole, Entry, Legend, OutcomeWord, RowCells } from './types';
 import { findDate, parseOrder, parsePrefecture, type DateContext } from './values';
 import { DIVISION_PATTERN } from './vocabulary/headings';
-import { AFFIRMATIVE_PATTERN, BLANK_CELL_PATTERN, NEGATIVE_PATTERN } from './vocabulary/outcomes';
+import {
+  AFFIRMATIVE_PATTERN,
+  BLANK_CELL_PATTERN,
+  NEGATIVE_PATTERN,
+  NEUTRAL_REMARK_PATTERN,
+} from './vocabulary/outcomes';
 
 type PieceFields = Pick<Entry, 'requiredPieceNumber' | 'requiredPiece' | 'freePiece' | 'composer' | 'arranger'>;
 
@@ -35,6 +40,7 @@ function readOutcomeCell(cell: Cell, legend: Legend): OutcomeReading {
   if (cell.role === 'flag') return readFlagCell(cell, legend);
   const words = parseOutcomeWords(cell.text, legend);
   if (words !== null) return { words };
+  if (cell.role === 'note' && NEUTRAL_REMARK_PATTERN.test(compactText(cell.text))) return { words: [] };
   if (cell.role === 'note') return { words: [], warning: 'UNREAD_TEXT' };
 
   // In the award column, a word outside the vocabulary is kept as printed.

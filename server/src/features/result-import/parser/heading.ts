@@ -38,7 +38,7 @@ const HALL_PATTERN =
 const ORGANIZER_PATTERN = /主\s*催[\s:：】]*(.+)|(\S*連盟)(?=\s|$)/;
 const BLOCK_PATTERN = new RegExp(`[(（]?((?:${BLOCK_WORDS})(?:[\\s・]?(?:${BLOCK_WORDS}))?)[)）]?`);
 const DECORATION_PATTERN = new RegExp(
-  `[${BULLETS.replace('・', '')}【】＜＞<>〈〉《》[\\]［］〔〕=＝―─*:：|｜]|^・|-{2,}`,
+  `[${BULLETS.replace('・', '')}【】＜＞<>〈〉《》≪≫[\\]［］〔〕=＝―─*:：|｜]|^・|-{2,}`,
   'g',
 );
 

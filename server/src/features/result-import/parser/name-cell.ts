@@ -71,6 +71,7 @@ export function splitNameCell(text: string): Cell[] {
 
   const name = closeSpacedLetters(text)
     .replace(/^[・•]/, '')
+    .replace(/^(\S+代表)\s/, takeAttributes)
     .replace(/[=＝][^=＝()（）]+$/, takeOutcome)
     .replace(EDGE_MARKS_PATTERN, takeOutcome)
     .replace(/[(（【[［]([^()（）【】[\]［］]+)[)）】\]］]/g, takeAttributes)

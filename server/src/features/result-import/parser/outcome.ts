@@ -7,9 +7,9 @@ import { MARK_VARIANTS, MARKS, OUTCOME_WORDS, PRIZE_PATTERN, STAGE } from './voc
 const MAX_OUTCOME_LENGTH = 80;
 const MEDALS = ['gold', 'silver', 'bronze'] as const;
 const WORD_PATTERNS = OUTCOME_WORDS.map(([kind, pattern]) => ({ kind, pattern: new RegExp(`^(?:${pattern})`, 'i') }));
-const PART_PATTERN = new RegExp(`[${MARKS}]|[^${MARKS}\\s・、,/()【】<>〈〉《》[\\]=:+&→⇒]+`, 'g');
+const PART_PATTERN = new RegExp(`[${MARKS}]|[^${MARKS}\\s・、,/()【】<>〈〉《》≪≫[\\]=:+&→⇒]+`, 'g');
 const HEADING_DECORATION_PATTERN = new RegExp(
-  `^[${BULLETS}※]+|[【】<>〈〉《》「」『』〔〕[\\]:=.~〜―─\\p{Emoji_Presentation}-]|第\\d+回|アンサンブル(?=[金銀銅])`,
+  `^[${BULLETS}※]+|[【】<>〈〉《》≪≫「」『』〔〕[\\]:=.~〜―─\\p{Emoji_Presentation}-]|第\\d+回|アンサンブル(?=[金銀銅])`,
   'gu',
 );
 const STAGE_PATTERN = buildWholePattern(STAGE);

@@ -2,8 +2,8 @@ import { isDivision } from './heading';
 import { parseOutcomeHeading } from './outcome';
 import { BULLETS, OTHER_DIVISION_PATTERN } from './vocabulary/headings';
 
-const OPENING_BRACKETS = '【〈《＜<[［〔';
-const BRACKETED_LABEL = `[${OPENING_BRACKETS}]([^${OPENING_BRACKETS}]{1,40}?)[】〉》＞>\\]］〕]`;
+const OPENING_BRACKETS = '【〈《≪＜<[［〔';
+const BRACKETED_LABEL = `[${OPENING_BRACKETS}]([^${OPENING_BRACKETS}]{1,40}?)[】〉》≫＞>\\]］〕]`;
 const PLAIN_LABEL = '(代\\s+表|[^\\s:：=＝…]{1,40})(?=[\\s:：=＝…])';
 const LABEL_PATTERN = new RegExp(`^[${BULLETS}※]?\\s?(?:${BRACKETED_LABEL}|${PLAIN_LABEL})[\\s:：=＝…]*`);
 

@@ -10,7 +10,7 @@ import { compactText, splitWords } from './text';
 import type { Token } from './tokens';
 import type { ErrorCode, Line, RowCells } from './types';
 import { isGroupName, parseOrder, parsePrefecture } from './values';
-import { OUTCOME_SENTENCE_PATTERN } from './vocabulary/notes';
+import { CREDIT_PATTERN, OUTCOME_SENTENCE_PATTERN } from './vocabulary/notes';
 import { BLANK_CELL_PATTERN } from './vocabulary/outcomes';
 import { ORIGIN_PATTERN } from './vocabulary/places';
 
@@ -52,6 +52,8 @@ function addNote(state: SheetState, line: Line, text: string): void {
   const match = OUTCOME_SENTENCE_PATTERN.exec(compactText(text));
   const words = match && parseOutcomeHeading(match[1] ?? '代表');
   if (words !== null) applyOutcomeHeading(state, { line, words, spansDivisions: true });
+  // The names under 審査員 are not in the list above it.
+  if (CREDIT_PATTERN.test(compactText(text))) state.outcomeHeading = null;
   state.notes.push({ lineNumber: line.lineNumber, text });
 }
 

@@ -88,11 +88,13 @@ export function closeSpacedLetters(text: string): string {
   );
 }
 
-/** Puts a space after the number in 1.青葉中学校 or ①青葉中学校. */
+/** Puts a space after the number in 1.青葉中学校 or ①青葉中学校, and drops a bullet before it. */
 export function detachOrder(text: string): string {
-  return text.replace(/\S+/g, (word, offset: number) =>
-    offset === 0 || /学校|高校/.test(word) ? word.replace(ATTACHED_ORDER_PATTERN, '$1 ') : word,
-  );
+  return text
+    .replace(/^[・•]\s?(?=\p{N})/u, '')
+    .replace(/\S+/g, (word, offset: number) =>
+      offset === 0 || /学校|高校/.test(word) ? word.replace(ATTACHED_ORDER_PATTERN, '$1 ') : word,
+    );
 }
 
 /** Returns the number that a line starts with, or that follows the award that it starts with. */

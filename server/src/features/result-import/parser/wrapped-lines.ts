@@ -1,4 +1,11 @@
-import { continuesCellList, continuesParagraph, continuesRow, hasOutcomeHeadings, isStructural } from './continuations';
+import {
+  continuesCellList,
+  continuesParagraph,
+  continuesRow,
+  hasOutcomeHeadings,
+  isLabelled,
+  isStructural,
+} from './continuations';
 import { findColumnRole, parseHeader } from './header';
 import { CELL_GAP, hasOpenBracket, splitWords } from './text';
 import { findLeadingOrder } from './tokens';
@@ -32,7 +39,7 @@ function joinLines(firstLine: Line, lines: Line[], separator: string): Line {
     );
   const isCellList = separator === CELL_GAP;
   const sourceLines = lines.flatMap((line) => line.sourceLines);
-  return { ...firstLine, sourceLines, text, isJoined: !isCellList };
+  return { ...firstLine, sourceLines, text, cells: null, isJoined: !isCellList };
 }
 
 /** Returns the lines from `startIndex` on for as long as `isContinuation` holds. */
@@ -73,7 +80,8 @@ export function joinWrappedLines(sheetLines: Line[]): Line[] {
   const maxLineLength = lines.reduce((length, line) => Math.max(length, line.text.length), 0);
 
   function findWrappedLines(line: Line, index: number): [lines: Line[], separator: string] {
-    if (line.cells !== null || line.text === '') return [[line], ''];
+    const isAboveLabel = isLabelled(lines[index + 1]?.text ?? '');
+    if ((line.cells !== null && !isAboveLabel) || line.text === '') return [[line], ''];
     if (parseOrder(line.text) !== null && findLeadingOrder(lines[index + 1]?.text ?? '') === null) {
       return [takeLines(lines, index, MAX_LINES_PER_ROW, continuesCellList), CELL_GAP];
     }

@@ -50,4 +50,7 @@ export const AFFIRMATIVE_PATTERN = buildWholePattern('あり|有|はい|yes|true
 
 export const NEGATIVE_PATTERN = /^(?:不出場|不選出|落選|いいえ)$/;
 
+/** Remarks that change no outcome. */
+export const NEUTRAL_REMARK_PATTERN = /^(?:初(?:出場|参加)|.{0,8}\d[回度]目|合同(?:バンド|出演)?)$/;
+
 export const DITTO_PATTERN = /^(?:〃|同上|々)$/;
