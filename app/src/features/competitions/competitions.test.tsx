@@ -18,6 +18,17 @@ describe('Results home', () => {
     expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 
+  test('shows a competition that was published while another tab was open', async () => {
+    await renderApp(server);
+    await screen.findByText('No results published yet');
+    await openTab('favorites');
+    await createCompetition(server, { name: '北摂地区大会' });
+
+    await openTab('results');
+
+    expect(await screen.findByText('北摂地区大会')).toBeOnTheScreen();
+  });
+
   test('leads a new user to the group search', async () => {
     await createCompetition(server);
     await renderApp(server);

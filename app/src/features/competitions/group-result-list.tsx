@@ -8,7 +8,7 @@ import { EmptyState } from '../../ui/states';
 import { GroupResultRow } from './group-result-row';
 import { useGroupResults } from './hooks';
 import { LevelPathChart } from './level-path-chart';
-import { buildLevelPaths } from './level-paths';
+import { buildLevelPaths, type LevelPath } from './level-paths';
 
 const PIECE_FIELDS = ['requiredPieceNumber', 'requiredPiece', 'freePiece', 'composer', 'instrumentation'] as const;
 
@@ -20,12 +20,30 @@ function hasSamePieces(result: GroupResult, previousResult: GroupResult | undefi
   );
 }
 
+function listYearPaths(results: GroupResult[], year: number): LevelPath[] {
+  return buildLevelPaths(results.filter((result) => result.competition.year === year));
+}
+
+/** Repeats the newest result above its year, if that year's several charts would push it off the screen. */
+function LatestResult({ results }: { results: GroupResult[] }): ReactNode {
+  const { t } = useTranslation('competitions');
+  const [latestResult] = results;
+  if (latestResult === undefined || listYearPaths(results, latestResult.competition.year).length === 1) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('latestResult')} />
+      <GroupResultRow result={latestResult} arePiecesHidden />
+    </>
+  );
+}
+
 function YearSummary({ year, results }: { year: number; results: GroupResult[] }): ReactNode {
   const { t } = useTranslation('competitions');
   return (
     <>
       <SectionHeader title={t('schoolYear', { year })} />
-      {buildLevelPaths(results.filter((result) => result.competition.year === year)).map((path) => (
+      {listYearPaths(results, year).map((path) => (
         <LevelPathChart key={path[0].id} path={path} />
       ))}
     </>
@@ -41,7 +59,12 @@ export function GroupResultList({ group, header }: { group: Group; header: React
   return (
     <PagedList
       query={resultsQuery}
-      header={header}
+      header={
+        <>
+          {header}
+          <LatestResult results={results} />
+        </>
+      }
       getKey={(result) => result.id}
       renderItem={(result, { previousItem }) => (
         <>

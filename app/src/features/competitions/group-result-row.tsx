@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
-import { OutcomeSummary } from './outcome-summary';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { OutcomeBadges } from './outcome-badges';
 import { usePieceLines } from './piece-lines';
 import { ResultRow } from './result-row';
 
@@ -18,18 +20,20 @@ export function GroupResultRow({ result, arePiecesHidden = false }: GroupResultR
   const { formatCompetitionDate } = useFormatters();
   const { competition } = result;
   const pieceLines = usePieceLines(result, competition.year);
-  const details = joinDetails([formatCompetitionDate(competition), competition.division]);
 
   return (
     <ResultRow
       pieceLines={arePiecesHidden ? [] : pieceLines}
       onPress={() => navigation.navigate('CompetitionDetail', { competitionId: competition.id })}
     >
-      <OutcomeSummary
-        title={t(`levels.${competition.level}`)}
-        caption={`${competition.name}\n${details}`}
-        outcome={result}
-      />
+      <Row gap="sm" align="flex-start" justify="space-between">
+        <Text variant="strong">{t(`levels.${competition.level}`)}</Text>
+        <OutcomeBadges outcome={result} maxWidth="68%" />
+      </Row>
+      <Text variant="caption" color="text">
+        {competition.name}
+      </Text>
+      <Text variant="caption">{joinDetails([formatCompetitionDate(competition), competition.division])}</Text>
     </ResultRow>
   );
 }

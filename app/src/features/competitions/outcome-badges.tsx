@@ -1,6 +1,7 @@
 import { listOutcomeParts, type OutcomePart } from '@wind-band/contract/outcome-labels';
 import type { Outcome } from '@wind-band/contract/performances';
 import type { ReactNode } from 'react';
+import type { DimensionValue } from 'react-native';
 import { useLocale } from '../../i18n/use-formatters';
 import { Badge, type BadgeTone } from '../../ui/badge';
 import { Row } from '../../ui/layout';
@@ -20,10 +21,16 @@ export function OutcomeBadge({ part: { kind, text } }: { part: OutcomePart }): R
   return <Badge tone={BADGE_TONES[kind]} label={text} icon={kind === 'representative' ? 'arrow-up' : undefined} />;
 }
 
-/** All badges of an outcome, at the end of a row. */
-export function OutcomeBadges({ outcome }: { outcome: Outcome }): ReactNode {
+/** All badges of an outcome, at the end of a row. They wrap at `maxWidth`. */
+export function OutcomeBadges({
+  outcome,
+  maxWidth = '45%',
+}: {
+  outcome: Outcome;
+  maxWidth?: DimensionValue;
+}): ReactNode {
   return (
-    <Row wrap gap="xs" justify="flex-end" style={{ maxWidth: '45%' }}>
+    <Row wrap gap="xs" justify="flex-end" style={{ maxWidth }}>
       {listOutcomeParts(outcome, useLocale()).map((part) => (
         <OutcomeBadge key={part.kind} part={part} />
       ))}

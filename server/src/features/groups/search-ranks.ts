@@ -25,15 +25,16 @@ function hasContraction(word: string): Condition {
   return sql`search_text ~ ${`(^|立)${[...word].join('[^立]{0,2}')}`}`;
 }
 
-function hasPartialName(word: string): Condition {
-  const isInName = sql`(search_text like ${`%${word}%`} or ${hasContraction(word)}) and ${hasCharacters(word)}`;
-  return joinConditions('or', [isInName, hasAliasLike(`%${word}%`)]);
-}
-
 /** Ignores the 立 of a founder, which the names of some public schools lack: 北海道札幌南, 宮城県仙台第一. */
 function hasSubsequence(word: string): Condition {
   const text = word.replace(/(?<=[都道府県市])立/, '');
   return sql`(search_text like ${`%${[...text].join('%')}%`} and ${hasCharacters(text)})`;
+}
+
+/** The subsequence is a prefilter that uses the index and costs less than the regular expression. */
+function hasPartialName(word: string): Condition {
+  const isInName = sql`${hasSubsequence(word)} and (search_text like ${`%${word}%`} or ${hasContraction(word)})`;
+  return joinConditions('or', [isInName, hasAliasLike(`%${word}%`)]);
 }
 
 /** Every word is in the group's name or location, and at least one is in its name. A number also matches in kanji. */
