@@ -7,7 +7,7 @@ export const MAX_GROUP_NAME_LENGTH = 200;
 export const MAX_MUNICIPALITY_LENGTH = 50;
 export const MAX_SEARCH_TEXT_LENGTH = 200;
 export const MAX_ALIAS_COUNT = 100;
-export const MAX_CANDIDATE_COUNT = 20;
+export const MAX_CANDIDATE_COUNT = 40;
 
 export const GROUPS_ERRORS = { DUPLICATE_GROUP: 409, SAME_GROUP: 409, ALIAS_LIMIT_EXCEEDED: 409 } as const;
 

@@ -14,7 +14,7 @@ import type { UserContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
-import { matchGroupNames } from '../schools/name-matcher';
+import { matchOrSuggestGroups } from '../schools/name-matcher';
 import { parseResultSheet, type ParsedSheet } from './parser/parse-result-sheet';
 import type { ParsedRow } from './parser/types';
 
@@ -42,7 +42,7 @@ export function parseSheetWithinLimits(text: string, today: string): ParsedSheet
 }
 
 export async function matchRows(database: Database, rows: ParsedRow[], scope: MatchScope): Promise<MatchedRow[]> {
-  const matches = await matchGroupNames(
+  const matches = await matchOrSuggestGroups(
     database,
     rows.map((row) => ({
       name: row.groupName,

@@ -2,7 +2,7 @@ import { PREFECTURES, type Prefecture } from '@wind-band/contract/prefectures';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import { listLookupKeys } from './matching/match-keys';
-import type { ParsedQuery } from './matching/resolve-name';
+import { listPrintedNames, type ParsedQuery } from './matching/resolve-name';
 import type { DirectoryEntry } from './matching/types';
 import { GROUP_TYPE_BY_KIND } from './school-kinds';
 
@@ -62,10 +62,7 @@ async function listSchoolEntries(
 
 /** Lists the groups, and the schools without a group, that share a match key with one of `queries`. */
 export async function listDirectoryEntries(database: Database, queries: ParsedQuery[]): Promise<DirectoryEntry[]> {
-  const names = queries.flatMap((query) => [
-    query.wholeName,
-    ...query.memberLists.flat().flatMap((member) => member.names),
-  ]);
+  const names = queries.flatMap(listPrintedNames);
   const filter = {
     keys: [...new Set(names.flatMap(listLookupKeys))],
     prefectures: [

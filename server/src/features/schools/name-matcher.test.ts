@@ -4,7 +4,7 @@ import { createGroup } from '../../../../test/factories/groups';
 import { createSchools } from '../../../../test/factories/schools';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { listAliases } from '../groups/alias-queries';
-import { matchGroupNames, rememberAlias } from './name-matcher';
+import { matchGroupNames, matchOrSuggestGroups, rememberAlias } from './name-matcher';
 
 const server = setUpTestServer();
 
@@ -117,6 +117,25 @@ test.each(['青嶺吹奏楽団', '峠中吹奏楽団', '緑ケ丘中オービー
     expect(await matchName(name)).toEqual({ status: 'unmatched', names: [] });
   },
 );
+
+test.each([
+  ['橘学', ['学校法人橘学園橘学園高等学校']],
+  ['学芸高校', ['千鳥學藝高等学校']],
+  ['若商', ['埼玉県立若鮎商業高等学校']],
+  ['ミシェル中・高', ['サン・ミシェル中学校', 'サン・ミシェル高等学校']],
+  ['商若', []],
+  ['若商中学校', []],
+  ['埼若', []],
+])('%s in a high school division is not matched, and suggests %j', async (name, expectedNames) => {
+  await createDirectory();
+
+  const [match] = await matchOrSuggestGroups(server.database, [buildQuery(name, { groupType: 'high' })]);
+
+  expect(match).toMatchObject({
+    targets: [],
+    candidates: expectedNames.map((expectedName) => ({ name: expectedName })),
+  });
+});
 
 test('a school outside the prefectures is not a candidate', async () => {
   await createDirectory();

@@ -6,6 +6,7 @@ import { parseQueries, resolveName, type NameResolution, type ParsedQuery } from
 import { indexDirectory } from './matching/resolve-school';
 import type { DirectoryEntry, NameQuery } from './matching/types';
 import { ensureSchoolGroups } from './school-groups';
+import { listSimilarSchools } from './similar-schools';
 
 type ResolvedQuery = ParsedQuery & NameResolution;
 
@@ -32,6 +33,26 @@ function toNameMatch({ matches, candidates }: NameResolution): NameMatch {
 export async function matchGroupNames(database: Database, queries: NameQuery[]): Promise<NameMatch[]> {
   const resolutions = await resolveNames(database, queries);
   return resolutions.map(toNameMatch);
+}
+
+/** A candidate of the division's group type comes first: for 両洋 among high schools, 京都両洋高校 before 両洋中学校. */
+function addCandidates(match: NameMatch, similarSchools: MatchTarget[], { groupType }: NameQuery): NameMatch {
+  if (similarSchools.length === 0) return match;
+  const newSchools = similarSchools.filter((school) => !match.candidates.some(({ id }) => id === school.id));
+  const candidates = [...match.candidates, ...newSchools]
+    .sort((left, right) => Number(right.type === groupType) - Number(left.type === groupType))
+    .slice(0, MAX_CANDIDATE_COUNT);
+  return { status: 'ambiguous', targets: [], candidates };
+}
+
+/** Like matchGroupNames, but offers schools with a similar name where nothing fits, for a person to choose from. */
+export async function matchOrSuggestGroups(database: Database, queries: NameQuery[]): Promise<NameMatch[]> {
+  const resolutions = await resolveNames(database, queries);
+  const unknownNames = resolutions.filter(({ fittingEntries }) => fittingEntries.length === 0);
+  const suggestions = await listSimilarSchools(database, unknownNames);
+  return resolutions.map((resolution) =>
+    addCandidates(toNameMatch(resolution), suggestions[unknownNames.indexOf(resolution)] ?? [], resolution),
+  );
 }
 
 function isNewAlias({ matches, fittingEntries, memberLists }: ResolvedQuery, groupId: string): boolean {

@@ -44,6 +44,10 @@ export function parseQueries<Query extends NameQuery>(queries: Query[]): (Query 
   });
 }
 
+export function listPrintedNames({ wholeName, memberLists }: ParsedQuery): PrintedName[] {
+  return [wholeName, ...memberLists.flat().flatMap((member) => member.names)];
+}
+
 function resolveMember(member: Member, query: NameQuery, index: DirectoryIndex): SchoolResolution {
   const resolutions = member.names.map((name) => resolveSchool(name, query, index));
   const candidates = resolutions.flatMap((resolution) => resolution.candidates);
