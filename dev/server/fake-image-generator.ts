@@ -11,7 +11,7 @@ export interface FakeImageGenerator extends ImageGenerator {
   resetState(): void;
 }
 
-/** Draws translucent circles on a gradient. The prompt's hash chooses the colours and positions. */
+/** Draws translucent circles on a gradient. The prompt's hash chooses the colors and positions. */
 function drawAbstractImage(prompt: string): Promise<Buffer> {
   const hash = createHash('sha512').update(prompt).digest();
   const hue = hash.readUInt16BE() % 360;

@@ -32,6 +32,21 @@ test('with the server unreachable, a cold start shows saved favorites under the 
   expect(screen.getByText('青葉高校')).toBeOnTheScreen();
 });
 
+test('does not show the saved favorites of the previous user', async () => {
+  const user = await createFollower(server, [await createGroup(server, { name: '青葉高校' })]);
+  const device = await renderApp(server, { user });
+  await openTab('favorites');
+  await waitForOfflineCache(device, '青葉高校');
+  const { sessionStorage } = createDevice(server, { user: await createUser(server) });
+
+  device.network.setConnected(false);
+  await startApp({ ...device, sessionStorage });
+  await openTab('favorites');
+
+  expect(await screen.findByText('Try again')).toBeOnTheScreen();
+  expect(screen.queryByText('青葉高校')).not.toBeOnTheScreen();
+});
+
 test('shows a saved competition before any network reply', async () => {
   const { device } = await openCompetitionOnce();
   const { fetch } = device.network;

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { createCompetition, reviseCompetition } from '../../../test/factories/competitions';
 import { createEditor, createUser } from '../../../test/factories/users';
 import { setUpTestServer } from '../../../test/server/test-server';
@@ -55,6 +58,13 @@ test("ignores an editor's token on a public route", async () => {
   const { token } = await createEditor(server);
 
   expect((await fetchCompetition(draft, { authorization: `Bearer ${token}` })).status).toBe(404);
+});
+
+test('a public path with dot segments does not reach another route', async () => {
+  // fetch would resolve the dot segments before sending the request.
+  const [response] = await once(get(server.url, { path: '/api/v1/public/../me' }), 'response');
+
+  expect(await json(response)).toMatchObject({ code: 'NOT_FOUND' });
 });
 
 test('forbids storing a personal response', async () => {
