@@ -103,6 +103,17 @@ test.each([
   expect(await reviseFirstRow(server, competition, change)).toMatchObject({ correctedAt });
 });
 
+test.each([
+  [{ award: 'gold' }, '2026-08-11T01:00:00.000Z'],
+  [{ groupName: '青葉高校' }, '2026-08-01T01:00:00.000Z'],
+])('changing a pending row by %j gives publishedAt=%s', async (change, publishedAt) => {
+  server.clock.setTime('2026-08-01T01:00:00Z');
+  const competition = await createOneRowCompetition({ award: 'pending' });
+  server.clock.setTime('2026-08-11T01:00:00Z');
+
+  expect(await reviseFirstRow(server, competition, change)).toMatchObject({ publishedAt });
+});
+
 test('a competition published without an area covers the prefectures of its groups', async () => {
   const performances = [buildPerformance(await createGroup(server, { prefecture: '奈良県' }))];
 

@@ -85,6 +85,17 @@ describe('prepare', () => {
     });
   });
 
+  test("ignores a running order that has only half of the sheet's groups", async () => {
+    const performances = [buildPerformance(await createGroup(server, { name: '青葉高等学校' }), { award: 'pending' })];
+    await createCompetition(server, { performances });
+    await createGroup(server, { name: '若松高等学校' });
+    const client = await createImportClient();
+
+    const { event } = await client.prepare({ text: '2026年8月10日\n1 青葉高校 金賞\n2 若松高校 銀賞' });
+
+    expect(event.name).toBe('');
+  });
+
   test('takes an untitled sheet with groups of several regions for a national competition', async () => {
     await createGroup(server, { name: '青葉高等学校', prefecture: '宮城県' });
     await createGroup(server, { name: '若松高等学校', prefecture: '福岡県' });

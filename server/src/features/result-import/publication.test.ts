@@ -18,6 +18,7 @@ test.each([
   [1, { division: '高校Ａの部' }],
   [1, { status: 'draft' }],
   [0, { division: '高等学校B' }],
+  [0, { category: 'marching' }],
   [0, { date: '2026-08-11' }],
   [0, { prefectures: ['兵庫県'] }],
 ])('offers %i merge target for a stored competition that differs by %j', async (targetCount, values) => {

@@ -122,7 +122,7 @@ test.each([
   ['橘学', ['学校法人橘学園橘学園高等学校']],
   ['学芸高校', ['千鳥學藝高等学校']],
   ['若商', ['埼玉県立若鮎商業高等学校']],
-  ['ミシェル中・高', ['サン・ミシェル中学校', 'サン・ミシェル高等学校']],
+  ['ミシェル中・高', ['サン・ミシェル高等学校', 'サン・ミシェル中学校']],
   ['商若', []],
   ['若商中学校', []],
   ['埼若', []],
@@ -141,6 +141,12 @@ test('a school outside the prefectures is not a candidate', async () => {
   await createDirectory();
 
   expect(await matchName('青嶺高校', { prefectures: ['千葉県'] })).toMatchObject({ status: 'unmatched' });
+});
+
+test('a university whose head office is outside the prefectures is only a candidate', async () => {
+  await createDirectory();
+
+  expect(await matchName('星浜工業大学', { prefectures: ['千葉県'] })).toMatchObject({ status: 'ambiguous' });
 });
 
 test("a weaker fit in another prefecture makes a name ambiguous in the nation's scope", async () => {
