@@ -53,8 +53,12 @@ export type ApplicationInput = typeof ApplicationInput.infer;
 
 const ApplicationReference = type({ applicationId: Id });
 
-/** `groupId` assigns an application for an unlisted band to a listed group, instead of creating the band. */
-export const ApprovalInput = ApplicationReference.merge({ 'groupId?': Id });
+export const ApprovalInput = ApplicationReference.merge({
+  /** Assigns an application for an unlisted band to a listed group, instead of creating the band. */
+  'groupId?': Id,
+  /** The `createdAt` that the editor saw. It differs if the applicant has replaced the application since. */
+  'expectedCreatedAt?': 'string <= 40',
+});
 export type ApprovalInput = typeof ApprovalInput.infer;
 
 export const DecisionInput = ApplicationReference.merge({

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { GroupSummary } from '@wind-band/contract/groups';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { FormBody } from '../../ui/form/form-screen';
 import { SubmitButton } from '../../ui/form/submit-button';

@@ -34,6 +34,23 @@ describe('applying', () => {
     expect(await applicantApi.listOwnApplications()).toMatchObject([{ status: 'pending' }]);
   });
 
+  test('a retry after the form was edited stores the edit', async () => {
+    const { applicantApi, input } = await submitApplication();
+
+    await applicantApi.submitApplication({ ...input, roleTitle: '副顧問' });
+
+    expect(await applicantApi.listOwnApplications()).toMatchObject([{ roleTitle: '副顧問' }]);
+  });
+
+  test('a retry does not change an approved application', async () => {
+    const { applicantApi, applicationId, groupId, input } = await submitApplication();
+    await (await createEditorApi()).approve({ applicationId });
+
+    await applicantApi.submitApplication({ ...input, groupId: (await createGroup(server)).id });
+
+    expect(await applicantApi.listOwnApplications()).toMatchObject([{ status: 'approved', groupId }]);
+  });
+
   test.each([
     ['listed', null],
     ['unlisted', buildGroupInput()],
@@ -146,6 +163,19 @@ describe('review', () => {
     await (await createEditorApi()).approve({ applicationId, groupId: group.id });
 
     expect(await isGroupRepresentative(server.database, user.id, group.id)).toBe(true);
+  });
+
+  test('refuses to approve an application that was replaced after the editor read it', async () => {
+    server.clock.setTime('2026-08-01T00:00:00Z');
+    const { applicantApi, applicationId, input } = await submitApplication();
+    const editorApi = await createEditorApi();
+    const { createdAt } = await editorApi.getApplication({ applicationId });
+    server.clock.setTime('2026-08-01T00:05:00Z');
+    await applicantApi.submitApplication({ ...input, groupId: (await createGroup(server)).id });
+
+    const response = editorApi.approve({ applicationId, expectedCreatedAt: createdAt });
+
+    await expect(response).rejects.toMatchObject({ code: 'CONFLICT' });
   });
 
   test('a rejected application cannot be approved', async () => {

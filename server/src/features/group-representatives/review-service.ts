@@ -54,6 +54,13 @@ function buildReview({ user, clock }: UserContext): { reviewerId: string; review
 export async function approveApplication(context: UserContext, input: ApprovalInput): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
     const application = await lockApplicationInStatus(transaction, input.applicationId, 'pending');
+    if (input.expectedCreatedAt !== undefined && input.expectedCreatedAt !== application.createdAt) {
+      throw new ApiError(
+        'CONFLICT',
+        `the application has createdAt=${application.createdAt}, expected ${input.expectedCreatedAt}`,
+      );
+    }
+
     const groupId = await resolveGroupId({ ...context, database: transaction }, application, input.groupId);
     await updateApplication(transaction, application.id, {
       ...buildReview(context),

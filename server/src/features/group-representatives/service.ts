@@ -3,7 +3,7 @@ import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { lockUser } from '../account/queries';
 import { requireOwnImages } from '../media/service';
-import { insertApplication, listUserApplications, type ApplicationRow } from './queries';
+import { deletePendingApplication, insertApplication, listUserApplications, type ApplicationRow } from './queries';
 
 type ApplicationTarget = Pick<ApplicationInput, 'groupId' | 'newGroup'>;
 
@@ -22,6 +22,7 @@ export function requireNoOpenApplication(applications: ApplicationRow[], target:
   }
 }
 
+/** Repeating an `applicationId` replaces the application while it is pending, because the form may have been edited. */
 export async function submitApplication(
   { database, clock, user }: UserContext,
   input: ApplicationInput,
@@ -32,9 +33,10 @@ export async function submitApplication(
 
   await database.transaction().execute(async (transaction) => {
     await lockUser(transaction, user.id);
+    await deletePendingApplication(transaction, user.id, input.applicationId);
     const applications = await listUserApplications(transaction, user.id);
-    const isRetry = applications.some((application) => application.id === input.applicationId);
-    if (isRetry) return;
+    const isDecided = applications.some((application) => application.id === input.applicationId);
+    if (isDecided) return;
 
     requireNoOpenApplication(applications, input);
     if (applications.length >= MAX_APPLICATION_COUNT) {

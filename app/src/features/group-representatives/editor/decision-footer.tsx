@@ -19,7 +19,7 @@ interface DecisionFooterProps {
 }
 
 export function DecisionFooter({ application, assignedGroup }: DecisionFooterProps): ReactNode {
-  const { id: applicationId, applicant, group, status } = application;
+  const { id: applicationId, applicant, group, status, createdAt } = application;
   const { t } = useTranslation('groupRepresentatives');
   const { api, dialogs } = useServices();
   const navigation = useStackNavigation();
@@ -42,7 +42,7 @@ export function DecisionFooter({ application, assignedGroup }: DecisionFooterPro
       group: (assignedGroup ?? group).name,
     });
     if (await confirmAction({ title, confirmLabel: t('review.approve'), isDestructive: false })) {
-      approveApplication.mutate({ applicationId, groupId: assignedGroup?.id });
+      approveApplication.mutate({ applicationId, groupId: assignedGroup?.id, expectedCreatedAt: createdAt });
     }
   }
 
