@@ -92,7 +92,7 @@ test('an editor lifts a suspension', async () => {
 });
 
 test('an editor restores a message that the filter hid', async () => {
-  const group = await createGroupWithMessage('馬鹿囃子');
+  const group = await createGroupWithMessage('チケットは 03-1234-5678');
   const device = await openEditorScreen('Messages and articles');
 
   await pressButton('Restore');
