@@ -33,6 +33,13 @@ test.each([
   expect(body !== null).toBe(expected);
 });
 
+test('an editor without a plan gets the body of a paid column', async () => {
+  const { columnId, body } = await createColumn(server, { minPlan: 'concertmaster' });
+  const editor = await createEditor(server);
+
+  expect(await editor.client.columns.getForUser({ columnId })).toMatchObject({ body });
+});
+
 test('the body is not sent after the plan expires', async () => {
   const { columnId } = await createColumn(server, { minPlan: 'partLeader' });
   const subscriber = await createSubscriber(server, 'partLeader');

@@ -84,10 +84,10 @@ test('rejects the 31st report in an hour', async () => {
   await expect(guest.client.moderation.report(input)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
 });
 
-test('rejects a report of a draft article', async () => {
-  const draft = await createContent('article', { status: 'draft' });
+test.each([{ status: 'draft' }, { isHidden: true }])('rejects a report of an article with %j', async (values) => {
+  const article = await createContent('article', values);
 
-  await expect(createReport(server, draft)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  await expect(createReport(server, article)).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
 
 test('an editor restores a message that the filter hid', async () => {
@@ -117,6 +117,19 @@ test('lists a blocked user by id and display name only', async () => {
   await guest.client.moderation.blockUser({ userId: author.id });
 
   expect(await guest.client.moderation.listBlockedUsers()).toEqual([{ id: author.id, displayName: '通りすがり' }]);
+});
+
+test("unblocking keeps another reader's block of the same author", async () => {
+  const [reader, otherReader, author] = [
+    await createGuest(server),
+    await createGuest(server),
+    await createUser(server),
+  ];
+  await otherReader.client.moderation.blockUser({ userId: author.id });
+
+  await reader.client.moderation.unblockUser({ userId: author.id });
+
+  expect(await otherReader.client.moderation.listBlockedUsers()).toHaveLength(1);
 });
 
 test('rejects blocking oneself', async () => {
