@@ -114,9 +114,9 @@ test('an editor adds the word that a search did not find', async () => {
 
 test('an editor removes a word', async () => {
   await openEditorScreen('Word lists');
-  await typeText('Search words', '副業');
+  await typeText('Search words', '八百長');
 
-  await pressButton('Remove “副業”');
+  await pressButton('Remove “八百長”');
 
   expect(await screen.findByText('No matching words')).toBeOnTheScreen();
 });
