@@ -1,4 +1,5 @@
 import type { PDFDocument, PDFPage } from 'pdf-lib';
+import { measureWidthEm, splitPhrases, wrapPhrases } from './line-wrapping';
 import { registerGlyph, type Glyph } from './pdf-glyph';
 import { drawShape, registerShape, type PdfPosition } from './pdf-shape';
 
@@ -18,36 +19,22 @@ interface TextBox extends PdfPosition {
 
 type PdfTextWriter = (page: PDFPage, text: string, box: TextBox) => void;
 
-function measureLine(glyphs: Glyph[]): number {
-  return glyphs.reduce((widthEm, glyph) => widthEm + glyph.widthEm, 0);
-}
-
-function wrapGlyphs(glyphs: Glyph[], maxWidthEm: number): Glyph[][] {
-  const lines: Glyph[][] = [];
-  for (const glyph of glyphs) {
-    const line = lines.at(-1);
-    if (line !== undefined && measureLine(line) + glyph.widthEm <= maxWidthEm) line.push(glyph);
-    else lines.push([glyph]);
-  }
-  return lines;
-}
-
-function drawGlyphs(page: PDFPage, glyphs: Glyph[], box: TextBox): void {
+function drawPhrases(page: PDFPage, phrases: Glyph[][], box: TextBox): void {
   let { fontSize } = box;
-  while (wrapGlyphs(glyphs, box.width / fontSize).length > box.maxLineCount) fontSize *= SHRINK_FACTOR;
+  while (wrapPhrases(phrases, box.width / fontSize).length > box.maxLineCount) fontSize *= SHRINK_FACTOR;
 
   // In units of one em, `cm` moves to each glyph's position and `Do` draws it.
   const widthEm = box.width / fontSize;
   const operators = [];
-  for (const [lineIndex, line] of wrapGlyphs(glyphs, widthEm).entries()) {
+  for (const [lineIndex, line] of wrapPhrases(phrases, widthEm).entries()) {
     const y = -FIRST_BASELINE_EM - lineIndex * LINE_HEIGHT_EM;
-    let x = box.align === 'center' ? (widthEm - measureLine(line)) / 2 : 0;
+    let x = box.align === 'center' ? (widthEm - measureWidthEm(line)) / 2 : 0;
     for (const glyph of line) {
       operators.push(`q 1 0 0 1 ${x.toFixed(3)} ${y.toFixed(3)} cm /${glyph.name} Do Q`);
       x += glyph.widthEm;
     }
   }
-  const shapesByName = Object.fromEntries(glyphs.map(({ name, shape }) => [name, shape]));
+  const shapesByName = Object.fromEntries(phrases.flat().map(({ name, shape }) => [name, shape]));
   drawShape(page, registerShape(page.doc, operators, shapesByName), box, fontSize);
 }
 
@@ -58,13 +45,13 @@ function drawGlyphs(page: PDFPage, glyphs: Glyph[], box: TextBox): void {
 export function createPdfTextWriter(document: PDFDocument): PdfTextWriter {
   const glyphsByCharacter = new Map<string, Glyph>();
 
-  return (page, text, box) => {
-    const glyphs = [];
-    for (const { segment } of graphemeSegmenter.segment(text.replace(/\s+/g, ' '))) {
+  function getGlyphs(phrase: string): Glyph[] {
+    return Array.from(graphemeSegmenter.segment(phrase), ({ segment }) => {
       const glyph = glyphsByCharacter.get(segment) ?? registerGlyph(document, segment);
       glyphsByCharacter.set(segment, glyph);
-      glyphs.push(glyph);
-    }
-    drawGlyphs(page, glyphs, box);
-  };
+      return glyph;
+    });
+  }
+
+  return (page, text, box) => drawPhrases(page, splitPhrases(text.replace(/\s+/g, ' ')).map(getGlyphs), box);
 }

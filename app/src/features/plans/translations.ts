@@ -45,7 +45,7 @@ export const en = {
   seePlans: 'See plans',
   readOnly:
     'Your Concertmaster plan has ended, so these tools are read-only. What you published stays public, and you can still unpublish it.',
-  reopeningNeedsPlan: 'Without the plan, this can only be turned off.',
+  reopeningNeedsPlan: 'Reopening needs the plan.',
   errors: { PLAN_REQUIRED: 'Your plan does not include this, or it has ended.', PAYMENT_UNAVAILABLE: 'Try later' },
 };
 

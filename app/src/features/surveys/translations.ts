@@ -29,9 +29,8 @@ export const en = {
     kind: 'Answer type',
     options: 'Options',
     optionsHint: 'One per line: {{minCount}} to {{maxCount}} options of up to {{maxLength}} characters.',
+    optionsError: 'Check the number and length of the options.',
     isRequired: 'Answer required',
-    moveUp: 'Move up',
-    moveDown: 'Move down',
     deleteTitle: 'Delete this question?',
     template: {
       rating: 'How did you like today’s concert?',
@@ -101,9 +100,8 @@ export const ja: typeof en = {
     kind: '回答の形式',
     options: '選択肢',
     optionsHint: '1行に1つずつ、{{minCount}}〜{{maxCount}}個（各{{maxLength}}文字以内）入力してください。',
+    optionsError: '選択肢の数と文字数を確認してください。',
     isRequired: '回答を必須にする',
-    moveUp: '上へ移動',
-    moveDown: '下へ移動',
     deleteTitle: 'この質問を削除しますか？',
     template: {
       rating: '本日の演奏会はいかがでしたか？',

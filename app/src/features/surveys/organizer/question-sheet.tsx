@@ -45,7 +45,7 @@ export function QuestionSheet({ question, onSubmit, onDelete, onClose }: Questio
   // The form's schema has validated every field but the options.
   function submitQuestion(values: typeof QuestionFormValues.infer): void {
     const result = SurveyQuestion({ ...values, options: hasOptions ? splitLines(values.options) : [] });
-    if (result instanceof type.errors) form.setError('options', { message: optionsHint });
+    if (result instanceof type.errors) form.setError('options', { message: t('builder.optionsError') });
     else onSubmit(result);
   }
 

@@ -1,9 +1,7 @@
 import type { Locale } from '@wind-band/contract/fields';
 import type { FlyerContent } from '@wind-band/contract/flyer-generator';
+import { splitPhrases } from '../../../rendering/line-wrapping';
 import type { PhrasedText } from './layout';
-
-// BudouX does not split at these points: 第25回|定期演奏会, クリスマス|コンサート, 演奏会|〜春の響き〜.
-const PHRASE_BOUNDARY_PATTERN = /(?<=[\s・]|第[\d０-９]+回)(?!\s)|(?<=[ァ-ヶー])(?=コンサート)|(?=[〜～].+[〜～])/;
 
 const LABELS = {
   ja: { doors: '開場', start: '開演', qrCode: '詳細はこちら' },
@@ -49,15 +47,16 @@ export function buildFlyerText(
   locale: Locale,
   parsePhrases: (text: string) => string[],
 ): FlyerText {
-  const splitPhrases = (text: string): PhrasedText =>
-    splitLines(text).map((line) => line.split(PHRASE_BOUNDARY_PATTERN).flatMap(parsePhrases));
+  // BudouX alone does not split 第25回定期演奏会.
+  const parseLines = (text: string): PhrasedText =>
+    splitLines(text).map((line) => splitPhrases(line).flatMap(parsePhrases));
   const labels = LABELS[locale];
   const date = new Date(`${content.date}T00:00:00Z`);
 
   return {
-    groupName: splitPhrases(content.groupName),
-    title: splitPhrases(content.title),
-    subtitle: splitPhrases(content.subtitle),
+    groupName: parseLines(content.groupName),
+    title: parseLines(content.title),
+    subtitle: parseLines(content.subtitle),
     year: String(date.getUTCFullYear()),
     monthAndDay: `${date.getUTCMonth() + 1}.${date.getUTCDate()}`,
     weekday: date.toLocaleDateString(locale, { weekday: 'short', timeZone: 'UTC' }),
@@ -67,7 +66,7 @@ export function buildFlyerText(
     ]
       .filter(Boolean)
       .join('\n'),
-    venue: splitPhrases(content.venue),
+    venue: parseLines(content.venue),
     admissionNote: splitLines(content.admissionNote).join('\n'),
     pieces: splitLines(content.pieces).map(parsePiece),
     note: splitLines(content.note).join('\n'),
