@@ -16,6 +16,7 @@ export const CONTRIBUTIONS_ERRORS = {
   CONTRIBUTION_ROW_UNLINKED: 400,
   CONTRIBUTION_ALREADY_REVIEWED: 409,
   CONTRIBUTION_CHANGED_AFTER_REVIEW: 409,
+  CONTRIBUTION_REPLACED: 409,
   CONTRIBUTION_REVIEW_STALE: 409,
 } as const;
 
@@ -109,6 +110,8 @@ export type ContributionReviewInput = typeof ContributionReviewInput.infer;
 /** The contribution as the editor amended it. Exactly one of `competitionId` and `newCompetition` must be null. */
 export const AcceptanceInput = type({
   contributionId: Id,
+  /** The review's `createdAt`, which changes when a retry replaces the contribution. */
+  'expectedCreatedAt?': Timestamp,
   kind: CompetitionContributionKind,
   competitionId: Id.or('null'),
   newCompetition: CompetitionFields.or('null'),

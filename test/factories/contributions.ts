@@ -72,6 +72,7 @@ export async function prepareAcceptance(
   const { kind, competition, reportedCompetition, sourceUrl, proposedRows } = review;
   return {
     contributionId,
+    expectedCreatedAt: review.createdAt,
     kind,
     competitionId: competition?.id ?? null,
     newCompetition: competition === null ? { ...reportedCompetition, sourceNote: '', sourceUrl } : null,

@@ -69,6 +69,16 @@ describe('a contributor', () => {
     ]);
   });
 
+  test("finds the competition's division preselected in a sheet that has several", async () => {
+    await openForm({ user });
+
+    await pressButton('Paste a sheet or program');
+    await typeText('Sheet text', '中学校A\n1 白樺中学校 銅賞\n高等学校A\n1 青葉高校 金賞');
+    await pressButton('Read sheet');
+
+    expect(await screen.findByRole('radio', { name: '高等学校A' })).toBeChecked();
+  });
+
   test('submits a result when a program is pasted after the awards', async () => {
     const device = await openForm({ user });
 

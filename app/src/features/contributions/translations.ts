@@ -88,6 +88,7 @@ export const en = {
     CONTRIBUTION_ALREADY_REVIEWED: 'This contribution has already been reviewed.',
     CONTRIBUTION_CHANGED_AFTER_REVIEW:
       'Your earlier attempt arrived and has been reviewed. Submit again to send this as a new contribution.',
+    CONTRIBUTION_REPLACED: 'The contributor sent this again after you opened it. Go back and reopen it.',
     CONTRIBUTION_REVIEW_STALE:
       'Someone changed these entries after you opened the review. Load their changes and check the list. Your edits are kept.',
   },
@@ -177,6 +178,7 @@ export const ja: typeof en = {
     CONTRIBUTION_ALREADY_REVIEWED: 'この投稿はすでに確認済みです。',
     CONTRIBUTION_CHANGED_AFTER_REVIEW:
       '前回の送信は届いており、すでに確認済みです。もう一度「投稿する」を押すと、新しい投稿として送信します。',
+    CONTRIBUTION_REPLACED: '確認中に投稿者が内容を再送信しました。一覧に戻って開き直してください。',
     CONTRIBUTION_REVIEW_STALE:
       '確認中に、同じ出演団体がほかで変更されました。最新の内容を読み込んで確認してください。編集した内容は残ります。',
   },

@@ -72,12 +72,18 @@ export function acceptContribution(
   { database, user, clock }: UserContext,
   input: AcceptanceInput,
 ): Promise<{ competitionId: string; pointsAwarded: number }> {
-  const { contributionId, kind } = input;
+  const { contributionId, expectedCreatedAt, kind } = input;
   const review = { editorId: user.id, reviewedAt: clock.getCurrentTime() };
 
   return database.transaction().execute(async (transaction) => {
     const contribution = await lockContribution(transaction, contributionId);
     requirePending(contribution, contributionId);
+    if (expectedCreatedAt !== undefined && expectedCreatedAt !== contribution.createdAt) {
+      throw new ApiError(
+        'CONTRIBUTION_REPLACED',
+        `contributionId=${contributionId} was replaced at createdAt=${contribution.createdAt}`,
+      );
+    }
 
     // The competition's lock also orders simultaneous duplicates, so that only the first earns points.
     const target = await lockTarget(transaction, input);

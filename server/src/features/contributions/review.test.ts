@@ -88,6 +88,16 @@ describe('acceptance', () => {
     });
   });
 
+  test('is refused if a retry replaced the contribution after the review was opened', async () => {
+    server.clock.setTime('2026-08-10T09:00:00Z');
+    const contributionId = await submitRowValues(user, competition, [{ award: 'gold' }]);
+    const input = await prepareAcceptance(editor, contributionId);
+    server.clock.setTime('2026-08-10T09:01:00Z');
+    await submitRowValues(user, competition, [{ award: 'silver' }], { contributionId });
+
+    await expect(editor.client.contributions.accept(input)).rejects.toMatchObject({ code: 'CONTRIBUTION_REPLACED' });
+  });
+
   test('is refused while a row has no group', async () => {
     const after = buildPerformance({ id: '', name: '白樺高' }, { groupIds: [] });
     const changes = { baseRowIds: [], edits: [{ before: null, after }] };

@@ -40,11 +40,12 @@ export function rebaseReviewFormValues(values: ReviewFormValues, latestRows: Per
 }
 
 export function toAcceptanceInput(
-  { id, competition }: ContributionReview,
+  { id, createdAt, competition }: ContributionReview,
   { kind, baseRows, rows, conflicts, ...fields }: ReviewFormValues,
 ): AcceptanceInput {
   return {
     contributionId: id,
+    expectedCreatedAt: createdAt,
     kind,
     competitionId: competition?.id ?? null,
     newCompetition: competition === null ? fields : null,
