@@ -111,7 +111,7 @@ export type ContributionReviewInput = typeof ContributionReviewInput.infer;
 export const AcceptanceInput = type({
   contributionId: Id,
   /** The review's `createdAt`, which changes when a retry replaces the contribution. */
-  'expectedCreatedAt?': Timestamp,
+  'expectedCreatedAt?': Timestamp.exactlyLength('YYYY-MM-DDTHH:mm:ss.sssZ'.length),
   kind: CompetitionContributionKind,
   competitionId: Id.or('null'),
   newCompetition: CompetitionFields.or('null'),

@@ -158,16 +158,32 @@ describe('the push', () => {
     expect(await listSentPushes()).toEqual([]);
   });
 
-  test('is not retried after the concert is withdrawn', async () => {
-    const { concerts, follower, input } = await setUpConcert();
-    server.pushSender.failureKindsByToken.set(follower.deviceToken, 'transient');
-    await concerts.save(input);
-    await server.waitForJobs();
-    server.pushSender.failureKindsByToken.clear();
+  describe('after a transient failure', () => {
+    async function setUpPendingRetry() {
+      const { concerts, follower, input } = await setUpConcert();
+      server.pushSender.failureKindsByToken.set(follower.deviceToken, 'transient');
+      await concerts.save(input);
+      await server.waitForJobs();
+      server.pushSender.failureKindsByToken.clear();
+      return { concerts, follower, input };
+    }
 
-    await concerts.withdraw({ concertId: input.concertId });
-    await server.runDelayedJobs();
+    test('is not retried if the concert is withdrawn', async () => {
+      const { concerts, input } = await setUpPendingRetry();
 
-    expect(await listSentPushes()).toEqual([]);
+      await concerts.withdraw({ concertId: input.concertId });
+      await server.runDelayedJobs();
+
+      expect(await listSentPushes()).toEqual([]);
+    });
+
+    test('is not retried if the user has unfollowed the group', async () => {
+      const { follower, input } = await setUpPendingRetry();
+
+      await follower.client.favorites.remove({ groupId: input.groupId });
+      await server.runDelayedJobs();
+
+      expect(await listSentPushes()).toEqual([]);
+    });
   });
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createConcert } from '../../../../test/factories/concerts';
 import {
   acceptContribution,
@@ -108,6 +109,17 @@ test('a photo of a sheet that is already covered earns nothing', async () => {
     editor,
     await submitContribution(user, { competitionId: competition.id, sourceImageId: photo.id }),
   );
+
+  expect(await getPoints(user)).toBe(0);
+});
+
+test('an edit of a row that the competition does not have earns nothing', async () => {
+  await acceptContribution(editor, await submitRowValues(otherUser, competition, [{ award: 'gold' }]));
+  const [row] = competition.performances;
+  const performances = [row, { ...row, id: randomUUID() }];
+
+  const rowValues = [{ award: 'gold' }, { award: 'gold' }];
+  await acceptContribution(editor, await submitRowValues(user, { ...competition, performances }, rowValues));
 
   expect(await getPoints(user)).toBe(0);
 });

@@ -128,6 +128,13 @@ test('of simultaneous approvals for one concert, exactly one succeeds', async ()
 });
 
 describe('a claim on a concert that has an organizer', () => {
+  test("needs a review even from the group's representative", async () => {
+    const organizer = await createUser(server);
+    const { client, concertId } = await createApplicantWithConcert('approved', { organizerId: organizer.id });
+
+    expect(await client.organizers.getClaimState({ concertId })).toMatchObject({ status: 'taken' });
+  });
+
   test('shows the editor whom it replaces', async () => {
     const organizer = await createOrganizer(server);
     const { claimId } = await createClaimant(server, organizer.concertId);
