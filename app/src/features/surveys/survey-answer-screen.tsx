@@ -79,7 +79,7 @@ export function SurveyAnswerScreen({ route }: ScreenProps<'SurveyAnswer'>): Reac
             <EmptyState icon="clipboard-outline" title={t('errors.SURVEY_CLOSED')} />
           ) : (
             <AnswerForm
-              key={`${concertId}:${survey.revision}`}
+              key={survey.revision}
               concertId={concertId}
               survey={survey}
               onReload={() => surveyQuery.refetch()}

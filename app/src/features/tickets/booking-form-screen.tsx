@@ -109,7 +109,7 @@ export function BookingFormScreen({ route }: ScreenProps<'BookingForm'>): ReactN
   return (
     <Screen title={t('booking.title')}>
       <QueryContent query={useBookingAvailability(concertId)}>
-        {(availability) => <BookingForm key={concertId} concertId={concertId} availability={availability} />}
+        {(availability) => <BookingForm concertId={concertId} availability={availability} />}
       </QueryContent>
     </Screen>
   );
