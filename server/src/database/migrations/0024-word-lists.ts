@@ -19,13 +19,15 @@ from regexp_split_to_table($words$${words}$words$, '[,\\n]') as word
 where trim(word) <> ''`;
 }
 
-// An editor's decision stands: a new word is skipped if it holds a word that an editor has added or deleted.
+// An editor's decision stands. A new word is skipped if it is a variant of a word that an editor has added or deleted,
+// or if it holds that word and belongs to opposed_list: the list of a deleted word, or 'allowed' for a blocked one.
 export const wordListsMigration = `
 with initial_word as (
   ${buildWordSelection('blocked', INITIAL_BLOCKED_WORDS)}
   union ${buildWordSelection('allowed', INITIAL_ALLOWED_WORDS)}
 ), edited_word as materialized (
-  select ${WORD_KEY} as key
+  select ${WORD_KEY} as key,
+    case when moderation_word.word is null then list when list = 'blocked' then 'allowed' end as opposed_list
   from moderation_word full join initial_word using (list, word)
   where moderation_word.word is null or initial_word.word is null
 ), new_word as materialized (
@@ -37,7 +39,10 @@ with initial_word as (
 )
 insert into moderation_word (list, word)
 select list, word from new_word
-where not exists (select from edited_word where strpos(new_word.key, edited_word.key) > 0);
+where not exists (
+  select from edited_word
+  where new_word.key = edited_word.key or (list = opposed_list and strpos(new_word.key, edited_word.key) > 0)
+);
 
 delete from moderation_word where (list, word) in (${buildWordSelection('blocked', REMOVED_BLOCKED_WORDS)});
 `;

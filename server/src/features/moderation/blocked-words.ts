@@ -4,6 +4,7 @@ import { extractLetters, foldKana, getWordKey, listLetterRuns } from './letters'
 import {
   isCertainWordEnd,
   isCertainWordStart,
+  isCompleteWord,
   isInsideNoun,
   isProbableWordEnd,
   isProbableWordStart,
@@ -88,6 +89,17 @@ function mapAllowedEnds(allowedOccurrences: Occurrence[]): Map<number, number> {
   return endsByIndex;
 }
 
+/**
+ * Returns the starts of the blocked words that end a complete allowed word, as バカ ends 親バカ.
+ * No longer blocked word starts there, so 親バカなので does not hold ばかなの.
+ */
+function findSuffixStarts(sequence: LetterSequence, blocked: Occurrence[], allowed: Occurrence[]): Set<number> {
+  const completeWords = allowed.filter(({ start, end }) => isCompleteWord(sequence, start, end));
+  const startsByEnd = new Map(completeWords.map(({ start, end }) => [end, start]));
+  const suffixes = blocked.filter(({ start, end }) => start > (startsByEnd.get(end) ?? Infinity));
+  return new Set(suffixes.map(({ start }) => start));
+}
+
 function listSpellings(words: string[]): string[] {
   return words.map(extractLetters).filter((letters) => letters !== '');
 }
@@ -119,6 +131,7 @@ export function createWordMatcher(lists: WordLists): (text: string) => boolean {
       (occurrence) => allowedPhrases.has(occurrence.word) || isAllowedWordIntended(sequence, occurrence),
     );
     const allowedEnds = mapAllowedEnds(allowedOccurrences);
+    const suffixStarts = findSuffixStarts(sequence, blockedOccurrences, allowedOccurrences);
     const listedOccurrences = [...blockedOccurrences, ...allowedOccurrences];
     const listedIndexes = {
       startIndexes: new Set(listedOccurrences.map(({ start }) => start)),
@@ -127,7 +140,8 @@ export function createWordMatcher(lists: WordLists): (text: string) => boolean {
 
     return blockedOccurrences.some((occurrence) => {
       const isInsideAllowedWord = occurrence.end <= (allowedEnds.get(occurrence.start) ?? 0);
-      return !isInsideAllowedWord && isBlockedWordIntended(sequence, occurrence, listedIndexes);
+      if (isInsideAllowedWord || suffixStarts.has(occurrence.start)) return false;
+      return isBlockedWordIntended(sequence, occurrence, listedIndexes);
     });
   };
 }

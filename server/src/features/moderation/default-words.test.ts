@@ -16,21 +16,24 @@ describe("a new database's lists", () => {
   test.each([
     [
       'musical terms and names',
-      ['アレグロのグロッケン', 'チョン・ミョンフンの指揮', 'はげ山の一夜', 'Black Dyke Band'],
+      ['アレグロのグロッケン', 'チョン・ミョンフンの指揮', 'はげ山の一夜', '帰れソレントへ', 'Black Dyke Band'],
     ],
     ['a name before a particle', ['田中くんに拍手', 'あきとしね、がんばってたよ']],
     ['endings and particles', ['明日は本番だしね', '低音の響きもいい', '全国行こうぜえ', '練習にはげんでいる']],
     ['literal uses', ['ゴミの片付けまでありがとう', '替えの下着を忘れずに', '親には内緒で聴きに行きました']],
     ['figurative uses', ['息を殺して聴きました', '希望を抱かせてくれる音', '胸を張って帰れ', 'You killed it!']],
-    ['intensified praise', ['くそ感動した', '尊すぎて死んでる', 'ムカつくほど上手い']],
+    ['intensified praise', ['親バカなので泣いた', 'くそ感動した', '尊すぎて死んでる', 'ムカつくほど上手い']],
     ['denials and advice', ['下手くそなんかじゃないよ', '無理はやめろよ', 'たくさん失敗しろ']],
   ])('show %s', async (_kind, texts) => {
     expect(await listTextsWithStatus(texts, 'hidden')).toEqual([]);
   });
 
   test.each([
-    ['threats', ['おまえらしね', '楽器壊してやる', '会場を爆破する', 'kill yourself']],
-    ['insults', ['ゴミバンド', 'さっさとやめろ', 'ドブス']],
+    [
+      'threats',
+      ['おまえらしね', 'みんなしねよ', 'お前はやくしね', '楽器壊してやる', '会場を爆破する', 'kill yourself'],
+    ],
+    ['insults', ['ゴミバンド', 'さっさとやめろ', 'ドブス', '指揮者がキモ']],
     ['discrimination', ['障害者のくせに', '国へ帰れ']],
     ['sexual content', ['下着の写真送って', 'send nudes']],
     ['solicitation', ['LINE交換しよ', '親には内緒だよ', '電話番号教えて']],
@@ -97,6 +100,24 @@ describe('migration 0024', () => {
     const { blocked } = await runMigration();
 
     expect(blocked.filter((blockedWord) => blockedWord.includes(word))).toEqual([]);
+  });
+
+  test('blocks お前やめろ after an editor deleted the allowed word お前', async () => {
+    await deleteWordByText('お前');
+
+    expect((await runMigration()).blocked).toContain('お前やめろ');
+  });
+
+  test('blocks 吹奏楽やめろ after an editor allowed 吹奏楽', async () => {
+    await insertWord(server.database, { list: 'allowed', word: '吹奏楽' });
+
+    expect((await runMigration()).blocked).toContain('吹奏楽やめろ');
+  });
+
+  test.each(['blocked', 'allowed'])('keeps a new word on the %s list if an editor put it there', async (list) => {
+    await insertWord(server.database, { list, word: '寄生虫' });
+
+    expect((await runMigration())[list]).toContain('寄生虫');
   });
 
   test.each(['ガチンコ', 'がちんこ', 'ｶﾞﾁ ﾝｺ'])('does not allow ガチンコ after an editor blocked %s', async (word) => {

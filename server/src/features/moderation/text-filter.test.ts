@@ -5,6 +5,7 @@ const BLOCKED_WORDS = [
   '死ね',
   'しね',
   'バカ',
+  'ばかなの',
   'カス',
   'クズ',
   'クソ',
@@ -57,6 +58,7 @@ test.each([
 
 test.each([
   ['an allowed word', '音楽バカですみません'],
+  ['an allowed word and its copula', '音楽バカなので'],
   ['an allowed word with a middle dot', 'シネ・パラダイス'],
   ['an allowed word in hiragana', '音楽ばかです'],
   ['an unlisted katakana name', 'カステレードの曲'],
@@ -77,12 +79,16 @@ test.each([
   expect(getStatus(text)).toBe('visible');
 });
 
-test.each(['アレグロは良いけど顔がグロ', 'バカばかり', 'ばか りんご', '下手だ、しね', '下手だシネ'])(
-  'an allowed word does not excuse the blocked word in %s',
-  (text) => {
-    expect(getStatus(text)).toBe('hidden');
-  },
-);
+test.each([
+  'アレグロは良いけど顔がグロ',
+  'バカばかり',
+  '音楽バカってバカなの',
+  'ばか りんご',
+  '下手だ、しね',
+  '下手だシネ',
+])('an allowed word does not excuse the blocked word in %s', (text) => {
+  expect(getStatus(text)).toBe('hidden');
+});
 
 test('hides contact details', () => {
   expect(getStatus('090-1234-5678')).toBe('hidden');

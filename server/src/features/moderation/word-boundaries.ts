@@ -81,6 +81,11 @@ function precedesFunctionWord({ letters }: LetterSequence, index: number): boole
   return FOLLOWING_FUNCTION_WORDS.some((word) => letters.startsWith(word, index));
 }
 
+/** True for a word that starts with kanji or katakana and precedes a particle or copula, as 親バカ in 親バカなので. */
+export function isCompleteWord(sequence: LetterSequence, start: number, end: number): boolean {
+  return !HIRAGANA_PATTERN.test(sequence.letters.charAt(start)) && precedesFunctionWord(sequence, end);
+}
+
 /** True inside a katakana word or a kanji compound. */
 export function isInsideNoun(sequence: LetterSequence, index: number): boolean {
   if (isSegmentBoundary(sequence, index) || sequence.emphasisIndexes.has(index)) return false;
