@@ -204,6 +204,19 @@ describe('an editor', () => {
     expect(await acceptAndListAwards(device)).toEqual(['silver', 'bronze']);
   });
 
+  test('cannot accept the rows of a contribution that was replaced during the review', async () => {
+    const contributionId = await submitRowValues(user, competition, [{ award: 'gold' }]);
+    const device = await openReview();
+    await screen.findByText('1 change');
+    await submitRowValues(user, competition, [{ award: 'silver' }], { contributionId, note: '再送します' });
+    device.push.receiveNotification();
+    await screen.findByText('再送します');
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText(/sent this again after you opened it/)).toBeOnTheScreen();
+  });
+
   test('is warned before accepting a photo that is not transcribed', async () => {
     const photo = await createImage(server, user);
     await submitContribution(user, { competitionId: competition.id, sourceImageId: photo.id });

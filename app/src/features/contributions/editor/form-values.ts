@@ -7,6 +7,8 @@ import { type } from '@wind-band/contract/schema';
 import { createEmptyReport, RowFormValues } from '../row-form-values';
 
 export const ReviewFormValues = RowFormValues.merge(CompetitionFields).merge({
+  /** The `createdAt` of the contribution that the rows came from, which a refetch of the review must not change. */
+  expectedCreatedAt: 'string',
   conflicts: type('object[]').as<RowEdit[]>(),
 });
 export type ReviewFormValues = typeof ReviewFormValues.infer;
@@ -24,6 +26,7 @@ export function createInitialValues(review: ContributionReview, photoSourceNote:
     kind,
     baseRows: competition?.performances ?? [],
     rows: sortPerformances(proposedRows),
+    expectedCreatedAt: review.createdAt,
     conflicts,
   };
 }
@@ -40,12 +43,12 @@ export function rebaseReviewFormValues(values: ReviewFormValues, latestRows: Per
 }
 
 export function toAcceptanceInput(
-  { id, createdAt, competition }: ContributionReview,
-  { kind, baseRows, rows, conflicts, ...fields }: ReviewFormValues,
+  { id, competition }: ContributionReview,
+  { kind, baseRows, rows, expectedCreatedAt, conflicts, ...fields }: ReviewFormValues,
 ): AcceptanceInput {
   return {
     contributionId: id,
-    expectedCreatedAt: createdAt,
+    expectedCreatedAt,
     kind,
     competitionId: competition?.id ?? null,
     newCompetition: competition === null ? fields : null,

@@ -37,8 +37,7 @@ export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNo
   const [isRejecting, setIsRejecting] = useState(false);
   const form = useSchemaForm(ReviewFormValues, createInitialValues(review, t('review.photoSourceNote')));
   const rowsField = useController({ control: form.control, name: 'rows' }).field;
-  const draftName = `contribution-review:${review.id}:${review.createdAt}:${review.competition?.id ?? 'new'}`;
-  const { closeForm } = useFormDraft(draftName, form);
+  const { closeForm } = useFormDraft(`contribution-review:${review.id}:${review.competition?.id ?? 'new'}`, form);
   const hasUnlinkedRow = rowsField.value.some((row) => row.groups.length === 0);
   const tabs: Tab[] = review.competition === null ? ['changes', 'rows', 'details'] : ['changes', 'rows'];
 
