@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { isTicketUnused, type HeldTicket } from '@wind-band/contract/tickets';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LONG_STALE_TIME_MS } from '../../api/query-client';
 import { useStackNavigation } from '../../navigation/types';
@@ -16,6 +16,7 @@ import { ConcertHeading } from './concert-heading';
 import { useMyTickets } from './hooks';
 import { NoTicketsState } from './no-tickets-state';
 import { TicketCard } from './ticket-card';
+import { TicketChips } from './ticket-chips';
 import { TicketCountBadge } from './ticket-count';
 
 function AddTicketsButton({ codes }: { codes: string[] }): ReactNode {
@@ -43,24 +44,33 @@ interface HeldTicketListProps {
   onRefresh: () => Promise<unknown>;
 }
 
+/** Shows one ticket at a time, so that a scanner cannot read the QR code of another member of the party. */
 export function HeldTicketList({ tickets, onRefresh }: HeldTicketListProps): ReactNode {
   const { t } = useTranslation('tickets');
   const navigation = useStackNavigation();
-  const concert = tickets[0]?.concert;
-  if (concert === undefined) return <NoTicketsState />;
+  // A refetch must not move the selection: the next code would appear in front of the scanner.
+  const [selectedId, setSelectedId] = useState(tickets.find(isTicketUnused)?.id);
+  const selectedTicket = tickets.find((ticket) => ticket.id === selectedId) ?? tickets[0];
+  if (selectedTicket === undefined) return <NoTicketsState />;
 
+  const { concert } = selectedTicket;
   const unownedCodes = tickets.filter((ticket) => !ticket.hasOwner && isTicketUnused(ticket)).map(({ code }) => code);
   return (
     <>
       <List
-        items={tickets}
+        items={[selectedTicket]}
         getKey={(ticket) => ticket.id}
         renderItem={(ticket) => <TicketCard key={ticket.id} ticket={ticket} />}
         header={
-          <Column gap="sm" padding="lg">
-            <ConcertHeading concert={concert} badge={<TicketCountBadge concert={concert} tickets={tickets} />} />
-            {concert.isWithdrawn && <Notice tone="danger" message={t('withdrawn')} />}
-          </Column>
+          <>
+            <Column gap="sm" padding="lg">
+              <ConcertHeading concert={concert} badge={<TicketCountBadge concert={concert} tickets={tickets} />} />
+              {concert.isWithdrawn && <Notice tone="danger" message={t('withdrawn')} />}
+            </Column>
+            {tickets.length > 1 && (
+              <TicketChips tickets={tickets} selectedId={selectedTicket.id} onSelect={setSelectedId} />
+            )}
+          </>
         }
         footer={
           <Column gap="sm" padding="lg">

@@ -24,7 +24,43 @@ test('a signed-out fan books for a party and sees the tickets after an offline c
   await pressButton(/tickets/i);
   await pressButton('第30回定期演奏会');
 
-  await waitFor(() => expect(screen.getAllByRole('img', { name: 'QR code' })).toHaveLength(2));
+  expect(await screen.findByRole('img', { name: 'QR code' })).toBeOnTheScreen();
+  expect(screen.getByText('Tickets: 2')).toBeOnTheScreen();
+});
+
+describe('a party of two', () => {
+  async function openPartyTickets() {
+    const organizer = await createTicketOrganizer(server);
+    const user = await createUser(server);
+    const tickets = await bookTickets(user, organizer.concertId, { partySize: 2 });
+    const device = await renderApp(server, { user, linkPath: `concerts/${organizer.concertId}` });
+    await pressButton('Show my tickets');
+    await screen.findByRole('radio', { name: 'No. 2' });
+    return { device, tickets };
+  }
+
+  test('sees one QR code at a time', async () => {
+    await openPartyTickets();
+
+    expect(await screen.findAllByRole('img', { name: 'QR code' })).toHaveLength(1);
+  });
+
+  test('switches to the second ticket', async () => {
+    const { device, tickets } = await openPartyTickets();
+
+    await chooseOption('No. 2');
+    await pressButton('Share link');
+
+    expect(device.links.shareText).toHaveBeenCalledWith(expect.stringContaining(tickets[1].code));
+  });
+
+  test('does not get the second code without a tap when the first stops being valid', async () => {
+    await openPartyTickets();
+
+    await pressButton('Cancel ticket');
+
+    expect(await screen.findByRole('radio', { name: 'No. 1 · Cancelled' })).toBeChecked();
+  });
 });
 
 test('booking registers the phone for pushes', async () => {
