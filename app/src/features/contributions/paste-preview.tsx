@@ -3,8 +3,9 @@ import type { SheetPreview, SheetRow } from '@wind-band/contract/result-import';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
+import { Button } from '../../ui/button';
 import { Chip, ChipGroup } from '../../ui/chip';
-import { SubmitButton } from '../../ui/form/submit-button';
+import { Column, Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { Footer } from '../../ui/screen';
 import { SheetReviewList } from '../result-import/sheet-review-list';
@@ -58,13 +59,18 @@ export function PastePreview({ preview, division, prefectures, onApply, onEditTe
         onChange={setRows}
       />
       <Footer>
-        <SubmitButton
-          label={t('paste.apply', { count: chosenRows.length })}
-          error={null}
-          isDisabled={chosenRows.length === 0}
-          onPress={() => onApply(chosenRows)}
-          secondaryAction={{ label: t('paste.editText'), onPress: onEditText }}
-        />
+        <Row gap="sm" align="stretch">
+          <Column flex={1}>
+            <Button variant="secondary" label={t('paste.editText')} onPress={onEditText} />
+          </Column>
+          <Column flex={1}>
+            <Button
+              label={t('paste.apply', { count: chosenRows.length })}
+              isDisabled={chosenRows.length === 0}
+              onPress={() => onApply(chosenRows)}
+            />
+          </Column>
+        </Row>
       </Footer>
     </>
   );

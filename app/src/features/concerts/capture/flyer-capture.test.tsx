@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MAX_IMAGE_BYTES } from '@wind-band/contract/media';
 import { openTab, pressButton, returnToForeground, typeText } from '../../../../../test/app/actions';
-import type { TestDevice } from '../../../../../test/app/device';
+import { createDevice, type TestDevice } from '../../../../../test/app/device';
 import { buildPhoto } from '../../../../../test/app/fakes/images';
 import { renderApp, startApp } from '../../../../../test/app/render-app';
 import { createUser } from '../../../../../test/factories/users';
@@ -159,4 +159,28 @@ test('deletes the photo of a sent flyer at the next start', async () => {
   await startApp(device);
 
   expect(device.images.listDraftFileKeys()).toEqual([]);
+});
+
+test('lists no unsent flyer if the app is killed before a photo is taken', async () => {
+  const device = await openCamera();
+  await waitFor(() => expect(device.camera.isOn).toBe(true));
+
+  await startApp(device);
+  await openTab('concerts');
+  await screen.findByText('No upcoming concerts');
+
+  expect(screen.queryByText('Unsent flyer')).not.toBeOnTheScreen();
+});
+
+test('sends a draft that the previous release saved without a capture id', async () => {
+  const user = await createUser(server);
+  const device = createDevice(server, { user });
+  const photo = { fileKey: await device.images.saveDraftFile((await buildPhoto()).uri) };
+  const draft = { concertId: device.generateId(), photo, title: '春の演奏会', date: null, venue: '' };
+  device.storage.setItem(`draft:${user.id}:flyer`, JSON.stringify(draft));
+
+  await restartAndOpenDraft(device);
+  await sendFlyer();
+
+  expect(await listConcertTitles()).toEqual([{ title: '春の演奏会' }]);
 });

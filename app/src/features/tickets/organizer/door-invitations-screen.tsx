@@ -29,33 +29,33 @@ export function DoorInvitationsScreen({ route }: ScreenProps<'DoorInvitations'>)
 
   return (
     <Screen title={t('organizer.door.title')}>
-      <List
-        items={invitationsQuery.data ?? []}
-        getKey={(invitation) => invitation.id}
-        renderItem={(invitation) => (
-          <ListRow
-            icon="qr-code-outline"
-            title={invitation.label}
-            subtitle={t('organizer.door.expiry', { date: formatDate(getLastValidDate(invitation)) })}
-            onPress={() => setSelectedInvitation(invitation)}
+      <QueryContent query={invitationsQuery}>
+        {(invitations) => (
+          <List
+            items={invitations}
+            getKey={(invitation) => invitation.id}
+            renderItem={(invitation) => (
+              <ListRow
+                icon="qr-code-outline"
+                title={invitation.label}
+                subtitle={t('organizer.door.expiry', { date: formatDate(getLastValidDate(invitation)) })}
+                onPress={() => setSelectedInvitation(invitation)}
+              />
+            )}
+            header={
+              canEdit ? (
+                <Column padding="lg">
+                  <Notice message={t('organizer.door.explanation')} />
+                </Column>
+              ) : (
+                <ReadOnlyNotice detail={t('organizer.checkInNeedsPlan')} />
+              )
+            }
+            emptyState={<EmptyState icon="people-outline" title={t('organizer.door.empty')} />}
+            onRefresh={() => invitationsQuery.refetch()}
           />
         )}
-        header={
-          canEdit ? (
-            <Column padding="lg">
-              <Notice message={t('organizer.door.explanation')} />
-            </Column>
-          ) : (
-            <ReadOnlyNotice detail={t('organizer.checkInNeedsPlan')} />
-          )
-        }
-        emptyState={
-          <QueryContent query={invitationsQuery}>
-            {() => <EmptyState icon="people-outline" title={t('organizer.door.empty')} />}
-          </QueryContent>
-        }
-        onRefresh={() => invitationsQuery.refetch()}
-      />
+      </QueryContent>
       {canEdit && (
         <Footer>
           <Button icon="add" label={t('organizer.door.create')} onPress={() => setIsCreating(true)} />

@@ -35,6 +35,7 @@ export function IssuedTicketList({ concertId }: { concertId: string }): ReactNod
     <>
       <SearchField label={t('organizer.search')} onSearch={setSearchText} />
       <PagedList
+        key={searchText}
         query={ticketsQuery}
         getKey={(ticket) => ticket.id}
         renderItem={(ticket) => (
