@@ -7,6 +7,15 @@ import { lockUser } from '../account/queries';
 import { loadTextFilter } from '../moderation/word-queries';
 import { deleteMessage, findMessage, incrementDailyCount, insertMessage } from './queries';
 
+const MAX_LINE_COUNT = 10;
+
+/** Drops empty lines and joins those past MAX_LINE_COUNT, so that one message cannot fill several screens. */
+function limitLines(body: string): string {
+  const lines = body.split(/[\n\v\f\r\u0085\u2028\u2029]/).filter((line) => line.trim() !== '');
+  const lastLine = lines.slice(MAX_LINE_COUNT - 1).join(' ');
+  return [...lines.slice(0, MAX_LINE_COUNT - 1), lastLine].join('\n').trim();
+}
+
 function requireAuthor(user: AuthenticatedUser, message: { id: string; userId: string }): void {
   if (message.userId !== user.id) throw new ApiError('FORBIDDEN', `messageId=${message.id} belongs to another user`);
 }
@@ -16,7 +25,8 @@ export async function sendMessage(
   { database, clock, user }: UserContext,
   { messageId, ...fields }: SupportMessageInput,
 ): Promise<{ status: ModerationStatus }> {
-  const status = (await loadTextFilter(database)).getStatus(fields.body);
+  const body = limitLines(fields.body);
+  const status = (await loadTextFilter(database)).getStatus(body);
 
   return database.transaction().execute(async (transaction) => {
     await lockUser(transaction, user.id);
@@ -34,7 +44,7 @@ export async function sendMessage(
         `the user has sent ${MAX_DAILY_SUPPORT_MESSAGE_COUNT} messages on date=${date}`,
       );
     }
-    await insertMessage(transaction, { ...fields, id: messageId, userId: user.id, status, createdAt });
+    await insertMessage(transaction, { ...fields, body, id: messageId, userId: user.id, status, createdAt });
     return { status };
   });
 }

@@ -54,6 +54,17 @@ test.each([
   await expect(sendSupportMessage(user, group, { body })).rejects.toMatchObject({ code: 'INVALID_INPUT' });
 });
 
+test.each([
+  ['drops empty lines', `a${'\n'.repeat(190)}b`, 'a\nb'],
+  ['joins the lines past the 10th', [...'abcdefghijkl'].join('\r\n'), 'a\nb\nc\nd\ne\nf\ng\nh\ni\nj k l'],
+])('%s', async (_description, body, expectedBody) => {
+  const { user, group } = await createUserAndGroup();
+
+  await sendSupportMessage(user, group, { body });
+
+  expect(await listMessages(group)).toMatchObject([{ body: expectedBody }]);
+});
+
 test('rejects an unknown groupId', async () => {
   const user = await createUser(server);
 
