@@ -1,5 +1,5 @@
 import { oc } from '@orpc/contract';
-import { Cursor, Id, NoContent, Text, Timestamp } from './fields';
+import { Cursor, Id, NoContent, Revision, Text, Timestamp } from './fields';
 import { SearchText } from './groups';
 import { RejectionReason } from './review';
 import { type } from './schema';
@@ -45,6 +45,8 @@ const ModeratedContent = ContentReference.merge({
   authorName: 'string',
   groupName: 'string',
   postedAt: Timestamp,
+  /** Always 1 for a message, which cannot be edited. */
+  revision: 'number',
 });
 export type ModeratedContent = typeof ModeratedContent.infer;
 
@@ -52,7 +54,11 @@ export type ModeratedContent = typeof ModeratedContent.infer;
 const ContentListInput = type({ kind: ContentKind, 'status?': ModerationStatus, 'userId?': Id, 'cursor?': Cursor });
 export type ContentListInput = typeof ContentListInput.infer;
 
-const ContentStatusInput = ContentReference.merge({ status: ModerationStatus });
+const ContentStatusInput = ContentReference.merge({
+  status: ModerationStatus,
+  /** The revision that the editor loaded. An article that was saved since then is not made visible. */
+  'expectedRevision?': Revision,
+});
 export type ContentStatusInput = typeof ContentStatusInput.infer;
 
 export const REPORT_REASONS = ['abuse', 'personal_information', 'sexual', 'spam', 'other'] as const;

@@ -1,7 +1,8 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { Author, ContentStatusInput } from '@wind-band/contract/moderation';
 import { useTranslation } from 'react-i18next';
-import { LONG_STALE_TIME_MS, STALE_TIME_MS } from '../../api/query-client';
+import { LONG_STALE_TIME_MS, refreshQueries, STALE_TIME_MS } from '../../api/query-client';
+import { isPersonalQuery } from '../../api/query-scope';
 import { useServices } from '../../services-context';
 import { useHasSession } from '../auth/hooks';
 
@@ -23,10 +24,12 @@ export function useBlockedUserIds(): Set<string> {
 
 export function useSetContentStatus(): UseMutationResult<void, Error, ContentStatusInput> {
   const { t } = useTranslation('moderation');
-  const { api, dialogs } = useServices();
+  const { api, dialogs, queryClient } = useServices();
   return useMutation(
     api.moderation.setContentStatus.mutationOptions({
       onSuccess: (_data, { status }) => dialogs.showToast(t(`statusSaved.${status}`)),
+      // After CONFLICT, the editor needs the article's current revision.
+      onError: () => void refreshQueries(queryClient, { predicate: isPersonalQuery }),
     }),
   );
 }

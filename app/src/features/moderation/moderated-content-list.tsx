@@ -32,7 +32,7 @@ function AuthorButton({ content: { authorId, kind } }: { content: ModeratedConte
   );
 }
 
-function StatusButton({ content: { kind, id, status } }: { content: ModeratedContent }): ReactNode {
+function StatusButton({ content: { kind, id, status, revision } }: { content: ModeratedContent }): ReactNode {
   const { t } = useTranslation('moderation');
   const { mutate, isPending, variables } = useSetContentStatus();
   // The list can recycle this row for another post during the request.
@@ -42,7 +42,7 @@ function StatusButton({ content: { kind, id, status } }: { content: ModeratedCon
       variant="plain"
       label={t('restore')}
       isPending={isSaving}
-      onPress={() => mutate({ kind, id, status: 'visible' })}
+      onPress={() => mutate({ kind, id, expectedRevision: revision, status: 'visible' })}
     />
   ) : (
     <Button

@@ -21,7 +21,8 @@ function ReportReview({ content, openReasons }: ReportedContent): ReactNode {
   const pendingStatus = setContentStatus.isPending ? setContentStatus.variables.status : undefined;
 
   function decideReport(status: ModerationStatus): void {
-    setContentStatus.mutate({ kind: content.kind, id: content.id, status }, { onSuccess: () => navigation.goBack() });
+    const input = { kind: content.kind, id: content.id, expectedRevision: content.revision, status };
+    setContentStatus.mutate(input, { onSuccess: () => navigation.goBack() });
   }
 
   return (

@@ -16,8 +16,9 @@ async function listQueuedReports() {
   return (await (await createEditor(server)).client.reviewQueue.listItems({ queue: 'reports' })).items;
 }
 
-async function decideOnArticle({ articleId }, status: string) {
-  await (await createEditor(server)).client.moderation.setContentStatus({ kind: 'article', id: articleId, status });
+async function decideOnArticle({ articleId, expectedRevision }, status: string) {
+  const editor = await createEditor(server);
+  await editor.client.moderation.setContentStatus({ kind: 'article', id: articleId, expectedRevision, status });
 }
 
 test.each([
@@ -87,4 +88,28 @@ test('an article that an editor hid does not return to the review queue', async 
   await saveArticle(author, { articleId: article.id, expectedRevision: 1, title: BLOCKED_TEXT });
 
   expect(await listQueuedReports()).toEqual([]);
+});
+
+describe('an article that was saved after the editor loaded it', () => {
+  async function saveTwice(values) {
+    const author = await createRepresentative(server);
+    const loadedInput = await saveArticle(author, values);
+    await saveArticle(author, { ...loadedInput, body: buildRichText('追記しました') });
+    return loadedInput;
+  }
+
+  test('is not made visible', async () => {
+    const loadedInput = await saveTwice({ title: BLOCKED_TEXT });
+
+    await expect(decideOnArticle(loadedInput, 'visible')).rejects.toMatchObject({ code: 'CONFLICT' });
+    expect(await isPublic(loadedInput)).toBe(false);
+  });
+
+  test('can still be hidden', async () => {
+    const loadedInput = await saveTwice({});
+
+    await decideOnArticle(loadedInput, 'hidden');
+
+    expect(await isPublic(loadedInput)).toBe(false);
+  });
 });

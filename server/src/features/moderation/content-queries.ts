@@ -15,13 +15,14 @@ import type { DB } from '../../database/schema';
 const CONTENT_SOURCES = {
   supportMessage: sql<ModeratedContent>`(
     select 'supportMessage' as kind, support_message.id, body as text, status, support_message.created_at as posted_at,
-      user_id as author_id, app_user.display_name as author_name, band_group.name as group_name
+      user_id as author_id, app_user.display_name as author_name, band_group.name as group_name, 1 as revision
     from support_message
     join app_user on app_user.id = user_id
     join band_group on band_group.id = group_id)`,
   article: sql<ModeratedContent>`(
     select 'article' as kind, article.id, title as text, case when is_hidden then 'hidden' else 'visible' end as status,
-      published_at as posted_at, author_id, app_user.display_name as author_name, band_group.name as group_name
+      published_at as posted_at, author_id, app_user.display_name as author_name, band_group.name as group_name,
+      article.revision
     from article
     join app_user on app_user.id = author_id
     join band_group on band_group.id = group_id

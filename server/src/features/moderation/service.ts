@@ -6,6 +6,7 @@ import {
   type WordInput,
 } from '@wind-band/contract/moderation';
 import type { ServerContext, UserContext } from '../../context';
+import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/api-error';
 import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { lockUser } from '../account/queries';
@@ -36,12 +37,20 @@ export async function getReportedContent({ database }: ServerContext, reportId: 
   return { content, openReasons: await countOpenReports(database, content) };
 }
 
+async function requireUnchangedContent(transaction: Database, input: ContentStatusInput): Promise<void> {
+  const revision = (await findContent(transaction, input))?.revision;
+  if (input.expectedRevision === undefined || input.expectedRevision === revision) return;
+  throw new ApiError('CONFLICT', `id=${input.id} has revision=${revision}, expected ${input.expectedRevision}`);
+}
+
 /** An editor's decision about the content also settles all its open reports. */
 export async function setContentStatus({ database }: ServerContext, input: ContentStatusInput): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     if (!(await updateContentStatus(transaction, input))) {
       throw new ApiError('NOT_FOUND', `no ${input.kind} has id=${input.id}`);
     }
+    // The update has locked the row, so no save can follow this check.
+    if (input.status === 'visible') await requireUnchangedContent(transaction, input);
     await closeOpenReports(transaction, input, input.status === 'hidden' ? 'upheld' : 'dismissed');
   });
 }
