@@ -39,6 +39,10 @@ function buildEmptyValues(articleId: string, groupId: string): ArticleFormValues
   return { articleId, expectedRevision: 0, groupId, kind: 'activity', title: '', body: buildRichText(''), photos: [] };
 }
 
+export function getArticleDraftName(groupId: string, articleId: string = 'new'): string {
+  return `article:${groupId}:${articleId}`;
+}
+
 /** Edits `article`, or writes a new article if it is undefined. */
 export function ArticleForm({ groupId, article }: { groupId: string; article?: Article }): ReactNode {
   const { t } = useTranslation(['articles', 'common']);
@@ -50,7 +54,7 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
   );
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
-  const { closeForm } = useFormDraft(`article:${groupId}:${article?.id ?? 'new'}`, form);
+  const { closeForm } = useFormDraft(getArticleDraftName(groupId, article?.id), form);
 
   const saveArticle = useMutation({
     meta: { hasInlineError: true },
@@ -71,6 +75,12 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
     return toFormValues(savedArticle);
   }
 
+  /** The stored photos were deleted with the article, so only those on the phone remain. */
+  function saveAsNewDraft(values: ArticleFormValues): void {
+    const photos = values.photos.filter((photo) => !('id' in photo));
+    saveArticle.mutate({ ...values, photos, expectedRevision: 0, status: 'draft' });
+  }
+
   return (
     <FormBody
       footer={
@@ -84,6 +94,7 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
               <EditConflictActions form={form} fetchSavedValues={fetchSavedValues} onResolved={saveArticle.reset} />
             }
             onSave={(status) => form.handleSubmit((values) => saveArticle.mutate({ ...values, status }))()}
+            onSaveAsNew={form.handleSubmit(saveAsNewDraft)}
           />
         </>
       }

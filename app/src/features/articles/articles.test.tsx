@@ -1,5 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
+import {
+  chooseOption,
+  openTab,
+  pressButton,
+  returnToForeground,
+  selectSegment,
+  typeText,
+} from '../../../../test/app/actions';
 import { renderApp, startApp, waitForToast } from '../../../../test/app/render-app';
 import { typeRichText } from '../../../../test/app/rich-text-actions';
 import { buildArticleInput, createArticle } from '../../../../test/factories/articles';
@@ -70,7 +77,7 @@ test('text in the open editor survives a killed app', async () => {
 
   await startApp(device);
   await openManagement();
-  await pressButton('New article');
+  await pressButton('Continue your unsaved article');
 
   expect(await screen.findByText('書きかけの本文')).toBeOnTheScreen();
 });
@@ -157,6 +164,24 @@ describe('when another representative saves first', () => {
     await waitForToast(device, 'Published');
     expect(await server.client.articles.get({ articleId })).toMatchObject({ title: '自分の題' });
   });
+});
+
+test('the edited text of an article that another representative deleted can be saved as a new draft', async () => {
+  const { id: authorId, groupId } = await createAuthor();
+  const article = await createArticle(server, { groupId, authorId, title: '夏合宿' });
+  const user = await createRepresentative(server, { id: groupId });
+  const device = await renderManagement(user);
+  await pressButton('夏合宿');
+  await typeText('Title', '自分の題');
+  await server.database.deleteFrom('article').where('id', '=', article.id).execute();
+  returnToForeground();
+
+  await pressButton('Update');
+  await pressButton('Save my text as a new draft');
+
+  await waitForToast(device, 'Saved as a draft');
+  const { items } = await user.client.articles.listForRepresentative({ groupId });
+  expect(items).toMatchObject([{ title: '自分の題', status: 'draft' }]);
 });
 
 test('a deleted article leaves the list', async () => {

@@ -2,9 +2,11 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CURSOR_PAGING, type PageCursor } from '../../api/paging';
+import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 import { useStackNavigation, type ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Button } from '../../ui/button';
+import { useDraftList } from '../../ui/form/draft-storage';
 import { PagedList } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Masthead } from '../../ui/masthead';
@@ -12,6 +14,7 @@ import { Footer, Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
 import { EmptyState } from '../../ui/states';
 import { useGroup } from '../groups/hooks';
+import { getArticleDraftName } from './article-form';
 import { ArticleRow } from './article-row';
 
 function ManagementHeader({ groupId }: { groupId: string }): ReactNode {
@@ -48,6 +51,8 @@ export function GroupManagementScreen({ navigation, route }: ScreenProps<'GroupM
       input: (cursor: PageCursor) => ({ groupId, cursor }),
     }),
   );
+  const hasUnsavedArticle = useDraftList(getArticleDraftName(groupId)).size > 0;
+  useRefetchOnFocus();
 
   return (
     <Screen title={t('manage')}>
@@ -61,7 +66,11 @@ export function GroupManagementScreen({ navigation, route }: ScreenProps<'GroupM
         emptyState={<EmptyState icon="newspaper-outline" title={t('empty')} message={t('emptyHint')} />}
       />
       <Footer>
-        <Button icon="add" label={t('create')} onPress={() => navigation.navigate('ArticleCreation', { groupId })} />
+        <Button
+          icon={hasUnsavedArticle ? 'create-outline' : 'add'}
+          label={t(hasUnsavedArticle ? 'resume' : 'create')}
+          onPress={() => navigation.navigate('ArticleCreation', { groupId })}
+        />
       </Footer>
     </Screen>
   );

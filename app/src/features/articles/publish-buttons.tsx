@@ -2,6 +2,7 @@ import type { ArticleStatus } from '@wind-band/contract/articles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
+import { Button } from '../../ui/button';
 import { SubmitButton } from '../../ui/form/submit-button';
 
 interface PublishButtonsProps {
@@ -13,6 +14,8 @@ interface PublishButtonsProps {
   /** Shown if `error` says that another save came first. */
   conflictActions: ReactNode;
   onSave: (status: ArticleStatus) => unknown;
+  /** Offered if `error` says that someone else deleted the post. */
+  onSaveAsNew: () => unknown;
 }
 
 /** The two ways to save an article or a column: as a draft, or published. */
@@ -22,15 +25,22 @@ export function PublishButtons({
   error,
   conflictActions,
   onSave,
+  onSaveAsNew,
 }: PublishButtonsProps): ReactNode {
   const { t } = useTranslation(['articles', 'common']);
   const isPublished = savedStatus === 'published';
+  const errorCode = getErrorCode(error);
 
   return (
     <SubmitButton
       label={t(isPublished ? 'update' : 'publish')}
       error={error}
-      errorActions={getErrorCode(error) === 'STALE_POST' && conflictActions}
+      errorActions={
+        <>
+          {errorCode === 'STALE_POST' && conflictActions}
+          {errorCode === 'NOT_FOUND' && <Button variant="plain" label={t('saveAsNew')} onPress={onSaveAsNew} />}
+        </>
+      }
       isPending={pendingStatus === 'published'}
       onPress={() => onSave('published')}
       secondaryAction={{

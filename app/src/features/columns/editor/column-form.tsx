@@ -65,6 +65,9 @@ export function ColumnForm({ column }: { column?: Column }): ReactNode {
             <EditConflictActions form={form} fetchSavedValues={fetchSavedValues} onResolved={saveColumn.reset} />
           }
           onSave={(status) => form.handleSubmit((fields) => confirmAndSave({ ...fields, status }))()}
+          onSaveAsNew={form.handleSubmit((fields) =>
+            saveColumn.mutate({ ...fields, expectedRevision: 0, status: 'draft' }),
+          )}
         />
       }
     >
