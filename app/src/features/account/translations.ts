@@ -27,9 +27,9 @@ export const en = {
     keptHeading: 'What stays',
     kept: 'Accepted results, programs and flyers, and group profiles you edited, stay public with no link to you.',
     organizerWarning_one:
-      'You organize {{count}} concert. Its program, all issued tickets and all survey answers are deleted too, and ticket holders are not told. The concert’s listing stays.',
+      'You organize {{count}} concert. Its program, all issued tickets and all survey answers are deleted too. To keep them, wait until a successor’s “Take over as organizer” request is approved. Only those who booked in the app are notified. The concert’s listing stays.',
     organizerWarning_other:
-      'You organize {{count}} concerts. Their programs, all issued tickets and all survey answers are deleted too, and ticket holders are not told. The concerts’ listings stay.',
+      'You organize {{count}} concerts. Their programs, all issued tickets and all survey answers are deleted too. To keep them, wait until a successor’s “Take over as organizer” request is approved. Only those who booked in the app are notified. The concerts’ listings stay.',
     subscriptionNotice:
       'Deleting your account does not cancel a paid plan. Cancel the subscription separately in the App Store or Google Play, or you will still be charged.',
     irreversible: 'This cannot be undone.',
@@ -63,9 +63,9 @@ export const ja: typeof en = {
     keptHeading: '残るもの',
     kept: '採用された結果・プログラム・チラシと、編集した団体プロフィールは、匿名で掲載を続けます。',
     organizerWarning_one:
-      '主催している演奏会が{{count}}件あります。プログラム、発行済みのチケット、アンケートの回答もすべて削除されます。チケットをお持ちの方には通知されません。演奏会の掲載は残ります。',
+      '主催している演奏会が{{count}}件あります。プログラム、発行済みのチケット、アンケートの回答もすべて削除されます。残すには、後任の方の「主催者を引き継ぐ」申請が承認されてから削除してください。通知が届くのは、アプリで予約した方だけです。演奏会の掲載は残ります。',
     organizerWarning_other:
-      '主催している演奏会が{{count}}件あります。プログラム、発行済みのチケット、アンケートの回答もすべて削除されます。チケットをお持ちの方には通知されません。演奏会の掲載は残ります。',
+      '主催している演奏会が{{count}}件あります。プログラム、発行済みのチケット、アンケートの回答もすべて削除されます。残すには、後任の方の「主催者を引き継ぐ」申請が承認されてから削除してください。通知が届くのは、アプリで予約した方だけです。演奏会の掲載は残ります。',
     subscriptionNotice:
       'アカウントを削除しても、有料プランは解約されません。請求を止めるには、App StoreまたはGoogle Playで別途解約してください。',
     irreversible: 'この操作は取り消せません。',

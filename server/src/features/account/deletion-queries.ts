@@ -9,6 +9,22 @@ export function getDeletionImpact(database: Database, userId: string): Promise<D
     .executeTakeFirstOrThrow();
 }
 
+/** Lists the published concerts that the user organizes on or after `startDate`. */
+export async function listOrganizedConcertIds(
+  database: Database,
+  userId: string,
+  startDate: string,
+): Promise<string[]> {
+  const concerts = await database
+    .selectFrom('concert')
+    .select('id')
+    .where('organizerId', '=', userId)
+    .where('status', '=', 'published')
+    .where('date', '>=', startDate)
+    .execute();
+  return concerts.map((concert) => concert.id);
+}
+
 /** Unlike lockUser, this also makes every insert that refers to the user wait, so that none escapes the deletion. */
 export async function lockUserForDeletion(transaction: Database, userId: string): Promise<void> {
   await transaction.selectFrom('appUser').select('id').where('id', '=', userId).forUpdate().execute();

@@ -14,7 +14,7 @@ const en = {
   keptHeading: 'What stays',
   kept: 'Accepted results, programs and flyers, and group profiles you edited, stay public with no link to you.',
   organizerWarning:
-    'If you organize concerts, their programs, all issued tickets and all survey answers are deleted too. The concerts’ listings stay.',
+    'If you organize concerts, their programs, all issued tickets and all survey answers are deleted too. To keep them, wait until a successor’s “Take over as organizer” request is approved. Only those who booked in the app are notified. The concerts’ listings stay.',
   subscriptionNotice:
     'Deleting your account does not cancel a paid plan. Cancel the subscription separately in the App Store or Google Play.',
   email: 'Email address of your account',
@@ -43,7 +43,7 @@ const ja: typeof en = {
   keptHeading: '残るもの',
   kept: '採用された結果・プログラム・チラシと、編集した団体プロフィールは、匿名で掲載を続けます。',
   organizerWarning:
-    '演奏会を主催している場合は、プログラム、発行済みのチケット、アンケートの回答もすべて削除されます。演奏会の掲載は残ります。',
+    '演奏会を主催している場合は、プログラム、発行済みのチケット、アンケートの回答もすべて削除されます。残すには、後任の方の「主催者を引き継ぐ」申請が承認されてから削除してください。通知が届くのは、アプリで予約した方だけです。演奏会の掲載は残ります。',
   subscriptionNotice:
     'アカウントを削除しても、有料プランは解約されません。App StoreまたはGoogle Playで別途解約してください。',
   email: '登録したメールアドレス',

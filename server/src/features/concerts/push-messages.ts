@@ -17,14 +17,14 @@ interface ConcertPushBatch {
   concertId: string;
   deviceIds: string[];
   /** A subquery for the current recipients, which can have changed since `deviceIds` were listed. */
-  userIds: Expression<unknown>;
+  userIds?: Expression<unknown>;
 }
 
 export function truncatePushPart(text: string): string {
   return truncateText(text, MAX_PART_LENGTH);
 }
 
-/** Builds one message per locale, for those of `deviceIds` whose user is in `userIds` and has notifyGroups on. */
+/** Builds one message per locale, for those of `deviceIds` whose user has notifyGroups on and is in `userIds`, if given. */
 export async function buildConcertMessages(
   database: Database,
   { concertId, deviceIds, userIds }: ConcertPushBatch,
@@ -35,7 +35,7 @@ export async function buildConcertMessages(
     .innerJoin('appUser', 'appUser.id', 'device.userId')
     .select(['device.locale', DEVICES_JSON.as('devices')])
     .where('device.id', '=', matchAnyId(deviceIds))
-    .where(sql<boolean>`device.user_id in ${userIds}`)
+    .$if(userIds !== undefined, (query) => query.where(sql<boolean>`device.user_id in ${userIds}`))
     .where('appUser.notifyGroups', '=', true)
     .groupBy('device.locale')
     .execute();

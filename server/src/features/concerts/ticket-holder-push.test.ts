@@ -72,6 +72,22 @@ describe('a withdrawal', () => {
   });
 });
 
+describe("the deletion of the organizer's account", () => {
+  test('tells the holder that the tickets are invalid', async () => {
+    await organizer.client.account.remove();
+
+    expect(await listSentPushes()).toMatchObject([{ targetId: concertId, title: 'Your tickets are no longer valid' }]);
+  });
+
+  test("sends no push after the concert's date", async () => {
+    server.clock.setTime('2026-09-21T00:00:00+09:00');
+
+    await organizer.client.account.remove();
+
+    expect(await listSentPushes()).toEqual([]);
+  });
+});
+
 test('publishing a withdrawn concert again sends an update', async () => {
   await organizer.client.organizers.withdrawConcert({ concertId });
   await server.waitForJobs();

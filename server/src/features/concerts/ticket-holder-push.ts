@@ -19,6 +19,15 @@ function selectHolderIds(
     .where('cancelledAt', 'is', null);
 }
 
+async function listHolderDeviceIds(database: Database, { concertId }: { concertId: string }): Promise<string[]> {
+  const devices = await database
+    .selectFrom('device')
+    .select('id')
+    .where('userId', 'in', selectHolderIds(database, concertId))
+    .execute();
+  return devices.map((device) => device.id);
+}
+
 function buildWithdrawalText(concert: Concert, locale: Locale): PushText {
   const title = truncatePushPart(concert.title);
   return locale === 'ja'
@@ -38,18 +47,17 @@ function buildUpdateText(concert: Concert, locale: Locale): PushText {
     : { title: 'A concert you booked was updated', body: `${title}\nNow on ${schedule} at ${venue}` };
 }
 
+function buildDeletionText(concert: Concert, locale: Locale): PushText {
+  const title = truncatePushPart(concert.title);
+  return locale === 'ja'
+    ? { title: 'ご予約のチケットが無効になりました', body: `${title}\n入場方法は主催者にご確認ください。` }
+    : { title: 'Your tickets are no longer valid', body: `${title}\nAsk the organizer about admission.` };
+}
+
 /** Gives the holders of a concert's tickets its current state: withdrawn, or its date, start time and venue. */
 export const ticketHolderPushTopic: PushTopic<{ concertId: string }> = {
   name: 'ticket_holder',
-
-  async listDeviceIds(database, { concertId }) {
-    const devices = await database
-      .selectFrom('device')
-      .select('id')
-      .where('userId', 'in', selectHolderIds(database, concertId))
-      .execute();
-    return devices.map((device) => device.id);
-  },
+  listDeviceIds: listHolderDeviceIds,
 
   async buildMessages(database, { concertId }, deviceIds) {
     const concert = await findConcert(database, concertId);
@@ -58,5 +66,18 @@ export const ticketHolderPushTopic: PushTopic<{ concertId: string }> = {
     const buildText = concert.status === 'published' ? buildUpdateText : buildWithdrawalText;
     const userIds = selectHolderIds(database, concertId);
     return buildConcertMessages(database, { concertId, deviceIds, userIds }, (locale) => buildText(concert, locale));
+  },
+};
+
+/** Tells the holders that their tickets were deleted. Enqueue its batches while the tickets still exist. */
+export const ticketDeletionPushTopic: PushTopic<{ concertId: string }> = {
+  name: 'ticket_deletion',
+  listDeviceIds: listHolderDeviceIds,
+
+  async buildMessages(database, { concertId }, deviceIds) {
+    const concert = await findConcert(database, concertId);
+    if (concert === undefined) return [];
+
+    return buildConcertMessages(database, { concertId, deviceIds }, (locale) => buildDeletionText(concert, locale));
   },
 };

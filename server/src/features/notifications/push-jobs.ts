@@ -26,6 +26,8 @@ export interface PushJobs<Event> {
   /** Enqueue this in the publishing transaction. It splits the recipients into batches. */
   fanOut: Job<Event>;
   sendBatch: Job<PushBatch<Event>>;
+  /** Does the work of fanOut at once, for a transaction that then deletes the rows that name the recipients. */
+  enqueueBatches: (transaction: Database, event: Event) => Promise<void>;
 }
 
 export function definePushJobs<Event>(topic: PushTopic<Event>): PushJobs<Event> {
@@ -42,20 +44,20 @@ export function definePushJobs<Event>(topic: PushTopic<Event>): PushJobs<Event> 
     },
   };
 
+  async function enqueueBatches(transaction: Database, event: Event): Promise<void> {
+    const deviceIds = await topic.listDeviceIds(transaction, event);
+    for (let startIndex = 0; startIndex < deviceIds.length; startIndex += BATCH_SIZE) {
+      const batch = { event, deviceIds: deviceIds.slice(startIndex, startIndex + BATCH_SIZE), attemptNumber: 1 };
+      await enqueueJob(transaction, sendBatch, batch);
+    }
+  }
+
   const fanOut: Job<Event> = {
     name: `fan_out_${topic.name}_push`,
-    async run({ database }, event) {
-      const deviceIds = await topic.listDeviceIds(database, event);
-      await database.transaction().execute(async (transaction) => {
-        for (let startIndex = 0; startIndex < deviceIds.length; startIndex += BATCH_SIZE) {
-          const batch = { event, deviceIds: deviceIds.slice(startIndex, startIndex + BATCH_SIZE), attemptNumber: 1 };
-          await enqueueJob(transaction, sendBatch, batch);
-        }
-      });
-    },
+    run: ({ database }, event) => database.transaction().execute((transaction) => enqueueBatches(transaction, event)),
   };
 
-  return { fanOut, sendBatch };
+  return { fanOut, sendBatch, enqueueBatches };
 }
 
 /** Sends `messages`, logs failures and deletes devices with invalid tokens. Returns the transient failures. */
