@@ -21,7 +21,7 @@ describe("a new database's lists", () => {
     ['a name before a particle', ['田中くんに拍手', 'あきとしね、がんばってたよ']],
     ['endings and particles', ['明日は本番だしね', '低音の響きもいい', '全国行こうぜえ', '練習にはげんでいる']],
     ['literal uses', ['ゴミの片付けまでありがとう', '替えの下着を忘れずに', '親には内緒で聴きに行きました']],
-    ['figurative uses', ['息を殺して聴きました', '希望を抱かせてくれる音', '胸を張って帰れ', 'You killed it!']],
+    ['figurative uses', ['息を殺してやっと聞こえる音', '希望を抱かせてくれる音', '胸を張って帰れ', 'You killed it!']],
     ['intensified praise', ['親バカなので泣いた', 'くそ感動した', '尊すぎて死んでる', 'ムカつくほど上手い']],
     ['denials and advice', ['下手くそなんかじゃないよ', '無理はやめろよ', 'たくさん失敗しろ']],
   ])('show %s', async (_kind, texts) => {
