@@ -15,7 +15,7 @@ export const MAX_DAILY_BACKGROUND_COUNT = 10;
 /** How long a client should wait for a rendered flyer or a generated background. */
 export const FLYER_REQUEST_TIMEOUT_MS = 120_000;
 
-/** POST a FlyerInput as JSON to this path. The response is an A4 JPEG at 300 dpi. */
+/** POST a FlyerDesign as JSON to this path. The response is an A4 JPEG at 300 dpi. */
 export const FLYER_FILE_PATH = `${API_PREFIX}/organizer/flyer.jpg`;
 
 export const FLYER_GENERATOR_ERRORS = {
@@ -53,7 +53,7 @@ export const FlyerContent = type({
 });
 export type FlyerContent = typeof FlyerContent.infer;
 
-export const FlyerInput = type({
+export const FlyerDesign = type({
   concertId: Id,
   template: FlyerTemplateName,
   /** The id of one of the concert's `backgrounds`, or null for the template's own artwork. */
@@ -62,7 +62,7 @@ export const FlyerInput = type({
   locale: Locale,
   content: FlyerContent,
 });
-export type FlyerInput = typeof FlyerInput.infer;
+export type FlyerDesign = typeof FlyerDesign.infer;
 
 export const FlyerSetup = type({
   /** Filled from the concert and its program. `pieces` can exceed its limit, so that the organizer chooses which to omit. */
@@ -98,10 +98,10 @@ export const flyerGeneratorContract = {
     .output(Image),
   preview: oc
     .route({ method: 'POST', path: '/organizer/concerts/{concertId}/flyer-preview' })
-    .input(FlyerInput)
+    .input(FlyerDesign)
     .output(FlyerPreview),
   setConcertFlyer: oc
     .route({ method: 'PUT', path: '/organizer/concerts/{concertId}/generated-flyer' })
-    .input(FlyerInput)
+    .input(FlyerDesign)
     .output(NoContent),
 };

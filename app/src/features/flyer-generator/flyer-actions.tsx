@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { FLYER_FILE_PATH, FLYER_REQUEST_TIMEOUT_MS, type FlyerInput } from '@wind-band/contract/flyer-generator';
+import { FLYER_FILE_PATH, FLYER_REQUEST_TIMEOUT_MS, type FlyerDesign } from '@wind-band/contract/flyer-generator';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveFile, useShareFile } from '../../api/use-file-download';
@@ -9,7 +9,7 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { Column, Row } from '../../ui/layout';
 import { useConfirm } from '../../ui/use-confirm';
 
-export function FlyerActions({ flyer }: { flyer: FlyerInput }): ReactNode {
+export function FlyerActions({ flyer }: { flyer: FlyerDesign }): ReactNode {
   const { t } = useTranslation(['flyerGenerator', 'common']);
   const { api, dialogs } = useServices();
   const confirmAction = useConfirm();

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { FLYER_REQUEST_TIMEOUT_MS, type FlyerInput } from '@wind-band/contract/flyer-generator';
+import { FLYER_REQUEST_TIMEOUT_MS, type FlyerDesign } from '@wind-band/contract/flyer-generator';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { useColors } from '../../ui/theme';
 
 const PREVIEW_RETENTION_MS = 2 * 60 * 1000;
 
-export function FlyerPreview({ flyer }: { flyer: FlyerInput }): ReactNode {
+export function FlyerPreview({ flyer }: { flyer: FlyerDesign }): ReactNode {
   const { t } = useTranslation('flyerGenerator');
   const { api } = useServices();
   const colors = useColors();

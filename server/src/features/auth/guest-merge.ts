@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { lockUserForDeletion } from '../account/deletion-queries';
 import { moveGuestModerationRows } from '../moderation/guest-queries';
 
 interface GuestMerge {
@@ -11,6 +12,8 @@ interface GuestMerge {
 
 /** Moves everything that a guest owns to a user, then deletes the guest. */
 export async function mergeGuest(transaction: Database, { guestId, userId, sessionId }: GuestMerge): Promise<void> {
+  await lockUserForDeletion(transaction, guestId);
+
   await sql`
     insert into favorite (user_id, group_id, created_at)
     select ${userId}, group_id, created_at from favorite where user_id = ${guestId}

@@ -1,4 +1,4 @@
-import { readMailedCode } from '../../../../test/factories/users';
+import { createUser, readMailedCode } from '../../../../test/factories/users';
 import { createTestClient } from '../../../../test/server/api-client';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
@@ -99,4 +99,22 @@ test('a reset revokes earlier tokens', async () => {
   await resetPassword('another horn');
 
   await expect(createTestClient(server.url, token).account.get()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+});
+
+test("a reset keeps another user's token", async () => {
+  await signUp();
+  const otherUser = await createUser(server);
+
+  await resetPassword('another horn');
+
+  expect(await otherUser.client.account.get()).toMatchObject({ id: otherUser.id });
+});
+
+test("one user's password does not sign in to an account without a password", async () => {
+  const { email } = await createUser(server);
+  await signUp();
+
+  const response = server.client.auth.signInWithPassword({ ...CREDENTIALS, email });
+
+  await expect(response).rejects.toMatchObject({ code: 'INVALID_CREDENTIALS' });
 });

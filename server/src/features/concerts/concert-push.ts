@@ -1,9 +1,9 @@
 import type { Concert } from '@wind-band/contract/concerts';
 import { formatDate } from '@wind-band/contract/date-format';
 import type { Locale } from '@wind-band/contract/fields';
+import { buildLocalizedMessages, truncatePushPart, type PushText } from '../notifications/localized-push';
 import type { PushTopic } from '../notifications/push-jobs';
 import { listFollowerDeviceIds } from '../notifications/queries';
-import { buildConcertMessages, truncatePushPart, type PushText } from './push-messages';
 import { findConcert } from './queries';
 
 function buildPushText(concert: Concert, groupName: string, locale: Locale): PushText {
@@ -31,7 +31,7 @@ export const concertPushTopic: PushTopic<{ concertId: string }> = {
 
     const { group } = concert;
     const userIds = database.selectFrom('favorite').select('userId').where('groupId', '=', group.id);
-    return buildConcertMessages(database, { concertId, deviceIds, userIds }, (locale) =>
+    return buildLocalizedMessages(database, { type: 'concert', targetId: concertId, deviceIds, userIds }, (locale) =>
       buildPushText(concert, group.name, locale),
     );
   },

@@ -42,6 +42,14 @@ describe('the list', () => {
     expect(await listConcerts(filter)).toEqual([concert]);
   });
 
+  test('filters by groupId', async () => {
+    const { id: groupId } = await createGroup(server);
+    const concert = await createConcert(server, { groupId });
+    await createConcert(server, { groupId: (await createGroup(server)).id });
+
+    expect(await listConcerts({ groupId })).toEqual([concert]);
+  });
+
   test.each(['ｼﾝﾌｫﾆｰ', 'さまー', '波', '白波高等学校', '長野　ホール'])(
     'finds a concert by the text %s',
     async (text) => {
@@ -100,6 +108,18 @@ test("the editors' list has the past and future concerts of one status, latest f
   const { items } = await editor.client.concerts.listForEditor({ status: 'withdrawn' });
 
   expect(items).toMatchObject([{ date: '2026-09-01' }, { date: '2026-07-01' }]);
+});
+
+test("the second page of an editor's search holds the earliest match", async () => {
+  await Promise.all(Array.from({ length: PAGE_SIZE }, () => createConcert(server, { venue: '白波ホール' })));
+  const earliestMatch = await createConcert(server, { date: '2020-01-01', venue: '白波ホール' });
+  await createConcert(server, { date: '2020-01-01', venue: '市民会館' });
+  const { concerts } = (await createEditor(server)).client;
+  const search = { status: 'published', text: '白波' };
+
+  const { nextCursor } = await concerts.listForEditor(search);
+
+  expect((await concerts.listForEditor({ ...search, cursor: nextCursor })).items).toEqual([earliestMatch]);
 });
 
 describe.each(['submitted', 'rejected', 'withdrawn'] as const)('a %s concert', (status) => {

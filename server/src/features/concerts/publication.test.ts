@@ -100,6 +100,23 @@ describe('saving', () => {
   );
 });
 
+test.each([
+  ['withdraw', 'submitted'],
+  ['republish', 'submitted'],
+  ['republish', 'rejected'],
+])('%s refuses a %s concert', async (procedureName, status) => {
+  const { concerts } = await setUpConcert();
+  const { id: concertId } = await createConcert(server, { status });
+
+  await expect(concerts[procedureName]({ concertId })).rejects.toMatchObject({ code: 'CONFLICT' });
+});
+
+test.each(['getForEditor', 'withdraw'])('%s does not find an unknown concertId', async (procedureName) => {
+  const { concerts } = await setUpConcert();
+
+  await expect(concerts[procedureName]({ concertId: randomUUID() })).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
 describe('the push', () => {
   test.each([
     ['ja', '青葉高等学校の演奏会', '第30回定期演奏会\n2026年9月20日(日) 青葉市民会館'],
@@ -137,6 +154,33 @@ describe('the push', () => {
     const { revision } = await concerts.getForEditor({ concertId: input.concertId });
 
     await concerts.save({ ...input, expectedRevision: revision });
+
+    expect(await listSentPushes()).toHaveLength(1);
+  });
+
+  test('is sent to the new group when a wrong group is corrected', async () => {
+    const { concerts, follower, input } = await setUpConcert();
+    await concerts.save({ ...input, groupId: (await createGroup(server)).id });
+    await server.waitForJobs();
+
+    await concerts.save({ ...input, expectedRevision: 1 });
+
+    expect(await listSentPushes()).toMatchObject([{ token: follower.deviceToken }]);
+  });
+
+  test('is not repeated for a change of title', async () => {
+    const { concerts, input } = await setUpConcert();
+    await concerts.save(input);
+
+    await concerts.save({ ...input, expectedRevision: 1, title: '秋の演奏会' });
+
+    expect(await listSentPushes()).toHaveLength(1);
+  });
+
+  test("is sent on the concert's own date", async () => {
+    const { concerts, input } = await setUpConcert();
+
+    await concerts.save({ ...input, date: '2026-08-01' });
 
     expect(await listSentPushes()).toHaveLength(1);
   });

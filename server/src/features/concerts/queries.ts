@@ -9,6 +9,11 @@ import { selectImage } from '../media/queries';
 
 export type ConcertRow = Selectable<DB['concert']>;
 
+type ConcertState = Pick<
+  Updateable<DB['concert']>,
+  'status' | 'rejectionReason' | 'notifiedAt' | 'flyerMediaId' | 'organizerId' | 'submittedBy'
+>;
+
 interface NewConcert extends ConcertFields {
   id: string;
   submittedBy: string | null;
@@ -115,18 +120,6 @@ export async function upsertFlyerConcert(
   return result.numInsertedOrUpdatedRows === 1n;
 }
 
-/** A flyer's contribution has the id of the concert that it submitted. */
-export async function isFlyerReviewed(database: Database, userId: string, concertId: string): Promise<boolean> {
-  const contribution = await database
-    .selectFrom('contribution')
-    .select('id')
-    .where('id', '=', concertId)
-    .where('userId', '=', userId)
-    .where('status', '!=', 'pending')
-    .executeTakeFirst();
-  return contribution !== undefined;
-}
-
 export async function updateConcertFields(database: Database, concertId: string, fields: ConcertFields): Promise<void> {
   await database
     .updateTable('concert')
@@ -135,11 +128,7 @@ export async function updateConcertFields(database: Database, concertId: string,
     .execute();
 }
 
-export async function updateConcertState(
-  database: Database,
-  concertId: string,
-  state: Pick<Updateable<DB['concert']>, 'status' | 'rejectionReason' | 'notifiedAt' | 'flyerMediaId' | 'organizerId'>,
-): Promise<void> {
+export async function updateConcertState(database: Database, concertId: string, state: ConcertState): Promise<void> {
   await database.updateTable('concert').set(state).where('id', '=', concertId).execute();
 }
 
@@ -147,11 +136,11 @@ export async function deleteConcert(database: Database, concertId: string): Prom
   await database.deleteFrom('concert').where('id', '=', concertId).execute();
 }
 
-/** Deletes what `userId` sent for review and was never published. Call it before deleting the user. */
+/** Deletes the submitted and rejected concerts that `userId` organizes or sent as a flyer. */
 export async function deleteUnpublishedConcerts(transaction: Database, userId: string): Promise<void> {
   await transaction
     .deleteFrom('concert')
-    .where('submittedBy', '=', userId)
+    .where((builder) => builder.fn.coalesce('organizerId', 'submittedBy'), '=', userId)
     .where('status', 'in', ['submitted', 'rejected'])
     .execute();
 }

@@ -5,10 +5,9 @@ import { ApiError } from '../../http/api-error';
 import { acceptFlyerContribution, rejectFlyerContribution } from '../contributions/flyer-contributions';
 import { requireOwnImages } from '../media/service';
 import { enqueueUserMail } from '../notifications/user-mail';
-import { publishConcert, reviseConcert } from './publication';
+import { lockReviewedConcert, publishConcert, reviseConcert } from './publication';
 import { deleteConcert, lockConcert, updateConcertState, type ConcertRow } from './queries';
 import { buildAcceptanceMail, buildRejectionMail } from './review-mails';
-import { requireReviewedConcert } from './service';
 
 // A submitted concert is either a photographed flyer, which has a contribution, or has an organizer, who gets a mail.
 
@@ -59,8 +58,7 @@ export async function attachFlyer(
     if (concert.organizerId !== null) {
       throw new ApiError('CONFLICT', `concertId=${concertId} has an organizer, whose program would be deleted with it`);
     }
-    const existingConcert = await lockConcert(transaction, existingConcertId);
-    requireReviewedConcert(existingConcert);
+    const existingConcert = await lockReviewedConcert(transaction, existingConcertId);
     await requireOwnImages(transaction, user.id, [flyerMediaId], [concert.flyerMediaId]);
 
     if (existingConcert.flyerMediaId === null) {

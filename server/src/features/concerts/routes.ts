@@ -21,11 +21,7 @@ export const concertsRoutes = {
     getConcertSubmission(context.database, input.concertId),
   ),
   save: forEditor.concerts.save.handler(({ context, input }) => saveConcert(context, input)),
-  withdraw: forEditor.concerts.withdraw.handler(({ context, input }) =>
-    context.database
-      .transaction()
-      .execute((transaction) => withdrawConcert(transaction, input.concertId, context.clock.getCurrentTime())),
-  ),
+  withdraw: forEditor.concerts.withdraw.handler(({ context, input }) => withdrawConcert(context, input.concertId)),
   republish: forEditor.concerts.republish.handler(({ context, input }) => republishConcert(context, input.concertId)),
   listDuplicates: forEditor.concerts.listDuplicates.handler(({ context, input }) =>
     listLikelyDuplicates(context.database, input),

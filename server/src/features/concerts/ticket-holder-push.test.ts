@@ -1,4 +1,5 @@
 import { buildConcertFields } from '../../../../test/factories/concerts';
+import { createOrganizer } from '../../../../test/factories/organizers';
 import { bookTickets, createTicketOrganizer } from '../../../../test/factories/tickets';
 import { createEditor, createFollower } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
@@ -51,6 +52,14 @@ describe('a withdrawal', () => {
     for (const { code } of tickets) await holder.client.tickets.cancel({ code });
 
     await organizer.client.organizers.withdrawConcert({ concertId });
+
+    expect(await listSentPushes()).toEqual([]);
+  });
+
+  test('sends no push to the holders of another concert', async () => {
+    const otherOrganizer = await createOrganizer(server);
+
+    await otherOrganizer.client.organizers.withdrawConcert({ concertId: otherOrganizer.concertId });
 
     expect(await listSentPushes()).toEqual([]);
   });
@@ -111,4 +120,15 @@ test('a change of title sends no push', async () => {
   await saveConcert({ title: '秋の演奏会' });
 
   expect(await listSentPushes()).toEqual([]);
+});
+
+test.each([
+  ['2026-09-27', 1],
+  ['2026-09-19', 0],
+])('on September 21, moving the past concert to %s sends %i push', async (date, expectedCount) => {
+  server.clock.setTime('2026-09-21T00:00:00+09:00');
+
+  await saveConcert({ date });
+
+  expect(await listSentPushes()).toHaveLength(expectedCount);
 });

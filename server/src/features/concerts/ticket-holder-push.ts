@@ -3,10 +3,10 @@ import type { Locale } from '@wind-band/contract/fields';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/schema';
+import { buildLocalizedMessages, truncatePushPart, type PushText } from '../notifications/localized-push';
 import type { PushTopic } from '../notifications/push-jobs';
-import { formatSchedule } from '../organizers/schedule';
-import { buildConcertMessages, truncatePushPart, type PushText } from './push-messages';
 import { findConcert } from './queries';
+import { formatSchedule } from './schedule';
 
 function selectHolderIds(
   database: Database,
@@ -65,7 +65,9 @@ export const ticketHolderPushTopic: PushTopic<{ concertId: string }> = {
 
     const buildText = concert.status === 'published' ? buildUpdateText : buildWithdrawalText;
     const userIds = selectHolderIds(database, concertId);
-    return buildConcertMessages(database, { concertId, deviceIds, userIds }, (locale) => buildText(concert, locale));
+    return buildLocalizedMessages(database, { type: 'concert', targetId: concertId, deviceIds, userIds }, (locale) =>
+      buildText(concert, locale),
+    );
   },
 };
 
@@ -78,6 +80,8 @@ export const ticketDeletionPushTopic: PushTopic<{ concertId: string }> = {
     const concert = await findConcert(database, concertId);
     if (concert === undefined) return [];
 
-    return buildConcertMessages(database, { concertId, deviceIds }, (locale) => buildDeletionText(concert, locale));
+    return buildLocalizedMessages(database, { type: 'concert', targetId: concertId, deviceIds }, (locale) =>
+      buildDeletionText(concert, locale),
+    );
   },
 };

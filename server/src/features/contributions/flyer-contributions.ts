@@ -1,19 +1,9 @@
 import type { Database } from '../../database/connection';
+import { lockConcert } from '../concerts/queries';
 import { recordAcceptance, recordRejection, type Review } from './decisions';
 import { lockContribution, updateContribution, type StoredContribution } from './queries';
 
 // A flyer contribution has the id of the concert that it submitted.
-
-/** The lock orders simultaneous acceptances for one concert, so that only the first earns points. */
-async function lockConcertTitle(transaction: Database, concertId: string): Promise<string> {
-  const { title } = await transaction
-    .selectFrom('concert')
-    .select('title')
-    .where('id', '=', concertId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  return title;
-}
 
 async function lockPendingFlyer(transaction: Database, concertId: string): Promise<StoredContribution | undefined> {
   const contribution = await lockContribution(transaction, concertId);
@@ -31,12 +21,23 @@ async function hasAcceptedFlyer(database: Database, concertId: string): Promise<
   return contribution !== undefined;
 }
 
+export async function isFlyerReviewed(database: Database, userId: string, concertId: string): Promise<boolean> {
+  const contribution = await database
+    .selectFrom('contribution')
+    .select('id')
+    .where('id', '=', concertId)
+    .where('userId', '=', userId)
+    .where('status', '!=', 'pending')
+    .executeTakeFirst();
+  return contribution !== undefined;
+}
+
 /** Call after inserting the submitted concert. A repeated call only updates the title. */
 export async function recordFlyerContribution(
   transaction: Database,
   { userId, concertId, submittedAt }: { userId: string; concertId: string; submittedAt: Date },
 ): Promise<void> {
-  const title = await lockConcertTitle(transaction, concertId);
+  const { title } = await lockConcert(transaction, concertId);
   await transaction
     .insertInto('contribution')
     .values({ id: concertId, userId, kind: 'flyer', concertId, title, createdAt: submittedAt })
@@ -58,7 +59,8 @@ export async function acceptFlyerContribution(
   const contribution = await lockPendingFlyer(transaction, submittedConcertId);
   if (contribution === undefined) return;
 
-  const title = await lockConcertTitle(transaction, publishedConcertId);
+  // The lock orders simultaneous acceptances for one concert, so that only the first earns points.
+  const { title } = await lockConcert(transaction, publishedConcertId);
   const isDuplicate = await hasAcceptedFlyer(transaction, publishedConcertId);
   await updateContribution(transaction, contribution.id, { concertId: publishedConcertId, title });
   await recordAcceptance(transaction, { ...contribution, title }, { ...review, isDuplicate });

@@ -4,6 +4,7 @@ import {
   acceptContribution,
   createPendingCompetition,
   prepareAcceptance,
+  reportCompetition,
   submitContribution,
   submitRowValues,
 } from '../../../../test/factories/contributions';
@@ -149,4 +150,19 @@ test('a medal never drops', async () => {
   await acceptContribution(editor, await submitRowValues(medalist, competition, [{ award: 'gold' }]));
 
   expect(await medalist.client.account.get()).toMatchObject({ points: 10, medal: 'silver' });
+});
+
+test("an award changes only the submitter's points and medal", async () => {
+  await acceptContribution(editor, await submitRowValues(user, competition, [{ award: 'gold' }]));
+
+  expect(await user.client.account.get()).toMatchObject({ points: 10, medal: 'participation' });
+  expect(await otherUser.client.account.get()).toMatchObject({ points: 0, medal: 'none' });
+});
+
+test('two reported competitions without rows both earn', async () => {
+  for (const name of ['北摂地区大会', '南河内地区大会']) {
+    await acceptContribution(editor, await reportCompetition(user, [], { name }));
+  }
+
+  expect(await getPoints(user)).toBe(20);
 });

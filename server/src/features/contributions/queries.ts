@@ -4,9 +4,12 @@ import type { Contribution } from '../../database/schema';
 
 export type StoredContribution = Selectable<Contribution>;
 
-/** A retry can carry further edits, so it replaces the same user's result or program while that is pending. */
-export async function upsertSubmission(database: Database, submission: Insertable<Contribution>): Promise<void> {
-  await database
+/**
+ * A retry can carry further edits, so it replaces the same user's result or program while that is pending.
+ * Returns false if any other contribution has the id.
+ */
+export async function upsertSubmission(database: Database, submission: Insertable<Contribution>): Promise<boolean> {
+  const result = await database
     .insertInto('contribution')
     .values(submission)
     .onConflict((conflict) =>
@@ -17,7 +20,8 @@ export async function upsertSubmission(database: Database, submission: Insertabl
         .where('contribution.status', '=', 'pending')
         .where('contribution.kind', '!=', 'flyer'),
     )
-    .execute();
+    .executeTakeFirst();
+  return result.numInsertedOrUpdatedRows === 1n;
 }
 
 export function lockContribution(

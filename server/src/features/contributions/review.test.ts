@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import {
   buildPerformance,
   createCompetition,
   reviseCompetition,
   reviseFirstRow,
 } from '../../../../test/factories/competitions';
+import { submitFlyer } from '../../../../test/factories/concerts';
 import {
   acceptContribution,
   createPendingCompetition,
@@ -108,6 +110,24 @@ describe('acceptance', () => {
     });
   });
 
+  test('adds no revision if an editor has already made the change', async () => {
+    const contributionId = await submitRowValues(user, competition, [{ award: 'gold' }]);
+    const { revision } = await reviseFirstRow(server, competition, { award: 'gold' });
+
+    await acceptContribution(editor, contributionId);
+
+    expect(await getCompetition()).toMatchObject({ revision });
+  });
+
+  test.each([
+    ['an unknown competitionId', 'NOT_FOUND', randomUUID()],
+    ['no competition', 'INVALID_INPUT', null],
+  ])('with %s is refused with %s', async (_description, code, competitionId) => {
+    const input = await prepareAcceptance(editor, await submitRowValues(user, competition, [{ award: 'gold' }]));
+
+    await expect(editor.client.contributions.accept({ ...input, competitionId })).rejects.toMatchObject({ code });
+  });
+
   test('does not publish a withdrawn competition', async () => {
     const contributionId = await submitRowValues(user, competition, [{ award: 'gold' }]);
     await reviseCompetition(server, competition, { status: 'draft' });
@@ -156,7 +176,8 @@ describe('a reported competition', () => {
     expect(reportedCompetition.prefectures).toEqual(expectedPrefectures);
   });
 
-  test('is compared with the competitions of its date and area', async () => {
+  test('is compared with the competitions of its date, category and area', async () => {
+    await createCompetition(server, { category: 'marching' });
     await createCompetition(server, { prefectures: ['愛知県'] });
     await createCompetition(server, { date: '2026-08-11' });
     const contributionId = await reportCompetition(user, [], { date: '2026-08-10', prefectures: ['大阪府'] });
@@ -195,6 +216,14 @@ describe('rejection', () => {
     await server.waitForJobs();
 
     expect(server.mails).toMatchObject([{ to: user.email, text: expect.stringContaining(reason) }]);
+  });
+
+  test('is refused for a flyer, which is reviewed as a concert', async () => {
+    const { concertId } = await submitFlyer(server, user);
+
+    const response = editor.client.contributions.reject({ contributionId: concertId, reason });
+
+    await expect(response).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
   test('is refused for an accepted contribution', async () => {

@@ -32,6 +32,15 @@ async function getTarget(
   throw new ApiError('INVALID_INPUT', 'exactly one of competitionId and reportedCompetition must be null');
 }
 
+/** Drops the edits of rows other than `rowIds`, which must not count towards points. */
+function buildPayload(
+  { reportedCompetition, changes }: ContributionInput,
+  rowIds: (string | null)[],
+): ContributionPayload {
+  const edits = changes.edits.filter(({ before }) => before === null || rowIds.includes(before.id));
+  return { reportedCompetition, changes: { ...changes, edits } };
+}
+
 /** A reviewed contribution cannot be replaced, so a retry with other content must fail instead of being dropped. */
 function requireSameContent(
   reviewed: StoredContribution,
@@ -58,25 +67,25 @@ export async function submitContribution(context: UserContext, input: Contributi
   }
 
   const { title, rowIds } = await getTarget(context, input);
-  // The id of a row that the competition does not have must not count towards points.
-  const edits = changes.edits.filter(({ before }) => before === null || rowIds.includes(before.id));
-  const payload: ContributionPayload = { reportedCompetition, changes: { ...changes, edits } };
 
   await rateLimiter.consume(CONTRIBUTIONS_PER_USER, user.id);
   await database.transaction().execute(async (transaction) => {
     const stored = await lockContribution(transaction, contributionId);
     if (stored?.userId === user.id && stored.status !== 'pending') {
+      // performanceIds includes the rows that the acceptance removed.
+      const payload = buildPayload(input, [...rowIds, ...stored.performanceIds]);
       return requireSameContent(stored, payload, input.sourceImageId);
     }
 
     await requireOwnImages(transaction, user.id, [input.sourceImageId]);
-    await upsertSubmission(transaction, {
+    const isSaved = await upsertSubmission(transaction, {
       ...columns,
       id: contributionId,
       userId: user.id,
       title,
-      payload,
+      payload: buildPayload(input, rowIds),
       createdAt: clock.getCurrentTime(),
     });
+    if (!isSaved) throw new ApiError('CONFLICT', `contributionId=${contributionId} belongs to another contribution`);
   });
 }

@@ -4,7 +4,6 @@ import { buildPerformance, createCompetition } from '../../../../test/factories/
 import { createGroup } from '../../../../test/factories/groups';
 import { createFollower, createGuest } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
-import { insertFavorite } from './queries';
 
 const server = setUpTestServer();
 
@@ -57,20 +56,43 @@ test("removes only the caller's favorite", async () => {
   expect(await otherFollower.client.favorites.list()).toHaveLength(1);
 });
 
+test('removes only the named group', async () => {
+  const [removedGroup, keptGroup] = [await createGroup(server), await createGroup(server)];
+  const follower = await createFollower(server, [removedGroup, keptGroup]);
+
+  await follower.client.favorites.remove({ groupId: removedGroup.id });
+
+  expect(await follower.client.favorites.list()).toMatchObject([{ group: { id: keptGroup.id } }]);
+});
+
 test('rejects an unknown groupId', async () => {
   const guest = await createGuest(server);
 
   await expect(guest.client.favorites.add({ groupId: randomUUID() })).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
 
-test('rejects a favorite past MAX_FAVORITE_COUNT', async () => {
-  const guest = await createGuest(server);
-  const [extraGroup, ...groups] = await Promise.all(
-    Array.from({ length: MAX_FAVORITE_COUNT + 1 }, () => createGroup(server)),
-  );
-  await Promise.all(groups.map((group) => insertFavorite(server.database, guest.id, group.id)));
+describe('when a user has MAX_FAVORITE_COUNT favorites', () => {
+  let guest;
+  let groups;
 
-  const response = guest.client.favorites.add({ groupId: extraGroup.id });
+  beforeEach(async () => {
+    guest = await createGuest(server);
+    groups = await Promise.all(Array.from({ length: MAX_FAVORITE_COUNT }, () => createGroup(server)));
+    await server.database
+      .insertInto('favorite')
+      .values(groups.map((group) => ({ userId: guest.id, groupId: group.id })))
+      .execute();
+  });
 
-  await expect(response).rejects.toMatchObject({ code: 'FAVORITE_LIMIT_EXCEEDED' });
+  test('one more is rejected', async () => {
+    const response = guest.client.favorites.add({ groupId: (await createGroup(server)).id });
+
+    await expect(response).rejects.toMatchObject({ code: 'FAVORITE_LIMIT_EXCEEDED' });
+  });
+
+  test('another user can add one', async () => {
+    const follower = await createFollower(server, [groups[0]]);
+
+    expect(await follower.client.favorites.list()).toHaveLength(1);
+  });
 });

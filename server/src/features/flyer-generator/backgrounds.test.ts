@@ -39,8 +39,18 @@ describe('with an image service', () => {
     expect((await getSetup()).backgrounds).toEqual([image]);
   });
 
-  test('keeps a background private', async () => {
-    expect(await fetchImageStatus(server, await generateBackground())).toBe(404);
+  test('keeps a background from another organizer', async () => {
+    expect(await fetchImageStatus(server, await generateBackground(), await createOrganizer(server))).toBe(404);
+  });
+
+  test("does not change another organizer's setup", async () => {
+    await generateBackground();
+    const { client, concertId } = await createOrganizer(server);
+
+    expect(await client.flyerGenerator.getSetup({ concertId })).toMatchObject({
+      backgrounds: [],
+      remainingBackgroundCount: MAX_DAILY_BACKGROUND_COUNT,
+    });
   });
 
   test('grants the last background of the day to one of five simultaneous requests', async () => {

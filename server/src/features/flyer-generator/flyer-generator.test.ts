@@ -7,10 +7,11 @@ import { expirePlan } from '../../../../test/factories/plans';
 import { buildProgramItem, saveProgram } from '../../../../test/factories/programs';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { decodeQrCode } from '../../../../test/web/qr-codes';
+import { insertBackgroundRequest } from './queries';
 
 const server = setUpTestServer({ dependencies: { imageGenerator: null } });
 
-async function buildFlyerInput({ client, concertId }, values = {}) {
+async function buildFlyerDesign({ client, concertId }, values = {}) {
   const { content } = await client.flyerGenerator.getSetup({ concertId });
   return { concertId, content, template: 'classic', backgroundId: null, locale: 'ja', ...values };
 }
@@ -19,12 +20,18 @@ function requestPrintFile({ token }, body: string) {
   return fetch(server.url + FLYER_FILE_PATH, { method: 'POST', headers: { authorization: `Bearer ${token}` }, body });
 }
 
+async function createBackground({ id: userId, concertId }) {
+  const image = await createImage(server, { id: userId });
+  await insertBackgroundRequest(server.database, { userId, concertId, mediaId: image.id, createdAt: new Date() });
+  return image;
+}
+
 test('fills the content from the concert', async () => {
   const group = await createGroup(server, { name: '青葉高等学校' });
   const fields = { title: '春の演奏会', date: '2027-03-21', startTime: '14:00', venue: '市民会館' };
   const organizer = await createOrganizer(server, { ...fields, groupId: group.id });
 
-  expect((await buildFlyerInput(organizer)).content).toMatchObject({ ...fields, groupName: '青葉高等学校' });
+  expect((await buildFlyerDesign(organizer)).content).toMatchObject({ ...fields, groupName: '青葉高等学校' });
 });
 
 test('fills the pieces from the program', async () => {
@@ -35,20 +42,20 @@ test('fills the pieces from the program', async () => {
   ];
   await saveProgram(organizer, { items });
 
-  expect((await buildFlyerInput(organizer)).content.pieces).toBe('宝島／和泉宏隆');
+  expect((await buildFlyerDesign(organizer)).content.pieces).toBe('宝島／和泉宏隆');
 });
 
 test('fills in every piece of a program that has more than a flyer holds', async () => {
   const organizer = await createOrganizer(server);
   await saveProgram(organizer, { items: Array(MAX_FLYER_PIECE_COUNT + 1).fill(buildProgramItem()) });
 
-  expect((await buildFlyerInput(organizer)).content.pieces.split('\n')).toHaveLength(MAX_FLYER_PIECE_COUNT + 1);
+  expect((await buildFlyerDesign(organizer)).content.pieces.split('\n')).toHaveLength(MAX_FLYER_PIECE_COUNT + 1);
 });
 
 test('renders the print file as A4 at 300 dpi', async () => {
   const organizer = await createOrganizer(server);
 
-  const response = await requestPrintFile(organizer, JSON.stringify(await buildFlyerInput(organizer)));
+  const response = await requestPrintFile(organizer, JSON.stringify(await buildFlyerDesign(organizer)));
 
   const metadata = await sharp(Buffer.from(await response.arrayBuffer())).metadata();
   expect(metadata).toMatchObject({ format: 'jpeg', width: 2480, height: 3508, density: 300 });
@@ -57,7 +64,7 @@ test('renders the print file as A4 at 300 dpi', async () => {
 test("prints a QR code of the concert's page", async () => {
   const organizer = await createOrganizer(server);
 
-  const { jpegBase64 } = await organizer.client.flyerGenerator.preview(await buildFlyerInput(organizer));
+  const { jpegBase64 } = await organizer.client.flyerGenerator.preview(await buildFlyerDesign(organizer));
 
   expect(await decodeQrCode(Buffer.from(jpegBase64, 'base64'))).toBe(
     `https://windband.example/concerts/${organizer.concertId}`,
@@ -67,7 +74,7 @@ test("prints a QR code of the concert's page", async () => {
 test("sets the flyer as the concert's public image", async () => {
   const organizer = await createOrganizer(server);
 
-  await organizer.client.flyerGenerator.setConcertFlyer(await buildFlyerInput(organizer));
+  await organizer.client.flyerGenerator.setConcertFlyer(await buildFlyerDesign(organizer));
 
   const { flyer } = await server.client.concerts.get({ concertId: organizer.concertId });
   expect(await fetchImageStatus(server, flyer)).toBe(200);
@@ -77,12 +84,13 @@ test.each(['{', '{}'])('rejects the print request %s', async (body) => {
   expect((await requestPrintFile(await createOrganizer(server), body)).status).toBe(400);
 });
 
-test("rejects an image that is not one of the concert's backgrounds", async () => {
+test('rejects the background of another concert', async () => {
   const organizer = await createOrganizer(server);
-  const image = await createImage(server, await createOrganizer(server));
+  await createBackground(organizer);
+  const image = await createBackground(await createOrganizer(server));
 
   const response = organizer.client.flyerGenerator.preview(
-    await buildFlyerInput(organizer, { backgroundId: image.id }),
+    await buildFlyerDesign(organizer, { backgroundId: image.id }),
   );
 
   await expect(response).rejects.toMatchObject({ code: 'NOT_FOUND' });
@@ -91,7 +99,7 @@ test("rejects an image that is not one of the concert's backgrounds", async () =
 test.each(['getSetup', 'generateBackground', 'preview', 'setConcertFlyer'])(
   "%s refuses another organizer's concert",
   async (routeName) => {
-    const input = await buildFlyerInput(await createOrganizer(server), { prompt: '星空' });
+    const input = await buildFlyerDesign(await createOrganizer(server), { prompt: '星空' });
     const { client } = await createOrganizer(server);
 
     await expect(client.flyerGenerator[routeName](input)).rejects.toMatchObject({ code: 'FORBIDDEN' });
@@ -102,7 +110,7 @@ test.each(['generateBackground', 'preview', 'setConcertFlyer'])('%s needs an une
   const organizer = await createOrganizer(server);
   await expirePlan(server, organizer);
 
-  const response = organizer.client.flyerGenerator[routeName](await buildFlyerInput(organizer, { prompt: '星空' }));
+  const response = organizer.client.flyerGenerator[routeName](await buildFlyerDesign(organizer, { prompt: '星空' }));
 
   await expect(response).rejects.toMatchObject({ code: 'PLAN_REQUIRED' });
 });

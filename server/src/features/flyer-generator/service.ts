@@ -1,4 +1,4 @@
-import { FlyerPreview, type FlyerInput, type FlyerSetup } from '@wind-band/contract/flyer-generator';
+import { FlyerPreview, type FlyerDesign, type FlyerSetup } from '@wind-band/contract/flyer-generator';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { renderInChildProcess } from '../../rendering/renderer-process';
@@ -16,7 +16,7 @@ const SCREEN_DOTS_PER_INCH = 136;
 
 async function readBackgroundBase64(
   { database, config }: UserContext,
-  { concertId, backgroundId }: FlyerInput,
+  { concertId, backgroundId }: FlyerDesign,
 ): Promise<string | null> {
   if (backgroundId === null) return null;
   if (!(await hasBackground(database, concertId, backgroundId))) {
@@ -25,7 +25,11 @@ async function readBackgroundBase64(
   return (await readImageFile(config, backgroundId, 'full')).toString('base64');
 }
 
-async function renderConcertFlyer(context: UserContext, input: FlyerInput, dotsPerInch: number): Promise<FlyerPreview> {
+async function renderConcertFlyer(
+  context: UserContext,
+  input: FlyerDesign,
+  dotsPerInch: number,
+): Promise<FlyerPreview> {
   await requireActiveOrganizer(context, input.concertId);
 
   const output = await renderInChildProcess(context, 'flyer', {
@@ -46,16 +50,16 @@ export async function getFlyerSetup(context: UserContext, concertId: string): Pr
   };
 }
 
-export function previewFlyer(context: UserContext, input: FlyerInput): Promise<FlyerPreview> {
+export function previewFlyer(context: UserContext, input: FlyerDesign): Promise<FlyerPreview> {
   return renderConcertFlyer(context, input, SCREEN_DOTS_PER_INCH);
 }
 
-export async function createPrintFile(context: UserContext, input: FlyerInput): Promise<Buffer> {
+export async function createPrintFile(context: UserContext, input: FlyerDesign): Promise<Buffer> {
   const { jpegBase64 } = await renderConcertFlyer(context, input, PRINT_DOTS_PER_INCH);
   return Buffer.from(jpegBase64, 'base64');
 }
 
-export async function setConcertFlyer(context: UserContext, input: FlyerInput): Promise<void> {
+export async function setConcertFlyer(context: UserContext, input: FlyerDesign): Promise<void> {
   const { jpegBase64 } = await renderConcertFlyer(context, input, SCREEN_DOTS_PER_INCH);
   const image = await storeImage(context, context.user.id, Buffer.from(jpegBase64, 'base64'));
   await updateConcertState(context.database, input.concertId, { flyerMediaId: image.id });

@@ -27,6 +27,23 @@ async function createApprovedClaimant(concertId: string) {
   return claimant;
 }
 
+test.each([
+  ['approved', 'representative'],
+  ['pending', 'reviewRequired'],
+])('an application that is %s gives the claim state %s', async (applicationStatus, status) => {
+  const { client, concertId } = await createApplicantWithConcert(applicationStatus);
+
+  expect(await client.organizers.getClaimState({ concertId })).toMatchObject({ status });
+});
+
+test('the claim state ignores the claims of other users and on other concerts', async () => {
+  const { id: concertId } = await createConcert(server);
+  await createClaimant(server, concertId);
+  const { client } = await createClaimant(server, (await createConcert(server)).id);
+
+  expect(await client.organizers.getClaimState({ concertId })).toMatchObject({ status: 'reviewRequired' });
+});
+
 test("the group's representative claims a concert at once", async () => {
   const { client, concertId } = await createApplicantWithConcert('approved');
 
@@ -56,11 +73,11 @@ test('an unpublished concert cannot be claimed', async () => {
   await expect(client.organizers.claimAsRepresentative({ concertId })).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
 
-test('a claim needs the concertmaster plan', async () => {
-  const user = await createUser(server);
+test.each(['submitClaim', 'claimAsRepresentative'])('%s needs the concertmaster plan', async (procedureName) => {
+  const user = await createSubscriber(server, 'partLeader');
   const concert = await createConcert(server);
 
-  const response = user.client.organizers.submitClaim({ concertId: concert.id, note: '顧問です' });
+  const response = user.client.organizers[procedureName]({ concertId: concert.id, note: '顧問です' });
 
   await expect(response).rejects.toMatchObject({ code: 'PLAN_REQUIRED' });
 });
@@ -86,6 +103,38 @@ test('an approval is mailed to the claimant', async () => {
   await server.waitForJobs();
 
   expect(server.mails).toMatchObject([{ to: claimant.email, text: expect.stringContaining('主催者として登録') }]);
+});
+
+test("an approval is mailed to the concert's other claimants", async () => {
+  const { id: concertId } = await createConcert(server);
+  const { email } = await createClaimant(server, concertId);
+
+  await createApprovedClaimant(concertId);
+  await server.waitForJobs();
+
+  expect(server.mails.find((mail) => mail.to === email).subject).toContain('別の方が主催者');
+});
+
+test.each(['approveClaim', 'rejectClaim'])(
+  "%s leaves the user's claim on another concert pending",
+  async (procedureName) => {
+    const { client, claimId } = await createClaimant(server, (await createConcert(server)).id);
+    const { id: concertId } = await createConcert(server);
+    await client.organizers.submitClaim({ concertId, note: '顧問です' });
+
+    await (await createEditor(server)).client.organizers[procedureName]({ claimId, reason: '確認できません' });
+
+    expect(await client.organizers.getClaimState({ concertId })).toMatchObject({ status: 'pending' });
+  },
+);
+
+test('a retry after the approval does not return the claim to the review queue', async () => {
+  const { id: concertId } = await createConcert(server);
+  const claimant = await createApprovedClaimant(concertId);
+
+  await claimant.client.organizers.submitClaim({ concertId, note: '顧問です' });
+
+  expect(await (await createEditor(server)).client.reviewQueue.getCounts()).toMatchObject({ claims: 0 });
 });
 
 test('a rejection gives the claimant its reason', async () => {
@@ -159,6 +208,17 @@ describe('a claim on a concert that has an organizer', () => {
     await server.waitForJobs();
 
     expect(server.mails.find((mail) => mail.to === email).subject).toContain('主催者が交代しました');
+  });
+
+  test("keeps a concert in review after approval and deletion of the former organizer's account", async () => {
+    const { id: formerOrganizerId, concertId } = await createOrganizer(server);
+    const { client, claimId } = await createClaimant(server, concertId);
+    await server.database.updateTable('concert').set({ status: 'submitted' }).execute();
+    await (await createEditor(server)).client.organizers.approveClaim({ claimId });
+
+    await deleteAccount(server.context, formerOrganizerId);
+
+    expect(await client.organizers.getConcert({ concertId })).toMatchObject({ status: 'submitted' });
   });
 
   test.each([

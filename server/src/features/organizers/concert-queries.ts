@@ -27,11 +27,3 @@ export function getOrganizedConcert(database: Database, concertId: string): Prom
     .where('concert.id', '=', concertId)
     .executeTakeFirstOrThrow();
 }
-
-export async function resubmitConcert(database: Database, concertId: string, submittedBy: string): Promise<void> {
-  await database
-    .updateTable('concert')
-    .set({ status: 'submitted', rejectionReason: null, submittedBy })
-    .where('id', '=', concertId)
-    .execute();
-}

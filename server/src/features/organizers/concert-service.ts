@@ -5,12 +5,12 @@ import { ApiError } from '../../http/api-error';
 import { DAY_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { renderInChildProcess } from '../../rendering/renderer-process';
 import { publishConcert, reviseConcert, withdrawConcert } from '../concerts/publication';
-import { insertConcert, lockConcert } from '../concerts/queries';
+import { insertConcert, lockConcert, updateConcertState } from '../concerts/queries';
 import { isGroupRepresentative } from '../group-representatives/access';
 import { requireOwnImages } from '../media/service';
 import { requirePlan } from '../plans/access';
 import { requireOrganizer } from './access';
-import { getOrganizedConcert, resubmitConcert } from './concert-queries';
+import { getOrganizedConcert } from './concert-queries';
 import type { Poster } from './poster';
 
 const CONCERT_SAVES_PER_USER: RateLimit = {
@@ -44,7 +44,13 @@ async function updateConcert(context: TransactionContext, input: ConcertInput): 
   const { database, user, clock } = context;
   const concert = await lockConcert(database, input.concertId);
   await reviseConcert(database, concert, input, { userId: user.id, currentTime: clock.getCurrentTime() });
-  if (concert.status !== 'published') return resubmitConcert(database, concert.id, user.id);
+  if (concert.status !== 'published') {
+    return updateConcertState(database, concert.id, {
+      status: 'submitted',
+      rejectionReason: null,
+      submittedBy: user.id,
+    });
+  }
 
   const newGroupId = input.groupId === concert.groupId ? null : input.groupId;
   if (newGroupId !== null && !(await isGroupRepresentative(database, user.id, newGroupId))) {
@@ -71,8 +77,7 @@ export async function getOwnConcert(context: UserContext, concertId: string): Pr
 
 export async function withdrawOwnConcert(context: UserContext, concertId: string): Promise<void> {
   await requireOrganizer(context, concertId);
-  const currentTime = context.clock.getCurrentTime();
-  await context.database.transaction().execute((transaction) => withdrawConcert(transaction, concertId, currentTime));
+  await withdrawConcert(context, concertId);
 }
 
 export async function exportPoster(context: UserContext, concertId: string): Promise<Buffer> {

@@ -73,7 +73,9 @@ describe('a new concert', () => {
     const user = await createSubscriber(server, 'concertmaster');
     const image = await createImage(server, await createUser(server));
 
-    await expect(saveConcert(user, randomUUID(), { flyerMediaId: image.id })).rejects.toThrow();
+    await expect(saveConcert(user, randomUUID(), { flyerMediaId: image.id })).rejects.toMatchObject({
+      code: 'FORBIDDEN',
+    });
 
     expect((await user.client.organizers.listConcerts({})).items).toEqual([]);
   });
@@ -104,6 +106,15 @@ describe('editing', () => {
     const response = saveConcert(organizer, organizer.concertId, { groupId: group.id });
 
     await expect(response).rejects.toMatchObject({ code: 'GROUP_CHANGE_FORBIDDEN' });
+  });
+
+  test('can keep a group that the organizer does not represent', async () => {
+    const { id: groupId } = await createGroup(server);
+    const organizer = await createOrganizer(server, { groupId });
+
+    const concert = await saveConcert(organizer, organizer.concertId, { groupId, venue: '県民ホール' });
+
+    expect(concert).toMatchObject({ group: { id: groupId }, venue: '県民ホール' });
   });
 
   test.each(['rejected', 'withdrawn'])('never publishes a %s concert, even for a representative', async (status) => {

@@ -2,7 +2,7 @@ import type { Concert } from '@wind-band/contract/concerts';
 import { PageSizes, PDFDocument } from 'pdf-lib';
 import { drawQrCode } from '../../rendering/pdf-qr-code';
 import { createPdfTextWriter } from '../../rendering/pdf-text';
-import { formatSchedule } from './schedule';
+import { formatSchedule } from '../concerts/schedule';
 
 const MARGIN = 56;
 const QR_CODE_SIZE = 300;

@@ -8,7 +8,7 @@ import { callPaymentProvider, requirePaymentProvider } from './provider-calls';
 import { ensureBillingId, getSubscription, insertPaymentEvent } from './queries';
 import { syncSubscription } from './subscription-sync';
 
-export const BILLING_REQUESTS_PER_USER: RateLimit = {
+const BILLING_REQUESTS_PER_USER: RateLimit = {
   name: 'billing_requests_per_user',
   maxCount: 60,
   windowSeconds: HOUR_SECONDS,

@@ -6,7 +6,7 @@ import { html } from 'hono/html';
 import { getPageLocale, renderPage, type Markup } from '../../web/page';
 import { createPageRoutes, parsePathParameter } from '../../web/page-routes';
 import { getPublishedConcert } from '../concerts/queries';
-import { formatSchedule } from '../organizers/schedule';
+import { formatSchedule } from '../concerts/schedule';
 import { findOpenSurvey } from '../surveys/queries';
 import { getBookingAvailability } from '../tickets/booking-service';
 import { CONCERT_PAGE_TEXTS } from './page-texts';

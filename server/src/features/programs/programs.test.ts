@@ -74,6 +74,15 @@ test('a retried save is not a conflict', async () => {
   await expect(saveProgram(organizer, { expectedRevision: 0 })).resolves.toBeUndefined();
 });
 
+test("unpublishing keeps another concert's program public", async () => {
+  const { client, concertId } = await createProgramOwner();
+  const otherOwner = await createProgramOwner();
+
+  await client.programs.unpublish({ concertId });
+
+  expect(await fetchPublicProgram(otherOwner.concertId)).not.toBeNull();
+});
+
 describe('another organizer', () => {
   test.each(['get', 'unpublish'])('cannot %s the program', async (procedureName) => {
     const { concertId } = await createProgramOwner();
@@ -137,6 +146,23 @@ describe('a takedown', () => {
     await server.waitForJobs();
 
     expect(server.mails).toMatchObject([{ text: expect.stringContaining('保護者からの申し出') }]);
+  });
+
+  test('sends no second mail when it is retried', async () => {
+    const { editor, concertId } = await createTakenDownProgram();
+
+    await editor.client.programs.takeDown({ concertId, reason: '保護者からの申し出' });
+    await server.waitForJobs();
+
+    expect(server.mails).toHaveLength(1);
+  });
+
+  test('is refused for a concert without a program', async () => {
+    const { concertId } = await createOrganizer(server);
+
+    const response = (await createEditor(server)).client.programs.takeDown({ concertId, reason: '申し出' });
+
+    await expect(response).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
   test('survives a draft save by the organizer', async () => {

@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@wind-band/contract/fields';
 import { buildPerformance, createCompetition } from '../../../../test/factories/competitions';
-import { createConcert } from '../../../../test/factories/concerts';
+import { createConcert, submitFlyer } from '../../../../test/factories/concerts';
 import { acceptContribution, reportCompetition, submitRowValues } from '../../../../test/factories/contributions';
 import { createApplication } from '../../../../test/factories/group-representatives';
 import { createGroup } from '../../../../test/factories/groups';
@@ -58,6 +58,28 @@ test.each([
   expect((await editor.client.reviewQueue.listItems({ queue })).items).toMatchObject([{ title }]);
 });
 
+test.each([
+  ['concerts', 'concert', { status: 'rejected' }],
+  ['contributions', 'contribution', { status: 'rejected', reviewedAt: new Date() }],
+  ['applications', 'representativeApplication', { status: 'approved' }],
+  ['claims', 'concertClaim', { status: 'rejected' }],
+])('does not count decided %s', async (queue, tableName, decision) => {
+  await createOneItemPerQueue();
+
+  await server.database.updateTable(tableName).set(decision).execute();
+
+  expect(await editor.client.reviewQueue.getCounts()).toMatchObject({ [queue]: 0 });
+});
+
+test('the second page of a queue holds the newest item', async () => {
+  await Promise.all(Array.from({ length: PAGE_SIZE }, () => createConcert(server, { status: 'submitted' })));
+  const { id } = await createConcert(server, { status: 'submitted' });
+
+  const { nextCursor: cursor } = await editor.client.reviewQueue.listItems({ queue: 'concerts' });
+
+  expect((await editor.client.reviewQueue.listItems({ queue: 'concerts', cursor })).items).toMatchObject([{ id }]);
+});
+
 test('lists a post once, however many users report it', async () => {
   const message = await sendSupportMessage(user, await createGroup(server));
   await createReport(server, { kind: 'supportMessage', id: message.id });
@@ -68,6 +90,12 @@ test('lists a post once, however many users report it', async () => {
 
 test('omits a reviewed contribution', async () => {
   await acceptContribution(editor, await reportCompetition(user, []));
+
+  expect((await editor.client.reviewQueue.listContributions({})).items).toEqual([]);
+});
+
+test('omits a flyer from the contributions', async () => {
+  await submitFlyer(server, user);
 
   expect((await editor.client.reviewQueue.listContributions({})).items).toEqual([]);
 });

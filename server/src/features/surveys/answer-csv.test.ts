@@ -51,6 +51,14 @@ test('exports every answer of several pages that share one timestamp', async () 
   expect(rows.map(([, text]) => text).sort()).toEqual(texts.sort());
 });
 
+test("omits the answers of another concert's survey", async () => {
+  const [organizer, otherOrganizer] = [await createOrganizer(server), await createOrganizer(server)];
+  await Promise.all([createSurvey(organizer), createSurvey(otherOrganizer)]);
+  await answerSurvey(server, otherOrganizer.concertId, ['最高']);
+
+  expect(parse(await (await fetchCsv(organizer)).text())).toEqual([['回答日時', 'ご感想']]);
+});
+
 test('refuses another organizer', async () => {
   const organizer = await createOrganizer(server);
   await createSurvey(organizer);

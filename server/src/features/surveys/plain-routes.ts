@@ -2,6 +2,7 @@ import { Id } from '@wind-band/contract/fields';
 import { getOrganizerFilePath } from '@wind-band/contract/organizers';
 import { Hono } from 'hono';
 import { requireUser } from '../../http/authentication';
+import { createDownloadResponse } from '../../http/download';
 import type { HttpEnvironment } from '../../http/request-context';
 import { parsePathParameter } from '../../web/page-routes';
 import { exportAnswerCsv } from './organizer-service';
@@ -11,6 +12,6 @@ export const surveysPlainRoutes = new Hono<HttpEnvironment>().get(
   async (http) => {
     const context = { ...http.var.context, user: await requireUser(http.var.context) };
     const lines = await exportAnswerCsv(context, parsePathParameter(Id, http.req.param('concertId') ?? ''));
-    return new Response(lines, { headers: { 'content-type': 'text/csv; charset=utf-8', 'cache-control': 'no-store' } });
+    return createDownloadResponse(lines, 'text/csv; charset=utf-8');
   },
 );

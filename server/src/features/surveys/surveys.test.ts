@@ -77,6 +77,24 @@ test('simultaneous retries store one answer', async () => {
   expect(await getSurveyOverview(organizer)).toMatchObject({ answerCount: 1 });
 });
 
+test('the same answers from two respondents count twice', async () => {
+  const organizer = await createSurveyOrganizer();
+
+  await answerSurvey(server, organizer.concertId, ['最高']);
+  await answerSurvey(server, organizer.concertId, ['最高']);
+
+  expect(await getSurveyOverview(organizer)).toMatchObject({ answerCount: 2 });
+});
+
+test('a form submitted again with other answers counts twice', async () => {
+  const organizer = await createSurveyOrganizer();
+  const requestId = randomUUID();
+
+  for (const text of ['最高', '感動']) await answerSurvey(server, organizer.concertId, [text], { requestId });
+
+  expect(await getSurveyOverview(organizer)).toMatchObject({ answerCount: 2 });
+});
+
 test('of two simultaneous answers, a survey with room for one stores one', async () => {
   const organizer = await createSurveyOrganizer();
   const { id: surveyId } = await server.database.selectFrom('survey').select('id').executeTakeFirstOrThrow();
@@ -119,6 +137,14 @@ test('a save from a stale revision is refused', async () => {
   await expect(response).rejects.toMatchObject({ code: 'EDIT_CONFLICT' });
 });
 
+test('a retried save succeeds, even after the first answer', async () => {
+  const questions = [buildQuestion('text')];
+  const { client, concertId } = await createSurveyOrganizer(questions);
+  await answerSurvey(server, concertId, ['最高']);
+
+  await expect(client.surveys.save({ concertId, expectedRevision: 0, questions })).resolves.toBeUndefined();
+});
+
 test('rejects an answer that was written for earlier questions', async () => {
   const organizer = await createSurveyOrganizer([buildQuestion('singleChoice', { options: ['はい', 'いいえ'] })]);
   await createSurvey(organizer, [buildQuestion('singleChoice', { options: ['いいえ', 'はい'] })]);
@@ -133,6 +159,44 @@ test('the survey of an unpublished concert is not public', async () => {
 
   expect(await server.client.surveys.getOpen({ concertId })).toEqual({ survey: null });
   expect((await fetch(`${server.url}/concerts/${concertId}/survey`)).status).toBe(404);
+});
+
+test('rejects an answer for an unpublished concert', async () => {
+  const { concertId } = await createSurveyOrganizer([buildQuestion('text')], { status: 'withdrawn' });
+
+  await expect(answerSurvey(server, concertId, ['最高'])).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
+test('a survey without saved questions cannot be opened', async () => {
+  const { client, concertId } = await createOrganizer(server);
+
+  await expect(client.surveys.open({ concertId })).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
+describe("another concert's survey", () => {
+  let organizer;
+  let otherOrganizer;
+
+  beforeEach(async () => {
+    [organizer, otherOrganizer] = [await createSurveyOrganizer(), await createSurveyOrganizer()];
+    await answerSurvey(server, otherOrganizer.concertId, ['最高']);
+  });
+
+  test('is not counted', async () => {
+    expect(await getSurveyOverview(organizer)).toMatchObject({ answerCount: 0, results: [{ answerCount: 0 }] });
+  });
+
+  test('is not among the written answers', async () => {
+    const { client, concertId } = organizer;
+
+    expect((await client.surveys.listTextAnswers({ concertId, questionIndex: 0 })).items).toEqual([]);
+  });
+
+  test.each(['close', 'deleteAnswers'])('is not changed by %s', async (name) => {
+    await organizer.client.surveys[name]({ concertId: organizer.concertId });
+
+    expect(await getSurveyOverview(otherOrganizer)).toMatchObject({ isOpen: true, answerCount: 1 });
+  });
 });
 
 test.each(['getOverview', 'save', 'open', 'close', 'listTextAnswers', 'deleteAnswers'])(

@@ -96,6 +96,54 @@ test.each([
   expect(tickets.map((ticket) => ticket.holderName)).toEqual(expectedNames);
 });
 
+test('a form submitted again after its cancellation is a new booking', async () => {
+  const { concertId } = await createTicketOrganizer(server);
+  const guest = await createGuest(server);
+  const requestId = randomUUID();
+  const [{ code }] = await bookTickets(guest, concertId, { requestId });
+  await server.client.tickets.cancel({ code });
+
+  expect(await bookTickets(guest, concertId, { requestId })).toMatchObject([{ serialNumber: 2, cancelledAt: null }]);
+});
+
+test("a namesake does not get another fan's booking", async () => {
+  const { concertId } = await createTicketOrganizer(server);
+  await bookTickets(await createGuest(server), concertId, { holderName: '佐藤' });
+
+  const tickets = await bookTickets(await createGuest(server), concertId, { holderName: '佐藤' });
+
+  expect(tickets).toMatchObject([{ serialNumber: 2 }]);
+});
+
+test('each concert has its own seats and serial numbers', async () => {
+  await issueTicket(await createTicketOrganizer(server));
+  const { concertId } = await createTicketOrganizer(server, { capacity: 1 });
+
+  expect(await bookTickets(await createGuest(server), concertId)).toMatchObject([{ serialNumber: 1 }]);
+});
+
+test.each([
+  [2, { status: 'open', remainingCount: 1, maxPartySize: 1 }],
+  [3, { status: 'soldOut', remainingCount: 0, maxPartySize: 0 }],
+])('with %i of 3 seats booked, the availability is %j', async (partySize, expectedAvailability) => {
+  const { concertId } = await createTicketOrganizer(server, { capacity: 3, maxPartySize: 3 });
+
+  await bookTickets(await createGuest(server), concertId, { partySize });
+
+  expect(await server.client.tickets.getAvailability({ concertId })).toEqual(expectedAvailability);
+});
+
+test.each([
+  ['get', 'code'],
+  ['getBooking', 'bookingCode'],
+])('%s finds no ticket for an unknown %s', async (procedureName, parameterName) => {
+  await bookTickets(await createGuest(server), (await createTicketOrganizer(server)).concertId);
+
+  const response = server.client.tickets[procedureName]({ [parameterName]: '0'.repeat(32) });
+
+  await expect(response).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
 test('rejects a booking after the organizer closes booking', async () => {
   const { client, concertId } = await createTicketOrganizer(server);
   await client.tickets.closeBooking({ concertId });
@@ -156,6 +204,17 @@ test("a user's list starts with the next concert and ends with past ones", async
   const tickets = await guest.client.tickets.listMine();
 
   expect(tickets.map((ticket) => ticket.concert.date)).toEqual(['2030-04-01', '2030-05-01', '2030-03-01']);
+});
+
+test("adds only the named ticket to the user's list", async () => {
+  const organizer = await createTicketOrganizer(server);
+  const { code } = await issueTicket(organizer);
+  await issueTicket(organizer);
+  const { client } = await createGuest(server);
+
+  await client.tickets.addMine({ codes: [code] });
+
+  expect(await client.tickets.listMine()).toMatchObject([{ code }]);
 });
 
 test("adding a ticket to one's list never takes it from another user", async () => {

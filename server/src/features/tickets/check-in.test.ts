@@ -101,6 +101,24 @@ test('after an undo the ticket checks in again', async () => {
   expect(await scanTicket(organizer, ticket.code)).toMatchObject({ status: 'checkedIn' });
 });
 
+test('an undo leaves the other tickets checked in', async () => {
+  const { organizer, ticket } = await createConcertWithTicket();
+  const otherTicket = await issueTicket(organizer);
+  await scanTicket(organizer, otherTicket.code);
+
+  await organizer.client.tickets.undoCheckIn({ concertId: organizer.concertId, ticketId: ticket.id });
+
+  expect(await scanTicket(organizer, otherTicket.code)).toMatchObject({ status: 'alreadyCheckedIn' });
+});
+
+test('an unknown invitation code does not scan', async () => {
+  const { ticket } = await createConcertWithTicket();
+
+  const response = scanAtDoor({ code: '0'.repeat(32) }, ticket.code);
+
+  await expect(response).rejects.toMatchObject({ code: 'DOOR_INVITATION_INVALID' });
+});
+
 test("an invitation checks in without a token, even after the organizer's plan expires", async () => {
   const { organizer, ticket, invitation } = await createConcertWithTicket();
   await expirePlan(server, organizer);
@@ -148,6 +166,23 @@ test('a revoked invitation no longer scans', async () => {
   await organizer.client.tickets.revokeInvitation({ concertId: organizer.concertId, invitationId: invitation.id });
 
   await expect(scanAtDoor(invitation, ticket.code)).rejects.toMatchObject({ code: 'DOOR_INVITATION_INVALID' });
+});
+
+test("revoking an invitation keeps the concert's others", async () => {
+  const { organizer, ticket, invitation } = await createConcertWithTicket();
+  const { id: invitationId } = await createDoorInvitation(organizer, '東口');
+
+  await organizer.client.tickets.revokeInvitation({ concertId: organizer.concertId, invitationId });
+
+  expect(await scanAtDoor(invitation, ticket.code)).toMatchObject({ status: 'checkedIn' });
+});
+
+test('an expired invitation is not listed', async () => {
+  const { organizer, invitation } = await createConcertWithTicket();
+
+  server.clock.setTime(invitation.expiresAt);
+
+  expect(await organizer.client.tickets.listInvitations({ concertId: organizer.concertId })).toEqual([]);
 });
 
 test("an organizer cannot revoke another's invitation through their own concert", async () => {

@@ -2,7 +2,7 @@ import type { Locale } from '@wind-band/contract/fields';
 import type { TicketConcert } from '@wind-band/contract/tickets';
 import { html } from 'hono/html';
 import type { Markup } from '../../web/page';
-import { formatSchedule } from '../organizers/schedule';
+import { formatSchedule } from '../concerts/schedule';
 
 export function describeConcert(concert: TicketConcert, locale: Locale): string {
   return [concert.groupName, formatSchedule(concert, locale), concert.venue].filter(Boolean).join(' ');

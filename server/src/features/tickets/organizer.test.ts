@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { PAGE_SIZE } from '@wind-band/contract/fields';
+import { getOrganizerFilePath } from '@wind-band/contract/organizers';
 import { createOrganizer, type TestOrganizer } from '../../../../test/factories/organizers';
 import { expirePlan } from '../../../../test/factories/plans';
 import {
@@ -89,6 +91,74 @@ test.each([
   expect(await listHolderNames(organizer, searchText)).toEqual([expectedName]);
 });
 
+test('a new list issues a second ticket under a name that has one', async () => {
+  const organizer = await createTicketOrganizer(server);
+  await issueTickets(organizer, ['青木']);
+
+  await issueTickets(organizer, ['青木']);
+
+  expect(await listHolderNames(organizer)).toEqual(['青木', '青木']);
+});
+
+test('the second page of the list holds the first ticket', async () => {
+  const { client, concertId } = await createTicketOrganizer(server);
+  await issueTickets({ client, concertId }, Array(PAGE_SIZE + 1).fill('青木'));
+
+  const { nextCursor: cursor } = await client.tickets.listIssued({ concertId });
+
+  expect((await client.tickets.listIssued({ concertId, cursor })).items).toMatchObject([{ serialNumber: 1 }]);
+});
+
+describe("another concert's", () => {
+  let organizer;
+  let otherOrganizer;
+
+  beforeEach(async () => {
+    otherOrganizer = await createTicketOrganizer(server, { capacity: 1 });
+    organizer = await createTicketOrganizer(server);
+  });
+
+  test('tickets are not listed', async () => {
+    await issueTicket(otherOrganizer);
+
+    expect(await listHolderNames(organizer)).toEqual([]);
+  });
+
+  test('tickets are not in the overview', async () => {
+    await issueTicket(otherOrganizer);
+
+    expect(await getTicketOverview(organizer)).toMatchObject({ issuedCount: 0, pdfRanges: [] });
+  });
+
+  test('tickets are not in the PDF', async () => {
+    await issueTicket(otherOrganizer);
+
+    const response = await fetch(server.url + getOrganizerFilePath(organizer.concertId, 'tickets.pdf'), {
+      headers: { authorization: `Bearer ${organizer.token}` },
+    });
+
+    expect(response.status).toBe(404);
+  });
+
+  test('invitations are not listed', async () => {
+    await createDoorInvitation(otherOrganizer);
+
+    expect(await organizer.client.tickets.listInvitations({ concertId: organizer.concertId })).toEqual([]);
+  });
+
+  test('capacity does not apply', async () => {
+    await issueTickets(organizer, ['青木', '石田']);
+
+    expect(await getTicketOverview(organizer)).toMatchObject({ issuedCount: 2 });
+  });
+
+  test('booking stays open when this one closes', async () => {
+    await organizer.client.tickets.closeBooking({ concertId: organizer.concertId });
+
+    expect((await getTicketOverview(otherOrganizer)).settings).toMatchObject({ isBookingOpen: true });
+  });
+});
+
 const READ_AND_CLOSE_CALLS = {
   getOverview: getTicketOverview,
   listIssued: ({ client, concertId }) => client.tickets.listIssued({ concertId }),
@@ -126,6 +196,10 @@ test.each(['cancelIssued', 'undoCheckIn'])(
     await expect(client.tickets[name]({ concertId, ticketId: ticket.id })).rejects.toMatchObject({ code: 'NOT_FOUND' });
   },
 );
+
+test.each(['openBooking', 'issue', 'createInvitation'])('%s is refused until a capacity is set', async (name) => {
+  await expect(WRITE_CALLS[name](await createOrganizer(server))).rejects.toMatchObject({ code: 'CONFLICT' });
+});
 
 test.each(Object.entries(WRITE_CALLS))('%s is refused after the plan expires', async (_name, callRoute) => {
   const organizer = await createTicketOrganizer(server);

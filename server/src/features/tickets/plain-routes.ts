@@ -4,6 +4,7 @@ import { TicketPdfInput } from '@wind-band/contract/tickets';
 import { Hono } from 'hono';
 import { ApiError } from '../../http/api-error';
 import { requireUser } from '../../http/authentication';
+import { createDownloadResponse } from '../../http/download';
 import type { HttpEnvironment } from '../../http/request-context';
 import { exportTicketPdf } from './organizer-service';
 
@@ -15,6 +16,6 @@ export const ticketsPlainRoutes = new Hono<HttpEnvironment>().get(
     if (input instanceof type.errors) throw new ApiError('INVALID_INPUT', input.summary);
 
     const pdf = await exportTicketPdf(context, input);
-    return new Response(pdf, { headers: { 'content-type': 'application/pdf', 'cache-control': 'no-store' } });
+    return createDownloadResponse(pdf, 'application/pdf');
   },
 );

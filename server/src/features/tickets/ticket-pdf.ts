@@ -3,7 +3,7 @@ import { grayscale, PageSizes, PDFDocument, type PDFEmbeddedPage } from 'pdf-lib
 import { drawQrCode } from '../../rendering/pdf-qr-code';
 import type { PdfPosition } from '../../rendering/pdf-shape';
 import { createPdfTextWriter } from '../../rendering/pdf-text';
-import { formatSchedule } from '../organizers/schedule';
+import { formatSchedule } from '../concerts/schedule';
 
 // All lengths are in points.
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;

@@ -3,7 +3,7 @@ import { sql, type Expression } from 'kysely';
 import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
 import type { PushDevice, PushMessage } from '../../ports/push-sender';
-import { truncateText } from '../notifications/truncate-text';
+import { truncateText } from './truncate-text';
 
 const MAX_PART_LENGTH = 60;
 
@@ -13,10 +13,9 @@ const DEVICES_JSON = sql<PushDevice[]>`json_agg(
 
 export type PushText = Pick<PushMessage, 'title' | 'body'>;
 
-interface ConcertPushBatch {
-  concertId: string;
+interface LocalizedPush extends Pick<PushMessage, 'type' | 'targetId'> {
   deviceIds: string[];
-  /** A subquery for the current recipients, which can have changed since `deviceIds` were listed. */
+  /** A subquery for the current recipients, which can have changed since `deviceIds` were listed. Default: every user. */
   userIds?: Expression<unknown>;
 }
 
@@ -24,10 +23,10 @@ export function truncatePushPart(text: string): string {
   return truncateText(text, MAX_PART_LENGTH);
 }
 
-/** Builds one message per locale, for those of `deviceIds` whose user has notifyGroups on and is in `userIds`, if given. */
-export async function buildConcertMessages(
+/** Builds one message per locale, for those of `deviceIds` whose user is in `userIds` and has the toggle of `type` on. */
+export async function buildLocalizedMessages(
   database: Database,
-  { concertId, deviceIds, userIds }: ConcertPushBatch,
+  { type, targetId, deviceIds, userIds }: LocalizedPush,
   buildText: (locale: Locale) => PushText,
 ): Promise<PushMessage[]> {
   const rows = await database
@@ -35,15 +34,9 @@ export async function buildConcertMessages(
     .innerJoin('appUser', 'appUser.id', 'device.userId')
     .select(['device.locale', DEVICES_JSON.as('devices')])
     .where('device.id', '=', matchAnyId(deviceIds))
+    .where(type === 'other' ? 'notifyOther' : 'notifyGroups', '=', true)
     .$if(userIds !== undefined, (query) => query.where(sql<boolean>`device.user_id in ${userIds}`))
-    .where('appUser.notifyGroups', '=', true)
     .groupBy('device.locale')
     .execute();
-  return rows.map(({ locale, devices }) => ({
-    type: 'concert',
-    targetId: concertId,
-    collapseId: concertId,
-    devices,
-    ...buildText(locale),
-  }));
+  return rows.map(({ locale, devices }) => ({ type, targetId, collapseId: targetId, devices, ...buildText(locale) }));
 }
