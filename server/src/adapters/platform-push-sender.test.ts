@@ -125,8 +125,14 @@ test('reports a platform that is not configured instead of pretending to send', 
 
 test.each(['ios', 'android'])('the longest result text fits the 4,096-byte payload on %s', async (platform) => {
   const longText = '𠮷'.repeat(200);
-  const performances = Array(50).fill(buildPerformance({ name: longText }, { awardLabel: longText }));
-  const text = buildResultPushText({ locale: 'ja', competition: { name: longText, division: longText }, performances });
+  const retractedPerformances = Array(50).fill(buildPerformance({ name: longText }, { awardLabel: longText }));
+  const text = buildResultPushText({
+    locale: 'ja',
+    competition: { name: longText, division: longText },
+    performances: [],
+    retractedPerformances,
+    isCorrection: true,
+  });
 
   await createSender().send(buildMessage(platform, text));
 
