@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { getTokyoDate } from '@wind-band/contract/tokyo-time';
 import { openTab, pressButton, returnToForeground } from '../../../../test/app/actions';
 import { createDevice } from '../../../../test/app/device';
 import { renderApp, startApp } from '../../../../test/app/render-app';
@@ -38,7 +39,7 @@ test("a tap from a cold start opens the competition with the followed group's ou
 });
 
 test('a tap from a cold start leaves Results home to go back to', async () => {
-  await startFromTap(await createCompetition(server));
+  await startFromTap(await createCompetition(server, { date: getTokyoDate(new Date()) }));
 
   await openTab('results');
 

@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@wind-band/contract/fields';
-import { buildPerformance, createCompetition } from '../../../../test/factories/competitions';
+import { buildPerformance, createCompetition, reviseCompetition } from '../../../../test/factories/competitions';
 import { createGroup } from '../../../../test/factories/groups';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
@@ -25,6 +25,14 @@ test('counts a competition held today as today, although its program was publish
   server.clock.setTime('2026-08-10T08:00:00+09:00');
 
   expect((await server.client.competitions.list({})).items).toMatchObject([{ isToday: true }]);
+});
+
+test('does not count a past competition as today when a row is added to it', async () => {
+  const competition = await createCompetition(server, { date: '2016-08-10' });
+
+  await reviseCompetition(server, competition, { performances: [buildPerformance(await createGroup(server))] });
+
+  expect((await server.client.competitions.list({})).items).toMatchObject([{ isToday: false }]);
 });
 
 test.each([

@@ -13,6 +13,7 @@ const MAX_OUTCOME_LENGTH = 40;
 const TEXTS = {
   ja: {
     correctionPrefix: '【訂正】',
+    formatPastPrefix: (year: number) => `【${year}年度の記録】`,
     separator: '：',
     formatOrder: (order: string) => `出演順 ${order}番`,
     formatRetraction: (outcome: string) => `「${outcome}」の掲載を取り消しました`,
@@ -20,6 +21,7 @@ const TEXTS = {
   },
   en: {
     correctionPrefix: 'Correction: ',
+    formatPastPrefix: (year: number) => `Past result (${year}): `,
     separator: ': ',
     formatOrder: (order: string) => `running order ${order}`,
     formatRetraction: (outcome: string) => `“${outcome}” has been retracted`,
@@ -29,7 +31,9 @@ const TEXTS = {
 
 interface ResultPushContent {
   locale: Locale;
-  competition: Pick<CompetitionSummary, 'name' | 'division'>;
+  competition: Pick<CompetitionSummary, 'name' | 'division' | 'year'>;
+  /** True if the title must name the year, so that the push is not taken for today's result. */
+  isPast: boolean;
   /** The rows that the recipient follows. */
   performances: PerformanceFields[];
   /** The rows that the recipient's groups have lost. */
@@ -53,12 +57,14 @@ function formatName({ groupName, instrumentation }: PerformanceFields): string {
 export function buildResultPushText({
   locale,
   competition,
+  isPast,
   performances,
   retractedPerformances,
   isCorrection,
 }: ResultPushContent): { title: string; body: string } {
-  const { correctionPrefix, separator, formatRetraction, formatOmittedCount } = TEXTS[locale];
-  const title = `${isCorrection ? correctionPrefix : ''}${competition.name} ${competition.division}`;
+  const { correctionPrefix, formatPastPrefix, separator, formatRetraction, formatOmittedCount } = TEXTS[locale];
+  const prefix = (isCorrection ? correctionPrefix : '') + (isPast ? formatPastPrefix(competition.year) : '');
+  const title = `${prefix}${competition.name} ${competition.division}`;
   const lines = [
     ...performances.map((row) => formatName(row) + separator + formatAnnouncement(row, locale)),
     ...retractedPerformances.map(

@@ -18,8 +18,9 @@ export interface ResultPublication {
   /** The rows whose followers are notified. */
   performanceIds: string[];
   correctedPerformanceIds: string[];
-  /** Absent in a job that an earlier release enqueued. */
+  // These two are absent in a job that an earlier release enqueued.
   retractions?: Retraction[];
+  isPast?: boolean;
 }
 
 interface Recipient extends PushDevice {
@@ -108,6 +109,7 @@ export const resultPushTopic: PushTopic<ResultPublication> = {
       ...buildResultPushText({
         locale,
         competition,
+        isPast: publication.isPast ?? false,
         performances,
         retractedPerformances: retractions.map((retraction) => retraction.performance),
         isCorrection:

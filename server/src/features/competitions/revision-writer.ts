@@ -1,6 +1,6 @@
 import type { Competition, CompetitionSaveInput } from '@wind-band/contract/competitions';
 import { normalizeDivision } from '@wind-band/contract/division';
-import { getSchoolYear } from '@wind-band/contract/tokyo-time';
+import { addDays, getSchoolYear, getTokyoDate } from '@wind-band/contract/tokyo-time';
 import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
 import { markGroupsActive } from '../groups/queries';
@@ -13,9 +13,16 @@ import { getStoredCompetition, lockCompetition, upsertCompetition, type StoredCo
 import { getLastPublishedRows, planRevision, type RevisionPlan } from './revision-plan';
 import { insertRevision } from './revision-queries';
 
+/** A result published later than this after its competition is history, not news. */
+const MAX_RECENT_AGE_DAYS = 30;
+
 export interface RevisionAuthor {
   editorId: string;
   savedAt: Date;
+}
+
+function isPastCompetition({ date }: CompetitionSaveInput, savedAt: Date): boolean {
+  return date < addDays(getTokyoDate(savedAt), -MAX_RECENT_AGE_DAYS);
 }
 
 /** Stores `input` as the competition's next revision and, if it is published, enqueues the followers' push. */
@@ -54,6 +61,7 @@ export async function writeRevision(
       performanceIds: notifiedChanges.map((change) => change.performanceId),
       correctedPerformanceIds: notifiedChanges.filter(isCorrection).map((change) => change.performanceId),
       retractions: plan.retractions,
+      isPast: isPastCompetition(input, savedAt),
     });
   }
   return competition;
@@ -74,6 +82,7 @@ async function writeCompetitionRow(
   const groupIds = rows.flatMap((row) => row.groupIds);
   const isFirstPublication = input.status === 'published' && getLastPublishedRows(stored) === null;
   const hasNewResults = publishedChanges.some((change) => isNotifiedChange(change) && !isCorrection(change));
+  const isListedUnderToday = (isFirstPublication || hasNewResults) && !isPastCompetition(input, savedAt);
   // Without an area, no prefecture filter would list the competition.
   const isAreaMissing = input.status === 'published' && input.level !== 'national' && input.prefectures.length === 0;
 
@@ -97,7 +106,7 @@ async function writeCompetitionRow(
     performanceCount: rows.length,
     isAwaitingResults: rows.length === 0 || rows.some((row) => row.award === 'pending'),
     withdrawnPerformances: input.status === 'draft' ? getLastPublishedRows(stored) : null,
-    publishedAt: isFirstPublication || hasNewResults ? savedAt : (stored?.publishedAt ?? null),
+    publishedAt: isListedUnderToday ? savedAt : (stored?.publishedAt ?? null),
     correctedAt: publishedChanges.some(isCorrection) ? savedAt : (stored?.correctedAt ?? null),
     updatedAt: savedAt,
   });
