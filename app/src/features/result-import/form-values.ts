@@ -57,6 +57,11 @@ export function getRowKey({ division, date }: Pick<SheetRow, 'division' | 'date'
   return `${date} ${division}`;
 }
 
+/** False while the editor has yet to enter what neither the sheet nor an earlier competition supplied. */
+export function isDivisionComplete({ division, date }: DivisionValues): boolean {
+  return division.trim() !== '' && date !== '';
+}
+
 interface FormValueSources {
   text: string;
   competitionId: string | undefined;

@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/layout';
 import { RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useFormatEditedDate } from '../competitions/editor/use-format-edited-date';
+import { isDivisionComplete } from './form-values';
 import type { DivisionPlan } from './import-plan';
 
 interface ImportSummaryProps {
@@ -36,11 +37,11 @@ export function ImportSummary({ event, plans, onEditDetails, onChooseCompetition
               <Text
                 key={division.newCompetitionId}
                 variant="label"
-                color={division.division === '' ? 'danger' : 'text'}
+                color={isDivisionComplete(division) ? 'text' : 'danger'}
               >
                 {joinDetails([
                   division.division || t('noDivision'),
-                  formatEditedDate(division.date, mergeTarget),
+                  formatEditedDate(division.date, mergeTarget) ?? t('noDate'),
                   t('rowCount', { count: rows.length }),
                 ])}
               </Text>

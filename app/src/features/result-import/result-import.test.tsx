@@ -82,6 +82,12 @@ test('publishes one competition per division', async () => {
   ]);
 });
 
+test('asks for the date of an undated sheet of an earlier year', async () => {
+  await pasteSheet('令和元年度 大阪府吹奏楽コンクール', '高等学校A', '1 青葉高等学校 金賞');
+
+  expect(await screen.findByText(/Enter the date/)).toBeOnTheScreen();
+});
+
 test('resolves an ambiguous name with one tap on a candidate', async () => {
   await createGroup(server, { name: '大阪府立青葉高等学校' });
   const citySchool = await createGroup(server, { name: '堺市立青葉高等学校' });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services-context';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { Footer } from '../../ui/screen';
-import type { ImportFormValues } from './form-values';
+import { isDivisionComplete, type ImportFormValues } from './form-values';
 import { getEventFields, planDivisions } from './import-plan';
 import { ImportSummary } from './import-summary';
 import { PublishButton } from './publish-button';
@@ -27,7 +27,7 @@ export function ReviewTab({ onEditDetails, onPublished }: ReviewTabProps): React
   const mergeTargetsQuery = useQuery(
     api.resultImport.listMergeTargets.queryOptions({
       input: { category, prefectures, divisions: divisions.map(({ division, date }) => ({ division, date })) },
-      enabled: divisions.every(({ division }) => division.trim() !== ''),
+      enabled: divisions.every(isDivisionComplete),
       staleTime: 0,
     }),
   );

@@ -74,6 +74,19 @@ describe('prepare', () => {
     },
   );
 
+  test.each([
+    ['令和7年度', ''],
+    ['2025年', ''],
+    ['令和8年度', '2027-01-24'],
+  ])('on 2027-01-24, an undated sheet of %s is dated %j', async (year, date) => {
+    server.clock.setTime('2027-01-24T19:00:00+09:00');
+    const client = await createImportClient();
+
+    const { divisions } = await client.prepare({ text: `${year} 大阪府吹奏楽コンクール\n1 青葉高校 金賞` });
+
+    expect(divisions).toMatchObject([{ date }]);
+  });
+
   test("prefills an untitled sheet from its groups' running order", async () => {
     const performances = [buildPerformance(await createGroup(server, { name: '青葉高等学校' }), { award: 'pending' })];
     await createCompetition(server, { name: '北地区大会', division: '小編成', performances });

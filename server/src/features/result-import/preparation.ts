@@ -4,7 +4,7 @@ import {
   type ImportPreparationInput,
   type PreparedImport,
 } from '@wind-band/contract/result-import';
-import { addDays, getTokyoDate } from '@wind-band/contract/tokyo-time';
+import { addDays, getSchoolYear, getTokyoDate } from '@wind-band/contract/tokyo-time';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../http/api-error';
 import { getCompetition } from '../competitions/service';
@@ -43,6 +43,14 @@ function areDivisionsDistinct(left: string, right: string): boolean {
   });
 }
 
+/** The most likely date comes first. An undated sheet of an earlier year has none, and the editor must enter it. */
+function listLikelyDates({ date, schoolYear }: ParsedSheet, today: string): string[] {
+  if (date !== null) return [date];
+  if (schoolYear !== null && schoolYear < getSchoolYear(today)) return [];
+  // An evening's results can be pasted after midnight.
+  return [today, addDays(today, -1)];
+}
+
 async function prepareNewImport(
   { database, user }: UserContext,
   sheet: ParsedSheet,
@@ -55,8 +63,7 @@ async function prepareNewImport(
   const rows = await matchRows(database, sheet.rows, { prefectures, groupType: null });
   const groups = rows.flatMap((row) => row.groups);
 
-  // An evening's results can be pasted after midnight.
-  const dates = sheet.date === null ? [today, addDays(today, -1)] : [sheet.date];
+  const dates = listLikelyDates(sheet, today);
   const runningOrder = await findRunningOrder(
     database,
     groups.map((group) => group.id),
@@ -65,7 +72,7 @@ async function prepareNewImport(
   const previous = runningOrder ?? (String(last?.prefectures) === String(prefectures) ? last : undefined);
   const defaults = runningOrder ?? {
     division: selectDefaultDivision(last?.division ?? '', groups),
-    date: sheet.date ?? today,
+    date: dates[0] ?? '',
   };
   return {
     ...sheet,

@@ -1,9 +1,14 @@
 import type { CompetitionFields } from '@wind-band/contract/competitions';
 import type { MergeTargetQuery } from '@wind-band/contract/result-import';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { matchAnyId } from '../../database/column-types';
 import type { Database } from '../../database/connection';
 import { COMPETITION_FIELD_NAMES } from '../competitions/changes';
+
+/** An empty string, which is a date that the editor has yet to enter, matches nothing. */
+function matchAnyDate(dates: string[]): RawBuilder<boolean> {
+  return sql`date = any(${dates.filter((date) => date !== '')}::date[])`;
+}
 
 export function findLastEditedCompetition(
   database: Database,
@@ -32,7 +37,7 @@ export function findRunningOrder(
     .select(COMPETITION_FIELD_NAMES)
     .where('groupId', '=', matchAnyId(groupIds))
     .where('award', '=', 'pending')
-    .where('date', 'in', dates)
+    .where(matchAnyDate(dates))
     .groupBy('competition.id')
     .having((builder) => builder.fn.count('groupId').distinct(), '>', Math.floor(new Set(groupIds).size / 2))
     .orderBy('date', 'desc')
@@ -49,7 +54,7 @@ export function listCompetitionsInArea(
     database
       .selectFrom('competition')
       .select(['id', 'date', 'normalizedDivision'])
-      .where(sql<boolean>`date = any(${divisions.map((division) => division.date)}::date[])`)
+      .where(matchAnyDate(divisions.map((division) => division.date)))
       // Naming both statuses lets PostgreSQL combine the partial index on date with the index on status.
       .where(sql<boolean>`(status = 'published' or status = 'draft')`)
       .where('category', '=', category)

@@ -6,6 +6,8 @@ import { formatUnborderedRow, groupUnborderedRows } from './unbordered-rows';
 
 /** Borders closer than this are one border: a double line, or the edges of two adjacent cells. */
 const MIN_CELL_SIZE_PT = 4;
+/** A boxed note on a framed page has this many vertical borders without being a table. */
+const MAX_FRAME_EDGE_COUNT = 4;
 
 interface Row {
   boxes: TextBox[];
@@ -68,8 +70,8 @@ function splitCells({ boxes, columnEdges }: Row): TextBox[][] {
   return cells;
 }
 
-function hasSeveralCells(row: Row): boolean {
-  return splitCells(row).filter((cell) => cell.length > 0).length > 1;
+function isTableRow(row: Row): boolean {
+  return row.columnEdges.length > MAX_FRAME_EDGE_COUNT || splitCells(row).filter((cell) => cell.length > 0).length > 1;
 }
 
 /** True if a cell stacks the numbers or names of several rows, which no border separates. */
@@ -80,7 +82,7 @@ function hasStackedRows(band: Row): boolean {
 }
 
 function splitBand(band: Row, borders: Bounds[]): Row[] {
-  if (hasSeveralCells(band) && !hasStackedRows(band)) return [band];
+  if (isTableRow(band) && !hasStackedRows(band)) return [band];
   const borderTops = borders.filter((border) => !isVertical(border)).map((border) => border.top);
   return groupUnborderedRows(band.boxes, borderTops).map((boxes) => ({ ...band, boxes }));
 }
@@ -110,7 +112,7 @@ export function layOutPage(boxes: TextBox[], borders: Bounds[]): string {
   const rows = groupBands(boxes, borders).flatMap((band) => splitBand(band, borders));
   return rows
     .map((row) =>
-      hasSeveralCells(row) ? formatBorderedRow(row, findTableEdges(row, rows)) : formatUnborderedRow(row.boxes),
+      isTableRow(row) ? formatBorderedRow(row, findTableEdges(row, rows)) : formatUnborderedRow(row.boxes),
     )
     .join('\n');
 }

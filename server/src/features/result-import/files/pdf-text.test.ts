@@ -82,3 +82,17 @@ test('joins a wrapped line to its top-aligned row without borders', async () => 
 
   expect(await readLines(rows)).toEqual(['１  青葉市立東中学校', '２  若松中学校']);
 });
+
+test('keeps a wrapped cell apart from a number that nearly touches it', async () => {
+  const row = [
+    { text: '青葉市立', x: 85, y: 700 },
+    { text: '東中学校', x: 85, y: 688 },
+    { text: '１', x: 71, y: 694 },
+  ];
+
+  expect(await readLines(row)).toEqual(['１  青葉市立東中学校']);
+});
+
+test("keeps a row's only value in its column", async () => {
+  expect(await readLines([...strokeLines(GRID), { text: '保科洋', x: 145, y: 670 }])).toEqual(['\t\t保科洋\t']);
+});

@@ -17,6 +17,10 @@ export interface TextBox extends Bounds {
 const MIN_LINE_OVERLAP = 0.05;
 const MIN_CELL_GAP = 0.6;
 const MIN_WORD_GAP = 0.2;
+const MIN_WRAPPED_CELL_GAP = 0.1;
+const MAX_BASELINE_OFFSET = 0.3;
+
+const NON_LATIN_LINE_BREAK_PATTERN = /(?<![A-Za-z,.])\n|\n(?![A-Za-z])/g;
 
 export function getFontSize(box: TextBox): number {
   return box.bottom - box.top;
@@ -38,8 +42,26 @@ export function groupIntoLines(boxes: TextBox[]): TextBox[][] {
   return groupBoxes(boxes, 'top', 'bottom', -MIN_LINE_OVERLAP);
 }
 
+/** False if both are wrapped or they start on different lines, since the gap between them is then no space in one text. */
+function continuesCell(leftBoxes: TextBox[], rightBoxes: TextBox[]): boolean {
+  const [leftLines, rightLines] = [groupIntoLines(leftBoxes), groupIntoLines(rightBoxes)];
+  const [leftBox, rightBox] = [leftLines[0]?.[0], rightLines[0]?.[0]];
+  if (leftBox === undefined || rightBox === undefined || (leftLines.length > 1 && rightLines.length > 1)) return false;
+  return Math.abs(leftBox.bottom - rightBox.bottom) <= MAX_BASELINE_OFFSET * getFontSize(rightBox);
+}
+
+function splitWrappedCells(boxes: TextBox[]): TextBox[][] {
+  const cells: TextBox[][] = [];
+  for (const partBoxes of groupBoxes(boxes, 'left', 'right', MIN_WRAPPED_CELL_GAP)) {
+    const cell = cells.at(-1);
+    if (cell !== undefined && continuesCell(cell, partBoxes)) cell.push(...partBoxes);
+    else cells.push(partBoxes);
+  }
+  return cells;
+}
+
 export function groupIntoCells(boxes: TextBox[]): TextBox[][] {
-  return groupBoxes(boxes, 'left', 'right', MIN_CELL_GAP);
+  return groupBoxes(boxes, 'left', 'right', MIN_CELL_GAP).flatMap(splitWrappedCells);
 }
 
 export function listLineTexts(boxes: TextBox[]): string[] {
@@ -53,7 +75,7 @@ export function listLineTexts(boxes: TextBox[]): string[] {
 /** Joins the lines of a wrapped cell. Only Latin words need a space at the break. */
 export function formatCell(boxes: TextBox[]): string {
   const text = listLineTexts(boxes).join('\n');
-  return collapseSpaces(text.replace(/(?<![A-Za-z,.])\n|\n(?![A-Za-z])/g, ''));
+  return collapseSpaces(text.replace(NON_LATIN_LINE_BREAK_PATTERN, ''));
 }
 
 /** Latin letters and spaces are about half as wide as kanji. */

@@ -6,12 +6,11 @@ import { formatCell, getFontSize, groupIntoCells, groupIntoLines, type TextBox }
 const MAX_WRAPPED_LINE_GAP = 0.7;
 const MIN_CELL_PADDING = 0.15;
 
+const EXTRA_SPACE_BETWEEN_LETTERS_PATTERN = /(?<=(?:^| )[\p{Lo}\p{Lm}]) (?= [\p{Lo}\p{Lm}](?: |$))/gu;
+
 /** The letters of a justified cell are as far apart as cells are, so single letters are joined by one space. */
 export function formatUnborderedRow(boxes: TextBox[]): string {
-  return groupIntoCells(boxes)
-    .map(formatCell)
-    .join(CELL_GAP)
-    .replace(/(?<=(?:^| )[\p{Lo}\p{Lm}]) (?= [\p{Lo}\p{Lm}](?: |$))/gu, '');
+  return groupIntoCells(boxes).map(formatCell).join(CELL_GAP).replace(EXTRA_SPACE_BETWEEN_LETTERS_PATTERN, '');
 }
 
 function isNumbered(row: TextBox[]): boolean {

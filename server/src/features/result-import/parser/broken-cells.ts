@@ -1,6 +1,6 @@
 import { isOutcome, isStructural } from './continuations';
 import { findVocabularyRole, parseHeader } from './header';
-import { CELL_GAP } from './text';
+import { joinCells } from './text';
 import type { Line } from './types';
 import { parseOrder } from './values';
 
@@ -12,7 +12,7 @@ function appendLine(line: Line, nextLine: Line): Line {
   const [cellEnd, ...nextCells] = listCells(nextLine);
   const cells = [...listCells(line).slice(0, -1), `${listCells(line).at(-1)} ${cellEnd}`, ...nextCells];
   const sourceLines = [...line.sourceLines, ...nextLine.sourceLines];
-  return { ...line, sourceLines, cells, text: cells.filter((cell) => cell !== '').join(CELL_GAP) };
+  return { ...line, sourceLines, cells, text: joinCells(cells) };
 }
 
 function continuesHeader(header: Line, line: Line): boolean {
@@ -24,7 +24,7 @@ function findOrder(line: Line): number | null {
   return parseOrder(line.cells?.[0] ?? '');
 }
 
-function continuesRow(row: Line, line: Line, nextLine: Line | undefined, columnCount: number): boolean {
+function continuesLastCell(row: Line, line: Line, nextLine: Line | undefined, columnCount: number): boolean {
   const cells = listCells(row);
   const order = findOrder(row);
   const [cellEnd = '', ...nextCells] = listCells(line);
@@ -47,7 +47,7 @@ export function joinBrokenCells(lines: Line[]): Line[] {
       lastLine !== undefined &&
       (lastLine === header
         ? continuesHeader(header, line)
-        : continuesRow(lastLine, line, lines[index + 1], listCells(header).length));
+        : continuesLastCell(lastLine, line, lines[index + 1], listCells(header).length));
     if (isContinuation) joinedLines[joinedLines.length - 1] = appendLine(lastLine, line);
     else joinedLines.push(line);
     if (!isContinuation && line.cells !== null && parseHeader(line) !== null) headerIndex = joinedLines.length - 1;

@@ -1,6 +1,7 @@
 import type { RowWarning } from '@wind-band/contract/result-import';
 import { findNameSpan } from './name-span';
-import { assignTextColumns, TEXT_ROLES } from './text-columns';
+import { isOrderRole, TEXT_ROLES } from './roles';
+import { assignTextColumns } from './text-columns';
 import { isWord, ROLE_BY_KIND, type Token } from './tokens';
 import type { Cell, Column, ColumnRole, RowCells } from './types';
 import { parsePieceNumber } from './values';
@@ -69,7 +70,7 @@ function correctSurnames(tokens: Token[], roles: ColumnRole[]): Token[] {
 
 /** Directly after the award, a place or a number can say that the band advances: 金 東海. */
 function findRoleAfterName(token: Token, previousToken: Token | undefined, roles: ColumnRole[]): ColumnRole {
-  if (token.kind === 'number' && roles.some((role) => role === 'order' || role === 'serial')) return 'order';
+  if (token.kind === 'number' && roles.some(isOrderRole)) return 'order';
   const isPlace = token.kind === 'prefecture' || token.kind === 'area';
   if (previousToken?.kind === 'outcome') {
     if (roles.at(-1) === 'flag' && (isPlace || token.kind === 'number')) return 'flag';

@@ -1,3 +1,4 @@
+import { isOrderRole } from './roles';
 import { buildWholePattern } from './text';
 import { classifyWord, type TokenKind } from './tokens';
 import type { Cell, Column, RowCells } from './types';
@@ -25,24 +26,26 @@ export function assignCellsByHeader(texts: string[], columns: Column[]): RowCell
   const isShiftedRight = texts.slice(columns.length).some((text) => text !== '');
   if (nameKind !== 'name' && (!canBeName || hasNameNearby() || isShiftedRight)) return null;
 
-  const isNumbered = columns.some(({ role }) => role === 'order' || role === 'serial');
+  const isNumbered = columns.some(({ role }) => isOrderRole(role));
   if (!isNumbered && texts[nameIndex]?.includes('、')) return null;
 
   const cells = texts.map((text, index): Cell => {
     if (index === nameIndex) return { role: 'groupName', text };
     const { role, title } = columns[index] ?? { role: 'note' };
+    const kind = classifyWord(text);
     if (role === 'groupName') return { role: 'unknown', text };
-    if (role === 'unknown' && !isNumbered && index < nameIndex && classifyWord(text) === 'number')
-      return { role: 'serial', text };
+    if (role === 'unknown' && (kind === 'division' || kind === 'block' || kind === 'instrumentation'))
+      return { role: kind, text };
+    if (role === 'unknown' && !isNumbered && index < nameIndex && kind === 'number') return { role: 'serial', text };
     if (index < nameIndex && ORIGIN_PATTERN.test(text)) return { role: 'origin', text };
     // The titles 代表 and 支部 head either where a band comes from or whether it advances.
-    if (role === 'flag' && index < nameIndex && ['prefecture', 'area'].includes(classifyWord(text)))
+    if (role === 'flag' && index < nameIndex && ['prefecture', 'area'].includes(kind))
       return { role: 'prefecture', text };
     if (['prefecture', 'ignored'].includes(role) && FLAG_PATTERN.test(text)) return { role: 'flag', title, text };
     // An award under another title means that cells are missing before it, or that the title is unknown.
     const isLastCell = index === texts.length - 1 && texts.length < columns.length;
     const canHoldAward = role === 'unknown' || role === 'score' || (isLastCell && role !== 'flag');
-    return canHoldAward && classifyWord(text) === 'outcome' ? { role: 'outcome', text } : { role, title, text };
+    return { role: canHoldAward && kind === 'outcome' ? 'outcome' : role, title, text };
   });
   return { cells, warnings: [] };
 }

@@ -1,7 +1,9 @@
+import { isFiller } from './fillers';
 import { parseHeader } from './header';
-import { isFiller, parseHeading } from './heading';
+import { parseHeading } from './heading';
 import { isComposerName } from './person-names';
 import { splitPieceNumber } from './piece-cells';
+import { isPieceRole } from './roles';
 import { classifyWord, ROLE_BY_KIND, type TokenKind } from './tokens';
 import type { Column, ColumnRole, Line } from './types';
 import { parsePieceNumber } from './values';
@@ -33,7 +35,7 @@ function inferPersonRole(texts: string[], rowCount: number, rolesBefore: ColumnR
 
 function inferTextRole(texts: string[], rowCount: number, rolesBefore: ColumnRole[]): ColumnRole {
   if (!rolesBefore.includes('groupName')) return 'unknown';
-  const followsPiece = rolesBefore.includes('freePiece') || rolesBefore.includes('bothPieces');
+  const followsPiece = rolesBefore.some(isPieceRole);
   if (followsPiece) return inferPersonRole(texts, rowCount, rolesBefore);
   if (texts.length * 2 < rowCount) return 'note';
   if (texts.every((text) => JAPANESE_NAME_PATTERN.test(text))) return 'conductor';

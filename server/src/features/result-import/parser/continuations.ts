@@ -1,5 +1,7 @@
+import { isFiller } from './fillers';
 import { parseHeader } from './header';
-import { isFiller, isNote, parseHeading } from './heading';
+import { parseHeading } from './heading';
+import { isNote } from './notes';
 import { parseOutcomeHeading, parseOutcomeWords } from './outcome';
 import { removeDivisionLabel, splitLeadingLabel } from './paragraphs';
 import { isPersonName } from './person-names';
@@ -8,8 +10,17 @@ import { hasOpenBracket, splitWords } from './text';
 import { findLeadingOrder } from './tokens';
 import type { Line } from './types';
 import { isGroupName, parseOrder } from './values';
-import { INLINE_LABELS } from './vocabulary/names';
-import { ORIGIN_PATTERN } from './vocabulary/places';
+import {
+  BRACKETED_AWARD_START_PATTERN,
+  CONTINUATION_START_PATTERN,
+  DECORATED_HEADING_PATTERN,
+  ITEM_END_PATTERN,
+  SPACE_OR_BULLET_PATTERN,
+} from './vocabulary/lists';
+import { INLINE_LABELS, SCHOOL_SUFFIX_PATTERN } from './vocabulary/names';
+import { LEADING_MEDAL_PATTERN } from './vocabulary/outcomes';
+import { LEADING_ROMAN_NUMERAL_PATTERN } from './vocabulary/pieces';
+import { ORIGIN_PATTERN, PREFECTURE_SUFFIX_PATTERN } from './vocabulary/places';
 
 export function isOutcome(text: string): boolean {
   return parseOutcomeWords(text) !== null;
@@ -50,7 +61,7 @@ export function continuesCellList(rowLines: Line[], line: Line, nextLine: Line |
   if (order !== null) return isGroupName(rowLines.at(-1)?.text ?? '') && !isBeforeName && order <= 5;
   if (isOutcome(line.text)) return !hasName || !isBeforeName;
   return hasName
-    ? !isStructural(line) || /[都道府県]$/.test(line.text)
+    ? !isStructural(line) || PREFECTURE_SUFFIX_PATTERN.test(line.text)
     : parseHeading(line.text)?.division === undefined && parseHeader(line) === null;
 }
 
@@ -58,7 +69,7 @@ export function continuesRow(rowLines: Line[], line: Line, nextLine: Line | unde
   const words = rowLines.flatMap(({ text }) => splitWords(text)).filter((word) => !ORIGIN_PATTERN.test(word));
   const order = findLeadingOrder(rowLines[0]?.text ?? '');
   const nextOrder = findLeadingOrder(nextLine?.text ?? '');
-  if (isOutcome(line.text) && !/^[【◆◇■●＜<]./.test(line.text)) {
+  if (isOutcome(line.text) && !DECORATED_HEADING_PATTERN.test(line.text)) {
     if (!words.some(isOutcome)) return order !== null || words.some(isGroupName);
     if (order === null) return rowLines.length > 1;
     return nextLine === undefined || (nextOrder ?? 0) > order;
@@ -67,11 +78,11 @@ export function continuesRow(rowLines: Line[], line: Line, nextLine: Line | unde
   const hasName = splitWords(line.text).some(isGroupName);
   if (isNextRow || (hasName && findLeadingOrder(line.text) !== null) || isStructural(line)) return false;
   if (order === null) return isLabelled(line.text) && words.some(isGroupName);
-  if (isLabelled(line.text) || (/^(?:[Ⅰ-Ⅴ]|[IV]{1,3}\b)/.test(line.text) && !hasName)) return true;
-  const isAnotherName = words.some((word) => /(?:学校|高校)$/.test(word)) && hasName;
+  if (isLabelled(line.text) || (LEADING_ROMAN_NUMERAL_PATTERN.test(line.text) && !hasName)) return true;
+  const isAnotherName = words.some((word) => SCHOOL_SUFFIX_PATTERN.test(word)) && hasName;
   if (isAnotherName) return false;
   if (isPersonName(splitPieceCell(line.text).composer ?? '')) return true;
-  if (!words.some(isOutcome)) return splitLeadingLabel(line.text) === null || /^[金銀銅]\S*\s/.test(line.text);
+  if (!words.some(isOutcome)) return splitLeadingLabel(line.text) === null || LEADING_MEDAL_PATTERN.test(line.text);
   // A row that ends with its award is complete.
   return (
     !isOutcome(words.at(-1) ?? '') && !splitWords(line.text).some(isOutcome) && splitLeadingLabel(line.text) === null
@@ -84,9 +95,10 @@ export function continuesParagraph(paragraphLines: Line[], line: Line): boolean 
   if (!text.includes('、') || /[、。]$/.test(text) || (findLeadingOrder(text) ?? findLeadingOrder(line.text)) !== null)
     return false;
   if (hasOpenBracket(text)) return true;
-  if (/^[、(（＝]/.test(line.text)) return !isNote(line.text) && !/^.[金銀銅]賞/.test(line.text);
-  const endsWithItem = /(?:[)）賞]\P{L}?|学校|高校|楽団)$/u.test(text);
+  if (CONTINUATION_START_PATTERN.test(line.text))
+    return !isNote(line.text) && !BRACKETED_AWARD_START_PATTERN.test(line.text);
+  const endsWithItem = ITEM_END_PATTERN.test(text);
   const startsWithLabel =
     (splitLeadingLabel(line.text) ?? parseOutcomeHeading(line.text) ?? parseHeading(line.text)) !== null;
-  return !endsWithItem && !startsWithLabel && !/\s|^[※【〈《◆◇■▽▼]/.test(line.text) && !isFiller(line.text);
+  return !endsWithItem && !startsWithLabel && !SPACE_OR_BULLET_PATTERN.test(line.text) && !isFiller(line.text);
 }

@@ -1,55 +1,16 @@
-import type { RowWarning } from '@wind-band/contract/result-import';
+import { findDate, type DateContext } from './dates';
 import { splitMarkedCell, splitNameCell } from './name-cell';
-import { normalizeMark, parseFlagTitle, parseOutcomeWords } from './outcome';
+import { isStageAward, readOutcomeCell } from './outcome-cells';
 import { splitBothPiecesCell, splitComposerCell, splitPieceCell, splitPieceNumber } from './piece-cells';
 import { hasStrayText } from './stray-text';
-import { compactText, splitWords } from './text';
-import type { Cell, ColumnRole, Entry, Legend, OutcomeWord, RowCells } from './types';
-import { findDate, parseOrder, parsePrefecture, type DateContext } from './values';
+import { compactText } from './text';
+import type { Cell, ColumnRole, Entry, Legend, RowCells } from './types';
+import { parseOrder, parseOriginPrefecture } from './values';
 import { DIVISION_PATTERN } from './vocabulary/headings';
-import {
-  AFFIRMATIVE_PATTERN,
-  BLANK_CELL_PATTERN,
-  NEGATIVE_PATTERN,
-  NEUTRAL_REMARK_PATTERN,
-} from './vocabulary/outcomes';
+import { BLANK_CELL_PATTERN } from './vocabulary/outcomes';
+import { NUMBER_AND_SLASH_PATTERN, NUMBER_AND_TITLE_PATTERN } from './vocabulary/pieces';
 
 type PieceFields = Pick<Entry, 'requiredPieceNumber' | 'requiredPiece' | 'freePiece' | 'composer' | 'arranger'>;
-
-interface OutcomeReading {
-  words: OutcomeWord[];
-  warning?: RowWarning;
-}
-
-/** A circle or a "yes" means the column's title, unless the legend gives the circle a meaning. */
-function readFlagCell({ text, title = '' }: Cell, legend: Legend): OutcomeReading {
-  const titleWords = parseFlagTitle(title);
-  if (NEGATIVE_PATTERN.test(compactText(text))) return { words: [] };
-  if (titleWords.length > 0 && AFFIRMATIVE_PATTERN.test(compactText(text))) return { words: titleWords };
-  const words = parseOutcomeWords(text, legend);
-  if (words === null) return { words: [], warning: 'UNREAD_TEXT' };
-  const isCheckMark = (word: OutcomeWord): boolean => word.kind === 'unknownMark' && !/[△▲※*]/.test(word.text);
-  const [titleWord, ...otherTitleWords] = titleWords;
-  if (titleWord === undefined || otherTitleWords.length > 0) return { words };
-  return {
-    words: words.map((word) => (isCheckMark(word) ? { ...titleWord, checkMark: normalizeMark(word.text) } : word)),
-  };
-}
-
-function readOutcomeCell(cell: Cell, legend: Legend): OutcomeReading {
-  if (cell.role === 'flag') return readFlagCell(cell, legend);
-  const words = parseOutcomeWords(cell.text, legend);
-  if (words !== null) return { words };
-  if (cell.role === 'note' && NEUTRAL_REMARK_PATTERN.test(compactText(cell.text))) return { words: [] };
-  if (cell.role === 'note') return { words: [], warning: 'UNREAD_TEXT' };
-
-  // In the award column, a word outside the vocabulary is kept as printed.
-  const parts = splitWords(cell.text.replace(/[・、()（）]/g, ' ').replace(/^[金銀銅]賞?(?:代表?)?/, '$& '));
-  return {
-    words: parts.flatMap((text) => parseOutcomeWords(text, legend) ?? [{ kind: 'grade', text }]),
-    warning: 'UNKNOWN_AWARD',
-  };
-}
 
 function findText(cells: Cell[], role: ColumnRole): string | undefined {
   const texts = cells.filter((cell) => cell.role === role).map((cell) => cell.text);
@@ -78,8 +39,8 @@ function readPieceFields(cells: Cell[]): PieceFields {
 function correctRole(cell: Cell): Cell {
   const text = compactText(cell.text);
   if (cell.role === 'instrumentation' && DIVISION_PATTERN.test(text)) return { ...cell, role: 'division' };
-  if (cell.role === 'requiredPiece' && /^[1-5IV]{1,3}\/./.test(text)) return { ...cell, role: 'bothPieces' };
-  if (cell.role === 'freePiece' && /^[1-5IV]{1,3}[/:]\D/.test(text)) return { ...cell, role: 'bothPieces' };
+  if (cell.role === 'requiredPiece' && NUMBER_AND_SLASH_PATTERN.test(text)) return { ...cell, role: 'bothPieces' };
+  if (cell.role === 'freePiece' && NUMBER_AND_TITLE_PATTERN.test(text)) return { ...cell, role: 'bothPieces' };
   return cell;
 }
 
@@ -101,6 +62,7 @@ export function buildEntry(row: RowCells, context: DateContext & { legend: Legen
   const order = parseOrder(orderText ?? '');
   const warnings = [...row.warnings, ...outcomes.flatMap((outcome) => outcome.warning ?? [])];
   if ((orderText !== undefined && order === null) || cells.some(hasStrayText)) warnings.push('UNREAD_TEXT');
+  if (cells.some(isStageAward)) warnings.push('UNKNOWN_AWARD');
   // In 青葉中学校（4）, the number can also be the band's size or its team.
   if (cells.some(({ role }) => role === 'bracketedNumber')) warnings.push('GUESSED_COLUMNS');
 
@@ -118,7 +80,7 @@ export function buildEntry(row: RowCells, context: DateContext & { legend: Legen
     prefecture:
       cells
         .filter(({ role }) => role === 'prefecture' || role === 'origin')
-        .map(({ text }) => parsePrefecture(text.replace(/代表$/, '')))
+        .map(({ text }) => parseOriginPrefecture(text))
         .find(Boolean) ?? null,
     municipality: findText(cells, 'municipality') ?? null,
     instrumentation: findText(cells, 'instrumentation') ?? null,

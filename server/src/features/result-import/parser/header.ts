@@ -1,9 +1,15 @@
 import { parseFlagTitle } from './outcome';
+import { isOrderRole } from './roles';
 import { buildWholePattern, compactText, splitWords } from './text';
 import type { Column, ColumnRole, Line } from './types';
 import { isGroupName } from './values';
-import { COLUMN_WORDS, READING_TITLE_PATTERN } from './vocabulary/columns';
-import { DIVISION_PATTERN } from './vocabulary/headings';
+import {
+  COLUMN_WORDS,
+  READING_TITLE_PATTERN,
+  SINGLE_MEDAL_TITLE_PATTERN,
+  TITLE_PUNCTUATION_PATTERN,
+} from './vocabulary/columns';
+import { DIVISION_PATTERN, DOCUMENT_WORDS_PATTERN, TITLE_PATTERN } from './vocabulary/headings';
 
 const MAX_HEADER_LENGTH = 400;
 const MAX_TITLE_LENGTH = 40;
@@ -16,7 +22,7 @@ const SPACED_TITLE_PATTERN = buildWholePattern(
 const ROLE_PATTERNS = COLUMN_WORDS.map(([role, pattern]) => ({ role, pattern: buildWholePattern(pattern) }));
 
 export function findVocabularyRole(title: string): ColumnRole | null {
-  const word = compactText(title).replace(/(?<=.)\([^()]*\)|[・/.:()【】[\]_*-]/g, '');
+  const word = compactText(title).replace(TITLE_PUNCTUATION_PATTERN, '');
   return ROLE_PATTERNS.find(({ pattern }) => pattern.test(word))?.role ?? null;
 }
 
@@ -47,8 +53,16 @@ function splitTitles(text: string): string[] {
 
 /** A row such as 金賞 Aoba Band also consists of header words. A header with a column for one medal has the others too. */
 function hasRowContent(columns: Column[]): boolean {
-  const medalCount = columns.filter(({ title }) => /^[金銀銅]賞?(?:$|[・(（][^銀])/.test(title)).length;
+  const medalCount = columns.filter(({ title }) => SINGLE_MEDAL_TITLE_PATTERN.test(title)).length;
   return medalCount === 1 || columns.some(({ role, title }) => role === 'unknown' && isGroupName(title));
+}
+
+/** A sheet's title such as 大阪府吹奏楽コンクール 出演順 also consists of header words. */
+function isSheetTitle(columns: Column[]): boolean {
+  const words = columns.map(({ title }) => title.replace(DOCUMENT_WORDS_PATTERN, ''));
+  const isTitleWord = (word: string, index: number): boolean =>
+    word === '' || TITLE_PATTERN.test(word) || columns[index]?.role === 'unknown';
+  return words[0] !== '' && words.some((word) => TITLE_PATTERN.test(word)) && words.every(isTitleWord);
 }
 
 /** Returns the columns that `line` names, or null if it is not a header. */
@@ -65,6 +79,6 @@ export function parseHeader(line: Pick<Line, 'text' | 'cells'>): Column[] | null
     return { title, role: isReading ? 'ignored' : role };
   });
   const knownColumns = columns.filter(({ role }) => role !== 'unknown');
-  const hasKeyColumn = columns.some(({ role }) => ['groupName', 'order', 'serial'].includes(role));
-  return knownColumns.length >= 2 && hasKeyColumn && !hasRowContent(columns) ? columns : null;
+  const hasKeyColumn = columns.some(({ role }) => role === 'groupName' || isOrderRole(role));
+  return knownColumns.length >= 2 && hasKeyColumn && !hasRowContent(columns) && !isSheetTitle(columns) ? columns : null;
 }

@@ -8,8 +8,11 @@ interface Field {
   value: string;
 }
 
+/** Captures the title and the value of ■団体名：青葉中学校. */
+const FIELD_PATTERN = /^\P{L}?([^:：]{1,10})[:：](.*)$/u;
+
 function parseField(line: Line): Field | null {
-  const [, title = '', value = ''] = /^\P{L}?([^:：]{1,10})[:：](.*)$/u.exec(line.text) ?? [];
+  const [, title = '', value = ''] = FIELD_PATTERN.exec(line.text) ?? [];
   const role = findColumnRole(title);
   const isField = role !== null && !['flag', 'date'].includes(role);
   return isField ? { line, title: title.trim(), value: collapseSpaces(value) } : null;

@@ -5,6 +5,7 @@ import { parseOutcomeWords } from './outcome';
 import { CELL_GAP, cleanText, collapseSpaces } from './text';
 import type { Line } from './types';
 import { parseOrder } from './values';
+import { SPACED_AWARD_SUFFIX_PATTERN } from './vocabulary/outcomes';
 
 /** In order of preference. */
 const DELIMITERS = ['\t', ',', ';', '|', '，', '｜', '│', '／'];
@@ -44,7 +45,7 @@ function splitRecords(text: string, delimiter: string): string[][] {
 }
 
 function buildLine(printedCells: string[], lineNumber: number, sourceLines: SheetLine[]): Line {
-  const record = printedCells.map((cell) => cell.replace(/(?<=[金銀銅])[ \u3000]+賞/g, '賞'));
+  const record = printedCells.map((cell) => cell.replace(SPACED_AWARD_SUFFIX_PATTERN, '賞'));
   const cells = record.map(collapseSpaces);
   const filledCells = cells.filter((cell) => cell !== '');
   const isDelimited = filledCells.length > 1;
@@ -58,6 +59,10 @@ function buildLine(printedCells: string[], lineNumber: number, sourceLines: Shee
           .replace(/[\t\n]/g, CELL_GAP)
           .trim(),
     cells: isDelimited ? cells : null,
+    firstCellIndex: Math.max(
+      0,
+      cells.findIndex((cell) => cell !== ''),
+    ),
     isJoined: false,
   };
 }

@@ -3,6 +3,14 @@ import { isNamePart } from './name-span';
 import { parseOutcomeWords } from './outcome';
 import { splitOutsideBrackets } from './text';
 import { isWord, splitTokens, type Token } from './tokens';
+import {
+  BRACKETED_ITEM_BOUNDARY_PATTERN,
+  MARKED_ITEM_BOUNDARY_PATTERN,
+  REMARK_OR_PREFECTURE_PATTERN,
+  SLASH_AFTER_PREFECTURE_PATTERN,
+  UNSEPARATED_LIST_PATTERN,
+} from './vocabulary/lists';
+import { AFFILIATE_PREFIX_PATTERN } from './vocabulary/names';
 
 const RANGE_REMARK_PATTERN = /[(（=＝]以上[、,\s]?([^()（）]+)[)）]?$/;
 
@@ -52,15 +60,15 @@ function expandRangeRemarks(items: string[]): string[] {
 function normalizeSeparators(list: string): string {
   const text = list
     .replace(/。$/, '')
-    .replace(/(?<=[^\s、]{2}[府県]|東京都|北海道)／/g, '・')
-    .replace(/(?<=[\p{L})）])(?=[◎○]\p{L})/gu, '、');
-  return /^[^\s、]+[)）]$/.test(text) ? text.replace(/(?<=[)）])(?=[◎○☆★]?\p{L})/gu, '、') : text;
+    .replace(SLASH_AFTER_PREFECTURE_PATTERN, '・')
+    .replace(MARKED_ITEM_BOUNDARY_PATTERN, '、');
+  return UNSEPARATED_LIST_PATTERN.test(text) ? text.replace(BRACKETED_ITEM_BOUNDARY_PATTERN, '、') : text;
 }
 
 /** True if spaces separate names, as in 青葉 若松 白鳥吹奏楽団, and not a name from its piece or its prefecture. */
 function isNameList(tokens: Token[]): boolean {
   const isShortName = ({ kind, text }: Token): boolean =>
-    ['text', 'prefecture', 'area'].includes(kind) && !/^[(（]|[都道府県]$/.test(text);
+    ['text', 'prefecture', 'area'].includes(kind) && !REMARK_OR_PREFECTURE_PATTERN.test(text);
   const looksLikeName = ({ kind, text }: Token): boolean =>
     kind === 'name' ||
     splitNameCell(text).some(({ role }) => ['outcome', 'prefecture', 'instrumentation'].includes(role));
@@ -72,7 +80,8 @@ function splitNames(tokens: Token[]): Token[][] {
   const names: Token[][] = [];
   for (const [index, token] of tokens.entries()) {
     const previousToken = tokens[index - 1];
-    const areTwoNames = previousToken?.kind === 'name' && token.kind === 'name' && !/^[附付]属/.test(token.text);
+    const areTwoNames =
+      previousToken?.kind === 'name' && token.kind === 'name' && !AFFILIATE_PREFIX_PATTERN.test(token.text);
     if (!areTwoNames && isNamePart(previousToken, token)) names.at(-1)?.push(token);
     else names.push([token]);
   }

@@ -4,14 +4,18 @@ import { splitWords } from './text';
 import { classifyWord, closeSpacedLetters } from './tokens';
 import type { Cell } from './types';
 import { parsePrefecture } from './values';
+import { IGNORED_REMARK_PATTERN, SCHOOL_WORD_PATTERN } from './vocabulary/names';
 import { MARKS } from './vocabulary/outcomes';
-import { MUNICIPALITY_PATTERN, ORIGIN_PATTERN } from './vocabulary/places';
+import { MUNICIPALITY_PATTERN, ORIGIN_PATTERN, PREFECTURE_EVIDENCE_PATTERN } from './vocabulary/places';
 
-/** A conductor, a reading, or how often the band has taken part. */
-const IGNORED_REMARK_PATTERN = /^指揮|^[\p{Script=Hiragana}ー\s]+$|^初(?:出場)?$|[回度]目$/u;
 /** A space beside kana, kanji or a full-width bracket comes from justification or a line break. */
 const JAPANESE_SPACE_PATTERN = /(?<=[\u3001-\u9fff（）])\s|\s(?=[\u3001-\u9fff（）])/g;
 const EDGE_MARKS_PATTERN = new RegExp(`^[${MARKS}]{1,3}|[${MARKS}]{1,3}$`, 'g');
+const LEADING_ORIGIN_PATTERN = /^(\S+代表)\s/;
+const TRAILING_OUTCOME_PATTERN = /[=＝][^=＝()（）]+$/;
+const BRACKETS_PATTERN = /[(（【[［]([^()（）【】[\]［］]+)[)）】\]］]/g;
+const TRAILING_WORD_PATTERN = /(?<=..)[・=＝]([^=＝]+)$/;
+const LEADING_WORD_PATTERN = /^(.{2,4})[・/／=＝](.+)/;
 
 /** Reads the content of brackets such as （打八、長野）. Returns null if it is part of the name, as （後期課程） is. */
 function parseAttributes(text: string): Cell[] | null {
@@ -56,7 +60,7 @@ export function splitNameCell(text: string): Cell[] {
   }
 
   function takeInstrumentation(match: string, word: string): string {
-    if (classifyWord(word) !== 'instrumentation' || /学校|高校/.test(word)) return match;
+    if (classifyWord(word) !== 'instrumentation' || SCHOOL_WORD_PATTERN.test(word)) return match;
     cells.push({ role: 'instrumentation', text: word });
     return '';
   }
@@ -64,21 +68,21 @@ export function splitNameCell(text: string): Cell[] {
   // Only before a founder, since 福島・大島中学校 can be a joint band.
   function takePrefecture(match: string, prefix: string, rest: string): string {
     if (prefix.endsWith('市') && rest.startsWith(prefix)) return rest;
-    if (parsePrefecture(prefix) === null || !/^.{2,3}[都道府県]|[立=＝]/.test(match)) return match;
+    if (parsePrefecture(prefix) === null || !PREFECTURE_EVIDENCE_PATTERN.test(match)) return match;
     cells.push({ role: 'prefecture', text: prefix });
     return rest;
   }
 
   const name = closeSpacedLetters(text)
     .replace(/^[・•]/, '')
-    .replace(/^(\S+代表)\s/, takeAttributes)
-    .replace(/[=＝][^=＝()（）]+$/, takeOutcome)
+    .replace(LEADING_ORIGIN_PATTERN, takeAttributes)
+    .replace(TRAILING_OUTCOME_PATTERN, takeOutcome)
     .replace(EDGE_MARKS_PATTERN, takeOutcome)
-    .replace(/[(（【[［]([^()（）【】[\]［］]+)[)）】\]］]/g, takeAttributes)
+    .replace(BRACKETS_PATTERN, takeAttributes)
     .trim()
     .replace(EDGE_MARKS_PATTERN, takeOutcome)
-    .replace(/(?<=..)[・=＝]([^=＝]+)$/, takeInstrumentation)
-    .replace(/^(.{2,4})[・/／=＝](.+)/, takePrefecture)
+    .replace(TRAILING_WORD_PATTERN, takeInstrumentation)
+    .replace(LEADING_WORD_PATTERN, takePrefecture)
     .replace(JAPANESE_SPACE_PATTERN, '');
   return [{ role: 'groupName', text: name.trim() }, ...cells];
 }

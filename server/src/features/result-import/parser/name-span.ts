@@ -1,6 +1,12 @@
 import { compactText } from './text';
 import { isWord, type Token } from './tokens';
-import { COMPLETE_NAME_PATTERN, NAME_PREFIX_PATTERN, NAME_SUFFIX_PATTERN } from './vocabulary/names';
+import {
+  COMPLETE_NAME_PATTERN,
+  INCOMPLETE_NAME_PATTERN,
+  INDEPENDENT_NAME_PATTERN,
+  NAME_PREFIX_PATTERN,
+  NAME_SUFFIX_PATTERN,
+} from './vocabulary/names';
 
 const LATIN_WORD_BREAK_PATTERN = /[A-Za-z]{2}[.’']?s? [A-Za-z&]|[&s] [A-Za-z]/;
 
@@ -12,8 +18,8 @@ export function isNamePart(previousToken: Token | undefined, token: Token | unde
   if (!isWord(previousToken)) return false;
   if (NAME_SUFFIX_PATTERN.test(word)) return isWord(token) || token.kind === 'division';
   if (!isWord(token) || COMPLETE_NAME_PATTERN.test(previousWord)) return false;
-  if (/(?:立|[附付]属|法人|・)$/.test(previousWord)) return true;
-  if (token.kind === 'name' && NAME_PREFIX_PATTERN.test(previousWord)) return !/立.|大学$/.test(word);
+  if (INCOMPLETE_NAME_PATTERN.test(previousWord)) return true;
+  if (token.kind === 'name' && NAME_PREFIX_PATTERN.test(previousWord)) return !INDEPENDENT_NAME_PATTERN.test(word);
   if (previousToken.kind === 'name') return false;
   return !token.startsCell || LATIN_WORD_BREAK_PATTERN.test(`${previousWord} ${word}`);
 }

@@ -1,18 +1,24 @@
 import type { SheetLine } from '@wind-band/contract/result-import';
 import { compactText } from './text';
 import type { ParsedRow } from './types';
-import { SCHOOL_NAME_PATTERN } from './vocabulary/names';
+import { FOUNDER_OR_SCHOOL_TYPE_PATTERN, SCHOOL_NAME_PATTERN } from './vocabulary/names';
 import {
   ADVANCEMENT_NOTE_PATTERN,
   AWARD_COUNT_PATTERN,
   CREDIT_PATTERN,
+  NOTE_PATTERN,
   OUTCOME_SENTENCE_PATTERN,
   RESULT_NOTE_PATTERN,
 } from './vocabulary/notes';
 
+/** True for a sentence, a remark or a credit. */
+export function isNote(text: string): boolean {
+  return [NOTE_PATTERN, CREDIT_PATTERN, OUTCOME_SENTENCE_PATTERN].some((pattern) => pattern.test(compactText(text)));
+}
+
 /** Prose often omits the founder and the school type: 熊本県立玉名高等学校 gives 玉名. */
 function getShortName(groupName: string): string {
-  return compactText(groupName).replace(/^.*[都道府県市区町村]立(?=..)|(?<=..)(?:[小中大]学?校?|高(?:等学)?校?)$/g, '');
+  return compactText(groupName).replace(FOUNDER_OR_SCHOOL_TYPE_PATTERN, '');
 }
 
 /** Sentences are never turned into rows or outcomes. Returns those that state something which `rows` may lack. */

@@ -1,8 +1,17 @@
 import type { Outcome } from '@wind-band/contract/performances';
 import { buildWholePattern, compactText } from './text';
 import type { Legend, OutcomeWord } from './types';
-import { BULLETS, OUTCOME_HEADING_SUFFIX_PATTERN } from './vocabulary/headings';
-import { MARK_VARIANTS, MARKS, OUTCOME_WORDS, PRIZE_PATTERN, STAGE } from './vocabulary/outcomes';
+import { FLAG_TITLE_SUFFIX_PATTERN } from './vocabulary/columns';
+import { BULLETS, NON_OUTCOME_HEADING_PATTERN, OUTCOME_HEADING_SUFFIX_PATTERN } from './vocabulary/headings';
+import {
+  EVENT_BEFORE_MEDAL_PATTERN,
+  MARK_VARIANTS,
+  MARKS,
+  OUTCOME_WORDS,
+  PRIZE_PATTERN,
+  STAGE,
+} from './vocabulary/outcomes';
+import { FULL_PREFECTURE_PATTERN } from './vocabulary/places';
 
 const MAX_OUTCOME_LENGTH = 80;
 const MEDALS = ['gold', 'silver', 'bronze'] as const;
@@ -13,6 +22,7 @@ const HEADING_DECORATION_PATTERN = new RegExp(
   'gu',
 );
 const STAGE_PATTERN = buildWholePattern(STAGE);
+const SPACED_OUT_PATTERN = /(?:^|\s)\S\s+\S(?:\s|$)/;
 
 export function normalizeMark(mark: string): string {
   return MARK_VARIANTS[mark] ?? mark;
@@ -44,15 +54,15 @@ function parseParts(text: string, legend: Legend | undefined): OutcomeWord[] | n
 /** Reads a text such as 金・代表・朝日賞 or 金賞◎. Returns null unless all of it is about the outcome. */
 export function parseOutcomeWords(text: string, legend?: Legend): OutcomeWord[] | null {
   // Before the award, an event is the one that gave it: 県大会 金賞.
-  if (text.length > MAX_OUTCOME_LENGTH || /(?:大会|コンクール|コンテスト)\P{L}*[金銀銅]/u.test(text)) return null;
-  const isSpacedOut = /(?:^|\s)\S\s+\S(?:\s|$)/.test(text);
+  if (text.length > MAX_OUTCOME_LENGTH || EVENT_BEFORE_MEDAL_PATTERN.test(text)) return null;
+  const isSpacedOut = SPACED_OUT_PATTERN.test(text);
   return (isSpacedOut ? parseParts(compactText(text), legend) : null) ?? parseParts(text.normalize('NFKC'), legend);
 }
 
 /** Returns what a check mark means in the column titled `title`: 代表, 金賞, or the next stage alone (全国). */
 export function parseFlagTitle(title: string): OutcomeWord[] {
-  const text = compactText(title).replace(/(?<=.)\(.*\)|の?有無$|[等欄]$/g, '');
-  if (STAGE_PATTERN.test(text) && !/.[都府県]$/.test(text)) return [{ kind: 'representative', text }];
+  const text = compactText(title).replace(FLAG_TITLE_SUFFIX_PATTERN, '');
+  if (STAGE_PATTERN.test(text) && !FULL_PREFECTURE_PATTERN.test(text)) return [{ kind: 'representative', text }];
   return parseOutcomeWords(text)?.filter((word) => word.kind !== 'unknownMark') ?? [];
 }
 
@@ -66,7 +76,7 @@ export function parseOutcomeHeading(text: string): OutcomeWord[] | null {
     .replace(OUTCOME_HEADING_SUFFIX_PATTERN, '')
     .trim();
   // Alone on a line, 県大会 is a title and 出場団体 introduces all entrants.
-  if (/(?:大会|コンクール|コンテスト|選考会|^出場)$/.test(label)) return null;
+  if (NON_OUTCOME_HEADING_PATTERN.test(label)) return null;
   const words = parseOutcomeWords(label)?.filter((word) => word.kind !== 'unknownMark') ?? [];
   return words.length > 0 && !hasConflictingMedals(words) ? words : null;
 }

@@ -1,18 +1,17 @@
-import { isDivision } from './heading';
 import { parseOutcomeHeading } from './outcome';
-import { BULLETS, OTHER_DIVISION_PATTERN } from './vocabulary/headings';
-
-const OPENING_BRACKETS = '【〈《≪＜<[［〔';
-const BRACKETED_LABEL = `[${OPENING_BRACKETS}]([^${OPENING_BRACKETS}]{1,40}?)[】〉》≫＞>\\]］〕]`;
-const PLAIN_LABEL = '(代\\s+表|[^\\s:：=＝…]{1,40})(?=[\\s:：=＝…])';
-const LABEL_PATTERN = new RegExp(`^[${BULLETS}※]?\\s?(?:${BRACKETED_LABEL}|${PLAIN_LABEL})[\\s:：=＝…]*`);
-
-const AWARD = '(?:[金銀銅]|優[秀良]|奨励)';
-const AWARD_LIST_PATTERN = new RegExp(`^\\P{L}?${AWARD}賞?[】〉》=＝:：]\\s?\\S`, 'u');
-const PLAIN_AWARD_LABEL = `${AWARD}(?:賞?[=＝:：…]|賞\\s)`;
-const FIRST_PLAIN_AWARD_PATTERN = new RegExp(`^\\s*\\P{L}?${PLAIN_AWARD_LABEL}`, 'u');
-const NEXT_PLAIN_AWARD_PATTERN = new RegExp(`(?<=\\S)[、\\s●]+(?=${PLAIN_AWARD_LABEL})`);
-const SEGMENT_BOUNDARY_PATTERN = new RegExp(`(?<![▽▼◆◇■])(?=[▽▼◆◇■${OPENING_BRACKETS}][^▽▼◆◇■])|(?<=。)(?!。)`);
+import { isDivision } from './values';
+import { OTHER_DIVISION_PATTERN } from './vocabulary/headings';
+import {
+  AWARD_LIST_PATTERN,
+  FIRST_PLAIN_AWARD_PATTERN,
+  LABEL_PATTERN,
+  LEADING_ROUND_AWARD_PATTERN,
+  NEXT_PLAIN_AWARD_PATTERN,
+  NUMBERED_LINE_PATTERN,
+  ROUND_AWARD_PATTERN,
+  ROUND_LABEL_PATTERN,
+  SEGMENT_BOUNDARY_PATTERN,
+} from './vocabulary/lists';
 
 /** Splits 【金賞】A、B or 中学校の部：A、B into its label (an outcome, a division or a prefecture) and the rest. */
 export function splitLeadingLabel(text: string): { label: string; rest: string } | null {
@@ -40,9 +39,8 @@ function splitAwardLists(text: string): string[] {
 
 /** Round brackets usually follow a name. They hold labels in （福井）金賞＝A and in a line that starts （金賞）A. */
 function normalizeRoundLabels(text: string): string {
-  if (/^[(（][金銀銅]賞[)）]./.test(removeDivisionLabel(text)))
-    return text.replace(/[(（]([金銀銅]賞)[)）]/g, '【$1】');
-  return text.replace(/(?<=^|[▽▼◆◇■】。])\s?[(（]([^()（）]{2,8})[)）](?=\s?\P{L}?[金銀銅]賞)/gu, '【$1】');
+  if (LEADING_ROUND_AWARD_PATTERN.test(removeDivisionLabel(text))) return text.replace(ROUND_AWARD_PATTERN, '【$1】');
+  return text.replace(ROUND_LABEL_PATTERN, '【$1】');
 }
 
 /** Splits a paragraph that runs several lists together: 【高校】▽金賞 A、B▽銀賞 C。銅賞 D. */
@@ -52,7 +50,7 @@ export function splitParagraph(text: string): string[] {
     const labelledPart = splitLeadingLabel(`${part.trim()} `);
     // In A中学校【金賞】 the label ends a row.
     const startsList = labelledPart !== null && (labelledPart.rest !== '' || isDivision(labelledPart.label));
-    const isInRow = /^[0-9０-９]{1,3}[\s.．]/.test(segments.at(-1) ?? '');
+    const isInRow = NUMBERED_LINE_PATTERN.test(segments.at(-1) ?? '');
     if (segments.length === 0 || (startsList && !isInRow)) segments.push(part);
     else segments[segments.length - 1] += part;
   }

@@ -35,6 +35,8 @@ export interface ParsedSheet {
   title: string | null;
   /** The last date that the sheet prints. */
   date: string | null;
+  /** The year that a heading names. */
+  schoolYear: number | null;
   venue: string | null;
   organizer: string | null;
   rows: ParsedRow[];
@@ -103,6 +105,7 @@ export function parseResultSheet(text: string, today: string): ParsedSheet | nul
   return {
     title: [...new Set(state.titles)].join(' ') || null,
     date: state.date,
+    schoolYear: state.schoolYear,
     venue: state.venue,
     organizer: state.organizer,
     rows,

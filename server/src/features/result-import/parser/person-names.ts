@@ -1,5 +1,11 @@
 import { JAPANESE_COMPOSERS } from './vocabulary/composers';
-import { GIVEN_NAME_PATTERN, INITIALS_PATTERN, PERSON_NAME_PATTERN, SURNAME_PATTERN } from './vocabulary/names';
+import {
+  FOREIGN_NAME_PATTERN,
+  GIVEN_NAME_PATTERN,
+  INITIALS_PATTERN,
+  PERSON_NAME_PATTERN,
+  SURNAME_PATTERN,
+} from './vocabulary/names';
 
 /** True if the first two words are one person's name: 保科 洋, A. リード. */
 export function isSpacedPersonName([first = '', second = '']: string[]): boolean {
@@ -14,5 +20,5 @@ export function isPersonName(text: string): boolean {
 
 /** Conductors have Japanese names, so any other name is a composer's. */
 export function isComposerName(text: string): boolean {
-  return /[\p{sc=Kana}ーA-Za-z]{2}/u.test(text) || JAPANESE_COMPOSERS.has(text.replace(' ', ''));
+  return FOREIGN_NAME_PATTERN.test(text) || JAPANESE_COMPOSERS.has(text.replace(' ', ''));
 }

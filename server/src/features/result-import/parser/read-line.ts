@@ -1,17 +1,19 @@
 import { addRows } from './add-rows';
 import { assignCellsByContent } from './cells-by-content';
 import { assignCellsByHeader } from './cells-by-header';
+import { isFiller } from './fillers';
 import { parseHeader } from './header';
-import { isFiller, parseHeading } from './heading';
+import { parseHeading } from './heading';
 import { parseOutcomeHeading } from './outcome';
 import { splitParagraph } from './paragraphs';
 import { readSegment } from './read-segment';
+import { isOrderRole, TEXT_ROLES } from './roles';
 import { applyHeader, applyOutcomeHeading, type SheetState } from './sheet-state';
 import { REPLACEMENT_CHARACTER } from './text';
-import { TEXT_ROLES } from './text-columns';
 import { splitTokens } from './tokens';
 import type { Column, ColumnRole, ErrorCode, Line, RowCells } from './types';
 import { parseOrder } from './values';
+import { LEADING_MEDAL_PATTERN } from './vocabulary/outcomes';
 
 /** The roles that a column's content suggests but does not prove. */
 const GUESSED_ROLES: ColumnRole[] = [...TEXT_ROLES, 'requiredPiece', 'unknown'];
@@ -27,7 +29,7 @@ function addTableRow(state: SheetState, line: Line, row: RowCells): ErrorCode | 
 /** Under a header that starts with the award and has a piece, 金賞 青葉中学校 春、夏 is one row and not a list. */
 function isAwardFirstRow(line: Line, columns: Column[]): boolean {
   const hasTextColumn = columns.some(({ role }) => TEXT_ROLES.includes(role));
-  return columns[0]?.role === 'outcome' && hasTextColumn && /^[金銀銅]\S*\s/.test(line.text);
+  return columns[0]?.role === 'outcome' && hasTextColumn && LEADING_MEDAL_PATTERN.test(line.text);
 }
 
 function assignTableCells(state: SheetState, line: Line): RowCells | null {
@@ -52,9 +54,7 @@ export function readLine(state: SheetState, line: Line): ErrorCode | null {
 
   state.prefecture = null;
   const row = assignTableCells(state, line);
-  const isNumbered = row?.cells.some(
-    ({ role, text }) => ['order', 'serial'].includes(role) && parseOrder(text) !== null,
-  );
+  const isNumbered = row?.cells.some(({ role, text }) => isOrderRole(role) && parseOrder(text) !== null);
   if (row !== null && (isNumbered || parseHeading(line.text) === null)) return addTableRow(state, line, row);
 
   const errorCodes = splitParagraph(line.text).map((segment) => readSegment(state, line, segment));

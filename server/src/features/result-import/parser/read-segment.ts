@@ -1,16 +1,27 @@
 import { addRows } from './add-rows';
 import { assignCellsByContent } from './cells-by-content';
+import { isFiller } from './fillers';
 import { findVocabularyRole } from './header';
-import { isDivision, isFiller, isNote, parseHeading } from './heading';
+import { isNameLikeHeading, parseHeading } from './heading';
 import { splitListItems, splitRows } from './lists';
+import { isNote } from './notes';
 import { hasMainAward, normalizeMark, parseOutcomeHeading, parseOutcomeWords } from './outcome';
 import { splitLeadingLabel } from './paragraphs';
 import { applyHeading, applyOutcomeHeading, type SheetState } from './sheet-state';
 import { compactText, splitWords } from './text';
 import type { Token } from './tokens';
 import type { ErrorCode, Line, RowCells } from './types';
-import { isGroupName, parseOrder, parsePrefecture } from './values';
-import { CREDIT_PATTERN, OUTCOME_SENTENCE_PATTERN } from './vocabulary/notes';
+import { isDivision, isGroupName, parseOrder, parsePrefecture } from './values';
+import { HEADING_WITH_OUTCOME_PATTERN } from './vocabulary/headings';
+import { LIST_PUNCTUATION_PATTERN, NAME_LIST_PATTERN } from './vocabulary/lists';
+import {
+  CREDIT_PATTERN,
+  LIST_END_PATTERN,
+  OUTCOME_SENTENCE_PATTERN,
+  PARTICLE_OR_PERIOD_PATTERN,
+  PARTICLE_PATTERN,
+  SPACED_SENTENCE_PATTERN,
+} from './vocabulary/notes';
 import { BLANK_CELL_PATTERN } from './vocabulary/outcomes';
 import { ORIGIN_PATTERN } from './vocabulary/places';
 
@@ -25,7 +36,7 @@ function assignListCells(tokens: Token[], state: SheetState): (RowCells | null)[
 }
 
 function readRows(state: SheetState, line: Line, text: string): ErrorCode | null {
-  const isList = state.outcomeHeading !== null || /^\S+(?:[中高校団]|重奏)、\S+$/.test(text);
+  const isList = state.outcomeHeading !== null || NAME_LIST_PATTERN.test(text);
   const rows =
     !isList || hasAwardWord(text)
       ? splitRows(text).map((tokens) => assignCellsByContent(tokens, state.columns))
@@ -43,7 +54,7 @@ function readLabelledText(state: SheetState, line: Line, label: string, rest: st
     return startsWithDivisions ? 'UNREADABLE_LINE' : readSegment(state, line, rest);
   }
   if (BLANK_CELL_PATTERN.test(compactText(rest))) return null;
-  const isScopeUncertain = !/[【〈《▽◆:：=＝、]/.test(line.text) && splitListItems(rest).length === 1;
+  const isScopeUncertain = !LIST_PUNCTUATION_PATTERN.test(line.text) && splitListItems(rest).length === 1;
   applyOutcomeHeading(state, { line, words, isScopeUncertain });
   return readRows(state, line, rest);
 }
@@ -59,8 +70,7 @@ function addNote(state: SheetState, line: Line, text: string): void {
 
 /** Applies a heading that ends with the outcome of all the names below: 青葉県大会 金賞受賞団体. Returns false for other text. */
 function applyTitleWithOutcome(state: SheetState, line: Line, text: string): boolean {
-  const [, headingText = '', outcomeText = ''] =
-    /^(.+)[\s(（](\S+(?:団体|校)(?:一覧)?|[金銀銅]賞)[)）]?$/.exec(text) ?? [];
+  const [, headingText = '', outcomeText = ''] = HEADING_WITH_OUTCOME_PATTERN.exec(text) ?? [];
   const words = parseOutcomeHeading(outcomeText);
   const heading = words && parseHeading(headingText);
   if (words === null || heading === null) return false;
@@ -89,6 +99,7 @@ export function readSegment(state: SheetState, line: Line, text: string): ErrorC
   const hasAward = hasAwardWord(text);
   const heading = hasAward ? null : parseHeading(text);
   if (heading !== null) {
+    if (state.outcomeHeading !== null && isNameLikeHeading(text, heading)) return 'UNREADABLE_LINE';
     applyHeading(state, heading, text);
     return null;
   }
@@ -97,12 +108,15 @@ export function readSegment(state: SheetState, line: Line, text: string): ErrorC
   // In ○金賞 青葉中学校, a mark that the legend defines belongs to the row and is not a bullet.
   const isMarkedRow = hasAward && state.legend.has(normalizeMark(text.charAt(0))) && !text.includes('、');
   const startsWithOrigin = state.hasOriginLabels && ORIGIN_PATTERN.test(firstWord);
-  const isSentence = /^\S*[はがを]\s.*[すた]。$/.test(text);
+  const isSentence = SPACED_SENTENCE_PATTERN.test(text);
   if (labelledText !== null && !isMarkedRow && !startsWithOrigin && !isSentence)
     return readLabelledText(state, line, labelledText.label, labelledText.rest);
 
-  const isRow = hasAward || parseOrder(firstWord) !== null || (isGroupName(firstWord) && !/[はがを。]/.test(firstWord));
-  const isListEnd = state.outcomeHeading !== null && /^[^※*]*[^\p{sc=Hira}]。$/u.test(text) && !/[はがを]/.test(text);
+  const isRow =
+    hasAward ||
+    parseOrder(firstWord) !== null ||
+    (isGroupName(firstWord) && !PARTICLE_OR_PERIOD_PATTERN.test(firstWord));
+  const isListEnd = state.outcomeHeading !== null && LIST_END_PATTERN.test(text) && !PARTICLE_PATTERN.test(text);
   const isMarkedItem = state.outcomeHeading !== null && state.legend.has(normalizeMark(text.charAt(0)));
   if (!isRow && !isListEnd && isNote(isMarkedItem ? text.slice(1) : text)) {
     addNote(state, line, text);

@@ -1,6 +1,7 @@
 import { getInstrumentationKey } from '@wind-band/contract/merge-performances';
 import { compactText } from './text';
 import type { Entry } from './types';
+import { OMITTED_FOUNDER_PATTERN } from './vocabulary/names';
 
 interface KeyedEntry {
   entry: Entry;
@@ -31,7 +32,7 @@ function findReferencedEntries(reference: Entry, entries: KeyedEntry[]): Entry[]
   );
   // 東中 abbreviates 上尾市立東中, but not 上尾市立城東中.
   matches = matches.filter(
-    ({ nameKey }) => key === '' || /(?:^|[立都道府県市])$/.test(nameKey.slice(0, nameKey.lastIndexOf(key))),
+    ({ nameKey }) => key === '' || OMITTED_FOUNDER_PATTERN.test(nameKey.slice(0, nameKey.lastIndexOf(key))),
   );
   matches = preferEntries(matches, ({ nameKey }) => nameKey === key);
   matches = preferEntries(matches, ({ entry }) => reference.order !== null && entry.order === reference.order);

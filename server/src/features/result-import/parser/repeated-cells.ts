@@ -1,6 +1,8 @@
-import { CELL_GAP } from './text';
+import { joinCells } from './text';
 import type { Line } from './types';
 import { DITTO_PATTERN } from './vocabulary/outcomes';
+
+const BRACKET_CONTENT_PATTERN = /(?<=[(（])[^()（）]{1,40}(?=[)）])/g;
 
 /** In a newspaper, （同） and （同、岐阜） repeat words of the brackets before them, counted from the end. */
 export function fillDittoBrackets(lines: Line[]): Line[] {
@@ -16,7 +18,7 @@ export function fillDittoBrackets(lines: Line[]): Line[] {
 
   return lines.map((line) => ({
     ...line,
-    text: line.text.replace(/(?<=[(（])[^()（）]{1,40}(?=[)）])/g, fillContent),
+    text: line.text.replace(BRACKET_CONTENT_PATTERN, fillContent),
   }));
 }
 
@@ -27,6 +29,6 @@ export function fillDittoCells(lines: Line[]): Line[] {
     if (line.cells === null) return line;
     const cells = line.cells.map((cell, index) => (DITTO_PATTERN.test(cell) && cellsAbove[index]) || cell);
     cellsAbove = cells;
-    return { ...line, cells, text: cells.filter((cell) => cell !== '').join(CELL_GAP) };
+    return { ...line, cells, text: joinCells(cells) };
   });
 }

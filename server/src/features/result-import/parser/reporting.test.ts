@@ -28,6 +28,11 @@ test.each([
   ['GUESSED_COLUMNS', ['順,団体名,曲名', '1,若松高校,風紋', '2,白鳥高校,復興', '3,青葉高校,舞曲（ダンス）']],
   ['INHERITED_AWARD', ['【金賞】', '若松中学校', '【佳良】', '青葉中学校']],
   ['INHERITED_AWARD', ['【金賞】', '若松中学校', '佳良', '青葉中学校']],
+  ['INHERITED_AWARD', ['【金賞】', '若松中学校', '8月11日 出演団体', '青葉中学校']],
+  ['MISSING_AWARD', ['【金賞】青葉中学校', '【指揮者賞】見本太郎（青葉中学校）']],
+  ['GUESSED_ADVANCEMENT', ['順,団体名,賞,代表', '1,若松高校,金,○', '2,青葉高校,金,（○）']],
+  ['UNKNOWN_AWARD', ['順,団体名,地区大会成績', '1,青葉高校,金賞']],
+  ['UNKNOWN_AWARD', ['順,団体名,県大会,結果', '1,青葉高校,金賞,']],
 ])('flags %s on the last row of %j', (warning, lines) => {
   expect(parseLines(...lines).rows.at(-1).warnings).toEqual([warning]);
 });
@@ -53,6 +58,13 @@ test.each([
   expect(errors).toMatchObject([{ lineNumber: 4, code }]);
 });
 
+test.each(['四日市', '南部', '青葉フェスティバルブラス', '青葉プラザ'])(
+  'reports %s under an award, where it can be a name or a heading',
+  (word) => {
+    expect(parseLines('【金賞】', '若松', word).errors).toMatchObject([{ lineNumber: 3, code: 'UNREADABLE_LINE' }]);
+  },
+);
+
 test('reports a sentence about advancement that names a row without it', () => {
   const { errors } = parseLines('青葉、若松の2校が県代表に選ばれた。', '【金賞】青葉（代表）、若松');
 
@@ -65,6 +77,14 @@ test('accepts a sentence about advancement that agrees with the rows', () => {
 
 test("accepts a judge's school in the credits", () => {
   expect(parseLines('審査員：見本太郎（白鳥高等学校）', '1 青葉中学校 金賞').errors).toEqual([]);
+});
+
+test.each([
+  '大阪府吹奏楽コンクール プログラム',
+  '大阪府吹奏楽コンクール 高校の部 出演順',
+  '大阪府吹奏楽コンクール 出場団体 結果',
+])('reads %s as a title, although its words can head columns', (line) => {
+  expect(parseLines(line).title).toBe('大阪府吹奏楽コンクール');
 });
 
 test('leaves the reason out of a disqualification', () => {
@@ -94,6 +114,8 @@ test.each([
   ['12月20日', '2025-12-20'],
   ['令和7年度 アンサンブルコンテスト\n1月24日', '2026-01-24'],
   ['2026年2月30日', null],
+  ['2026年8月9日\n2026/08/10 19:32 審査結果', '2026-08-09'],
+  ['2026/08/09 10:00～', '2026-08-09'],
 ])('reads the date in %j as %s on 2026-08-10', (text, date) => {
   expect(parseLines(text).date).toBe(date);
 });

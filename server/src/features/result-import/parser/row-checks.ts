@@ -1,29 +1,13 @@
 import type { RowWarning } from '@wind-band/contract/result-import';
+import { addWarning, getBlockKey } from './entries';
+import { resolveOrigins } from './origins';
 import { hasConflictingMedals, hasMainAward, toOutcome } from './outcome';
 import type { Entry, ParsedRow } from './types';
-
-function getBlockKey({ division, date, blockLabel }: Entry): string {
-  return JSON.stringify([division, date, blockLabel]);
-}
 
 function countKeys(keys: string[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
   return counts;
-}
-
-function addWarning(entry: Entry, warning: RowWarning): Entry {
-  return { ...entry, warnings: [...entry.warnings, warning] };
-}
-
-/** On every row of a block, 山形県代表 says where the band comes from. On a few rows, it says that they advance. */
-function resolveOrigins(entries: Entry[]): Entry[] {
-  const mixedBlockKeys = new Set(entries.filter((entry) => !entry.hasOrigin).map(getBlockKey));
-  return entries.map((entry) => {
-    if (!entry.hasOrigin || !mixedBlockKeys.has(getBlockKey(entry))) return entry;
-    const outcomeWords = entry.outcomeWords.concat({ kind: 'representative', text: '代表' });
-    return addWarning({ ...entry, outcomeWords }, 'GUESSED_ADVANCEMENT');
-  });
 }
 
 /** If both ◎ and ○ stand under 代表 without a legend, one of them may mean the runner-up. */
@@ -70,7 +54,23 @@ function flagMissingOrders(entries: Entry[]): Entry[] {
   );
 }
 
-const SHEET_CHECKS = [resolveOrigins, flagMixedCheckMarks, flagMissingHeaderOnce, flagUnusualPieces, flagMissingOrders];
+/** Below the awards, an item of a prize list that names no row is usually a conductor or another spelling. */
+function flagUnlistedPrizeWinners(entries: Entry[]): Entry[] {
+  const awardedBlockKeys = new Set<string>();
+  return entries.map((entry) => {
+    if (hasMainAward(entry.outcomeWords)) awardedBlockKeys.add(getBlockKey(entry));
+    return entry.isReference && awardedBlockKeys.has(getBlockKey(entry)) ? addWarning(entry, 'MISSING_AWARD') : entry;
+  });
+}
+
+const SHEET_CHECKS = [
+  resolveOrigins,
+  flagMixedCheckMarks,
+  flagMissingHeaderOnce,
+  flagUnusualPieces,
+  flagMissingOrders,
+  flagUnlistedPrizeWinners,
+];
 
 /** Settles each entry's outcome and adds the warnings that depend on the other rows of its block. */
 export function finishRows(sheetEntries: Entry[]): ParsedRow[] {

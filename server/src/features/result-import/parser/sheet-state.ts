@@ -1,10 +1,11 @@
 import type { Prefecture } from '@wind-band/contract/prefectures';
 import type { SheetLine } from '@wind-band/contract/result-import';
+import { findDate, findYear, type DateContext } from './dates';
 import type { Heading } from './heading';
 import { hasConflictingMedals, hasMainAward } from './outcome';
 import { compactText } from './text';
 import type { Column, Entry, Legend, Line, OutcomeWord } from './types';
-import { findDate, findYear, type DateContext } from './values';
+import { CLASS_ONLY_PATTERN, LEADING_GROUP_TYPE_PATTERN } from './vocabulary/headings';
 
 /** An outcome that applies to the names after it. */
 interface OutcomeHeading {
@@ -64,7 +65,7 @@ export function createSheetState(
 
 /** A class (A組) directly under a group type (中学校の部) belongs to it, and so do the classes that follow. */
 function qualifyDivision(state: SheetState, division: string): string {
-  const isClassOnly = (text: string): boolean => /^(?:[A-DJS]|[大中小]編成)[^学校般]*$/.test(compactText(text));
+  const isClassOnly = (text: string): boolean => CLASS_ONLY_PATTERN.test(compactText(text));
   const isUnused = state.division !== state.entries.at(-1)?.division;
   if (!isClassOnly(division)) state.parentDivision = null;
   else if (isUnused && state.division !== null && !isClassOnly(state.division)) state.parentDivision ??= state.division;
@@ -73,7 +74,7 @@ function qualifyDivision(state: SheetState, division: string): string {
 
 function applyDivision(state: SheetState, printedDivision: string): void {
   // 同B編成 repeats the group type of the division before it.
-  const groupType = /^(?:[小中高大]学?校?|高等学校|職場|一般)(?!等)/.exec(state.division ?? '')?.[0] ?? '';
+  const groupType = LEADING_GROUP_TYPE_PATTERN.exec(state.division ?? '')?.[0] ?? '';
   const division = qualifyDivision(state, printedDivision.replace(/^同/, groupType));
   const isBlockUsed = state.entries.at(-1)?.blockLabel === state.blockLabel;
   if (division !== state.division && isBlockUsed) state.blockLabel = null;
@@ -81,10 +82,12 @@ function applyDivision(state: SheetState, printedDivision: string): void {
 }
 
 export function applyHeading(state: SheetState, heading: Heading, text: string): void {
-  const { outcomeHeading } = state;
+  const { outcomeHeading, date: previousDate } = state;
   if (heading.title !== undefined && state.entries.length === 0) state.titles.push(heading.title);
   if (heading.dateText === undefined || text.includes('年度')) state.schoolYear = findYear(text) ?? state.schoolYear;
   if (heading.dateText !== undefined) state.date = findDate(heading.dateText, state) ?? state.date;
+  // The names under another date can be that day's program.
+  if (outcomeHeading?.entryCount && state.date !== previousDate) outcomeHeading.isScopeUncertain = true;
   if (heading.division !== undefined) {
     applyDivision(state, heading.division);
     if (outcomeHeading?.entryCount === 0 && !hasMainAward(outcomeHeading.words)) outcomeHeading.spansDivisions = true;

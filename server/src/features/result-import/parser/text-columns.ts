@@ -1,21 +1,19 @@
 import { isPersonName, isSpacedPersonName } from './person-names';
 import { splitPieceCell } from './piece-cells';
+import { isPieceRole, TEXT_ROLES } from './roles';
 import type { Token } from './tokens';
 import type { Cell, ColumnRole, RowCells } from './types';
 import { PERSON_NAME_PATTERN, PIECE_END_PATTERN } from './vocabulary/names';
 
-/** The columns whose content is free text, which only its position tells apart. */
-export const TEXT_ROLES: ColumnRole[] = ['bothPieces', 'freePiece', 'composer', 'arranger', 'conductor'];
-
-function isPieceRole(role: ColumnRole): boolean {
-  return role === 'freePiece' || role === 'bothPieces';
-}
+const ATTACHED_START_PATTERN = /^[(（/／]/;
+/** A final slash, or a bracket that is not closed. */
+const OPEN_END_PATTERN = /[/／]$|[(（「『][^()（）「」『』]*$/;
 
 function joinCellWords(tokens: Token[]): string[] {
   const texts: string[] = [];
   for (const { text, startsCell } of tokens) {
     const previousText = texts.at(-1);
-    const isAttached = /^[(（/／]/.test(text) || /[/／]$|[(（「『][^()（）「」『』]*$/.test(previousText ?? '');
+    const isAttached = ATTACHED_START_PATTERN.test(text) || OPEN_END_PATTERN.test(previousText ?? '');
     if (previousText === undefined || (startsCell && !isAttached)) texts.push(text);
     else texts[texts.length - 1] = `${previousText} ${text}`;
   }

@@ -14,14 +14,20 @@ const KANJI_BY_RADICAL: Record<string, string> = {
   '\u2f3e': '戸', '\u2fad': '青', '\u2fc8': '黄', '\u2fca': '黒',
 };
 
+const LINE_ENDING_PATTERN = /\r\n?|[\u0085\u2028\u2029]/g;
+const INVISIBLE_CHARACTER_PATTERN = /(?<!\p{Extended_Pictographic})\p{Cf}|\p{Surrogate}|\p{Variation_Selector}/gu;
+const UNUSUAL_SPACE_PATTERN = /[^\S\n\t\u3000]|[^\P{Cc}\n\t]/gu;
+const HALF_WIDTH_KANA_OR_RADICAL_PATTERN = /[\uff61-\uff9f]+|[\u2e80-\u2fdf]/g;
+const EMOJI_AFTER_OUTCOME_PATTERN = /(?<=賞|代表)\p{Emoji_Presentation}+/gu;
+
 /** Unifies line endings, drops invisible characters, and repairs half-width kana and the look-alikes in PDF text. */
 export function cleanText(text: string): string {
   return text
-    .replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n')
-    .replace(/(?<!\p{Extended_Pictographic})\p{Cf}|\p{Surrogate}|\p{Variation_Selector}/gu, '')
-    .replace(/[^\S\n\t\u3000]|[^\P{Cc}\n\t]/gu, ' ')
-    .replace(/[\uff61-\uff9f]+|[\u2e80-\u2fdf]/g, (match) => KANJI_BY_RADICAL[match] ?? match.normalize('NFKC'))
-    .replace(/(?<=賞|代表)\p{Emoji_Presentation}+/gu, '')
+    .replace(LINE_ENDING_PATTERN, '\n')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(UNUSUAL_SPACE_PATTERN, ' ')
+    .replace(HALF_WIDTH_KANA_OR_RADICAL_PATTERN, (match) => KANJI_BY_RADICAL[match] ?? match.normalize('NFKC'))
+    .replace(EMOJI_AFTER_OUTCOME_PATTERN, '')
     .replace(/\u2027/g, '・')
     .replace(/\u2215/g, '／')
     .normalize('NFC');
@@ -34,6 +40,11 @@ export function compactText(text: string): string {
 
 export function collapseSpaces(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Returns the `text` of a line that has `cells`. */
+export function joinCells(cells: string[]): string {
+  return cells.filter((cell) => cell !== '').join(CELL_GAP);
 }
 
 export function splitWords(text: string): string[] {

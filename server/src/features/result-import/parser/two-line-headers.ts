@@ -1,5 +1,6 @@
+import { isFiller } from './fillers';
 import { findColumnRole, parseHeader } from './header';
-import { CELL_GAP, splitWords } from './text';
+import { joinCells, splitWords } from './text';
 import type { Column, ColumnRole, Line } from './types';
 
 /** A title in the upper line, and the roles of the titles that it can span. */
@@ -8,20 +9,25 @@ const SPANNED_ROLES: Partial<Record<ColumnRole, ColumnRole[]>> = {
   outcome: ['outcome', 'flag', 'note'],
 };
 
+/** Keeps a line's only value in its column. */
+function listCells({ cells, firstCellIndex, text }: Line): string[] {
+  return cells ?? [...Array<string>(firstCellIndex).fill(''), text];
+}
+
 function replaceCells(line: Line, lowerLine: Line, cells: string[]): Line {
   const sourceLines = [...line.sourceLines, ...lowerLine.sourceLines];
-  return { ...line, sourceLines, cells, text: cells.filter((cell) => cell !== '').join(CELL_GAP) };
+  return { ...line, sourceLines, cells, text: joinCells(cells) };
 }
 
 function appendCells(line: Line, lowerLine: Line, columnCount: number): Line {
   const upperCells = Array.from({ length: columnCount }, (_, index) => line.cells?.[index] ?? '');
-  return replaceCells(line, lowerLine, [...upperCells, ...(lowerLine.cells ?? [])]);
+  return replaceCells(line, lowerLine, [...upperCells, ...listCells(lowerLine)]);
 }
 
 function isLowerHeader(line: Line): boolean {
   const roles = (line.cells?.filter((cell) => cell !== '') ?? splitWords(line.text)).map(findColumnRole);
   return (
-    roles.length > 1 &&
+    (roles.length > 1 || line.firstCellIndex > 0) &&
     !roles.includes(null) &&
     !roles.includes('groupName') &&
     (roles.length > 2 || roles.some((role) => role !== 'flag'))
@@ -30,7 +36,8 @@ function isLowerHeader(line: Line): boolean {
 
 /** A browser drops the empty cells of the lower line, so its titles are then placed by their meaning. */
 function combineTitles(columns: Column[], lowerLine: Line): string[] {
-  const lowerTitles = lowerLine.cells ?? splitWords(lowerLine.text);
+  const lowerTitles =
+    lowerLine.firstCellIndex > 0 ? listCells(lowerLine) : (lowerLine.cells ?? splitWords(lowerLine.text));
   if (lowerTitles[0] === '') {
     return Array.from(
       { length: Math.max(columns.length, lowerTitles.length) },
@@ -49,7 +56,7 @@ function combineTitles(columns: Column[], lowerLine: Line): string[] {
 }
 
 function isLowerRow(line: Line | undefined, upperLine: Line | undefined): boolean {
-  return line?.cells?.[0] === '' && Boolean(upperLine?.cells?.[0]);
+  return line !== undefined && line.firstCellIndex > 0 && !isFiller(line.text) && Boolean(upperLine?.cells?.[0]);
 }
 
 /** Joins a header of two lines. If each row has two lines too (the composer under the piece), those are joined as well. */

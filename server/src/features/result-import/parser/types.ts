@@ -9,6 +9,8 @@ export interface Line {
   text: string;
   /** Null unless a delimiter splits the line into two or more non-empty cells. */
   cells: string[] | null;
+  /** The index of the first non-empty cell, which is also known if `cells` is null. */
+  firstCellIndex: number;
   /** True if the parser decided that the line wraps, rather than reading that from quotes. */
   isJoined: boolean;
 }
@@ -49,7 +51,7 @@ export interface Column {
 export interface Cell {
   role: ColumnRole;
   text: string;
-  /** The header of a `flag` column, which is what a mark in it means: 代表, 金賞. */
+  /** The column's title. In a `flag` column it is what a mark means: 代表, 金賞. */
   title?: string;
 }
 
@@ -63,7 +65,7 @@ export interface OutcomeWord {
   /** A `grade` (優秀, 辞退) takes the place of gold, silver or bronze; a `prize` (朝日賞) comes on top. */
   kind: Exclude<Award, 'none' | 'pending'> | 'grade' | 'prize' | 'representative' | 'runnerUp' | 'unknownMark';
   text: string;
-  /** The mark that was read as this word only because of its column's title. */
+  /** The cell that was read as this word only because of its column's title: ○, （○）. */
   checkMark?: string;
 }
 

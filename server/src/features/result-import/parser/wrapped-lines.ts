@@ -11,6 +11,8 @@ import { CELL_GAP, hasOpenBracket, splitWords } from './text';
 import { findLeadingOrder } from './tokens';
 import type { Line } from './types';
 import { parseOrder } from './values';
+import { ANY_NAME_SUFFIX_PATTERN, FULL_NAME_SUFFIX_PATTERN } from './vocabulary/names';
+import { PREFECTURE_SUFFIX_PATTERN } from './vocabulary/places';
 
 const MAX_LINES_PER_ROW = 12;
 const MAX_LINES_PER_PARAGRAPH = 100;
@@ -19,12 +21,12 @@ const MIN_WRAPPED_LINE_RATIO = 0.6;
 
 /** True if the line break between `text` and `nextText` falls inside brackets, a school's name or 重奏. */
 function isBrokenWord(text: string, nextText: string): boolean {
-  const hasCompleteName = splitWords(text).some((word) => /(?:学校|高校|楽団)$/.test(word));
+  const hasCompleteName = splitWords(text).some((word) => FULL_NAME_SUFFIX_PATTERN.test(word));
   const completesName =
-    !hasCompleteName && /(?:学校|高校|楽団|[中高])$/.test(text.slice(-1) + (splitWords(nextText)[0] ?? ''));
+    !hasCompleteName && ANY_NAME_SUFFIX_PATTERN.test(text.slice(-1) + (splitWords(nextText)[0] ?? ''));
   return (
     hasOpenBracket(text) ||
-    (completesName && /\p{L}$/u.test(text) && !/[都道府県]$/.test(text)) ||
+    (completesName && /\p{L}$/u.test(text) && !PREFECTURE_SUFFIX_PATTERN.test(text)) ||
     /^[ァィゥェォャュョッーン・]|^(?:.?重)?奏/.test(nextText)
   );
 }

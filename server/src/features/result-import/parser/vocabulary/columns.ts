@@ -41,3 +41,12 @@ export const COLUMN_WORDS: [role: ColumnRole, pattern: string][] = [
   ['division', '(?:出場|参加|出演)?(?:部門|区分)名?|部|種別|校種|クラス|division'],
   ['block', 'ブロック|前後半|前半後半|block'],
 ];
+
+/** What a title is compared without: punctuation and bracketed remarks. */
+export const TITLE_PUNCTUATION_PATTERN = /(?<=.)\([^()]*\)|[・/.:()【】[\]_*-]/g;
+
+/** 金賞 or 金・代表, but not 金・銀・銅. */
+export const SINGLE_MEDAL_TITLE_PATTERN = /^[金銀銅]賞?(?:$|[・(（][^銀])/;
+
+/** What follows the outcome in 代表(○印), 推薦の有無 or 代表等. */
+export const FLAG_TITLE_SUFFIX_PATTERN = /(?<=.)\(.*\)|の?有無$|[等欄]$/g;

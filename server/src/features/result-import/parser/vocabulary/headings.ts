@@ -25,6 +25,10 @@ export const DOCUMENT_WORDS_PATTERN =
 
 export const TITLE_PATTERN = /コンクール|コンテスト|フェスティバル|大会|予選|選考会|吹奏楽祭|音楽祭/;
 
+/** Parts that a heading of one word has and a band's name does not. */
+export const CERTAIN_HEADING_PATTERN =
+  /^\P{L}|\p{N}|[:：]|..[都道府県]$|地区|支部|吹奏楽連盟|大会$|予選|コンクール|コンテスト/u;
+
 /** What can follow the outcome in a heading: 金賞受賞団体, 優勝(演奏順). */
 export const OUTCOME_HEADING_SUFFIX_PATTERN =
   /(?:受賞)?(?:団体|校|グループ)?(?:一覧)?は?(?:(?<=賞|代表)\s*\d+(?:団体|校|組))?(?:\((?:(?:演奏順|出演順|プログラム順|順不同|代表(?:以外|を?除く)|\d+(?:団体|校|組))[・、,]?)+\))?$/;
@@ -38,3 +42,45 @@ export const PAGE_NUMBER_PATTERN =
 
 /** Remarks on a division's size: （50名以内）, 12団体. */
 export const SIZE_REMARK_PATTERN = /[(（]?[全計]?[0-9０-９]{1,3}(?:[名人](?:以[内下]|まで)|団体|校|チーム)[)）]?/g;
+
+export const DETACHED_DIVISION_SUFFIX_PATTERN = /^(?:の部|部門|編成)$/;
+
+/** A division without a group type: A組, 小編成の部. */
+export const CLASS_ONLY_PATTERN = /^(?:[A-DJS]|[大中小]編成)[^学校般]*$/;
+
+export const LEADING_GROUP_TYPE_PATTERN = /^(?:[小中高大]学?校?|高等学校|職場|一般)(?!等)/;
+
+/** The position before the bracket in 中学校の部（県大会）. */
+export const DIVISION_EVENT_BOUNDARY_PATTERN = /(?<=の部|部門|編成)(?=[(（][^()（）]*(?:大会|予選|選考会))/;
+
+/** The コンクール of 吹奏楽コンクール中学校の部. */
+export const EVENT_BEFORE_DIVISION_PATTERN =
+  /(コンクール|コンテスト|大会)・?(?=[(（]?(?:[小中]学|高等学校|高校|大学|職場|一般))/;
+
+export const ITEM_NUMBER_OR_YEAR_PATTERN = /^(?:\(?\d[.)]?|.{2,5}年度?)$/;
+export const SPACED_EDITION_PATTERN = /第 ?(\S{1,3}) 回/;
+export const WORD_AFTER_WEEKDAY_PATTERN = /(?<=[(（][日月火水木金土][^()（）]{0,4}[)）]\s+)\S{3,}$/;
+export const NON_VENUE_PATTERN = /[:：於]|[0-9０-９]|開催/;
+
+export const ORGANIZER_LABEL_PATTERN = /主\s*催/;
+export const NON_OUTCOME_HEADING_PATTERN = /(?:大会|コンクール|コンテスト|選考会|^出場)$/;
+
+/** Captures both parts of 青葉県大会 金賞受賞団体. */
+export const HEADING_WITH_OUTCOME_PATTERN = /^(.+)[\s(（](\S+(?:団体|校)(?:一覧)?|[金銀銅]賞)[)）]?$/;
+
+/** A number, a remark, a sentence or an outcome. */
+export const NON_HEADING_PATTERN = /^\d+$|^※|。|[金銀銅]賞|(?:大会|コンクール)(?:へ|出場(?!団体|校)|推薦|代表(?!選考))/;
+
+/** Captures the text after 会場：. */
+export const VENUE_PATTERN = /(?:^|[\s(（【])(?:会\s*場|場\s*所|於)[\s:：】・]*([^\s:：].*?)(?=[)）]?$|\s主催)/;
+
+/** A venue without a label, unless a band is named after it: 青葉会館吹奏楽団. */
+export const HALL_PATTERN =
+  /(?:ホール|センター|アリーナ|プラザ|ドーム)[)）]?$|(?:会館|劇場|文化館|交流館|体育館|公会堂|会議場)(?!.*(?:楽団|バンド|。))/;
+
+export const ORGANIZER_PATTERN = /主\s*催[\s:：】]*(.+)|(\S*連盟)(?=\s|$)/;
+export const BLOCK_LABEL_PATTERN = new RegExp(`[(（]?((?:${BLOCK_WORDS})(?:[\\s・]?(?:${BLOCK_WORDS}))?)[)）]?`);
+export const DECORATION_PATTERN = new RegExp(
+  `[${BULLETS.replace('・', '')}【】＜＞<>〈〉《》≪≫[\\]［］〔〕=＝―─*:：|｜]|^・|-{2,}`,
+  'g',
+);

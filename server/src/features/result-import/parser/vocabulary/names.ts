@@ -61,3 +61,28 @@ export const NON_NAME_PATTERN = /^[〈《[]|[【:：]|(?:学校|高校|楽団)[�
 /** A person's name in one word: 保科洋, C.T.スミス, リムスキー＝コルサコフ. */
 export const PERSON_NAME_PATTERN =
   /^(?:\p{Script=Han}{3,6}|(?:[A-ZＡ-Ｚ][.．・]-?){0,3}[\p{Script=Katakana}ー＝=・]{2,16})$/u;
+
+export const SCHOOL_SUFFIX_PATTERN = /(?:学校|高校)$/;
+export const SCHOOL_WORD_PATTERN = /学校|高校/;
+export const FULL_NAME_SUFFIX_PATTERN = /(?:学校|高校|楽団)$/;
+export const ANY_NAME_SUFFIX_PATTERN = /(?:学校|高校|楽団|[中高])$/;
+export const BAND_SUFFIX_PATTERN = /(?:楽団|バンド)$/;
+export const AFFILIATE_PREFIX_PATTERN = /^[附付]属/;
+
+/** Endings after which a name must go on: 県立, 付属. */
+export const INCOMPLETE_NAME_PATTERN = /(?:立|[附付]属|法人|・)$/;
+
+/** A name with its own founder, or a university, continues no other name. */
+export const INDEPENDENT_NAME_PATTERN = /立.|大学$/;
+
+/** The 熊本県立 and the 高等学校 of 熊本県立玉名高等学校. */
+export const FOUNDER_OR_SCHOOL_TYPE_PATTERN =
+  /^.*[都道府県市区町村]立(?=..)|(?<=..)(?:[小中大]学?校?|高(?:等学)?校?)$/g;
+
+/** What a list can omit before a name: nothing, 上尾市立 or 北海道. */
+export const OMITTED_FOUNDER_PATTERN = /(?:^|[立都道府県市])$/;
+
+export const FOREIGN_NAME_PATTERN = /[\p{sc=Kana}ーA-Za-z]{2}/u;
+
+/** A conductor, a reading, or how often the band has taken part. */
+export const IGNORED_REMARK_PATTERN = /^指揮|^[\p{Script=Hiragana}ー\s]+$|^初(?:出場)?$|[回度]目$/u;

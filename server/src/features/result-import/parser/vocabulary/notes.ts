@@ -20,3 +20,13 @@ export const ADVANCEMENT_NOTE_PATTERN =
 /** A sentence that gives the outcome of all the names after it: 各部門の金賞は次の通り, 以下の団体を県大会に推薦します. */
 export const OUTCOME_SENTENCE_PATTERN =
   /([金銀銅]賞|代表)(?:受賞)?(?:団体|校)?(?:と.{0,4}代表)?は、?(?:次|以下|下記)の|(?:次|以下|下記)の\d{0,2}(?:団体|校)[がはを].{0,100}(?:代表|推薦|進出|大会[にへ]出場)/;
+
+/** A sentence whose first word looks like a label: 金賞は 青葉でした。 */
+export const SPACED_SENTENCE_PATTERN = /^\S*[はがを]\s.*[すた]。$/;
+
+export const PARTICLE_OR_PERIOD_PATTERN = /[はがを。]/;
+
+/** A list's final period follows a name, and a sentence's follows hiragana. */
+export const LIST_END_PATTERN = /^[^※*]*[^\p{sc=Hira}]。$/u;
+
+export const PARTICLE_PATTERN = /[はがを]/;

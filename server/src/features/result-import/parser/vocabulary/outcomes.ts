@@ -43,7 +43,7 @@ export const STRAY_OUTCOME_PATTERN =
   /[金銀銅]賞|代表(?!者)|推薦|出場|進出|次点|辞退|棄権|失格|[◎○◯●]|^(?:[金銀銅]|優[秀良]賞?|あり|有|yes|true)$/i;
 
 /** What a sheet prints in a cell that has no value. */
-export const BLANK_CELL_PATTERN = /^(?:[-‐–—―ー−×/.・•]*|なし|無|該当(?:団体|校)?なし|n\/a|null|none|no|false|0)$/i;
+export const BLANK_CELL_PATTERN = /^(?:[-‐–—―ー−×/.・•→⇒]*|なし|無|該当(?:団体|校)?なし|n\/a|null|none|no|false|0)$/i;
 
 /** What stands for "yes" in a column such as 代表, besides a mark. */
 export const AFFIRMATIVE_PATTERN = buildWholePattern('あり|有|はい|yes|true|1', STAGE);
@@ -53,4 +53,27 @@ export const NEGATIVE_PATTERN = /^(?:不出場|不選出|落選|いいえ)$/;
 /** Remarks that change no outcome. */
 export const NEUTRAL_REMARK_PATTERN = /^(?:初(?:出場|参加)|.{0,8}\d[回度]目|合同(?:バンド|出演)?)$/;
 
-export const DITTO_PATTERN = /^(?:〃|同上|々)$/;
+export const DITTO_PATTERN = /^(?:〃|″|同上|々)$/;
+
+/** A line whose first word is an award: 金賞 青葉中学校. */
+export const LEADING_MEDAL_PATTERN = /^[金銀銅]\S*\s/;
+
+/** Marks that do not mean "yes" in a column such as 代表. */
+export const DOUBTFUL_MARK_PATTERN = /[△▲※*]/;
+
+export const MEDAL_PREFIX_PATTERN = /^[金銀銅]賞?(?:代表?)?/;
+export const AWARD_OR_WITHDRAWAL_PATTERN = /[金銀銅]賞|辞退|棄権/;
+
+/** The 賞 of 金 賞, with its space. */
+export const SPACED_AWARD_SUFFIX_PATTERN = /(?<=[金銀銅])[ \u3000]+賞/g;
+
+export const EVENT_BEFORE_MEDAL_PATTERN = /(?:大会|コンクール|コンテスト)\P{L}*[金銀銅]/u;
+
+/** The brackets in 金賞(3年連続). */
+export const OUTCOME_REMARK_PATTERN = /(?<=[金銀銅]賞|代表)\(.*\)$/;
+
+export const AWARD_BEFORE_TEXT_PATTERN = /^[金銀銅]賞(?=.)/;
+export const OUTCOME_AFTER_TEXT_PATTERN = /(?<=.)(?:[金銀銅]賞?(?:代表|次点)?|優[秀良]賞?)$/;
+
+/** The 金賞 代表 of 金賞 代表 3 青葉中学校. */
+export const OUTCOME_BEFORE_ROW_PATTERN = /^[金銀銅]\s?(?:[賞・(（]\S*)?\s+(?:(?:[◎○]|\S{0,3}代表)\s+)?(?=\S+\s+\S)/;

@@ -33,3 +33,14 @@ export const ORIGIN_PATTERN = new RegExp(`^(?:${PLACE_NAMES}|.{1,6}(?:地区|支
 export const CENTRAL_PREFECTURES: Prefecture[] = [
   '富山県', '石川県', '福井県', '長野県', '岐阜県', '静岡県', '愛知県', '三重県', '滋賀県',
 ];
+
+export const PREFECTURE_SUFFIX_PATTERN = /[都道府県]$/;
+
+/** Without this ending, a place such as 中央 can be a school's name. */
+export const AREA_SUFFIX_PATTERN = /[都道府県区部市][)）]?$/;
+
+/** 長野県, but not 県 alone. */
+export const FULL_PREFECTURE_PATTERN = /.[都府県]$/;
+
+/** Shows that the first word of 石川県・丸内中 or 石川・小松市立丸内中 is no school. */
+export const PREFECTURE_EVIDENCE_PATTERN = /^.{2,3}[都道府県]|[立=＝]/;
