@@ -63,3 +63,14 @@ test('the next flyer keeps the edited text and follows the concert in the rest',
   expect(await screen.findByDisplayValue('春の響き')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('県民ホール')).toBeOnTheScreen();
 });
+
+test('edited text is not listed as an unsent flyer', async () => {
+  await renderApp(server, { user: await createOrganizer(server) });
+  await openContentScreen();
+  await typeText('Subtitle (optional)', '春の響き');
+
+  await openTab('concerts');
+  await screen.findByText('第30回定期演奏会');
+
+  expect(screen.queryByText('Unsent flyer')).not.toBeOnTheScreen();
+});

@@ -40,8 +40,8 @@ export function useDraftStorage<Draft>(draftName: string): DraftStorage<Draft> {
   return draftStorage;
 }
 
-/** Maps the name of each draft that starts with `namePrefix` to the draft. Rereads them when the screen gains focus. */
-export function useDraftList<Draft>(namePrefix: string): Map<string, Draft> {
+/** Returns the drafts named `kind` or `kind:ID`, by name. Rereads them when the screen gains focus. */
+export function useDraftList<Draft>(kind: string): Map<string, Draft> {
   const { storage } = useServices();
   const userKeyPrefix = useUserKeyPrefix();
   const [drafts, setDrafts] = useState(new Map<string, Draft>());
@@ -51,10 +51,10 @@ export function useDraftList<Draft>(namePrefix: string): Map<string, Draft> {
       const readEntries = (keyPrefix: string): [string, Draft][] =>
         storage
           .listKeys()
-          .filter((key) => key.startsWith(keyPrefix + namePrefix))
+          .filter((key) => key === keyPrefix + kind || key.startsWith(`${keyPrefix}${kind}:`))
           .map((key) => [key.slice(keyPrefix.length), JSON.parse(storage.getItem(key) ?? 'null') as Draft]);
       setDrafts(new Map([...readEntries(ANONYMOUS_KEY_PREFIX), ...readEntries(userKeyPrefix)]));
-    }, [namePrefix, storage, userKeyPrefix]),
+    }, [kind, storage, userKeyPrefix]),
   );
   return drafts;
 }

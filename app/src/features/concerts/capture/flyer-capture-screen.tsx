@@ -21,7 +21,7 @@ import { UploadProgress } from '../../media/upload-progress';
 import { useImageUpload } from '../../media/use-image-upload';
 import { ZoomableImage } from '../../media/zoomable-image';
 import { FlyerCamera } from './flyer-camera';
-import { FLYER_DRAFT_PREFIX, FlyerDraft } from './flyer-draft';
+import { FLYER_DRAFT_KIND, FlyerDraft } from './flyer-draft';
 
 /** Shows the camera, then the form, then a confirmation. */
 function FlyerCapture({ draftName, onDone }: { draftName: string; onDone: () => void }): ReactNode {
@@ -114,7 +114,7 @@ function FlyerCapture({ draftName, onDone }: { draftName: string; onDone: () => 
 export function FlyerCaptureScreen({ navigation, route }: ScreenProps<'FlyerCapture'>): ReactNode {
   const { t } = useTranslation('concerts');
   const [captureId] = useState(useServices().generateId);
-  const draftName = route.params?.draftName ?? `${FLYER_DRAFT_PREFIX}:${captureId}`;
+  const draftName = route.params?.draftName ?? `${FLYER_DRAFT_KIND}:${captureId}`;
   return (
     <Screen title={t('sendFlyer')}>
       <FlyerCapture draftName={draftName} onDone={() => navigation.goBack()} />

@@ -6,7 +6,7 @@ import { Column, Divider } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { SPACING } from '../../../ui/theme';
 import { Thumbnail } from '../../media/thumbnail';
-import { FLYER_DRAFT_PREFIX, type FlyerDraft } from './flyer-draft';
+import { FLYER_DRAFT_KIND, type FlyerDraft } from './flyer-draft';
 
 export function SendFlyerRow(): ReactNode {
   const { t } = useTranslation('concerts');
@@ -28,7 +28,7 @@ export function SendFlyerRow(): ReactNode {
 export function UnsentFlyerRows(): ReactNode {
   const { t } = useTranslation('concerts');
   const navigation = useStackNavigation();
-  const drafts = useDraftList<FlyerDraft>(FLYER_DRAFT_PREFIX);
+  const drafts = useDraftList<FlyerDraft>(FLYER_DRAFT_KIND);
 
   return [...drafts].map(([draftName, { title, photo }]) => (
     <ListRow
