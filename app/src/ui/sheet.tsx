@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { Column, Divider, Row } from './layout';
 import { Footer } from './screen';
+import { ScreenModal } from './screen-modal';
 import { Text } from './text';
 import { SPACING, useColors } from './theme';
 import { useConfirmDiscard } from './use-confirm';
@@ -46,7 +47,7 @@ export function Sheet({
   }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={requestClose}>
+    <ScreenModal transparent onRequestClose={requestClose}>
       <Pressable
         aria-hidden
         onPress={requestClose}
@@ -80,7 +81,7 @@ export function Sheet({
           {footer !== undefined && <Footer>{footer}</Footer>}
         </Column>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
+import { ScreenModal } from '../../ui/screen-modal';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import type { ImageReference } from './media-image';
@@ -21,7 +21,7 @@ export function ImageViewer({ onClose, ...pane }: ImageViewerProps): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <ScreenModal onRequestClose={onClose}>
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Column
@@ -39,6 +39,6 @@ export function ImageViewer({ onClose, ...pane }: ImageViewerProps): ReactNode {
           <ZoomPane {...pane} />
         </Column>
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }
