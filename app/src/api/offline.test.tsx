@@ -49,15 +49,12 @@ test('does not show the saved favorites of the previous user', async () => {
 
 test('shows a saved competition before any network reply', async () => {
   const { device } = await openCompetitionOnce();
-  const { fetch } = device.network;
-  const pendingReplies = [];
-  device.network.fetch = (...request) =>
-    new Promise((resolve) => pendingReplies.push(() => resolve(fetch(...request))));
+  const resumeRequests = device.network.pauseRequests();
 
   await startApp(device);
 
   expect(await screen.findByText('掲示の写し')).toBeOnTheScreen();
-  pendingReplies.forEach((sendReply) => sendReply());
+  resumeRequests();
 });
 
 test('drops the saved copy of a withdrawn competition', async () => {

@@ -4,6 +4,7 @@ import { createListeners } from './listeners';
 export function createFakeNetwork() {
   const connectivity = createListeners<boolean>();
   let isConnected = true;
+  let resumption = Promise.resolve();
 
   const network = {
     isServerReachable: true,
@@ -16,8 +17,16 @@ export function createFakeNetwork() {
       connectivity.emit(value);
     },
 
+    /** Delays every request until the returned function is called. */
+    pauseRequests() {
+      let resumeRequests: () => void;
+      resumption = new Promise((resolve) => (resumeRequests = resolve));
+      return () => resumeRequests();
+    },
+
     async fetch(url, init) {
       network.requests.push({ method: init?.method ?? 'GET', url, headers: init?.headers ?? {} });
+      await resumption;
       if (!isConnected || !network.isServerReachable) throw new TypeError('Network request failed');
       const response = await fetch(url, init);
       if (network.dropsResponses) throw new TypeError('Network request failed');

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Session } from '@wind-band/contract/auth';
 import { useAtomValue } from 'jotai';
@@ -50,7 +51,11 @@ export function useCompleteSignIn(): (session: Session) => void {
   return (session) => {
     store.set(sessionAtom, session);
     dialogs.showToast(t('signedIn'));
-    navigation.pop(navigation.getState().routes.filter((route) => AUTH_SCREEN_NAMES.includes(route.name)).length);
+    // The user can have left or covered these screens while the request was pending.
+    navigation.dispatch((stack) => {
+      const routes = stack.routes.filter((route) => !AUTH_SCREEN_NAMES.includes(route.name));
+      return CommonActions.reset({ ...stack, routes, index: routes.length - 1 });
+    });
   };
 }
 

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { ClaimNote, type ClaimState } from '@wind-band/contract/organizers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStackNavigation } from '../../navigation/types';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 import { useServices } from '../../services-context';
 import { FormBody } from '../../ui/form/form-screen';
 import { SubmitButton } from '../../ui/form/submit-button';
@@ -16,12 +16,12 @@ import { useConcert } from '../concerts/hooks';
 export function RepresentativeClaimForm({ concertId }: { concertId: string }): ReactNode {
   const { t } = useTranslation('organizers');
   const { api } = useServices();
-  const navigation = useStackNavigation();
+  const closeScreen = useCloseScreen();
   const concert = useConcert(concertId).data;
   const claimConcert = useMutation(
     api.organizers.claimAsRepresentative.mutationOptions({
       meta: { hasInlineError: true },
-      onSuccess: () => navigation.replace('OrganizerConcert', { concertId }),
+      onSuccess: () => closeScreen({ name: 'OrganizerConcert', params: { concertId } }),
     }),
   );
 

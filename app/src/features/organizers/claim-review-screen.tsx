@@ -3,7 +3,8 @@ import type { Claim } from '@wind-band/contract/organizers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
-import { useStackNavigation, type ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/types';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 import { useServices } from '../../services-context';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { ListRow, RowContainer } from '../../ui/list-row';
@@ -20,14 +21,14 @@ import { ConcertRow } from '../concerts/concert-row';
 function DecisionButtons({ claim }: { claim: Claim }): ReactNode {
   const { t } = useTranslation('organizers');
   const { api, dialogs } = useServices();
-  const navigation = useStackNavigation();
+  const closeScreen = useCloseScreen();
   const confirmAction = useConfirm();
   const [isRejecting, setIsRejecting] = useState(false);
 
   function finishReview(message: string): void {
     setIsRejecting(false);
     dialogs.showToast(message);
-    navigation.goBack();
+    closeScreen();
   }
 
   const approveClaim = useMutation(

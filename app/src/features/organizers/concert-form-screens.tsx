@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Concert } from '@wind-band/contract/concerts';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
@@ -21,24 +21,21 @@ interface OrganizerConcertFormProps {
   /** Undefined for a new concert. */
   concert?: Concert;
   submitLabel: string;
-  onSaved: (concert: Concert) => void;
 }
 
-function OrganizerConcertForm({ concert, submitLabel, onSaved }: OrganizerConcertFormProps): ReactNode {
+function OrganizerConcertForm({ concert, submitLabel }: OrganizerConcertFormProps): ReactNode {
   const { t } = useTranslation(['organizers', 'common']);
-  const { api, dialogs, generateId } = useServices();
+  const { api, generateId } = useServices();
   const { uploadImages, progress } = useImageUpload();
-  const [concertId] = useState(() => concert?.id ?? generateId());
-  const form = useSchemaForm(ConcertFormValues, toConcertFormValues(concertId, concert));
-  const { discardDraft } = useFormDraft(`organized-concert:${concert?.id ?? 'new'}`, form);
+  const form = useSchemaForm(ConcertFormValues, toConcertFormValues(concert?.id ?? generateId(), concert));
+  const { closeForm } = useFormDraft(`organized-concert:${concert?.id ?? 'new'}`, form);
   const saveConcert = useMutation({
     meta: { hasInlineError: true },
     mutationFn: async (values: ConcertFormValues) =>
       api.organizers.saveConcert.call(toConcertSaveInput(values, await uploadImages(values.flyers))),
-    onSuccess(savedConcert) {
-      discardDraft();
-      dialogs.showToast(t('common:saved'));
-      onSaved(savedConcert);
+    onSuccess({ id }) {
+      if (concert === undefined) closeForm(t('common:saved'), { name: 'OrganizerConcert', params: { concertId: id } });
+      else closeForm(t('common:saved'));
     },
   });
 
@@ -67,19 +64,16 @@ function OrganizerConcertForm({ concert, submitLabel, onSaved }: OrganizerConcer
   );
 }
 
-export function OrganizerConcertCreationScreen({ navigation }: ScreenProps<'OrganizerConcertCreation'>): ReactNode {
+export function OrganizerConcertCreationScreen(): ReactNode {
   const { t } = useTranslation('organizers');
   return (
     <Screen title={t('form.createTitle')}>
-      <OrganizerConcertForm
-        submitLabel={t('form.create')}
-        onSaved={({ id }) => navigation.replace('OrganizerConcert', { concertId: id })}
-      />
+      <OrganizerConcertForm submitLabel={t('form.create')} />
     </Screen>
   );
 }
 
-export function OrganizerConcertEditScreen({ navigation, route }: ScreenProps<'OrganizerConcertEdit'>): ReactNode {
+export function OrganizerConcertEditScreen({ route }: ScreenProps<'OrganizerConcertEdit'>): ReactNode {
   const { t } = useTranslation(['organizers', 'common']);
   const { api } = useServices();
   const concertQuery = useQuery(api.organizers.getConcert.queryOptions({ input: route.params, staleTime: 0 }));
@@ -91,7 +85,6 @@ export function OrganizerConcertEditScreen({ navigation, route }: ScreenProps<'O
           <OrganizerConcertForm
             concert={concert}
             submitLabel={t(['rejected', 'withdrawn'].includes(concert.status) ? 'form.resubmit' : 'common:save')}
-            onSaved={() => navigation.goBack()}
           />
         )}
       </FreshQueryContent>

@@ -36,12 +36,12 @@ function ConcertDetails({ concertId }: { concertId: string }): ReactNode {
 
 function BookingForm({ concertId, availability }: { concertId: string; availability: BookingAvailability }): ReactNode {
   const { t } = useTranslation('tickets');
-  const { api, dialogs, generateId, queryClient } = useServices();
+  const { api, generateId, queryClient } = useServices();
   const navigation = useStackNavigation();
   const ensureSession = useEnsureSession();
   const requestPushPermission = useRequestPushPermission();
   const form = useSchemaForm(BookingInput, { concertId, requestId: generateId(), holderName: '', partySize: 1 });
-  const { discardDraft } = useFormDraft(`booking:${concertId}`, form);
+  const { closeForm } = useFormDraft(`booking:${concertId}`, form);
   const bookTickets = useMutation({
     meta: { hasInlineError: true },
     async mutationFn(input: BookingInput) {
@@ -49,9 +49,7 @@ function BookingForm({ concertId, availability }: { concertId: string; availabil
       await api.tickets.book.call(input);
     },
     onSuccess() {
-      discardDraft();
-      dialogs.showToast(t('booking.booked'));
-      navigation.replace('ConcertTickets', { concertId });
+      closeForm(t('booking.booked'), { name: 'ConcertTickets', params: { concertId } });
       // Holders get a push if the concert is rescheduled or withdrawn.
       void requestPushPermission();
     },

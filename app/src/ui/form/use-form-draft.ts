@@ -1,14 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useCloseScreen, type NextScreen } from '../../navigation/use-close-screen';
 import { useServices } from '../../services-context';
 import { useConfirmDiscard } from '../use-confirm';
 import { useDraftStorage } from './draft-storage';
 
 interface FormDraft {
-  /** After a successful submit: discards the draft, shows the toast and returns to the previous screen. */
-  closeForm: (toastTitle: string) => void;
-  /** Call after a successful submit that does not return to the previous screen. */
+  /** After a successful submit: discards the draft, shows the toast and closes the screen. */
+  closeForm: (toastTitle: string, nextScreen?: NextScreen) => void;
+  /** Call after a successful submit that leaves the screen open. */
   discardDraft: () => void;
   /** Call before leaving the screen, to keep the draft for the next visit without a confirmation. */
   keepDraft: () => void;
@@ -24,16 +25,18 @@ export function useFormDraft<Values extends FieldValues, Output>(
 ): FormDraft {
   const { dialogs } = useServices();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const confirmDiscard = useConfirmDiscard();
   const draftStorage = useDraftStorage<Values>(draftName);
   const isClosedRef = useRef(false);
   const hasDraftRef = useRef(false);
-  const { reset, subscribe } = form;
+  const { getValues, reset, subscribe } = form;
 
   useEffect(() => {
     const draft = draftStorage.read();
     hasDraftRef.current = draft !== null;
-    if (draft !== null) reset(draft, { keepDefaultValues: true });
+    // A draft that an earlier release saved can lack a field, which then keeps its initial value.
+    if (draft !== null) reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
 
     return subscribe({
       formState: { values: true },
@@ -43,17 +46,17 @@ export function useFormDraft<Values extends FieldValues, Output>(
         hasDraftRef.current = true;
       },
     });
-  }, [draftStorage, reset, subscribe]);
+  }, [draftStorage, getValues, reset, subscribe]);
 
   function discardDraft(): void {
     isClosedRef.current = true;
     draftStorage.remove();
   }
 
-  function closeForm(toastTitle: string): void {
+  function closeForm(toastTitle: string, nextScreen?: NextScreen): void {
     discardDraft();
     dialogs.showToast(toastTitle);
-    navigation.goBack();
+    closeScreen(nextScreen);
   }
 
   function keepDraft(): void {

@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/types';
-import { useServices } from '../../../services-context';
 import { FreshQueryContent } from '../../../ui/query-content';
 import { Screen } from '../../../ui/screen';
 import { useConcertForEditor } from '../hooks';
@@ -9,10 +8,9 @@ import { ConcertForm } from './concert-form';
 
 export function ConcertCreationScreen(): ReactNode {
   const { t } = useTranslation('concerts');
-  const [concertId] = useState(useServices().generateId);
   return (
     <Screen title={t('editor.create')}>
-      <ConcertForm concertId={concertId} />
+      <ConcertForm />
     </Screen>
   );
 }
@@ -22,9 +20,7 @@ export function ConcertEditScreen({ route }: ScreenProps<'ConcertEdit'>): ReactN
   const concertQuery = useConcertForEditor(route.params.concertId);
   return (
     <Screen title={t('editor.edit')}>
-      <FreshQueryContent query={concertQuery}>
-        {(concert) => <ConcertForm concertId={concert.id} concert={concert} />}
-      </FreshQueryContent>
+      <FreshQueryContent query={concertQuery}>{(concert) => <ConcertForm concert={concert} />}</FreshQueryContent>
     </Screen>
   );
 }

@@ -15,17 +15,12 @@ import { ConcertFormFields } from '../form/concert-form-fields';
 import { ConcertFormValues, toConcertFormValues, toConcertSaveInput } from '../form/form-values';
 import { RebaseButton } from '../form/rebase-button';
 
-interface ConcertFormProps {
-  concertId: string;
-  /** Undefined for a new concert. */
-  concert?: ConcertSubmission;
-}
-
-export function ConcertForm({ concertId, concert }: ConcertFormProps): ReactNode {
+/** Edits `concert`, or creates a concert if it is undefined. */
+export function ConcertForm({ concert }: { concert?: ConcertSubmission }): ReactNode {
   const { t } = useTranslation(['concerts', 'common']);
-  const { api } = useServices();
+  const { api, generateId } = useServices();
   const { uploadImages, progress } = useImageUpload();
-  const form = useSchemaForm(ConcertFormValues, toConcertFormValues(concertId, concert));
+  const form = useSchemaForm(ConcertFormValues, toConcertFormValues(concert?.id ?? generateId(), concert));
   const { closeForm } = useFormDraft(`concert:${concert?.id ?? 'new'}`, form);
   const isPublished = concert?.status === 'published';
   const isWithdrawn = concert?.status === 'withdrawn';
@@ -34,7 +29,7 @@ export function ConcertForm({ concertId, concert }: ConcertFormProps): ReactNode
     meta: { hasInlineError: true },
     async mutationFn(values: ConcertFormValues) {
       await api.concerts.save.call(toConcertSaveInput(values, await uploadImages(values.flyers)));
-      if (isWithdrawn) await api.concerts.republish.call({ concertId });
+      if (isWithdrawn) await api.concerts.republish.call({ concertId: concert.id });
     },
     onSuccess: () => closeForm(t(isPublished ? 'common:saved' : 'editor.published')),
   });
@@ -68,7 +63,7 @@ export function ConcertForm({ concertId, concert }: ConcertFormProps): ReactNode
           label={t('editor.withdraw')}
           isPending={withdrawConcert.isPending}
           confirmation={{ title: t('editor.withdrawTitle'), message: t('editor.withdrawMessage') }}
-          onConfirm={() => withdrawConcert.mutate({ concertId })}
+          onConfirm={() => withdrawConcert.mutate({ concertId: concert.id })}
         />
       )}
     </FormBody>

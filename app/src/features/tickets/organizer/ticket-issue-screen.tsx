@@ -16,21 +16,17 @@ import { useSchemaForm } from '../../../ui/form/use-schema-form';
 
 const IssueFormValues = type({ requestId: Id, nameList: Text.to('string >= 1') });
 
-export function TicketIssueScreen({ navigation, route }: ScreenProps<'TicketIssue'>): ReactNode {
+export function TicketIssueScreen({ route }: ScreenProps<'TicketIssue'>): ReactNode {
   const { t } = useTranslation(['tickets', 'common']);
-  const { api, dialogs, generateId } = useServices();
+  const { api, generateId } = useServices();
   const { concertId } = route.params;
   const form = useSchemaForm(IssueFormValues, { requestId: generateId(), nameList: '' });
-  const { discardDraft } = useFormDraft(`ticket-issue:${concertId}`, form);
+  const { closeForm } = useFormDraft(`ticket-issue:${concertId}`, form);
   const holderNames = splitLines(useWatch({ control: form.control, name: 'nameList' }));
   const issueTickets = useMutation(
     api.tickets.issue.mutationOptions({
       meta: { hasInlineError: true },
-      onSuccess() {
-        discardDraft();
-        dialogs.showToast(t('organizer.issue.issued'));
-        navigation.replace('IssuedTickets', { concertId });
-      },
+      onSuccess: () => closeForm(t('organizer.issue.issued'), { name: 'IssuedTickets', params: { concertId } }),
     }),
   );
 
