@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { RejectionReason } from '@wind-band/contract/review';
 import { type } from '@wind-band/contract/schema';
 import type { ReactNode } from 'react';
@@ -13,25 +14,30 @@ interface ReasonSheetProps {
   title: string;
   hint: string;
   submitLabel: string;
-  /** The error of the mutation that `onSubmit` starts. */
-  error: Error | null;
-  isPending: boolean;
-  onSubmit: (reason: string) => void;
+  submitReason: (reason: string) => Promise<void>;
+  onSubmitted?: () => void;
   onClose: () => void;
 }
 
-/** Asks an editor why they reject or remove something. */
+/** Asks an editor why they reject or remove something. Closes itself once the reason is submitted. */
 export function ReasonSheet({
   title,
   hint,
   submitLabel,
-  error,
-  isPending,
-  onSubmit,
+  submitReason,
+  onSubmitted,
   onClose,
 }: ReasonSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(ReasonFormValues, { reason: '' });
+  const { mutate, error, isPending } = useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: submitReason,
+    onSuccess() {
+      onClose();
+      onSubmitted?.();
+    },
+  });
 
   return (
     <FormSheet
@@ -43,7 +49,7 @@ export function ReasonSheet({
           label={submitLabel}
           error={error}
           isPending={isPending}
-          onPress={form.handleSubmit(({ reason }) => onSubmit(reason))}
+          onPress={form.handleSubmit(({ reason }) => mutate(reason))}
         />
       }
     >

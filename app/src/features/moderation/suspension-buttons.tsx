@@ -10,15 +10,6 @@ export function SuspendButton({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation('moderation');
   const { api, dialogs } = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const suspendUser = useMutation(
-    api.moderation.suspendUser.mutationOptions({
-      meta: { hasInlineError: true, invalidates: 'personal' },
-      onSuccess() {
-        setIsSheetOpen(false);
-        dialogs.showToast(t('suspended'));
-      },
-    }),
-  );
 
   return (
     <>
@@ -33,9 +24,8 @@ export function SuspendButton({ userId }: { userId: string }): ReactNode {
           title={t('suspend')}
           hint={t('suspendHint')}
           submitLabel={t('suspend')}
-          error={suspendUser.error}
-          isPending={suspendUser.isPending}
-          onSubmit={(reason) => suspendUser.mutate({ userId, reason })}
+          submitReason={(reason) => api.moderation.suspendUser.call({ userId, reason })}
+          onSubmitted={() => dialogs.showToast(t('suspended'))}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -25,9 +25,8 @@ function DecisionButtons({ claim }: { claim: Claim }): ReactNode {
   const confirmAction = useConfirm();
   const [isRejecting, setIsRejecting] = useState(false);
 
-  function finishReview(message: string): void {
-    setIsRejecting(false);
-    dialogs.showToast(message);
+  function finishReview(toastTitle: string): void {
+    dialogs.showToast(toastTitle);
     closeScreen();
   }
 
@@ -35,12 +34,6 @@ function DecisionButtons({ claim }: { claim: Claim }): ReactNode {
     api.organizers.approveClaim.mutationOptions({
       meta: { hasInlineError: true },
       onSuccess: () => finishReview(t('review.approved')),
-    }),
-  );
-  const rejectClaim = useMutation(
-    api.organizers.rejectClaim.mutationOptions({
-      meta: { hasInlineError: true },
-      onSuccess: () => finishReview(t('review.rejected')),
     }),
   );
 
@@ -68,9 +61,8 @@ function DecisionButtons({ claim }: { claim: Claim }): ReactNode {
           title={t('review.reject')}
           hint={t('review.reasonHint')}
           submitLabel={t('review.reject')}
-          error={rejectClaim.error}
-          isPending={rejectClaim.isPending}
-          onSubmit={(reason) => rejectClaim.mutate({ claimId: claim.id, reason })}
+          submitReason={(reason) => api.organizers.rejectClaim.call({ claimId: claim.id, reason })}
+          onSubmitted={() => finishReview(t('review.rejected'))}
           onClose={() => setIsRejecting(false)}
         />
       )}

@@ -12,9 +12,6 @@ export function TakedownRow({ concertId }: { concertId: string }): ReactNode {
   const { t } = useTranslation('programs');
   const { api } = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const takeDownProgram = useMutation(
-    api.programs.takeDown.mutationOptions({ meta: { hasInlineError: true }, onSuccess: () => setIsSheetOpen(false) }),
-  );
 
   return (
     <>
@@ -24,9 +21,7 @@ export function TakedownRow({ concertId }: { concertId: string }): ReactNode {
           title={t('takedown.title')}
           hint={t('takedown.reasonHint')}
           submitLabel={t('takedown.confirm')}
-          error={takeDownProgram.error}
-          isPending={takeDownProgram.isPending}
-          onSubmit={(reason) => takeDownProgram.mutate({ concertId, reason })}
+          submitReason={(reason) => api.programs.takeDown.call({ concertId, reason })}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -32,11 +32,6 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
   const { closeForm } = useFormDraft(`concert-review:${concert.id}`, form);
   const [isRejecting, setIsRejecting] = useState(false);
 
-  function closeReview(toastTitle: string): void {
-    setIsRejecting(false);
-    closeForm(toastTitle);
-  }
-
   // Asks the server again, because the list on the screen does not follow the text that is being typed.
   async function confirmSeparateConcert({ concertId, date, title, venue, group }: ConcertFormValues): Promise<boolean> {
     const [duplicate] = await api.concerts.listDuplicates.call({ concertId, date, title, venue, groupId: group?.id });
@@ -56,7 +51,7 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
     async mutationFn(values: ConcertFormValues) {
       if (!(await confirmSeparateConcert(values))) return;
       await api.concerts.accept.call(toConcertSaveInput(values, await uploadImages(values.flyers)));
-      closeReview(t('editor.published'));
+      closeForm(t('editor.published'));
     },
   });
 
@@ -65,15 +60,8 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
       const [flyerMediaId = null] = await uploadImages(form.getValues('flyers'));
       await api.concerts.attach.call({ concertId: concert.id, existingConcertId, flyerMediaId });
     },
-    onSuccess: () => closeReview(t('review.accepted')),
+    onSuccess: () => closeForm(t('review.accepted')),
   });
-
-  const rejectConcert = useMutation(
-    api.concerts.reject.mutationOptions({
-      meta: { hasInlineError: true },
-      onSuccess: () => closeReview(t('review.rejected')),
-    }),
-  );
 
   const footer = (
     <>
@@ -111,9 +99,8 @@ export function ReviewForm({ concert }: { concert: ConcertSubmission }): ReactNo
           title={t('review.reject')}
           hint={t('review.reasonHint')}
           submitLabel={t('review.reject')}
-          error={rejectConcert.error}
-          isPending={rejectConcert.isPending}
-          onSubmit={(reason) => rejectConcert.mutate({ concertId: concert.id, reason })}
+          submitReason={(reason) => api.concerts.reject.call({ concertId: concert.id, reason })}
+          onSubmitted={() => closeForm(t('review.rejected'))}
           onClose={() => setIsRejecting(false)}
         />
       )}

@@ -41,21 +41,10 @@ export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNo
   const hasUnlinkedRow = rowsField.value.some((row) => row.groups.length === 0);
   const tabs: Tab[] = review.competition === null ? ['changes', 'rows', 'details'] : ['changes', 'rows'];
 
-  function closeReview(toastTitle: string): void {
-    setIsRejecting(false);
-    closeForm(toastTitle);
-  }
-
   const acceptContribution = useMutation(
     api.contributions.accept.mutationOptions({
       meta: { hasInlineError: true },
-      onSuccess: ({ pointsAwarded }) => closeReview(t('review.accepted', { count: pointsAwarded })),
-    }),
-  );
-  const rejectContribution = useMutation(
-    api.contributions.reject.mutationOptions({
-      meta: { hasInlineError: true },
-      onSuccess: () => closeReview(t('review.rejected')),
+      onSuccess: ({ pointsAwarded }) => closeForm(t('review.accepted', { count: pointsAwarded })),
     }),
   );
 
@@ -135,9 +124,8 @@ export function ReviewForm({ review, onChangeTarget }: ReviewFormProps): ReactNo
           title={t('review.reject')}
           hint={t('review.reasonHint')}
           submitLabel={t('review.sendRejection')}
-          error={rejectContribution.error}
-          isPending={rejectContribution.isPending}
-          onSubmit={(reason) => rejectContribution.mutate({ contributionId: review.id, reason })}
+          submitReason={(reason) => api.contributions.reject.call({ contributionId: review.id, reason })}
+          onSubmitted={() => closeForm(t('review.rejected'))}
           onClose={() => setIsRejecting(false)}
         />
       )}

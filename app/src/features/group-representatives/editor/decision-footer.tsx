@@ -3,13 +3,13 @@ import type { ApplicationDetail } from '@wind-band/contract/group-representative
 import type { GroupSummary } from '@wind-band/contract/groups';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStackNavigation } from '../../../navigation/types';
+import { useCloseScreen } from '../../../navigation/use-close-screen';
 import { useServices } from '../../../services-context';
 import { Button } from '../../../ui/button';
 import { SubmitButton } from '../../../ui/form/submit-button';
+import { ReasonSheet } from '../../../ui/reason-sheet';
 import { Footer } from '../../../ui/screen';
 import { useConfirm } from '../../../ui/use-confirm';
-import { DecisionSheet } from './decision-sheet';
 
 interface DecisionFooterProps {
   /** A pending or approved application. */
@@ -22,14 +22,14 @@ export function DecisionFooter({ application, assignedGroup }: DecisionFooterPro
   const { id: applicationId, applicant, group, status, createdAt } = application;
   const { t } = useTranslation('groupRepresentatives');
   const { api, dialogs } = useServices();
-  const navigation = useStackNavigation();
+  const closeScreen = useCloseScreen();
   const confirmAction = useConfirm();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const decision = status === 'pending' ? 'reject' : 'revoke';
 
   function finishReview(): void {
-    setIsSheetOpen(false);
     dialogs.showToast(t('review.decided'));
-    navigation.goBack();
+    closeScreen();
   }
 
   const approveApplication = useMutation(
@@ -60,10 +60,12 @@ export function DecisionFooter({ application, assignedGroup }: DecisionFooterPro
         <Button variant="destructive" label={t('review.revoke')} onPress={() => setIsSheetOpen(true)} />
       )}
       {isSheetOpen && (
-        <DecisionSheet
-          applicationId={applicationId}
-          decision={status === 'pending' ? 'reject' : 'revoke'}
-          onDecided={finishReview}
+        <ReasonSheet
+          title={t(`review.${decision}`)}
+          hint={t('review.reasonHint')}
+          submitLabel={t(`review.${decision}`)}
+          submitReason={(reason) => api.groupRepresentatives[decision].call({ applicationId, reason })}
+          onSubmitted={finishReview}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
