@@ -10,20 +10,14 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Text } from '../../ui/text';
-import { useCompleteSignIn } from './hooks';
+import { useSignInOptions } from './mutation-options';
 
 export function CodeVerificationScreen({ route }: ScreenProps<'CodeVerification'>): ReactNode {
   const { challengeId, email } = route.params;
   const { t } = useTranslation('auth');
   const { api, dialogs } = useServices();
-  const completeSignIn = useCompleteSignIn();
   const form = useSchemaForm(CodeVerificationInput, { challengeId, code: '' });
-  const verifyCode = useMutation(
-    api.auth.verifyCode.mutationOptions({
-      meta: { hasInlineError: true, invalidates: 'none' },
-      onSuccess: completeSignIn,
-    }),
-  );
+  const verifyCode = useMutation(api.auth.verifyCode.mutationOptions(useSignInOptions()));
   const resendCode = useMutation(
     api.auth.resendCode.mutationOptions({
       meta: { invalidates: 'none' },

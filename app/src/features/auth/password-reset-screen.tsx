@@ -10,7 +10,7 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Text } from '../../ui/text';
 import { EmailField, PasswordField } from './credential-fields';
-import { useChallengeOptions } from './use-challenge-options';
+import { useChallengeOptions } from './mutation-options';
 
 export function PasswordResetScreen({ route }: ScreenProps<'PasswordReset'>): ReactNode {
   const { t } = useTranslation('auth');

@@ -10,19 +10,13 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Divider } from '../../ui/layout';
 import { EmailField, PasswordField } from './credential-fields';
-import { useCompleteSignIn } from './hooks';
+import { useSignInOptions } from './mutation-options';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation('auth');
   const { api } = useServices();
-  const completeSignIn = useCompleteSignIn();
   const form = useSchemaForm(PasswordSignInInput, { email: '', password: '' });
-  const signIn = useMutation(
-    api.auth.signInWithPassword.mutationOptions({
-      meta: { hasInlineError: true, invalidates: 'none' },
-      onSuccess: completeSignIn,
-    }),
-  );
+  const signIn = useMutation(api.auth.signInWithPassword.mutationOptions(useSignInOptions()));
   const submitForm = form.handleSubmit((input) => signIn.mutate(input));
 
   function openWithEmail(screenName: 'SignUp' | 'CodeRequest' | 'PasswordReset'): void {

@@ -1,13 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services-context';
 import { ListRow } from '../../ui/list-row';
 import { useConfirm } from '../../ui/use-confirm';
-import { useSignOut } from './hooks';
+import { useClearLocalAccount } from './hooks';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation('auth');
+  const { api } = useServices();
   const confirmAction = useConfirm();
-  const signOut = useSignOut();
+  const signOut = useMutation({
+    mutationFn: () => api.auth.signOut.call(),
+    meta: { invalidates: 'none' },
+    onSuccess: useClearLocalAccount(),
+  });
 
   async function confirmSignOut(): Promise<void> {
     const confirmation = {

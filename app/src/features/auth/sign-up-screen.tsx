@@ -15,7 +15,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Row } from '../../ui/layout';
 import { useConfirmDiscard } from '../../ui/use-confirm';
 import { EmailField, PasswordField } from './credential-fields';
-import { useChallengeOptions } from './use-challenge-options';
+import { useChallengeOptions } from './mutation-options';
 
 export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): ReactNode {
   const { t } = useTranslation('auth');
