@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, typeText } from '../app/actions';
-import { renderApp, startApp } from '../app/render-app';
+import { openEditorTool } from '../app/menu-actions';
+import { renderApp, startApp, waitForToast } from '../app/render-app';
 import { createContributor, createPendingCompetition, SOURCE_URL } from '../factories/contributions';
 import { createEditor } from '../factories/users';
 import { setUpTestServer } from '../server/test-server';
@@ -18,18 +19,16 @@ async function submitGoldAward(user, competition) {
   await pressButton('Done');
   await typeText('Link to the announcement', SOURCE_URL);
   await pressButton('Submit');
-  await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalled());
+  await waitForToast(device, 'Sent. An editor will review it.');
   return device;
 }
 
 async function acceptInReviewQueue() {
   const device = await renderApp(server, { user: await createEditor(server) });
-  await openTab('myPage');
-  await pressButton('Editor console');
-  await pressButton('Review queue');
+  await openEditorTool('Review queue');
   await pressButton('Result · 1 change');
   await pressButton('Accept');
-  await waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalled());
+  await waitForToast(device, 'Accepted: 10 points awarded');
 }
 
 test('acceptance 8: accepting a result contribution at 45 points gives 55 points and the bronze medal', async () => {

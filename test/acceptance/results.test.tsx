@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, selectSegment, setSwitch, typeText } from '../app/actions';
+import { openEditorTool } from '../app/menu-actions';
 import { renderApp, startApp, waitForOfflineCache, waitForToast } from '../app/render-app';
 import { buildPerformance, createCompetition } from '../factories/competitions';
 import { createGroup } from '../factories/groups';
@@ -22,9 +23,7 @@ async function addEntry({ groupName, order, award, advances }) {
 
 async function publishInEditorConsole(name, entries) {
   const device = await renderApp(server, { user: await createEditor(server) });
-  await openTab('myPage');
-  await pressButton('Editor console');
-  await pressButton('New competition');
+  await openEditorTool('New competition');
   await typeText('Competition name', name);
   await typeText('Division', '高等学校A');
   await typeText('Source', '連盟発表');

@@ -1,22 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressButton, typeText } from '../app/actions';
+import { pressButton, typeText } from '../app/actions';
+import { openOrganizerTool } from '../app/menu-actions';
 import { renderApp, startApp } from '../app/render-app';
 import { createOrganizer } from '../factories/organizers';
 import { setUpTestServer } from '../server/test-server';
 
 const server = setUpTestServer();
 
-async function openTicketTools() {
-  await openTab('myPage');
-  await pressButton('Organizer tools');
-  await pressButton('第30回定期演奏会');
-  await pressButton('Tickets and check-in');
-}
-
 test('acceptance 11: the second scan of a ticket shows that it is already checked in', async () => {
-  const organizer = await createOrganizer(server, { title: '第30回定期演奏会' });
+  const organizer = await createOrganizer(server);
   const device = await renderApp(server, { user: organizer });
-  await openTicketTools();
+  await openOrganizerTool('Tickets and check-in');
   await pressButton('Set capacity');
   await typeText('Capacity', '３００');
   await pressButton('Save');
@@ -29,7 +23,7 @@ test('acceptance 11: the second scan of a ticket shows that it is already checke
 
   server.clock.setTime('2030-03-20T13:35:00+09:00');
   await startApp(device);
-  await openTicketTools();
+  await openOrganizerTool('Tickets and check-in');
   await pressButton('Start check-in');
   await pressButton('Continue');
   await device.scanner.presentCode(ticketUrl);

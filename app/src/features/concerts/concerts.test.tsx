@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
 import type { TestDevice } from '../../../../test/app/device';
+import { openEditorTool } from '../../../../test/app/menu-actions';
 import { renderApp, waitForToast } from '../../../../test/app/render-app';
 import { buildConcertFields, createConcert, submitFlyer } from '../../../../test/factories/concerts';
 import { createGroup } from '../../../../test/factories/groups';
@@ -124,9 +125,7 @@ describe('an editor', () => {
   async function openReview(): Promise<TestDevice> {
     await submitFlyer(server, await createUser(server), { date: '2099-03-20' });
     const device = await renderApp(server, { user: await createEditor(server) });
-    await openTab('myPage');
-    await pressButton('Editor console');
-    await pressButton('Review queue');
+    await openEditorTool('Review queue');
     await chooseOption(/^Flyers/);
     await pressButton('Untitled flyer');
     return device;

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, openTab, pressButton, returnToForeground, typeText } from '../../../../test/app/actions';
-import { renderApp } from '../../../../test/app/render-app';
+import { openEditorTool } from '../../../../test/app/menu-actions';
+import { renderApp, waitForToast } from '../../../../test/app/render-app';
 import { buildPerformance, reviseFirstRow } from '../../../../test/factories/competitions';
 import {
   acceptContribution,
@@ -26,10 +27,6 @@ beforeEach(async () => {
   competition = await createPendingCompetition(server);
 });
 
-function waitForToast(device, message: RegExp) {
-  return waitFor(() => expect(device.dialogs.showToast).toHaveBeenCalledWith(expect.stringMatching(message)));
-}
-
 describe('a contributor', () => {
   async function openForm(deviceOptions) {
     const device = await renderApp(server, { ...deviceOptions, linkPath: `competitions/${competition.id}` });
@@ -48,7 +45,7 @@ describe('a contributor', () => {
 
   async function submitAndGetReview(device) {
     await pressButton('Submit');
-    await waitForToast(device, /^Sent/);
+    await waitForToast(device, 'Sent. An editor will review it.');
     const [contribution] = (await user.client.contributions.list({})).items;
     return editor.client.contributions.getReview({ contributionId: contribution.id });
   }
@@ -149,9 +146,7 @@ describe('a contributor', () => {
 describe('an editor', () => {
   async function openReview() {
     const device = await renderApp(server, { user: editor });
-    await openTab('myPage');
-    await pressButton('Editor console');
-    await pressButton('Review queue');
+    await openEditorTool('Review queue');
     await pressButton(/^Result ·/);
     return device;
   }
@@ -165,7 +160,7 @@ describe('an editor', () => {
   async function acceptAndListAwards(device) {
     await waitFor(() => expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen());
     await pressButton('Accept');
-    await waitForToast(device, /^Accepted/);
+    await waitForToast(device, expect.stringMatching(/^Accepted/));
     const { performances } = await server.client.competitions.get({ competitionId: competition.id });
     return performances.map((row) => row.award);
   }
@@ -279,7 +274,7 @@ describe('an editor', () => {
     await pressButton('Reject');
     await typeText('Reason', '出典と一致しません');
     await pressButton('Reject and notify');
-    await waitForToast(device, /^Rejected/);
+    await waitForToast(device, 'Rejected');
     await renderApp(server, { user });
     await openTab('myPage');
 

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openTab, pressButton, typeText } from '../../../../test/app/actions';
+import { openOrganizerTool } from '../../../../test/app/menu-actions';
 import { renderApp, startApp } from '../../../../test/app/render-app';
 import { createOrganizer } from '../../../../test/factories/organizers';
 import { setUpTestServer } from '../../../../test/server/test-server';
@@ -8,16 +9,9 @@ const RENDER_WAIT = { timeout: 60_000 };
 
 const server = setUpTestServer();
 
-async function openContentScreen() {
-  await openTab('myPage');
-  await pressButton('Organizer tools');
-  await pressButton('第30回定期演奏会');
-  await pressButton('Flyer generator');
-}
-
 async function openDesignScreen() {
   const device = await renderApp(server, { user: await createOrganizer(server) });
-  await openContentScreen();
+  await openOrganizerTool('Flyer generator');
   await pressButton('Choose a design');
   return device;
 }
@@ -51,14 +45,14 @@ test('shows the template while the image service is down', async () => {
 
 test('the next flyer keeps the edited text and follows the concert in the rest', async () => {
   const device = await renderApp(server, { user: await createOrganizer(server) });
-  await openContentScreen();
+  await openOrganizerTool('Flyer generator');
   await typeText('Subtitle (optional)', '春の響き');
   await pressButton('Choose a design');
   await screen.findByLabelText('Preview of the flyer', {}, RENDER_WAIT);
   await server.database.updateTable('concert').set({ venue: '県民ホール' }).execute();
 
   await startApp(device);
-  await openContentScreen();
+  await openOrganizerTool('Flyer generator');
 
   expect(await screen.findByDisplayValue('春の響き')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('県民ホール')).toBeOnTheScreen();
@@ -66,7 +60,7 @@ test('the next flyer keeps the edited text and follows the concert in the rest',
 
 test('edited text is not listed as an unsent flyer', async () => {
   await renderApp(server, { user: await createOrganizer(server) });
-  await openContentScreen();
+  await openOrganizerTool('Flyer generator');
   await typeText('Subtitle (optional)', '春の響き');
 
   await openTab('concerts');

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { chooseOption, openTab, pressButton, typeText } from '../../../../test/app/actions';
+import { chooseOption, pressButton, typeText } from '../../../../test/app/actions';
+import { openEditorTool } from '../../../../test/app/menu-actions';
 import { renderApp, waitForToast } from '../../../../test/app/render-app';
 import { createConcert } from '../../../../test/factories/concerts';
 import { createApplication } from '../../../../test/factories/group-representatives';
@@ -114,17 +115,18 @@ describe('claim', () => {
 
   test('an editor approves it from the review queue', async () => {
     const concert = await createConcert(server, { title: '春の演奏会' });
-    await createClaimant(server, concert.id);
+    const claimant = await createClaimant(server, concert.id);
     const device = await renderApp(server, { user: await createEditor(server) });
 
-    await openTab('myPage');
-    await pressButton('Editor console');
-    await pressButton('Review queue');
+    await openEditorTool('Review queue');
     await chooseOption(/^Organizer requests/);
     await pressButton(/春の演奏会/);
     await pressButton('Approve');
-
     await waitForToast(device, 'Approved');
+
+    expect(await claimant.client.organizers.getClaimState({ concertId: concert.id })).toMatchObject({
+      status: 'organizer',
+    });
   });
 });
 

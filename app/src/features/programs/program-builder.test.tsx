@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openTab, pressButton, selectSegment, typeText } from '../../../../test/app/actions';
+import { pressButton, selectSegment, typeText } from '../../../../test/app/actions';
+import { openOrganizerTool } from '../../../../test/app/menu-actions';
 import { renderApp, startApp, waitForOfflineCache, waitForToast } from '../../../../test/app/render-app';
 import { createOrganizer } from '../../../../test/factories/organizers';
 import { expirePlan } from '../../../../test/factories/plans';
@@ -9,19 +10,12 @@ import { setUpTestServer } from '../../../../test/server/test-server';
 
 const server = setUpTestServer();
 
-async function openBuilder(): Promise<void> {
-  await openTab('myPage');
-  await pressButton('Organizer tools');
-  await pressButton('第30回定期演奏会');
-  await pressButton('Program builder');
-}
-
 async function renderBuilder(pieceTitles: string[] = []) {
   const organizer = await createOrganizer(server);
   const items = pieceTitles.map((title) => buildProgramItem({ title }));
   await saveProgram(organizer, { items, members: [], published: false });
   const device = await renderApp(server, { user: organizer });
-  await openBuilder();
+  await openOrganizerTool('Program builder');
 
   async function saveDraft() {
     await pressButton('Save draft');
@@ -37,14 +31,16 @@ async function closeSheetWith(buttonName: string): Promise<void> {
 }
 
 test('publishes a new piece', async () => {
-  const { device } = await renderBuilder();
+  const { device, organizer } = await renderBuilder();
 
   await pressButton('Add a piece');
   await typeText('Piece title', '宝島');
   await closeSheetWith('Done');
   await pressButton('Publish');
-
   await waitForToast(device, 'Published');
+
+  const { program } = await server.client.programs.getPublished({ concertId: organizer.concertId });
+  expect(program.items).toMatchObject([{ title: '宝島' }]);
 });
 
 test('moves an edited piece up', async () => {
@@ -99,7 +95,7 @@ test('restores the input of an open sheet after the app is killed', async () => 
   await typeText('Piece title', '書きかけの曲');
 
   await startApp(device);
-  await openBuilder();
+  await openOrganizerTool('Program builder');
 
   expect(await screen.findByText('書きかけの曲')).toBeOnTheScreen();
 });
@@ -131,7 +127,7 @@ test('offers only unpublishing after the plan expires', async () => {
   await saveProgram(organizer);
   await expirePlan(server, organizer);
   const device = await renderApp(server, { user: organizer });
-  await openBuilder();
+  await openOrganizerTool('Program builder');
 
   await pressButton('Unpublish');
 

@@ -21,7 +21,7 @@ test('a signed-out fan books for a party and sees the tickets after an offline c
   device.network.setConnected(false);
   await startApp(device);
   await openTab('myPage');
-  await pressButton(/tickets/i);
+  await pressButton('My tickets');
   await pressButton('第30回定期演奏会');
 
   expect(await screen.findByRole('img', { name: 'QR code' })).toBeOnTheScreen();
@@ -81,7 +81,7 @@ test("a ticket added from a link is among the user's tickets offline", async () 
 
   device.network.setConnected(false);
   await openTab('myPage');
-  await pressButton(/tickets/i);
+  await pressButton('My tickets');
 
   expect(await screen.findByText('Tickets: 1')).toBeOnTheScreen();
 });
@@ -94,7 +94,7 @@ test('the list and the ticket say that their concert was withdrawn', async () =>
   await renderApp(server, { user });
 
   await openTab('myPage');
-  await pressButton(/tickets/i);
+  await pressButton('My tickets');
   await pressButton(/Concert withdrawn/);
 
   expect(await screen.findByText(/no longer listed/)).toBeOnTheScreen();

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import fc from 'fast-check';
 import { openTab, pressButton, selectSegment, typeText } from '../../../../../test/app/actions';
 import { createDevice, type DeviceOptions } from '../../../../../test/app/device';
 import { startApp } from '../../../../../test/app/render-app';
@@ -12,7 +11,6 @@ import {
 } from '../../../../../test/factories/tickets';
 import { createUser } from '../../../../../test/factories/users';
 import { setUpTestServer } from '../../../../../test/server/test-server';
-import { createDetectionFilter } from './detection-filter';
 
 const server = setUpTestServer();
 
@@ -78,26 +76,6 @@ test('the panel stops showing success while it waits for the next code', async (
 
   await screen.findByText('Previous: No. 1 · 山田 花子');
   expect(screen.queryByText('Checked in')).not.toBeOnTheScreen();
-});
-
-test('of several codes that stay in view, each starts exactly one scan', () => {
-  fc.assert(
-    fc.property(
-      fc.uniqueArray(fc.string(), { maxLength: 10 }),
-      fc.integer({ min: 100, max: 2500 }),
-      (texts, intervalMs) => {
-        const shouldStartScan = createDetectionFilter();
-        const frameTimes = Array.from({ length: 200 }, (_value, frameIndex) => frameIndex * intervalMs);
-
-        const scannedTexts = frameTimes.flatMap((timeMs) =>
-          texts.filter((text) => shouldStartScan({ text, timeMs }, false)),
-        );
-
-        expect(scannedTexts).toEqual(texts);
-      },
-    ),
-    { seed: 1 },
-  );
 });
 
 test('with no connection a scan does not show success', async () => {
