@@ -88,6 +88,14 @@ test('markup in questions, options and answers appears as text', async () => {
   expect(await page.locator('img, i').count()).toBe(0);
 });
 
+test('an answer of 1,001 characters is marked as too long', async () => {
+  const { page } = await openSurveyPage();
+
+  await submitText(page, 'あ'.repeat(1001));
+
+  expect(await page.locator('.field-error').innerText()).toBe('Use at most 1000 characters.');
+});
+
 test('after the questions change, the page shows the new ones and the unsent text', async () => {
   const { organizer, page } = await openSurveyPage();
   await createSurvey(organizer, [buildQuestion('rating', { text: '満足度' })]);

@@ -211,3 +211,23 @@ test('the booking page shows the terms of admission', async () => {
 
   expect(await page.getByText('当日500円').count()).toBe(1);
 });
+
+test("a used ticket's page gives its check-in time in Asia/Tokyo", async () => {
+  const organizer = await createTicketOrganizer(server);
+  const { code } = await issueTicket(organizer);
+  server.clock.setTime('2030-03-20T04:35:00Z');
+  await scanTicket(organizer, code);
+
+  const response = await fetch(`${server.url}/tickets/${code}`);
+
+  expect(await response.text()).toContain('13:35に入場済み');
+});
+
+test("an expired invitation's page says to ask for a new one", async () => {
+  const { code, expiresAt } = await createDoorInvitation(await createTicketOrganizer(server));
+  server.clock.setTime(expiresAt);
+
+  const response = await fetch(`${server.url}/door/${code}`);
+
+  expect(await response.text()).toContain('新しい招待を依頼してください');
+});

@@ -1,6 +1,5 @@
 import { type, type ArkErrors } from '@wind-band/contract/schema';
 import { Hono } from 'hono';
-import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { html } from 'hono/html';
 import { ApiError } from '../http/api-error';
 import { limitBodySize } from '../http/body-limit';
@@ -34,7 +33,7 @@ export function createPageRoutes(): Hono<HttpEnvironment> {
     const message = { 404: texts.notFound, 429: texts.rateLimited }[status] ?? texts.other;
     return renderPage(http, {
       title: String(status),
-      status: status as ContentfulStatusCode,
+      status,
       body: html`<p class="notice">${message}</p>`,
     });
   });

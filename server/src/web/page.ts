@@ -3,7 +3,6 @@ import { LOCALES, type Locale } from '@wind-band/contract/fields';
 import type { Context } from 'hono';
 import { accepts } from 'hono/accepts';
 import { html, raw } from 'hono/html';
-import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { HttpEnvironment } from '../http/request-context';
 import { STYLESHEET } from './stylesheet';
 
@@ -20,7 +19,7 @@ export interface PageContent {
   appPath?: string;
   /** Search engines are kept out unless this is true. */
   isIndexed?: boolean;
-  status?: ContentfulStatusCode;
+  status?: number;
   /** CSS for this page only. It is not escaped, so it must be a constant. */
   extraStyles?: string;
   body: Markup;
@@ -78,5 +77,8 @@ export async function renderPage(http: Context<HttpEnvironment>, page: PageConte
         <main>${page.body}</main>
       </body>
     </html>`;
-  return http.html(document, page.status ?? 200, { ...SECURITY_HEADERS, 'cache-control': 'no-store' });
+  return new Response(document.toString(), {
+    status: page.status ?? 200,
+    headers: { ...SECURITY_HEADERS, 'content-type': 'text/html; charset=UTF-8', 'cache-control': 'no-store' },
+  });
 }

@@ -41,6 +41,10 @@ test.each(['a..b@docomo.ne.jp', 'a.@ezweb.ne.jp'])('accepts the old carrier addr
   expect(await requestSignUp({ email })).toHaveProperty('challengeId');
 });
 
+test('signs up with an empty password field', async () => {
+  expect(await signUp({ password: '' })).toMatchObject({ isGuest: false });
+});
+
 test.each([{ acceptsTerms: false }, { password: 'short' }, { displayName: ' ' }, { email: 'a@b.jp\r\nBcc: c@d.jp' }])(
   'rejects a sign-up with %j',
   async (values) => {

@@ -16,6 +16,7 @@ import {
   submitRowValues,
 } from '../../../../test/factories/contributions';
 import { createGroup } from '../../../../test/factories/groups';
+import { createSchools } from '../../../../test/factories/schools';
 import { createEditor, createFollower, createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
@@ -152,6 +153,15 @@ describe('a reported competition', () => {
       sourceUrl: SOURCE_URL,
       performances: [{ groups: [{ id: group.id }] }],
     });
+  });
+
+  test('links a row to a listed school that has no group yet', async () => {
+    await createSchools(server, [{ name: '桜川市立東中学校' }]);
+    const school = await server.database.selectFrom('school').select(['id', 'name']).executeTakeFirstOrThrow();
+
+    const { competitionId } = await acceptContribution(editor, await reportCompetition(user, [school]));
+
+    expect((await getCompetition(competitionId)).performances).toMatchObject([{ groups: [{ name: school.name }] }]);
   });
 
   test('links to the group that replaced one merged after submission', async () => {

@@ -1,4 +1,4 @@
-import { FLYER_FILE_PATH, MAX_FLYER_PIECE_COUNT } from '@wind-band/contract/flyer-generator';
+import { FLYER_FILE_PATH, MAX_FLYER_LINE_COUNT, MAX_FLYER_PIECE_COUNT } from '@wind-band/contract/flyer-generator';
 import sharp from 'sharp';
 import { createGroup } from '../../../../test/factories/groups';
 import { createImage, fetchImageStatus } from '../../../../test/factories/media';
@@ -78,6 +78,29 @@ test("sets the flyer as the concert's public image", async () => {
 
   const { flyer } = await server.client.concerts.get({ concertId: organizer.concertId });
   expect(await fetchImageStatus(server, flyer)).toBe(200);
+});
+
+test("draws the chosen background instead of the template's artwork", async () => {
+  const organizer = await createOrganizer(server);
+  const { id: backgroundId } = await createBackground(organizer);
+  const design = await buildFlyerDesign(organizer, { template: 'sakura', backgroundId });
+
+  const { jpegBase64 } = await organizer.client.flyerGenerator.preview(design);
+
+  // The factory's image is navy, and the template's own top left pixel is almost white.
+  const [redLevel] = await sharp(Buffer.from(jpegBase64, 'base64')).raw().toBuffer();
+  expect(redLevel).toBeLessThan(50);
+});
+
+test.each([
+  ['title', MAX_FLYER_LINE_COUNT + 1],
+  ['pieces', MAX_FLYER_PIECE_COUNT + 1],
+])('rejects %s with %i lines', async (fieldName, lineCount) => {
+  const organizer = await createOrganizer(server);
+  const design = await buildFlyerDesign(organizer);
+  design.content[fieldName] = '宝島\n'.repeat(lineCount);
+
+  await expect(organizer.client.flyerGenerator.preview(design)).rejects.toMatchObject({ code: 'INVALID_INPUT' });
 });
 
 test.each(['{', '{}'])('rejects the print request %s', async (body) => {

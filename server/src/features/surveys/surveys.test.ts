@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PAGE_SIZE } from '@wind-band/contract/fields';
 import { MAX_ANSWER_COUNT } from '@wind-band/contract/surveys';
 import { createOrganizer } from '../../../../test/factories/organizers';
 import { expirePlan } from '../../../../test/factories/plans';
@@ -39,6 +40,17 @@ test("lists one question's written answers", async () => {
   const { items } = await client.surveys.listTextAnswers({ concertId, questionIndex: 1 });
 
   expect(items).toMatchObject([{ text: 'また来ます' }]);
+});
+
+test('the second page of written answers holds the oldest', async () => {
+  const { client, concertId } = await createSurveyOrganizer();
+  await answerSurvey(server, concertId, ['最初']);
+  await Promise.all(Array.from({ length: PAGE_SIZE }, () => answerSurvey(server, concertId, ['最高'])));
+  const query = { concertId, questionIndex: 0 };
+
+  const { nextCursor: cursor } = await client.surveys.listTextAnswers(query);
+
+  expect((await client.surveys.listTextAnswers({ ...query, cursor })).items).toMatchObject([{ text: '最初' }]);
 });
 
 test.each([

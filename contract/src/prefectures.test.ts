@@ -1,0 +1,5 @@
+import { PREFECTURES } from './prefectures';
+
+test('lists 47 distinct prefectures', () => {
+  expect(new Set(PREFECTURES).size).toBe(47);
+});
