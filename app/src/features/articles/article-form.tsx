@@ -90,6 +90,7 @@ export function ArticleForm({ groupId, article }: { groupId: string; article?: A
             savedStatus={article?.status}
             pendingStatus={saveArticle.isPending ? saveArticle.variables.status : undefined}
             error={saveArticle.error}
+            fieldErrors={form.formState.errors}
             conflictActions={
               <EditConflictActions form={form} fetchSavedValues={fetchSavedValues} onResolved={saveArticle.reset} />
             }

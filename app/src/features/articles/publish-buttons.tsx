@@ -1,5 +1,6 @@
 import type { ArticleStatus } from '@wind-band/contract/articles';
 import type { ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
 import { Button } from '../../ui/button';
@@ -11,6 +12,7 @@ interface PublishButtonsProps {
   /** The status of the save in progress. */
   pendingStatus: ArticleStatus | undefined;
   error: Error | null;
+  fieldErrors: FieldErrors;
   /** Shown if `error` says that another save came first. */
   conflictActions: ReactNode;
   onSave: (status: ArticleStatus) => unknown;
@@ -23,6 +25,7 @@ export function PublishButtons({
   savedStatus,
   pendingStatus,
   error,
+  fieldErrors,
   conflictActions,
   onSave,
   onSaveAsNew,
@@ -35,6 +38,7 @@ export function PublishButtons({
     <SubmitButton
       label={t(isPublished ? 'update' : 'publish')}
       error={error}
+      fieldErrors={fieldErrors}
       errorActions={
         <>
           {errorCode === 'STALE_POST' && conflictActions}

@@ -4,26 +4,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../navigation/types';
 import { useServices } from '../../services-context';
-import { IconButton } from '../../ui/button';
+import { DeleteIconButton } from '../../ui/destructive-button';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
-import { useConfirm } from '../../ui/use-confirm';
 import { ApplicationStatusBadge } from './application-status-badge';
 import { useOwnApplications } from './hooks';
 
 function WithdrawButton({ applicationId }: { applicationId: string }): ReactNode {
   const { t } = useTranslation('groupRepresentatives');
   const { api } = useServices();
-  const confirmAction = useConfirm();
   const withdrawApplication = useMutation(api.groupRepresentatives.withdrawApplication.mutationOptions());
 
-  async function confirmWithdrawal(): Promise<void> {
-    const confirmation = { title: t('confirmWithdraw'), confirmLabel: t('withdraw'), isDestructive: true };
-    if (await confirmAction(confirmation)) withdrawApplication.mutate({ applicationId });
-  }
-
-  return <IconButton label={t('withdraw')} icon="trash-outline" color="textSecondary" onPress={confirmWithdrawal} />;
+  return (
+    <DeleteIconButton
+      label={t('withdraw')}
+      confirmation={{ title: t('confirmWithdraw') }}
+      onConfirm={() => withdrawApplication.mutate({ applicationId })}
+    />
+  );
 }
 
 function ApplicationRow({ application }: { application: Application }): ReactNode {

@@ -1,5 +1,5 @@
-import { LOCALES, type Locale } from '@wind-band/contract/fields';
-import { matchAnyId } from '../../database/column-types';
+import type { Locale } from '@wind-band/contract/fields';
+import { buildLocalizedMessages } from '../notifications/localized-push';
 import type { PushTopic } from '../notifications/push-jobs';
 import { findColumn } from './queries';
 
@@ -24,22 +24,10 @@ export const columnPushTopic: PushTopic<{ columnId: string }> = {
     const column = await findColumn(database, columnId);
     if (column?.status !== 'published') return [];
 
-    const devices = await database
-      .selectFrom('device')
-      .innerJoin('appUser', 'appUser.id', 'device.userId')
-      .select(['device.id', 'platform', 'token', 'device.locale'])
-      .where('device.id', '=', matchAnyId(deviceIds))
-      .where('notifyOther', '=', true)
-      .execute();
-
     const titles = column.minPlan === 'free' ? ANNOUNCEMENT_TITLES : COLUMN_TITLES;
-    return LOCALES.filter((locale) => devices.some((device) => device.locale === locale)).map((locale) => ({
-      type: 'other',
-      targetId: columnId,
-      collapseId: columnId,
+    return buildLocalizedMessages(database, { type: 'other', targetId: columnId, deviceIds }, (locale) => ({
       title: titles[locale],
       body: column.title,
-      devices: devices.filter((device) => device.locale === locale),
     }));
   },
 };

@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@wind-band/contract/fields';
 import { createColumn } from '../../../../test/factories/columns';
 import { createSubscriber, expirePlan } from '../../../../test/factories/plans';
 import { createEditor, createFollower, createUser } from '../../../../test/factories/users';
@@ -62,6 +63,15 @@ test('the list holds the published columns, newest first', async () => {
   await createColumn(server, { title: '十月号', status: 'draft' });
 
   expect((await server.client.columns.list({})).items).toMatchObject([{ title: '九月号' }, { title: '八月号' }]);
+});
+
+test.each(['list', 'listForEditor'])('%s continues on a second page', async (routeName) => {
+  const listColumns = (await createEditor(server)).client.columns[routeName];
+  await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => createColumn(server)));
+
+  const { nextCursor } = await listColumns({});
+
+  expect((await listColumns({ cursor: nextCursor })).items).toHaveLength(1);
 });
 
 test.each(['get', 'getForUser'])('%s does not find a draft', async (routeName) => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PAGE_SIZE } from '@wind-band/contract/fields';
 import { MAX_APPLICATION_COUNT } from '@wind-band/contract/group-representatives';
 import { createApplication, createRepresentative } from '../../../../test/factories/group-representatives';
 import { buildGroupInput, createGroup } from '../../../../test/factories/groups';
@@ -208,4 +209,13 @@ describe('review', () => {
 
     expect(items).toMatchObject([{ group: { name: '桜川高等学校' } }]);
   });
+});
+
+test('the list of representatives continues on a second page', async () => {
+  const editorApi = (await createEditor(server)).client.groupRepresentatives;
+  await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => createRepresentative(server)));
+
+  const { nextCursor } = await editorApi.list({});
+
+  expect((await editorApi.list({ cursor: nextCursor })).items).toHaveLength(1);
 });

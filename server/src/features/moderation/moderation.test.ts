@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE } from '@wind-band/contract/fields';
 import { MAX_BLOCKED_USER_COUNT } from '@wind-band/contract/moderation';
 import { createArticle } from '../../../../test/factories/articles';
@@ -44,6 +45,14 @@ describe.each(['supportMessage', 'article'])('for kind=%s', (kind) => {
       content: { status },
       openReasons: [],
     });
+  });
+
+  test('rejects a decision about an unknown id', async () => {
+    const editor = await createEditor(server);
+
+    const response = editor.client.moderation.setContentStatus({ kind, id: randomUUID(), status: 'hidden' });
+
+    await expect(response).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
   test("lists only one author's content when asked", async () => {

@@ -61,6 +61,7 @@ export function ColumnForm({ column }: { column?: Column }): ReactNode {
           savedStatus={column?.status}
           pendingStatus={saveColumn.isPending ? saveColumn.variables.status : undefined}
           error={saveColumn.error}
+          fieldErrors={form.formState.errors}
           conflictActions={
             <EditConflictActions form={form} fetchSavedValues={fetchSavedValues} onResolved={saveColumn.reset} />
           }

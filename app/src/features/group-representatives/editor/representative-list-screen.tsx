@@ -27,6 +27,7 @@ export function RepresentativeListScreen({ navigation }: ScreenProps<'Representa
     <Screen title={t('review.listTitle')}>
       <SearchField label={t('review.search')} onSearch={setText} />
       <PagedList
+        key={text}
         query={representativesQuery}
         getKey={(application) => application.id}
         renderItem={({ id, group, applicant, roleTitle }) => (
