@@ -134,3 +134,14 @@ describe('Favorites', () => {
     expect(await screen.findByText(/^(Gold|Silver)$/)).toHaveTextContent('Silver');
   });
 });
+
+test('Competition detail shows the level, division, date and venue', async () => {
+  const details = { level: 'national', division: '高等学校の部', date: '2026-10-25', venue: '青葉ホール' } as const;
+  const competition = await createCompetition(server, details);
+
+  await renderApp(server, { linkPath: `competitions/${competition.id}` });
+
+  expect(await screen.findByText('Sun, Oct 25, 2026 · 青葉ホール')).toBeOnTheScreen();
+  expect(screen.getByText(/National/)).toBeOnTheScreen();
+  expect(screen.getByText('高等学校の部')).toBeOnTheScreen();
+});

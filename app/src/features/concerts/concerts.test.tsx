@@ -24,15 +24,18 @@ test('the search finds a concert by its venue', async () => {
   await waitFor(() => expect(screen.getByText(/^(Included|Excluded)$/)).toHaveTextContent('Included'));
 });
 
-test('the Type filter hides concerts of other types', async () => {
-  await createConcert(server, { title: 'Included', type: 'parade' });
-  await createConcert(server, { title: 'Excluded', type: 'regular' });
+test.each([
+  ['Type', 'Parade'],
+  ['Prefecture', 'Nagano'],
+])('the %s filter hides the concerts that are not %s', async (filterName, optionName) => {
+  await createConcert(server, { title: 'Included', type: 'parade', prefecture: '長野県' });
+  await createConcert(server, { title: 'Excluded', type: 'regular', prefecture: '大阪府' });
   await renderApp(server);
   await openTab('concerts');
   await screen.findByText('Excluded');
 
-  await pressButton('Type');
-  await chooseOption('Parade');
+  await pressButton(filterName);
+  await chooseOption(optionName);
 
   await waitFor(() => expect(screen.getByText(/^(Included|Excluded)$/)).toHaveTextContent('Included'));
 });

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getTokyoDate } from '@wind-band/contract/tokyo-time';
-import { openTab, pressButton, returnToForeground } from '../../../../test/app/actions';
+import { openTab, pressButton, returnToForeground, setSwitch } from '../../../../test/app/actions';
 import { createDevice } from '../../../../test/app/device';
 import { renderApp, startApp } from '../../../../test/app/render-app';
 import { buildPerformance, createCompetition, reviseFirstRow } from '../../../../test/factories/competitions';
 import { createGroup } from '../../../../test/factories/groups';
-import { createFollower } from '../../../../test/factories/users';
+import { createFollower, createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
 const server = setUpTestServer();
@@ -101,6 +101,18 @@ test('Favorites offers notifications to a follower who signed in on a new phone'
   await openTab('favorites');
 
   expect(await screen.findByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
+});
+
+test('switching Other off saves only that setting', async () => {
+  const user = await createUser(server);
+  await renderApp(server, { user });
+  await openTab('myPage');
+
+  await setSwitch('Other', false);
+
+  await waitFor(async () =>
+    expect(await user.client.account.get()).toMatchObject({ notifyGroups: true, notifyOther: false }),
+  );
 });
 
 test('a denied permission disables both toggles', async () => {

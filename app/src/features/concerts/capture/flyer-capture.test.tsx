@@ -76,6 +76,15 @@ test('keeps no photo when the crop is cancelled', async () => {
   expect(await screen.findByRole('button', { name: 'Take a photo', disabled: false })).toBeOnTheScreen();
 });
 
+test('scales the photo to at most 1600 px', async () => {
+  const device = await openForm();
+
+  expect(device.images.compressImage).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.objectContaining({ maxSide: 1600 }),
+  );
+});
+
 test('compresses again when the first result exceeds MAX_IMAGE_BYTES', async () => {
   const device = await openCamera();
   device.images.compressImage
