@@ -1,13 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import path from 'node:path';
+import { readFont } from '@wind-band/server/rendering/fonts';
 import { createElement, type CSSProperties, type ReactElement } from 'react';
 import satori from 'satori';
 import sharp from 'sharp';
 
-const FONT_MODULE = '@expo-google-fonts/noto-serif-jp/700Bold/NotoSerifJP_700Bold.ttf';
-
-export interface FlyerDesign {
+interface SampleFlyer {
   groupName: string;
   title: string;
   detailLines: string[];
@@ -20,7 +16,7 @@ function createLine(text: string, style: CSSProperties): ReactElement {
 }
 
 /** Draws a flyer with the proportions of A4 paper and returns it as a PNG file. */
-export async function drawFlyer({ groupName, title, detailLines, hue }: FlyerDesign): Promise<Buffer> {
+export async function drawFlyer({ groupName, title, detailLines, hue }: SampleFlyer): Promise<Buffer> {
   const style: CSSProperties = {
     display: 'flex',
     flexDirection: 'column',
@@ -39,7 +35,6 @@ export async function drawFlyer({ groupName, title, detailLines, hue }: FlyerDes
     ...detailLines.map((line) => createLine(line, { fontSize: 36 })),
   ]);
 
-  const font = await readFile(createRequire(path.resolve('package.json')).resolve(FONT_MODULE));
-  const svg = await satori(flyer, { width: 840, height: 1188, fonts: [{ name: 'Noto Serif JP', data: font }] });
+  const svg = await satori(flyer, { width: 840, height: 1188, fonts: [await readFont('serifBold')] });
   return sharp(Buffer.from(svg)).png().toBuffer();
 }

@@ -113,6 +113,7 @@ test.each([
 
 test.each(['getForEditor', 'withdraw'])('%s does not find an unknown concertId', async (procedureName) => {
   const { concerts } = await setUpConcert();
+  await createConcert(server);
 
   await expect(concerts[procedureName]({ concertId: randomUUID() })).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
@@ -168,6 +169,17 @@ describe('the push', () => {
     expect(await listSentPushes()).toMatchObject([{ token: follower.deviceToken }]);
   });
 
+  test('is sent on republication if the group was added while withdrawn', async () => {
+    const { concerts, input } = await setUpConcert();
+    const { id: concertId } = await createConcert(server, { status: 'withdrawn' });
+    await concerts.save({ ...input, concertId, expectedRevision: 1 });
+    await server.waitForJobs();
+
+    await concerts.republish({ concertId });
+
+    expect(await listSentPushes()).toHaveLength(1);
+  });
+
   test('is not repeated for a change of title', async () => {
     const { concerts, input } = await setUpConcert();
     await concerts.save(input);
@@ -212,6 +224,15 @@ describe('the push', () => {
       return { concerts, follower, input };
     }
 
+    test('is retried only for the failed device', async () => {
+      const { follower, input } = await setUpPendingRetry();
+      await createFollower(server, [{ id: input.groupId }]);
+
+      await server.runDelayedJobs();
+
+      expect(await listSentPushes()).toMatchObject([{ token: follower.deviceToken }]);
+    });
+
     test('is not retried if the concert is withdrawn', async () => {
       const { concerts, input } = await setUpPendingRetry();
 
@@ -224,6 +245,7 @@ describe('the push', () => {
     test('is not retried if the user has unfollowed the group', async () => {
       const { follower, input } = await setUpPendingRetry();
 
+      await follower.client.favorites.add({ groupId: (await createGroup(server)).id });
       await follower.client.favorites.remove({ groupId: input.groupId });
       await server.runDelayedJobs();
 

@@ -109,6 +109,16 @@ describe('accepting a flyer', () => {
     expect(await sender.client.account.get()).toMatchObject({ points: 5 });
   });
 
+  test("awards points for the sender's next concert too", async () => {
+    const { concerts, sender, input } = await setUpReview();
+    await concerts.accept(input);
+    const { concertId, flyerMediaId } = await submitFlyer(server, sender);
+
+    await concerts.accept({ ...input, concertId, flyerMediaId });
+
+    expect(await sender.client.account.get()).toMatchObject({ points: 10 });
+  });
+
   test('is refused if its sender changed it during the review', async () => {
     const { concerts, sender, flyer, input } = await setUpReview();
     await sender.client.concerts.submitFlyer({ ...flyer, venue: '白波ホール' });
@@ -191,6 +201,14 @@ test('rejecting a flyer mails the reason to its sender', async () => {
   await server.waitForJobs();
 
   expect(server.mails).toMatchObject([{ text: expect.stringContaining('文字が読めません') }]);
+});
+
+test("deleting another user's account keeps a submitted flyer", async () => {
+  await setUpReview();
+
+  await (await createUser(server)).client.account.remove();
+
+  expect(await listStoredConcerts()).toHaveLength(1);
 });
 
 describe("an organizer's submitted concert", () => {

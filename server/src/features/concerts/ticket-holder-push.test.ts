@@ -109,6 +109,7 @@ test('publishing a withdrawn concert again sends an update', async () => {
 test.each([
   [{ date: '2026-09-27' }, 'Sun, Sep 27, 2026, 14:00 at 青葉市民会館'],
   [{ startTime: '18:00' }, 'Sun, Sep 20, 2026, 18:00 at 青葉市民会館'],
+  [{ startTime: null }, 'Sun, Sep 20, 2026 at 青葉市民会館'],
   [{ venue: '白波ホール' }, 'Sun, Sep 20, 2026, 14:00 at 白波ホール'],
 ])('the change %j sends "%s"', async (values, expectedText) => {
   await saveConcert(values);

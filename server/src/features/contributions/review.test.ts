@@ -245,3 +245,11 @@ describe('rejection', () => {
     await expect(response).rejects.toMatchObject({ code: 'CONTRIBUTION_ALREADY_REVIEWED' });
   });
 });
+
+test("deleting another user's account keeps a pending contribution and its note", async () => {
+  const contributionId = await submitRowValues(user, competition, [{ award: 'gold' }], { note: '会場で確認' });
+
+  await (await createUser(server)).client.account.remove();
+
+  expect(await editor.client.contributions.getReview({ contributionId })).toMatchObject({ note: '会場で確認' });
+});

@@ -48,6 +48,13 @@ describe('reading', () => {
     expect(await fetchImageStatus(server, image)).toBe(expectedStatus);
   });
 
+  test('a published flyer does not make another image public', async () => {
+    const [{ image }, { image: flyer }] = [await createUpload(), await createUpload()];
+    await createConcert(server, { flyerMediaId: flyer.id });
+
+    expect(await fetchImageStatus(server, image)).toBe(404);
+  });
+
   test("an organizer can read their withdrawn concert's flyer, which another user uploaded", async () => {
     const { image } = await createUpload();
     const organizer = await createUser(server);

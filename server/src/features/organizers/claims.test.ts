@@ -185,6 +185,7 @@ describe('a claim on a concert that has an organizer', () => {
   });
 
   test('shows the editor whom it replaces', async () => {
+    await createOrganizer(server);
     const organizer = await createOrganizer(server);
     const { claimId } = await createClaimant(server, organizer.concertId);
 

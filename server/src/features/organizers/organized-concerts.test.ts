@@ -142,6 +142,13 @@ describe('editing', () => {
   });
 });
 
+test("getConcert returns the named concert, not another organizer's", async () => {
+  await createOrganizer(server);
+  const { client, concertId } = await createOrganizer(server);
+
+  expect(await client.organizers.getConcert({ concertId })).toMatchObject({ id: concertId });
+});
+
 test('withdraws a concert after the plan expires', async () => {
   const { concertId, ...organizer } = await createOrganizer(server);
   await expirePlan(server, organizer);

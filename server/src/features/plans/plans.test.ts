@@ -66,11 +66,11 @@ describe('purchase', () => {
   });
 
   test("does not change another user's plan", async () => {
-    const otherUser = await createPurchaser(server, 'partLeader');
+    const users = [await createPurchaser(server, 'partLeader'), await createPurchaser(server, 'concertmaster')];
 
-    await createPurchaser(server, 'concertmaster');
+    const subscriptions = await Promise.all(users.map(({ client }) => client.plans.getSubscription()));
 
-    expect(await otherUser.client.plans.getSubscription()).toMatchObject({ plan: 'partLeader' });
+    expect(subscriptions).toMatchObject([{ plan: 'partLeader' }, { plan: 'concertmaster' }]);
   });
 });
 

@@ -100,6 +100,17 @@ test('a new list issues a second ticket under a name that has one', async () => 
   expect(await listHolderNames(organizer)).toEqual(['青木', '青木']);
 });
 
+test('a retried list issues a cancelled name again', async () => {
+  const organizer = await createTicketOrganizer(server);
+  const requestId = randomUUID();
+  await issueTickets(organizer, ['青木'], requestId);
+  await server.database.updateTable('ticket').set({ cancelledAt: new Date() }).execute();
+
+  await issueTickets(organizer, ['青木'], requestId);
+
+  expect(await getTicketOverview(organizer)).toMatchObject({ issuedCount: 1 });
+});
+
 test('the second page of the list holds the first ticket', async () => {
   const { client, concertId } = await createTicketOrganizer(server);
   await issueTickets({ client, concertId }, Array(PAGE_SIZE + 1).fill('青木'));
@@ -144,6 +155,10 @@ describe("another concert's", () => {
     await createDoorInvitation(otherOrganizer);
 
     expect(await organizer.client.tickets.listInvitations({ concertId: organizer.concertId })).toEqual([]);
+  });
+
+  test('settings are not in the overview', async () => {
+    expect((await getTicketOverview(organizer)).settings).toMatchObject({ capacity: 100 });
   });
 
   test('capacity does not apply', async () => {
