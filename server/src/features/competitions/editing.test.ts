@@ -148,6 +148,24 @@ test('records the editor and the changes of a revision', async () => {
   });
 });
 
+test('deletes only the given draft', async () => {
+  const { id } = await createCompetition(server, { status: 'draft' });
+  const otherDraft = await createCompetition(server, { status: 'draft' });
+  const { competitions } = (await createEditor(server)).client;
+
+  await competitions.deleteDraft({ competitionId: id, expectedRevision: 1 });
+
+  expect((await competitions.listForEditor({ status: 'draft' })).items).toMatchObject([{ id: otherDraft.id }]);
+});
+
+test("saving one competition leaves another's rows unchanged", async () => {
+  const { id, performances } = await createOneRowCompetition();
+
+  await createOneRowCompetition();
+
+  expect((await server.client.competitions.get({ competitionId: id })).performances).toEqual(performances);
+});
+
 test('refuses to delete a published competition', async () => {
   const { id } = await createOneRowCompetition();
   const editor = await createEditor(server);

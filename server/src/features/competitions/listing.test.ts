@@ -74,6 +74,15 @@ test("lists a group's results newest first", async () => {
   expect(items.map((result) => result.competition.date)).toEqual(['2026-08-20', '2026-07-20', '2025-08-01']);
 });
 
+test("a group's results leave out the other groups", async () => {
+  const [group, otherGroup] = [await createGroup(server), await createGroup(server)];
+  await createCompetition(server, { performances: [buildPerformance(group), buildPerformance(otherGroup)] });
+
+  const { items } = await server.client.competitions.listGroupResults({ groupId: group.id });
+
+  expect(items).toMatchObject([{ groupName: group.name }]);
+});
+
 test('derives the group type of 小編成 from the groups that play', async () => {
   const group = await createGroup(server, { type: 'junior_high' });
   await createCompetition(server, { division: '小編成', performances: [buildPerformance(group)] });

@@ -23,6 +23,36 @@ test('rejects a second group of one name, type and prefecture', async () => {
   await expect(api.create(input)).rejects.toMatchObject({ code: 'DUPLICATE_GROUP' });
 });
 
+test.each([{ prefecture: '宮城県' }, { type: 'community' }, { name: '若葉高等学校' }])(
+  'accepts a second group that differs in %j',
+  async (values) => {
+    const api = await createEditorApi();
+    const input = buildGroupInput();
+    await api.create(input);
+
+    expect(await api.create({ ...input, ...values })).toMatchObject(values);
+  },
+);
+
+test('a rename leaves other groups unchanged', async () => {
+  const api = await createEditorApi();
+  const [group, otherGroup] = [await createGroup(server), await createGroup(server)];
+
+  await api.update({ ...group, groupId: group.id, name: '若葉高等学校' });
+
+  expect(await api.get({ groupId: otherGroup.id })).toMatchObject({ name: otherGroup.name });
+});
+
+test('removing an alias leaves the same alias of another group', async () => {
+  const api = await createEditorApi();
+  const [group, otherGroup] = [await createGroup(server), await createGroup(server)];
+  for (const { id } of [group, otherGroup]) await api.addAlias({ groupId: id, name: 'アオスイ' });
+
+  await api.removeAlias({ groupId: group.id, name: 'アオスイ' });
+
+  expect(await searchNames({ text: 'アオスイ' })).toEqual([otherGroup.name]);
+});
+
 test('a rename keeps the old name as an alias', async () => {
   const api = await createEditorApi();
   const group = await createGroup(server, { name: '青葉高等学校' });

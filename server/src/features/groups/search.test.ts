@@ -113,3 +113,13 @@ test.each([
 
   expect(await searchNames({ recruitment: 'open' })).toHaveLength(expectedCount);
 });
+
+test.each([{ prefecture: '宮城県' }, { type: 'community' }])(
+  'the filter %j leaves out other groups',
+  async (values) => {
+    await createGroup(server);
+    const { name } = await createGroup(server, values);
+
+    expect(await searchNames(values)).toEqual([name]);
+  },
+);

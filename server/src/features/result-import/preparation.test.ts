@@ -1,3 +1,5 @@
+import { MAX_SHEET_DIVISION_COUNT } from '@wind-band/contract/result-import';
+import { addDays } from '@wind-band/contract/tokyo-time';
 import { buildCompetitionInput, buildPerformance, createCompetition } from '../../../../test/factories/competitions';
 import { createGroup } from '../../../../test/factories/groups';
 import { createEditor } from '../../../../test/factories/users';
@@ -121,6 +123,15 @@ describe('prepare', () => {
     const client = await createImportClient();
 
     expect((await client.prepare({ text: '1 青葉高校 金管八重奏 金賞' })).event.category).toBe('ensemble');
+  });
+
+  test('refuses a sheet with 101 dates', async () => {
+    const client = await createImportClient();
+    const dates = Array.from({ length: MAX_SHEET_DIVISION_COUNT + 1 }, (_, index) => addDays('2026-04-01', index));
+
+    const response = client.prepare({ text: dates.map((date) => `${date}\n1 青葉高校 金賞\n`).join('') });
+
+    await expect(response).rejects.toMatchObject({ code: 'SHEET_TOO_LARGE' });
   });
 
   test('assigns a sheet of one division to the given competition', async () => {

@@ -5,6 +5,7 @@ import {
   MAX_SHEET_WORD_COUNT,
   SHEET_TEXT_PATH,
 } from '@wind-band/contract/result-import';
+import { buildPerformance, createCompetition } from '../../../../test/factories/competitions';
 import { createGroup } from '../../../../test/factories/groups';
 import { createSchools } from '../../../../test/factories/schools';
 import { createEditor, createUser } from '../../../../test/factories/users';
@@ -49,6 +50,27 @@ describe('preview', () => {
     await createSchools(server, [{ name: '青葉市立東中学校', prefecture: '大阪府' }]);
 
     expect((await previewText('金賞 東中（若松市）')).rows).toMatchObject([{ matchStatus: 'ambiguous' }]);
+  });
+
+  test.each(['青川工科高等学校', '東青工業高等学校'])(
+    'offers %s first for 青工 if only it has results',
+    async (name) => {
+      const groups = [
+        await createGroup(server, { name: '青川工科高等学校' }),
+        await createGroup(server, { name: '東青工業高等学校' }),
+      ];
+      await createCompetition(server, {
+        performances: [buildPerformance(groups.find((group) => group.name === name))],
+      });
+
+      const { rows } = await previewText('金賞 青工');
+
+      expect(rows[0].candidates[0].name).toBe(name);
+    },
+  );
+
+  test('refuses a text of only spaces', async () => {
+    await expect(previewText(' \n')).rejects.toMatchObject({ code: 'SHEET_EMPTY' });
   });
 
   test('accepts 2,000 rows', async () => {

@@ -39,6 +39,7 @@ function listSchoolsWithCharacters(database: Database, queries: ParsedQuery[]): 
     .select(['id', 'schoolCode', 'name', 'prefecture', 'municipality', 'type'])
     .where('id', '=', sql<string>`any(array(${groupIds}))`)
     .where('prefecture', '=', sql<Prefecture>`any(${prefectures})`)
+    .orderBy('hasActivity', 'desc')
     .orderBy('name')
     .execute();
 }

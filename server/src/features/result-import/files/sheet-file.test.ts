@@ -1,5 +1,5 @@
 import { deflateSync } from 'node:zlib';
-import { MAX_SHEET_FILE_BYTES } from '@wind-band/contract/result-import';
+import { MAX_SHEET_FILE_BYTES, MAX_SHEET_PAGE_COUNT, MAX_SHEET_TEXT_LENGTH } from '@wind-band/contract/result-import';
 import { zipSync } from 'fflate';
 import { buildPdf, buildWorkbook } from '../../../../../test/factories/result-import';
 import { parseResultSheet } from '../parser/parse-result-sheet';
@@ -32,6 +32,8 @@ test('reports a scanned page among pages with text', async () => {
 test.each([
   ['an empty file', 'SHEET_EMPTY', () => Buffer.from('')],
   ['a file over 10 MB', 'SHEET_TOO_LARGE', () => Buffer.alloc(MAX_SHEET_FILE_BYTES + 1, 'a')],
+  ['a text of 500,001 characters', 'SHEET_TOO_LARGE', () => Buffer.alloc(MAX_SHEET_TEXT_LENGTH + 1, 'a')],
+  ['a PDF of 201 pages', 'SHEET_TOO_LARGE', () => buildPdf(Array(MAX_SHEET_PAGE_COUNT + 1).fill([]))],
   ['an image', 'SHEET_FORMAT_UNSUPPORTED', () => Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex')],
   ['a Word file', 'SHEET_FORMAT_UNSUPPORTED', () => Buffer.from(zipSync({ 'word/document.xml': new Uint8Array(1) }))],
   ['an .xls file', 'SHEET_LEGACY_EXCEL', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],

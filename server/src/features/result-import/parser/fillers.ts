@@ -1,6 +1,6 @@
 import { compactText, splitWords } from './text';
-import { isGroupName } from './values';
-import { BREAK_PATTERN, PAGE_NUMBER_PATTERN } from './vocabulary/headings';
+import { isDivision, isGroupName } from './values';
+import { BLOCK_PATTERN, BREAK_PATTERN, PAGE_NUMBER_PATTERN } from './vocabulary/headings';
 import { AWARD_OR_WITHDRAWAL_PATTERN } from './vocabulary/outcomes';
 
 /** True for a page number, a rule, or a timetable item such as 休憩. */
@@ -10,6 +10,6 @@ export function isFiller(text: string): boolean {
   return (
     BREAK_PATTERN.test(compactedText.replace(/\d+分間?|[^\p{L}]/gu, '')) &&
     !AWARD_OR_WITHDRAWAL_PATTERN.test(text) &&
-    !splitWords(text).some(isGroupName)
+    !splitWords(text).some((word) => isGroupName(word) || isDivision(word) || BLOCK_PATTERN.test(word))
   );
 }

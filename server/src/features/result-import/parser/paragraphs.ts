@@ -13,15 +13,21 @@ import {
   SEGMENT_BOUNDARY_PATTERN,
 } from './vocabulary/lists';
 
+export interface LabelledText {
+  bullet: string;
+  label: string;
+  rest: string;
+}
+
 /** Splits 【金賞】A、B or 中学校の部：A、B into its label (an outcome, a division or a prefecture) and the rest. */
-export function splitLeadingLabel(text: string): { label: string; rest: string } | null {
-  const [prefix, bracketedLabel, plainLabel] = LABEL_PATTERN.exec(text) ?? [];
+export function splitLeadingLabel(text: string): LabelledText | null {
+  const [prefix, bullet = '', bracketedLabel, plainLabel] = LABEL_PATTERN.exec(text) ?? [];
   const label = bracketedLabel ?? plainLabel;
   if (prefix === undefined || label === undefined) return null;
   const rest = text.slice(prefix.length);
   const headsAwardList = bracketedLabel !== undefined && AWARD_LIST_PATTERN.test(rest);
   const isKnown = isDivision(label) || OTHER_DIVISION_PATTERN.test(label) || parseOutcomeHeading(label) !== null;
-  return isKnown || headsAwardList ? { label, rest } : null;
+  return isKnown || headsAwardList ? { bullet, label, rest } : null;
 }
 
 export function removeDivisionLabel(text: string): string {

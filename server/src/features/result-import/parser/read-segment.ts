@@ -6,7 +6,7 @@ import { isNameLikeHeading, parseHeading } from './heading';
 import { splitListItems, splitRows } from './lists';
 import { isNote } from './notes';
 import { hasMainAward, normalizeMark, parseOutcomeHeading, parseOutcomeWords } from './outcome';
-import { splitLeadingLabel } from './paragraphs';
+import { splitLeadingLabel, type LabelledText } from './paragraphs';
 import { applyHeading, applyOutcomeHeading, type SheetState } from './sheet-state';
 import { compactText, splitWords } from './text';
 import type { Token } from './tokens';
@@ -44,7 +44,7 @@ function readRows(state: SheetState, line: Line, text: string): ErrorCode | null
   return addRows(state, line, rows);
 }
 
-function readLabelledText(state: SheetState, line: Line, label: string, rest: string): ErrorCode | null {
+function readLabelledText(state: SheetState, line: Line, { bullet, label, rest }: LabelledText): ErrorCode | null {
   const words = parseOutcomeHeading(label);
   if (words === null) {
     state.prefecture = parsePrefecture(label);
@@ -55,6 +55,8 @@ function readLabelledText(state: SheetState, line: Line, label: string, rest: st
   }
   if (BLANK_CELL_PATTERN.test(compactText(rest))) return null;
   const isScopeUncertain = !LIST_PUNCTUATION_PATTERN.test(line.text) && splitListItems(rest).length === 1;
+  // In ◎金賞 青葉、若松, a mark that the legend defines can be a bullet or apply to every name.
+  if (hasMainAward(words) && state.legend.has(normalizeMark(bullet))) words.push({ kind: 'unknownMark', text: bullet });
   applyOutcomeHeading(state, { line, words, isScopeUncertain });
   return readRows(state, line, rest);
 }
@@ -110,7 +112,7 @@ export function readSegment(state: SheetState, line: Line, text: string): ErrorC
   const startsWithOrigin = state.hasOriginLabels && ORIGIN_PATTERN.test(firstWord);
   const isSentence = SPACED_SENTENCE_PATTERN.test(text);
   if (labelledText !== null && !isMarkedRow && !startsWithOrigin && !isSentence)
-    return readLabelledText(state, line, labelledText.label, labelledText.rest);
+    return readLabelledText(state, line, labelledText);
 
   const isRow =
     hasAward ||

@@ -31,6 +31,7 @@ test.each([
   ['INHERITED_AWARD', ['【金賞】', '若松中学校', '8月11日 出演団体', '青葉中学校']],
   ['MISSING_AWARD', ['【金賞】青葉中学校', '【指揮者賞】見本太郎（青葉中学校）']],
   ['GUESSED_ADVANCEMENT', ['順,団体名,賞,代表', '1,若松高校,金,○', '2,青葉高校,金,（○）']],
+  ['UNKNOWN_MARK', ['◎は県代表', '◎金賞 若松、青葉']],
   ['UNKNOWN_AWARD', ['順,団体名,地区大会成績', '1,青葉高校,金賞']],
   ['UNKNOWN_AWARD', ['順,団体名,県大会,結果', '1,青葉高校,金賞,']],
 ])('flags %s on the last row of %j', (warning, lines) => {

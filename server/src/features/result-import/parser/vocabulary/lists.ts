@@ -35,8 +35,8 @@ const OPENING_BRACKETS = '【〈《≪＜<[［〔';
 const BRACKETED_LABEL = `[${OPENING_BRACKETS}]([^${OPENING_BRACKETS}]{1,40}?)[】〉》≫＞>\\]］〕]`;
 const PLAIN_LABEL = '(代\\s+表|[^\\s:：=＝…]{1,40})(?=[\\s:：=＝…])';
 
-/** Captures the label of 【金賞】青葉 or of 金賞：青葉. */
-export const LABEL_PATTERN = new RegExp(`^[${BULLETS}※]?\\s?(?:${BRACKETED_LABEL}|${PLAIN_LABEL})[\\s:：=＝…]*`);
+/** Captures the bullet and the label of ◆【金賞】青葉 or of ◆金賞：青葉. */
+export const LABEL_PATTERN = new RegExp(`^([${BULLETS}※])?\\s?(?:${BRACKETED_LABEL}|${PLAIN_LABEL})[\\s:：=＝…]*`);
 
 const AWARD = '(?:[金銀銅]|優[秀良]|奨励)';
 export const AWARD_LIST_PATTERN = new RegExp(`^\\P{L}?${AWARD}賞?[】〉》=＝:：]\\s?\\S`, 'u');
