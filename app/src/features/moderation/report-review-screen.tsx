@@ -3,6 +3,7 @@ import type { ModerationStatus, ReportedContent } from '@wind-band/contract/mode
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation, type ScreenProps } from '../../navigation/types';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 import { useServices } from '../../services-context';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { ListRow } from '../../ui/list-row';
@@ -17,12 +18,13 @@ import { ModeratedContentRow } from './moderated-content-row';
 function ReportReview({ content, openReasons }: ReportedContent): ReactNode {
   const { t } = useTranslation('moderation');
   const navigation = useStackNavigation();
+  const closeScreen = useCloseScreen();
   const setContentStatus = useSetContentStatus();
   const pendingStatus = setContentStatus.isPending ? setContentStatus.variables.status : undefined;
 
   function decideReport(status: ModerationStatus): void {
     const input = { kind: content.kind, id: content.id, expectedRevision: content.revision, status };
-    setContentStatus.mutate(input, { onSuccess: () => navigation.goBack() });
+    setContentStatus.mutate(input, { onSuccess: () => closeScreen() });
   }
 
   return (

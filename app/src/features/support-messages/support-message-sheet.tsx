@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import {
   getMessageLength,
@@ -49,7 +48,6 @@ function LengthCounter({ body }: { body: string }): ReactNode {
 export function SupportMessageSheet({ groupId, onClose }: { groupId: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation('supportMessages');
   const { api, dialogs, generateId } = useServices();
-  const isFocused = useIsFocused();
   const isSignedIn = useIsSignedIn();
   const requireSignIn = useRequireSignIn();
   const competitionOptions = useCompetitionOptions(groupId);
@@ -72,9 +70,6 @@ export function SupportMessageSheet({ groupId, onClose }: { groupId: string; onC
       },
     }),
   );
-
-  // The sheet would cover the sign-in screen. The form keeps its input until the group page has the focus again.
-  if (!isFocused) return null;
 
   return (
     <FormSheet

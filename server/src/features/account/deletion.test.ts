@@ -154,3 +154,13 @@ test("another user's private image stays", async () => {
 
   expect(await fetchImageStatus(server, image, otherUser)).toBe(200);
 });
+
+test("another user's article keeps its photo and revision", async () => {
+  const author = await createRepresentative(server);
+  const photo = await createImage(server, author);
+  const { articleId } = await saveArticle(author, { photoIds: [photo.id] });
+
+  await (await createUser(server)).client.account.remove();
+
+  expect(await server.client.articles.get({ articleId })).toMatchObject({ photos: [photo], revision: 1 });
+});

@@ -185,3 +185,36 @@ test('answers 400 to a body nested 100,000 levels deep', async () => {
 
   expect(response.status).toBe(400);
 });
+
+describe("beside another group's article", () => {
+  async function saveTwoArticles() {
+    const [author, otherAuthor] = [await createRepresentative(server), await createRepresentative(server)];
+    const { articleId } = await saveArticle(otherAuthor, { photoIds: [(await createImage(server, otherAuthor)).id] });
+    return { author, otherArticle: await server.client.articles.get({ articleId }), input: await saveArticle(author) };
+  }
+
+  test.each(['list', 'listForRepresentative'])('%s leaves it out', async (routeName) => {
+    const { author, input } = await saveTwoArticles();
+
+    const { items } = await author.client.articles[routeName]({ groupId: author.groupId });
+
+    expect(items).toMatchObject([{ id: input.articleId }]);
+  });
+
+  test.each(['save', 'delete'])('%s leaves it unchanged', async (routeName) => {
+    const { author, input, otherArticle } = await saveTwoArticles();
+
+    await author.client.articles[routeName](input);
+
+    expect(await server.client.articles.get({ articleId: otherArticle.id })).toEqual(otherArticle);
+  });
+});
+
+test("an edit leaves the group's other article unchanged", async () => {
+  const author = await createRepresentative(server);
+  const { articleId, title } = await saveArticle(author);
+
+  await saveArticle(author, { ...(await saveArticle(author)), title: '変更後' });
+
+  expect(await server.client.articles.get({ articleId })).toMatchObject({ title });
+});

@@ -99,6 +99,16 @@ test('a retried edit succeeds without a new revision', async () => {
   expect(await editor.client.columns.getForEditor({ columnId: input.columnId })).toMatchObject({ revision: 2 });
 });
 
+test.each(['save', 'delete'])('%s leaves another column unchanged', async (routeName) => {
+  const editorApi = (await createEditor(server)).client.columns;
+  const input = await createColumn(server, { status: 'draft' });
+  const { columnId } = await createColumn(server, { status: 'draft' });
+
+  await editorApi[routeName]({ ...input, status: 'published' });
+
+  expect(await editorApi.getForEditor({ columnId })).toMatchObject({ id: columnId, revision: 1, publishedAt: null });
+});
+
 describe('push', () => {
   test.each([
     ['ja', 'partLeader', '新着コラム'],

@@ -219,3 +219,21 @@ test('the list of representatives continues on a second page', async () => {
 
   expect((await editorApi.list({ cursor: nextCursor })).items).toHaveLength(1);
 });
+
+test("a revocation leaves only the group's other representative listed", async () => {
+  const editorApi = (await createEditor(server)).client.groupRepresentatives;
+  const otherRepresentative = await createRepresentative(server);
+  const { applicationId } = await createRepresentative(server, { id: otherRepresentative.groupId });
+
+  await editorApi.revoke({ applicationId, reason: '退任' });
+
+  expect((await editorApi.list({})).items).toMatchObject([{ id: otherRepresentative.applicationId }]);
+});
+
+test("the list of representatives can be narrowed by the group's name", async () => {
+  const editorApi = (await createEditor(server)).client.groupRepresentatives;
+  await createRepresentative(server, await createGroup(server, { name: '川桜中学校' }));
+  await createRepresentative(server, await createGroup(server, { name: '桜川中学校' }));
+
+  expect((await editorApi.list({ text: '桜川' })).items).toMatchObject([{ group: { name: '桜川中学校' } }]);
+});

@@ -95,3 +95,11 @@ test('a representative can keep a line with a blocked word that an editor entere
 
   expect(await getPublicIntro(representative)).toContain('部員72名');
 });
+
+test("a save leaves another group's profile unchanged", async () => {
+  const otherRepresentative = await createRepresentative(server);
+
+  await saveProfile(await createRepresentative(server), { intro: '部員72名' });
+
+  expect(await getPublicIntro(otherRepresentative)).toBeNull();
+});

@@ -47,6 +47,20 @@ describe.each(['supportMessage', 'article'])('for kind=%s', (kind) => {
     });
   });
 
+  test('a decision leaves other content and its report unchanged', async () => {
+    const editor = await createEditor(server);
+    const [content, otherContent] = [await createContent(kind), await createContent(kind)];
+    await createReport(server, content);
+    const otherReport = await createReport(server, otherContent);
+
+    await editor.client.moderation.setContentStatus({ ...content, status: 'hidden' });
+
+    expect(await editor.client.moderation.getReport({ reportId: otherReport.id })).toMatchObject({
+      content: { id: otherContent.id, status: 'visible' },
+      openReasons: [{ reportCount: 1 }],
+    });
+  });
+
   test('rejects a decision about an unknown id', async () => {
     const editor = await createEditor(server);
 
@@ -139,6 +153,14 @@ test("unblocking keeps another reader's block of the same author", async () => {
   await reader.client.moderation.unblockUser({ userId: author.id });
 
   expect(await otherReader.client.moderation.listBlockedUsers()).toHaveLength(1);
+});
+
+test("does not list another reader's block", async () => {
+  const [reader, otherReader] = [await createGuest(server), await createGuest(server)];
+
+  await otherReader.client.moderation.blockUser({ userId: (await createUser(server)).id });
+
+  expect(await reader.client.moderation.listBlockedUsers()).toEqual([]);
 });
 
 test('rejects blocking oneself', async () => {

@@ -94,3 +94,15 @@ test('the list holds each suspended user once across pages, and nobody else', as
   const listedIds = [...firstPage.items, ...lastPage.items].map((user) => user.id);
   expect(listedIds.sort()).toEqual(users.map((user) => user.id).sort());
 });
+
+test.each([
+  ['suspendUser', createUser],
+  ['liftSuspension', createSuspendedUser],
+])('%s leaves another user unchanged', async (routeName, createTarget) => {
+  const otherUser = await createTarget(server);
+  const expectedAccount = await otherUser.client.account.get();
+
+  await (await createEditorApi())[routeName]({ userId: (await createTarget(server)).id, reason: '中傷' });
+
+  expect(await otherUser.client.account.get()).toEqual(expectedAccount);
+});

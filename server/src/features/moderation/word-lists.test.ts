@@ -35,6 +35,15 @@ test('a removed word no longer hides a message', async () => {
   expect(message.status).toBe('visible');
 });
 
+test('removing a word keeps the other words', async () => {
+  const editorApi = (await createEditor(server)).client.moderation;
+  const [word, otherWord] = (await editorApi.listWords({ list: 'blocked', text: '無修正' })).items;
+
+  await editorApi.removeWord({ wordId: word.id });
+
+  expect((await editorApi.listWords({ list: 'blocked', text: '無修正' })).items).toEqual([otherWord]);
+});
+
 test('finds a word by a kana variant', async () => {
   const editor = await createEditor(server);
 

@@ -167,3 +167,20 @@ test("rejects deleting another user's message", async () => {
 
   await expect(user.client.supportMessages.remove({ messageId: id })).rejects.toMatchObject({ code: 'FORBIDDEN' });
 });
+
+test("deleting a message keeps the author's other message", async () => {
+  const { user, group } = await createUserAndGroup();
+  const [message, otherMessage] = await sendSupportMessages(user, group, 2);
+
+  await user.client.supportMessages.remove({ messageId: message.id });
+
+  expect(await listMessages(group)).toMatchObject([{ id: otherMessage.id }]);
+});
+
+test('does not list a message to another group', async () => {
+  const { user, group } = await createUserAndGroup();
+
+  await sendSupportMessage(user, await createGroup(server));
+
+  expect(await listMessages(group)).toEqual([]);
+});
