@@ -1,10 +1,13 @@
 // Builds the server and exports the iOS and Android bundles, fails if one holds development code, and prints their sizes.
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { type } from '@wind-band/contract/schema';
 import { execa } from 'execa';
 import { bundleServer } from './server-bundle';
 
 const DEVELOPMENT_SOURCE_PATTERN = /^[./]*(dev|test|bench|scripts)\/|\.test\.tsx?$/;
+
+const SourceMap = type({ sources: 'string[]' });
 
 function requireProductionSources(bundleName: string, sourcePaths: string[]): void {
   const developmentPaths = sourcePaths.filter((sourcePath) => DEVELOPMENT_SOURCE_PATTERN.test(sourcePath));
@@ -17,7 +20,7 @@ async function checkPhoneBundle(platform: 'ios' | 'android'): Promise<void> {
   const sourceMapName = (await readdir(directory)).find((fileName) => fileName.endsWith('.map'));
   if (sourceMapName === undefined) throw new Error(`directory=${directory} has no source map`);
 
-  const { sources } = JSON.parse(await readFile(path.join(directory, sourceMapName), 'utf8')) as { sources: string[] };
+  const { sources } = SourceMap.assert(JSON.parse(await readFile(path.join(directory, sourceMapName), 'utf8')));
   requireProductionSources(platform, sources);
   const { size } = await stat(path.join(directory, path.basename(sourceMapName, '.map')));
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB`);

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { type } from '@wind-band/contract/schema';
 import { SAMPLE_OPERATOR } from './sample-data/operator';
 
 export interface ProductionProcess {
@@ -9,6 +10,8 @@ export interface ProductionProcess {
   /** Sends `signal` and waits for the exit. `peakRssMb` is reported only after a graceful shutdown. */
   stop(signal?: NodeJS.Signals): Promise<{ exitCode: number | null; peakRssMb: number | undefined }>;
 }
+
+const LogEntry = type({ 'port?': 'number', 'peakRssMb?': 'number' });
 
 // An empty value counts as unset and keeps a developer's .env from connecting the process to a real service.
 const BASE_ENVIRONMENT = {
@@ -54,7 +57,7 @@ export async function startProductionProcess(
   const port = await new Promise<number>((resolve, reject) => {
     child.on('exit', (exitCode) => reject(new Error(`the server exited with exitCode=${exitCode} before it started`)));
     createInterface(child.stdout).on('line', (line) => {
-      const logEntry = JSON.parse(line) as { port?: number; peakRssMb?: number };
+      const logEntry = LogEntry.assert(JSON.parse(line));
       if (logEntry.port !== undefined) resolve(logEntry.port);
       peakRssMb ??= logEntry.peakRssMb;
     });

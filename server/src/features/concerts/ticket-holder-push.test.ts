@@ -117,6 +117,12 @@ test.each([
   expect(await listSentPushes()).toMatchObject([{ body: expect.stringContaining(expectedText) }]);
 });
 
+test('publishing a concert that is already published sends no push', async () => {
+  await (await createEditor(server)).client.concerts.republish({ concertId });
+
+  expect(await listSentPushes()).toEqual([]);
+});
+
 test('a change of title sends no push', async () => {
   await saveConcert({ title: '秋の演奏会' });
 

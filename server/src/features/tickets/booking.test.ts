@@ -229,8 +229,9 @@ test("adding a ticket to one's list never takes it from another user", async () 
   expect(await companion.client.tickets.listMine()).toEqual([]);
 });
 
-test("a guest's tickets move to the account on sign-in", async () => {
+test("only the guest's own tickets move to the account on sign-in", async () => {
   const { concertId } = await createTicketOrganizer(server);
+  await bookTickets(await createGuest(server), concertId);
   const guest = await createGuest(server);
   const user = await createUser(server);
   const [{ code }] = await bookTickets(guest, concertId);
