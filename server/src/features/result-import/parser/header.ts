@@ -10,6 +10,7 @@ import {
   TITLE_PUNCTUATION_PATTERN,
 } from './vocabulary/columns';
 import { DIVISION_PATTERN, DOCUMENT_WORDS_PATTERN, TITLE_PATTERN } from './vocabulary/headings';
+import { AWARD_OR_WITHDRAWAL_PATTERN } from './vocabulary/outcomes';
 
 const MAX_HEADER_LENGTH = 400;
 const MAX_TITLE_LENGTH = 40;
@@ -57,6 +58,11 @@ function hasRowContent(columns: Column[]): boolean {
   return medalCount === 1 || columns.some(({ role, title }) => role === 'unknown' && isGroupName(title));
 }
 
+/** No header has a medal before its name or number, as the list 【金賞】 青葉 【銀賞】 Aoba Band does. */
+function isAwardList(columnsBeforeKey: Column[]): boolean {
+  return columnsBeforeKey.some(({ role, title }) => role !== 'outcome' && AWARD_OR_WITHDRAWAL_PATTERN.test(title));
+}
+
 /** A sheet's title such as 大阪府吹奏楽コンクール 出演順 also consists of header words. */
 function isSheetTitle(columns: Column[]): boolean {
   const words = columns.map(({ title }) => title.replace(DOCUMENT_WORDS_PATTERN, ''));
@@ -79,6 +85,7 @@ export function parseHeader(line: Pick<Line, 'text' | 'cells'>): Column[] | null
     return { title, role: isReading ? 'ignored' : role };
   });
   const knownColumns = columns.filter(({ role }) => role !== 'unknown');
-  const hasKeyColumn = columns.some(({ role }) => role === 'groupName' || isOrderRole(role));
-  return knownColumns.length >= 2 && hasKeyColumn && !hasRowContent(columns) && !isSheetTitle(columns) ? columns : null;
+  const keyIndex = columns.findIndex(({ role }) => role === 'groupName' || isOrderRole(role));
+  if (knownColumns.length < 2 || keyIndex < 0) return null;
+  return hasRowContent(columns) || isAwardList(columns.slice(0, keyIndex)) || isSheetTitle(columns) ? null : columns;
 }
