@@ -52,6 +52,7 @@ export const RowWarning = type.enumerated(
   'INHERITED_AWARD',
   'MISSING_ORDER',
   'DUPLICATE_ORDER',
+  'DUPLICATE_NAME',
 );
 export type RowWarning = typeof RowWarning.infer;
 

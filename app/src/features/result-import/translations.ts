@@ -63,6 +63,7 @@ export const en = {
     INHERITED_AWARD: 'The award was taken from a line above.',
     MISSING_ORDER: 'This entry has no number, although others do.',
     DUPLICATE_ORDER: 'Another entry has the same number.',
+    DUPLICATE_NAME: 'Another entry has the same name.',
   },
   lineErrors: {
     UNREADABLE_LINE: 'This line could not be read.',
@@ -147,6 +148,7 @@ export const ja: typeof en = {
     INHERITED_AWARD: '上の行と同じ賞として読み取りました。',
     MISSING_ORDER: 'ほかの団体には出演順がありますが、この行にはありません。',
     DUPLICATE_ORDER: '同じ出演順の行がほかにあります。',
+    DUPLICATE_NAME: '同じ団体名の行がほかにあります。',
   },
   lineErrors: {
     UNREADABLE_LINE: 'この行は読み取れませんでした。',

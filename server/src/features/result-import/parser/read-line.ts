@@ -6,7 +6,7 @@ import { parseHeader } from './header';
 import { parseHeading } from './heading';
 import { parseOutcomeHeading } from './outcome';
 import { splitParagraph } from './paragraphs';
-import { readSegment } from './read-segment';
+import { canBeListedName, readSegment } from './read-segment';
 import { isOrderRole, TEXT_ROLES } from './roles';
 import { applyHeader, applyOutcomeHeading, type SheetState } from './sheet-state';
 import { REPLACEMENT_CHARACTER } from './text';
@@ -45,7 +45,7 @@ function assignTableCells(state: SheetState, line: Line): RowCells | null {
 /** Applies one line to `state`. Returns an error code if the line, or a part of it, cannot be read. */
 export function readLine(state: SheetState, line: Line): ErrorCode | null {
   if (line.text.includes(REPLACEMENT_CHARACTER)) return 'UNREADABLE_LINE';
-  if (isFiller(line.text)) return null;
+  if (isFiller(line.text)) return canBeListedName(state, line.text) ? 'UNREADABLE_LINE' : null;
   const columns = parseHeader(line);
   if (columns !== null) {
     applyHeader(state, columns);

@@ -13,7 +13,7 @@ import type { Token } from './tokens';
 import type { ErrorCode, Line, RowCells } from './types';
 import { isDivision, isGroupName, parseOrder, parsePrefecture } from './values';
 import { HEADING_WITH_OUTCOME_PATTERN } from './vocabulary/headings';
-import { LIST_PUNCTUATION_PATTERN, NAME_LIST_PATTERN } from './vocabulary/lists';
+import { LIST_PUNCTUATION_PATTERN, NAME_LIST_PATTERN, SINGLE_WORD_PATTERN } from './vocabulary/lists';
 import {
   CREDIT_PATTERN,
   LIST_END_PATTERN,
@@ -59,6 +59,11 @@ function readLabelledText(state: SheetState, line: Line, { bullet, label, rest }
   if (hasMainAward(words) && state.legend.has(normalizeMark(bullet))) words.push({ kind: 'unknownMark', text: bullet });
   applyOutcomeHeading(state, { line, words, isScopeUncertain });
   return readRows(state, line, rest);
+}
+
+/** Under an award, one word can be a band's name even if it reads like a break or a sentence: 昼休みの会, おとのわ。 */
+export function canBeListedName({ outcomeHeading }: SheetState, text: string): boolean {
+  return outcomeHeading?.isScopeUncertain === false && SINGLE_WORD_PATTERN.test(text) && !PARTICLE_PATTERN.test(text);
 }
 
 function addNote(state: SheetState, line: Line, text: string): void {
@@ -121,6 +126,7 @@ export function readSegment(state: SheetState, line: Line, text: string): ErrorC
   const isListEnd = state.outcomeHeading !== null && LIST_END_PATTERN.test(text) && !PARTICLE_PATTERN.test(text);
   const isMarkedItem = state.outcomeHeading !== null && state.legend.has(normalizeMark(text.charAt(0)));
   if (!isRow && !isListEnd && isNote(isMarkedItem ? text.slice(1) : text)) {
+    if (canBeListedName(state, text)) return 'UNREADABLE_LINE';
     addNote(state, line, text);
     return null;
   }

@@ -14,6 +14,7 @@ test.each([
   ['MISSING_AWARD', ['1 若松中学校 金賞', '2 青葉中学校']],
   ['INHERITED_AWARD', ['金賞 若松中学校', '青葉中学校']],
   ['DUPLICATE_ORDER', ['1 若松中学校 金賞', '1 青葉中学校 金賞']],
+  ['DUPLICATE_NAME', ['【金賞】青葉、若松', '【銀賞】白鳥、青葉']],
   ['MISSING_ORDER', ['1 若松中学校 金賞', '青葉中学校 金賞']],
   ['JOINED_LINES', ['1 青葉中学校', '金賞']],
   ['MISSING_HEADER', ['1 青葉中学校 風紋 保科洋 金賞']],
@@ -63,6 +64,13 @@ test.each(['四日市', '南部', '青葉フェスティバルブラス', '青�
   'reports %s under an award, where it can be a name or a heading',
   (word) => {
     expect(parseLines('【金賞】', '若松', word).errors).toMatchObject([{ lineNumber: 3, code: 'UNREADABLE_LINE' }]);
+  },
+);
+
+test.each(['昼休みの会', 'おとのわ。'])(
+  'reports %s under an award instead of taking it for a break or a note',
+  (line) => {
+    expect(parseLines('【金賞】', '青葉吹奏楽団', line).errors).toMatchObject([{ lineNumber: 3 }]);
   },
 );
 

@@ -63,6 +63,21 @@ function flagUnlistedPrizeWinners(entries: Entry[]): Entry[] {
   });
 }
 
+/** Without another number or instrumentation, a repeated name is a repeated row or a second school of that name. */
+function flagDuplicateNames(entries: Entry[]): Entry[] {
+  const getKey = (entry: Entry): string =>
+    [
+      getBlockKey(entry),
+      entry.groupName,
+      entry.prefecture,
+      entry.municipality,
+      entry.instrumentation,
+      entry.order,
+    ].join();
+  const keyCounts = countKeys(entries.map(getKey));
+  return entries.map((entry) => (keyCounts.get(getKey(entry)) === 1 ? entry : addWarning(entry, 'DUPLICATE_NAME')));
+}
+
 const SHEET_CHECKS = [
   resolveOrigins,
   flagMixedCheckMarks,
@@ -70,6 +85,7 @@ const SHEET_CHECKS = [
   flagUnusualPieces,
   flagMissingOrders,
   flagUnlistedPrizeWinners,
+  flagDuplicateNames,
 ];
 
 /** Settles each entry's outcome and adds the warnings that depend on the other rows of its block. */

@@ -46,3 +46,6 @@ export const NEXT_PLAIN_AWARD_PATTERN = new RegExp(`(?<=\\S)[、\\s●]+(?=${PLA
 
 /** The position before a bullet or a bracketed label, or after a period. */
 export const SEGMENT_BOUNDARY_PATTERN = new RegExp(`(?<![▽▼◆◇■])(?=[▽▼◆◇■${OPENING_BRACKETS}][^▽▼◆◇■])|(?<=。)(?!。)`);
+
+/** A word of the length of a name, with or without a period. */
+export const SINGLE_WORD_PATTERN = /^\p{L}{4,12}。?$/u;
