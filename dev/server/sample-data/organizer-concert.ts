@@ -26,6 +26,24 @@ async function insertPendingClaim({ database, clock, userIds, featuredGroup }: S
   });
 }
 
+/** The organizer asks to take over the featured group's other concert from the representative, who has no plan. */
+async function insertHandoverClaim({ database, clock, userIds, featuredGroup }: Sample): Promise<void> {
+  const concert = await database
+    .updateTable('concert')
+    .set({ organizerId: userIds.representative })
+    .where('groupId', '=', featuredGroup.id)
+    .where('organizerId', 'is', null)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  await upsertPendingClaim(database, {
+    concertId: concert.id,
+    userId: userIds.organizer,
+    note: '今年度から、顧問に代わって実行委員会が運営します。学校の代表番号から顧問にご確認ください。',
+    createdAt: clock.getCurrentTime(),
+  });
+}
+
 export async function insertOrganizerConcert(sample: Sample): Promise<void> {
   const { database, clock, userIds, featuredGroup, getDateFromToday } = sample;
   const createdAt = clock.getCurrentTime();
@@ -47,4 +65,5 @@ export async function insertOrganizerConcert(sample: Sample): Promise<void> {
   await updateConcertState(database, SAMPLE_ORGANIZER_CONCERT_ID, { status: 'published', notifiedAt: createdAt });
   await upsertProgram(database, { ...SAMPLE_PROGRAM, concertId: SAMPLE_ORGANIZER_CONCERT_ID, published: true });
   await insertPendingClaim(sample);
+  await insertHandoverClaim(sample);
 }
