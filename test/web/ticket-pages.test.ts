@@ -86,6 +86,18 @@ test('the PDF leaves out a cancelled ticket', async () => {
   expect((await fetchPdf(organizer)).status).toBe(404);
 });
 
+test('the first PDF does not reach serial number 501', async () => {
+  const organizer = await createTicketOrganizer(server);
+  await issueTicket(organizer);
+  await server.database.updateTable('ticket').set({ serialNumber: 501 }).execute();
+
+  expect((await fetchPdf(organizer, 1)).status).toBe(404);
+});
+
+test('the PDF is refused for first=0', async () => {
+  expect((await fetchPdf(await createTicketOrganizer(server), 0)).status).toBe(400);
+});
+
 test('the PDF is refused to another organizer', async () => {
   const { concertId } = await createTicketOrganizer(server);
   const { token } = await createOrganizer(server);

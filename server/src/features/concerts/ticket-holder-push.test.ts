@@ -139,3 +139,9 @@ test.each([
 
   expect(await listSentPushes()).toHaveLength(expectedCount);
 });
+
+test("deleting another organizer's account sends no push", async () => {
+  await (await createTicketOrganizer(server, { date: CONCERT_DATE })).client.account.remove();
+
+  expect(await listSentPushes()).toEqual([]);
+});
