@@ -16,7 +16,7 @@ test('acceptance 11: the second scan of a ticket shows that it is already checke
   await pressButton('Save');
   await pressButton('Issue named tickets');
   await typeText('Names', '山田\t花子\r\n\r\n佐藤 太郎');
-  await pressButton('Issue tickets (2)');
+  await pressButton('Issue 2 tickets');
   await pressButton('山田 花子');
   await pressButton('Share link');
   const [ticketUrl] = device.links.shareText.mock.lastCall;

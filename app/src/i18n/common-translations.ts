@@ -26,6 +26,7 @@ export const en = {
     nextMonth: 'Next month',
     nextYear: 'Next year',
   },
+  time: { hour: 'Hour', minute: 'Minute' },
   conflict: {
     merge: 'Load their changes',
     load: 'Load the latest',
@@ -68,6 +69,7 @@ export const ja: typeof en = {
   offlineBanner: 'オフライン：保存済みのデータを表示中',
   offlineSubmit: 'オフラインのため送信できません。接続が戻ると送信できます。',
   calendar: { previousYear: '前の年', previousMonth: '前の月', nextMonth: '次の月', nextYear: '次の年' },
+  time: { hour: '時', minute: '分' },
   conflict: {
     merge: '最新の内容を読み込む',
     load: '最新版を開く',

@@ -33,20 +33,23 @@ interface ListRowProps {
   subtitle?: string;
   icon?: IconName;
   color?: ColorName;
+  /** Shown before the chevron. */
+  badge?: ReactNode;
   /** Replaces the chevron that a pressable row shows. */
   trailing?: ReactNode;
   onPress?: () => unknown;
 }
 
-export function ListRow({ title, subtitle, icon, color, trailing, onPress }: ListRowProps): ReactNode {
+export function ListRow({ title, subtitle, icon, color, badge, trailing, onPress }: ListRowProps): ReactNode {
   return (
     <RowContainer onPress={onPress}>
       <Row gap="md">
         {icon && <Icon name={icon} color={color ?? 'accent'} size={22} />}
-        <Column flex={1}>
+        <Column flex={1} style={badge !== undefined && styles.textBesideBadge}>
           <Text color={color}>{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         </Column>
+        {badge}
         {trailing ?? (onPress && <Icon name="chevron-forward" size={16} />)}
       </Row>
     </RowContainer>
@@ -79,6 +82,8 @@ export function Toggle({ label, value, onChange, isDisabled = false }: TogglePro
 }
 
 const styles = StyleSheet.create({
+  // With large text, a badge would otherwise take the whole row.
+  textBesideBadge: { minWidth: '40%' },
   row: {
     minHeight: 52,
     justifyContent: 'center',

@@ -53,7 +53,7 @@ export function ReasonSheet({
         />
       }
     >
-      <TextField control={form.control} name="reason" label={t('reason')} hint={hint} multiline />
+      <TextField control={form.control} name="reason" label={t('reason')} hint={hint} multiline autoFocus />
     </FormSheet>
   );
 }

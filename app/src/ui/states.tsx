@@ -33,11 +33,15 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         {title}
       </Text>
       {message !== undefined && (
-        <Text variant="caption" align="center">
+        <Text variant="caption" align="center" style={styles.emptyStateMessage}>
           {message}
         </Text>
       )}
-      {action && <Button variant="secondary" {...action} />}
+      {action && (
+        <Column style={styles.emptyStateAction}>
+          <Button variant="secondary" {...action} />
+        </Column>
+      )}
     </ScrollView>
   );
 }
@@ -73,5 +77,8 @@ export function Skeleton(): ReactNode {
 const styles = StyleSheet.create({
   emptyState: { flexGrow: 0 },
   emptyStateContent: { alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: 48 },
+  // The width on a 360 pt screen, so that a message wraps at the same characters on wider screens.
+  emptyStateMessage: { maxWidth: 312 },
+  emptyStateAction: { minWidth: 160, marginTop: SPACING.sm },
   skeletonLine: { marginVertical: 3, borderRadius: 3 },
 });

@@ -27,7 +27,7 @@ test('signing up returns to My Page with the display name', async () => {
   await openSignIn('horn@example.com');
   await pressButton('Sign up');
   await typeText('Display name', 'ホルンの母');
-  await typeText('Password', 'correct horn');
+  await typeText('Password (optional)', 'correct horn');
   await setSwitch(/I accept/, true);
 
   await confirmByCode();

@@ -31,7 +31,7 @@ export function CodeRequestScreen({ route }: ScreenProps<'CodeRequest'>): ReactN
       }
     >
       <Text>{t('codeRequestExplanation')}</Text>
-      <EmailField control={form.control} name="email" />
+      <EmailField control={form.control} name="email" autoFocus={route.params.email === ''} />
     </FormScreen>
   );
 }

@@ -5,7 +5,11 @@ import { IconButton } from '../../ui/button';
 import type { FieldProps } from '../../ui/form/field';
 import { TextField } from '../../ui/form/text-field';
 
-export function EmailField<Values extends FieldValues>(props: Omit<FieldProps<Values>, 'label'>): ReactNode {
+interface EmailFieldProps<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
+  autoFocus?: boolean;
+}
+
+export function EmailField<Values extends FieldValues>(props: EmailFieldProps<Values>): ReactNode {
   const { t } = useTranslation('auth');
   return (
     <TextField

@@ -61,7 +61,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
       <PasswordField
         control={form.control}
         name="password"
-        label={t('password')}
+        label={t('optionalPassword')}
         hint={t('optionalPasswordHint', { minLength: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
       />

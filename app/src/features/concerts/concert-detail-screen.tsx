@@ -22,7 +22,7 @@ import { ZoomableImage } from '../media/zoomable-image';
 import { ConcertOrganizerSection } from '../organizers/concert-organizer-section';
 import { ConcertProgramSection } from '../programs/concert-program-section';
 import { ConcertSurveySection } from '../surveys/concert-survey-section';
-import { ConcertTicketSection } from '../tickets/concert-ticket-section';
+import { ConcertTicketFooter } from '../tickets/concert-ticket-footer';
 import { getCalendarUrl, getMapUrl } from './concert-links';
 import { useConcert, useFormatSchedule } from './hooks';
 
@@ -95,13 +95,15 @@ export function ConcertDetailScreen({ navigation, route }: ScreenProps<'ConcertD
       ) : (
         <QueryContent query={concertQuery}>
           {(concert) => (
-            <ScrollBody>
-              <ConcertOverview concert={concert} />
-              <ConcertTicketSection concertId={concertId} />
-              <ConcertProgramSection concertId={concertId} />
-              <ConcertSurveySection concertId={concertId} />
-              <ConcertOrganizerSection concert={concert} />
-            </ScrollBody>
+            <>
+              <ScrollBody>
+                <ConcertOverview concert={concert} />
+                <ConcertProgramSection concertId={concertId} />
+                <ConcertSurveySection concertId={concertId} />
+                <ConcertOrganizerSection concert={concert} />
+              </ScrollBody>
+              <ConcertTicketFooter concertId={concertId} />
+            </>
           )}
         </QueryContent>
       )}

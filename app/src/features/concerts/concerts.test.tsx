@@ -165,7 +165,7 @@ describe('an editor', () => {
   test('withdraws a concert', async () => {
     await openEditForm();
 
-    await pressButton('Withdraw');
+    await pressButton('Withdraw the listing');
 
     expect(await screen.findByText('This concert is not listed')).toBeOnTheScreen();
   });

@@ -29,7 +29,7 @@ export const en = {
   fields: {
     title: 'Title',
     group: 'Group (optional)',
-    groupHint: 'The concert appears on its page, and its followers are notified once.',
+    groupHint: 'The concert appears on the group’s page, and its followers are notified once.',
     removeGroup: 'Remove the group',
     type: 'Type',
     date: 'Date',
@@ -66,7 +66,7 @@ export const en = {
     edit: 'Edit concert',
     publish: 'Publish',
     published: 'Published',
-    withdraw: 'Withdraw',
+    withdraw: 'Withdraw the listing',
     withdrawTitle: 'Withdraw this concert?',
     withdrawMessage:
       'It disappears from the app and the web, with its flyer, and ticket holders are notified. You can publish it again later.',
@@ -141,7 +141,7 @@ export const ja: typeof en = {
     flyer: 'チラシ（任意）',
   },
   capture: {
-    hint: 'チラシ全体を写してください。撮影後にトリミングできます。',
+    hint: 'チラシ全体を写してください。\n撮影後にトリミングできます。',
     cameraUnavailable: 'カメラを起動できませんでした',
     cameraUnavailableHint: 'アルバムから写真を選ぶこともできます。',
     crop: 'チラシをトリミング',
@@ -156,7 +156,7 @@ export const ja: typeof en = {
     savedForLater: '演奏会タブに保存しました',
     signInToSubmit: 'ログインして送る',
     submitted: 'チラシを受け付けました',
-    submittedHint: 'ありがとうございます。状況はマイページで確認でき、結果はメールでもお知らせします。',
+    submittedHint: 'ご協力ありがとうございます。\n確認の結果はメールとマイページでお知らせします。',
   },
   editor: {
     listTitle: '演奏会の管理',
@@ -166,7 +166,7 @@ export const ja: typeof en = {
     edit: '演奏会を編集',
     publish: '公開する',
     published: '公開しました',
-    withdraw: '取り下げる',
+    withdraw: '掲載を取り下げる',
     withdrawTitle: 'この演奏会を取り下げますか？',
     withdrawMessage:
       'チラシとともに、アプリとウェブに表示されなくなり、予約済みの方に通知されます。あとで再公開できます。',
@@ -187,7 +187,7 @@ export const ja: typeof en = {
     duplicateTitle: '別の演奏会として公開しますか？',
     duplicateMessage: '同じ日に「{{title}}」が掲載されています。フォームの先頭で確認できます。',
     reject: '不採用にする',
-    reasonHint: '投稿者に伝えられます。',
+    reasonHint: '入力した理由は投稿者に届きます。',
     rejected: '不採用にしました',
     reviewed: 'この投稿は確認済みです',
   },

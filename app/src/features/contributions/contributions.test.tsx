@@ -76,6 +76,17 @@ describe('a contributor', () => {
     expect(await screen.findByRole('radio', { name: '高等学校A' })).toBeChecked();
   });
 
+  test("is not asked to check the rows of a sheet's other divisions", async () => {
+    await openForm({ user });
+
+    await pressButton('Paste a sheet or program');
+    await typeText('Sheet text', '中学校A\n1 白樺中学校 銅賞\n高等学校A\n1 青葉高校 金賞');
+    await pressButton('Read sheet');
+    await screen.findByText('青葉高校');
+
+    expect(screen.queryByText('白樺中学校')).not.toBeOnTheScreen();
+  });
+
   test('submits a result when a program is pasted after the awards', async () => {
     const device = await openForm({ user });
 

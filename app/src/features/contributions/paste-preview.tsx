@@ -32,6 +32,8 @@ export function PastePreview({ preview, division, prefectures, onApply, onEditTe
   const [chosenLabel, setChosenLabel] = useState(matchingLabels.length === 1 ? matchingLabels[0] : undefined);
   const [rows, setRows] = useState(preview.rows);
   const chosenRows = labels.length > 1 ? rows.filter((row) => formatDivision(row) === chosenLabel) : rows;
+  const shownRows = chosenRows.length > 0 ? chosenRows : rows;
+  const hiddenRows = rows.filter((row) => !shownRows.includes(row));
 
   const divisionChoice = (
     <RowContainer>
@@ -53,10 +55,10 @@ export function PastePreview({ preview, division, prefectures, onApply, onEditTe
     <>
       <SheetReviewList
         {...preview}
-        rows={rows}
+        rows={shownRows}
         prefectures={prefectures}
         header={labels.length > 1 ? divisionChoice : undefined}
-        onChange={setRows}
+        onChange={(editedRows) => setRows([...editedRows, ...hiddenRows])}
       />
       <Footer>
         <Row gap="sm" align="stretch">

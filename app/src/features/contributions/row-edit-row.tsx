@@ -8,7 +8,7 @@ import { PerformanceChangeRow } from '../competitions/editor/performance-change-
 import { PieceLines } from '../competitions/piece-lines';
 
 function LinkedGroups({ row: { groups } }: { row: EditablePerformance }): ReactNode {
-  const { t } = useTranslation(['contributions', 'competitionEditor']);
+  const { t } = useTranslation('contributions');
   const { formatPlace } = useFormatters();
   if (groups.length === 0) {
     return (
@@ -18,13 +18,16 @@ function LinkedGroups({ row: { groups } }: { row: EditablePerformance }): ReactN
     );
   }
 
-  const names = groups.map((group) => `${group.name} (${formatPlace(group.prefecture)})`);
-  return <Text variant="caption">{`${t('competitionEditor:rowFields.groupIds')}: ${names.join(', ')}`}</Text>;
+  return groups.map(({ id, name, prefecture }) => (
+    <Text key={id} variant="caption">
+      {t('linkedGroup', { name, prefecture: formatPlace(prefecture) })}
+    </Text>
+  ));
 }
 
 /** One edit with everything that must be checked against the source, including the groups that it links. */
 export function RowEditRow({ edit: { before, after }, onPress }: { edit: RowEdit; onPress?: () => void }): ReactNode {
-  const { t } = useTranslation('competitionEditor');
+  const { t } = useTranslation('contributions');
   const change = { before: before && toPerformanceInput(before), after: after && toPerformanceInput(after) };
   const addedRow = before === null ? after : null;
 
@@ -32,7 +35,7 @@ export function RowEditRow({ edit: { before, after }, onPress }: { edit: RowEdit
     <PerformanceChangeRow change={change} onPress={onPress}>
       {after && (before === null || !hasSameValue(before, after, 'groups')) && <LinkedGroups row={after} />}
       {addedRow && addedRow.order !== null && (
-        <Text variant="caption">{`${t('rowFields.order')}: ${addedRow.blockLabel ?? ''}${addedRow.order}`}</Text>
+        <Text variant="caption">{t('order', { blockLabel: addedRow.blockLabel ?? '', order: addedRow.order })}</Text>
       )}
       {addedRow && <PieceLines performance={addedRow} />}
     </PerformanceChangeRow>

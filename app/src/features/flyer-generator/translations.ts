@@ -1,7 +1,7 @@
 export const en = {
   title: 'Flyer generator',
   fields: {
-    groupName: 'Band name',
+    groupName: 'Group name',
     title: 'Title',
     subtitle: 'Subtitle (optional)',
     date: 'Date',
@@ -34,7 +34,7 @@ export const en = {
     disclosure:
       'What you type here is sent to an outside image generation service. Do not include names or other personal information.',
     prompt: 'Describe the picture',
-    example: 'A watercolour of a starry sky over the sea',
+    example: 'A watercolor of a starry sky over the sea',
     remaining: 'You can generate {{remainingCount}} more today.',
     generate: 'Send and generate',
     generating: 'Generating, about a minute…',
@@ -53,8 +53,8 @@ export const ja: typeof en = {
     title: 'タイトル',
     subtitle: 'サブタイトル（任意）',
     date: '開催日',
-    doorsTime: '開場（任意）',
-    startTime: '開演',
+    doorsTime: '開場時刻（任意）',
+    startTime: '開演時刻',
     venue: '会場',
     admissionNote: '入場について',
     pieces: '曲目',

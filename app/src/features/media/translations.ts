@@ -28,7 +28,7 @@ export const ja: typeof en = {
   preparationFailed: 'この写真は開けませんでした。別の写真をお試しください。',
   uploading: 'アップロード中… {{percent}}%',
   cameraDenied: 'カメラの使用が許可されていません',
-  cameraDeniedHint: '設定でカメラを許可するか、アルバムから写真を選んでください。',
+  cameraDeniedHint: '端末の設定でカメラの使用を許可してください。\nアルバムから写真を選ぶこともできます。',
   errors: {
     UNSUPPORTED_IMAGE: 'このファイルは使えません。JPEG・PNG・WebPの画像を選んでください。',
     DAMAGED_IMAGE: '写真のデータが壊れています。撮り直すか、別の写真を選んでください。',

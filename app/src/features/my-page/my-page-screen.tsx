@@ -62,8 +62,6 @@ export function MyPageScreen({ navigation }: ScreenProps<'MyPage'>): ReactNode {
             />
           </>
         )}
-        <ContributionSection />
-        <NotificationSettings />
         <SectionHeader title={t('concerts')} />
         <TicketRows />
         <ListRow
@@ -71,6 +69,8 @@ export function MyPageScreen({ navigation }: ScreenProps<'MyPage'>): ReactNode {
           title={t('organizerTools:title')}
           onPress={() => navigation.navigate('OrganizerTools')}
         />
+        <ContributionSection />
+        <NotificationSettings />
         <ApplicationSection />
         <SectionHeader title={t('membership')} />
         <ListRow icon="book-outline" title={t('columns:title')} onPress={() => navigation.navigate('ColumnList')} />

@@ -45,7 +45,7 @@ function ConcertSummary({ concert }: { concert: OrganizedConcert }): ReactNode {
 }
 
 function ToolRows({ concertId }: { concertId: string }): ReactNode {
-  const { t } = useTranslation(['organizerTools', 'organizers', 'programs']);
+  const { t } = useTranslation(['organizerTools', 'organizers', 'programs', 'tickets']);
   const navigation = useStackNavigation();
   const canEdit = useHasPlan('concertmaster');
 
@@ -56,12 +56,12 @@ function ToolRows({ concertId }: { concertId: string }): ReactNode {
         icon="book-outline"
         title={t('programs:builder.title')}
         subtitle={t('tools.programHint')}
-        trailing={<ProgramStatusBadge concertId={concertId} />}
+        badge={<ProgramStatusBadge concertId={concertId} />}
         onPress={() => navigation.navigate('ProgramBuilder', { concertId })}
       />
       <ListRow
         icon="ticket-outline"
-        title={t('tools.tickets')}
+        title={t('tickets:organizer.title')}
         subtitle={t('tools.ticketsHint')}
         onPress={() => navigation.navigate('TicketManagement', { concertId })}
       />

@@ -19,7 +19,6 @@ export const en = {
   tools: {
     title: 'Prepare',
     programHint: 'Pieces, notes and members',
-    tickets: 'Tickets and check-in',
     ticketsHint: 'Booking, QR list and door staff',
     survey: 'Survey',
     surveyHint: 'Questions and results',
@@ -37,7 +36,7 @@ export const en = {
   withdrawal: {
     title: 'Withdraw this concert?',
     message:
-      'It disappears from the app and the web, with its program, booking and survey. Ticket holders get a push in the app; tell those who booked on the web yourself. Listing it again needs an editor’s review.',
+      'It disappears from the app and the web, with its program, booking and survey. Ticket holders are notified in the app; tell those who booked on the web yourself. Listing it again needs an editor’s review.',
     confirm: 'Withdraw the listing',
   },
 };
@@ -62,12 +61,11 @@ export const ja: typeof en = {
   tools: {
     title: '準備する',
     programHint: '曲目・解説・出演者',
-    tickets: 'チケットと受付',
-    ticketsHint: '予約・QRリスト・受付スタッフ',
+    ticketsHint: '予約・QRコード一覧・受付スタッフ',
     survey: 'アンケート',
     surveyHint: '質問の作成と集計',
     flyer: 'チラシ作成',
-    flyerHint: 'テンプレートからA4のチラシに',
+    flyerHint: 'テンプレートからA4チラシを作成',
   },
   sharing: {
     title: 'お客さまに知らせる',

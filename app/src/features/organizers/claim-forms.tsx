@@ -12,12 +12,18 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useConcert } from '../concerts/hooks';
+import { ConcertHeading } from '../tickets/concert-heading';
+
+function ClaimedConcertHeading({ concertId }: { concertId: string }): ReactNode {
+  const concert = useConcert(concertId).data;
+  if (concert === undefined) return null;
+  return <ConcertHeading concert={{ ...concert, groupName: concert.group?.name ?? null }} />;
+}
 
 export function RepresentativeClaimForm({ concertId }: { concertId: string }): ReactNode {
   const { t } = useTranslation('organizers');
   const { api } = useServices();
   const closeScreen = useCloseScreen();
-  const concert = useConcert(concertId).data;
   const claimConcert = useMutation(
     api.organizers.claimAsRepresentative.mutationOptions({
       meta: { hasInlineError: true },
@@ -36,7 +42,7 @@ export function RepresentativeClaimForm({ concertId }: { concertId: string }): R
         />
       }
     >
-      <Text variant="title">{concert?.title}</Text>
+      <ClaimedConcertHeading concertId={concertId} />
       <Text>{t('claim.representativeIntro')}</Text>
     </FormBody>
   );
@@ -46,7 +52,6 @@ export function ClaimRequestForm({ concertId, claimState }: { concertId: string;
   const { status, rejectionReason } = claimState;
   const { t } = useTranslation('organizers');
   const { api } = useServices();
-  const concert = useConcert(concertId).data;
   const form = useSchemaForm(ClaimNote, { note: '' });
   const { closeForm } = useFormDraft(`concert-claim:${concertId}`, form);
   const submitClaim = useMutation(
@@ -67,7 +72,7 @@ export function ClaimRequestForm({ concertId, claimState }: { concertId: string;
         />
       }
     >
-      <Text variant="title">{concert?.title}</Text>
+      <ClaimedConcertHeading concertId={concertId} />
       {status === 'taken' && <Notice message={t('claim.transferNotice')} />}
       <Text>{t('claim.requestIntro')}</Text>
       {rejectionReason !== null && <Notice tone="danger" message={t('claim.rejected', { reason: rejectionReason })} />}

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Claim } from '@wind-band/contract/organizers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails, useFormatters } from '../../i18n/use-formatters';
+import { useFormatters } from '../../i18n/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
 import { useCloseScreen } from '../../navigation/use-close-screen';
 import { useServices } from '../../services-context';
@@ -87,14 +87,11 @@ export function ClaimReviewScreen({ navigation, route }: ScreenProps<'ClaimRevie
                 onPress={() => navigation.navigate('ConcertDetail', { concertId: claim.concert.id })}
               />
               <SectionHeader title={t('review.claimant')} />
-              <ListRow
-                icon="person-outline"
-                title={claim.claimantName}
-                subtitle={joinDetails([claim.claimantEmail, formatTimestamp(claim.createdAt)])}
-              />
+              <ListRow icon="person-outline" title={claim.claimantName} subtitle={claim.claimantEmail ?? undefined} />
               <SectionHeader title={t('claim.note')} />
               <RowContainer>
                 <Text selectable>{claim.note}</Text>
+                <Text variant="caption">{formatTimestamp(claim.createdAt)}</Text>
               </RowContainer>
               {claim.status === 'pending' && claim.currentOrganizer !== null && (
                 <>

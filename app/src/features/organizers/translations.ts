@@ -12,7 +12,7 @@ export const en = {
     editTitle: 'Edit details',
     reviewNotice:
       'If you are the approved representative of the group you choose, the concert is listed at once. Otherwise an editor checks it first.',
-    rescheduleNotice: 'If you change the date, start time or venue, ticket holders get a push in the app.',
+    rescheduleNotice: 'If you change the date, start time or venue, ticket holders are notified in the app.',
     create: 'Create concert',
     resubmit: 'Send for review',
   },
@@ -78,7 +78,7 @@ export const ja: typeof en = {
     title: '主催者として登録',
     upgradeHint: 'プランに登録すると、団体の代表者はすぐに主催者になれます。それ以外の方は編集部の承認が必要です。',
     representativeIntro:
-      'この団体の代表者なので、すぐに始められます。主催者は演奏会ごとに1人で、掲載情報・プログラム・チケット・アンケートを管理します。',
+      'この団体の代表者として承認済みのため、すぐに登録できます。主催者は演奏会ごとに1人で、掲載情報・プログラム・チケット・アンケートを管理します。',
     confirm: '主催者になる',
     requestIntro: '主催者ご本人であることを編集部が確認し、結果をメールでお知らせします。',
     transferNotice:
@@ -103,7 +103,7 @@ export const ja: typeof en = {
       'プログラム、チケット（予約者名を含む）、アンケートが引き継がれます。現在の主催者は管理できなくなり、メールで通知されます。',
     approved: '承認しました',
     reject: '不承認にする',
-    reasonHint: '申請者に伝えられます。',
+    reasonHint: '入力した理由は申請者に届きます。',
     rejected: '不承認にしました',
   },
   errors: {

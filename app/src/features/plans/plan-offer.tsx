@@ -12,8 +12,8 @@ import { PurchaseButton } from './purchase-button';
 
 const BENEFITS = {
   free: ['results', 'favorites'],
-  partLeader: ['allOfFree', 'columns'],
-  concertmaster: ['allOfPartLeader', 'programs', 'tickets', 'surveys', 'flyers'],
+  partLeader: ['columns', 'allOfFree'],
+  concertmaster: ['programs', 'tickets', 'surveys', 'flyers', 'allOfPartLeader'],
 } as const;
 
 function StorePrice({ plan }: { plan: PaidPlan }): ReactNode {

@@ -29,7 +29,11 @@ function ConcertDetails({ concertId }: { concertId: string }): ReactNode {
   return (
     <Column gap="sm">
       <ConcertHeading concert={{ ...concert, groupName: concert.group?.name ?? null }} />
-      {concert.admissionNote !== '' && <Text>{concert.admissionNote}</Text>}
+      {concert.admissionNote !== '' && (
+        <Text variant="caption" color="text">
+          {concert.admissionNote}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -90,7 +94,7 @@ function BookingForm({ concertId, availability }: { concertId: string; availabil
         control={form.control}
         name="partySize"
         label={t('booking.partySize')}
-        hint={t('booking.remaining', { seatCount: availability.remainingCount })}
+        hint={t('booking.remaining', { count: availability.remainingCount })}
         options={partySizes.map((partySize) => ({
           value: partySize,
           label: t('booking.partySizeOption', { partySize }),

@@ -73,7 +73,7 @@ export function HeldTicketList({ tickets, onRefresh }: HeldTicketListProps): Rea
           </>
         }
         footer={
-          <Column gap="sm" padding="lg">
+          <Column gap="md" padding="lg">
             <Text variant="caption">{t('showAtDoor')}</Text>
             {concert.admissionNote !== '' && <Text variant="caption">{concert.admissionNote}</Text>}
             {concert.isPublished && (

@@ -13,5 +13,5 @@ export function TicketCountBadge({ concert, tickets }: { concert: TicketConcert;
   const ticketCount = countValidTickets(tickets, concert.id);
   if (ticketCount === 0) return <Badge label={t('cancelled')} />;
   if (concert.isWithdrawn) return <Badge tone="danger" label={t('withdrawnBadge')} />;
-  return <Badge tone="primary" icon="qr-code-outline" label={t('ticketCount', { ticketCount })} />;
+  return <Badge tone="primary" icon="qr-code-outline" label={t('ticketCount', { count: ticketCount })} />;
 }

@@ -25,7 +25,7 @@ test('a signed-out fan books for a party and sees the tickets after an offline c
   await pressButton('第30回定期演奏会');
 
   expect(await screen.findByRole('img', { name: 'QR code' })).toBeOnTheScreen();
-  expect(screen.getByText('Tickets: 2')).toBeOnTheScreen();
+  expect(screen.getByText('2 tickets')).toBeOnTheScreen();
 });
 
 describe('a party of two', () => {
@@ -34,7 +34,7 @@ describe('a party of two', () => {
     const user = await createUser(server);
     const tickets = await bookTickets(user, organizer.concertId, { partySize: 2 });
     const device = await renderApp(server, { user, linkPath: `concerts/${organizer.concertId}` });
-    await pressButton('Show my tickets');
+    await pressButton('Show tickets');
     await screen.findByRole('radio', { name: 'No. 2' });
     return { device, tickets };
   }
@@ -83,7 +83,7 @@ test("a ticket added from a link is among the user's tickets offline", async () 
   await openTab('myPage');
   await pressButton('My tickets');
 
-  expect(await screen.findByText('Tickets: 1')).toBeOnTheScreen();
+  expect(await screen.findByText('1 ticket')).toBeOnTheScreen();
 });
 
 test('the list and the ticket say that their concert was withdrawn', async () => {

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../button';
 import { Chip, ChipGroup } from '../chip';
-import { Column, Divider, Row } from '../layout';
+import { Column, Row } from '../layout';
 import { Sheet, SheetBody } from '../sheet';
 import { Text } from '../text';
 import { SheetField, type FieldProps } from './field';
@@ -11,6 +11,29 @@ import { SheetField, type FieldProps } from './field';
 const INITIAL_TIME = '14:00';
 const HOURS = Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '0'));
 const MINUTES = Array.from({ length: 12 }, (_, stepIndex) => String(stepIndex * 5).padStart(2, '0'));
+
+/** Fits six chips in a row, or fewer with large text. */
+const CELL_STYLE = { flexGrow: 1, minWidth: '14%' } as const;
+
+interface NumberGridProps {
+  title: string;
+  prefix?: string;
+  options: string[];
+  value: string;
+  onChange: (value: string) => void;
+}
+
+function NumberGrid({ title, prefix = '', options, value, onChange }: NumberGridProps): ReactNode {
+  return (
+    <ChipGroup title={title}>
+      {options.map((option) => (
+        <Column key={option} style={CELL_STYLE}>
+          <Chip role="radio" label={prefix + option} isSelected={option === value} onPress={() => onChange(option)} />
+        </Column>
+      ))}
+    </ChipGroup>
+  );
+}
 
 interface TimeSheetProps {
   title: string;
@@ -45,29 +68,8 @@ function TimeSheet({ title, initialTime, onChange, onClose }: TimeSheetProps): R
         <Text aria-live="polite" variant="display" align="center">
           {time}
         </Text>
-        <ChipGroup>
-          {HOURS.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={option}
-              isSelected={option === hour}
-              onPress={() => setHour(option)}
-            />
-          ))}
-        </ChipGroup>
-        <Divider />
-        <ChipGroup>
-          {MINUTES.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={`:${option}`}
-              isSelected={option === minute}
-              onPress={() => setMinute(option)}
-            />
-          ))}
-        </ChipGroup>
+        <NumberGrid title={t('time.hour')} options={HOURS} value={hour} onChange={setHour} />
+        <NumberGrid title={t('time.minute')} prefix=":" options={MINUTES} value={minute} onChange={setMinute} />
       </SheetBody>
     </Sheet>
   );

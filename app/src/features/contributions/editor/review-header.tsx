@@ -56,7 +56,7 @@ export function ReviewHeader({ review, onChangeTarget }: ReviewHeaderProps): Rea
   const { competition, reportedCompetition } = review;
 
   return (
-    <Column gap="sm" padding="lg">
+    <Column gap="md" padding="lg" style={{ paddingBottom: 0 }}>
       <Column>
         <Text variant="subtitle">{name}</Text>
         <Text variant="caption">

@@ -3,6 +3,8 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldError } from '../../../ui/form/field';
 import { TextField } from '../../../ui/form/text-field';
+import { Icon } from '../../../ui/icon';
+import { Row } from '../../../ui/layout';
 import { RowContainer } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { EntrySheet } from './entry-sheet';
@@ -18,7 +20,10 @@ export function GreetingEditor({ form }: { form: ProgramForm }): ReactNode {
   return (
     <>
       <RowContainer onPress={() => setIsSheetOpen(true)}>
-        <Text variant="subtitle">{t('greeting')}</Text>
+        <Row justify="space-between">
+          <Text variant="subtitle">{t('greeting')}</Text>
+          <Icon name="create-outline" color="accent" />
+        </Row>
         <Text variant="caption" numberOfLines={2}>
           {greeting || t('builder.greetingHint')}
         </Text>

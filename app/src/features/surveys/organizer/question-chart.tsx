@@ -67,7 +67,7 @@ export function QuestionChart({ concertId, questionIndex, result }: QuestionChar
       </Text>
       <Column gap="sm">
         <Text variant="caption">
-          {joinDetails([t(`kinds.${question.kind}`), t('management.answerCount', { answerCount })])}
+          {joinDetails([t(`kinds.${question.kind}`), t('management.answerCount', { count: answerCount })])}
         </Text>
         {isRating && answerCount > 0 && (
           <Text variant="title">{t('management.average', { average: computeAverageRating(result).toFixed(1) })}</Text>

@@ -39,6 +39,7 @@ export function SurveyActions({ concertId, overview }: { concertId: string; over
       {canEdit && (
         <ListRow
           icon={hasAnswers ? 'lock-closed-outline' : 'create-outline'}
+          color={hasAnswers ? 'textSecondary' : undefined}
           title={t('builder.title')}
           subtitle={hasAnswers ? t('management.locked') : undefined}
           onPress={hasAnswers ? undefined : () => navigation.navigate('SurveyBuilder', { concertId })}

@@ -53,7 +53,7 @@ export function SurveyManagementScreen({ navigation, route }: ScreenProps<'Surve
                 {overview.results.length > 0 && (
                   <>
                     <SurveyActions concertId={concertId} overview={overview} />
-                    <SectionHeader title={t('management.results', { answerCount: overview.answerCount })} />
+                    <SectionHeader title={t('management.results', { count: overview.answerCount })} />
                   </>
                 )}
               </>

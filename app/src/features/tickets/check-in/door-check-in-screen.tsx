@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../../i18n/use-formatters';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { Column } from '../../../ui/layout';
@@ -24,9 +23,12 @@ export function DoorCheckInScreen({ route }: ScreenProps<'DoorCheckIn'>): ReactN
       <QueryContent query={assignmentQuery}>
         {({ concert, label }) => (
           <>
-            <Column padding="sm">
-              <Text variant="subtitle" align="center" numberOfLines={2}>
-                {joinDetails([label, concert.title])}
+            <Column padding="md">
+              <Text variant="label" color="accent" align="center" numberOfLines={1}>
+                {label}
+              </Text>
+              <Text variant="subtitle" align="center" numberOfLines={1}>
+                {concert.title}
               </Text>
             </Column>
             <ScanCamera checkIn={checkIn}>

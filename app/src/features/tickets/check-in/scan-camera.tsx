@@ -42,7 +42,7 @@ export function ScanCamera({ checkIn, children }: ScanCameraProps): ReactNode {
         icon="camera-outline"
         title={t('checkIn.camera.title')}
         message={t('checkIn.camera.message')}
-        action={action}
+        action={{ ...action, variant: 'primary' }}
       />
     );
   }

@@ -49,7 +49,7 @@ export const ja: typeof en = {
   },
   camera: {
     title: '読み取りにはカメラが必要です',
-    message: 'カメラはQRコードの読み取りにだけ使い、写真は保存しません。',
+    message: 'カメラはQRコードの読み取りにのみ使用します。\n写真は保存しません。',
     allow: '続ける',
   },
 };

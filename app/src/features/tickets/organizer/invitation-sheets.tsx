@@ -45,6 +45,7 @@ export function InvitationCreationSheet({ concertId, onClose }: CreationSheetPro
         name="label"
         label={t('organizer.door.label')}
         placeholder={t('organizer.door.labelPlaceholder')}
+        autoFocus
       />
     </FormSheet>
   );

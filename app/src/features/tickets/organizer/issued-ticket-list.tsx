@@ -1,10 +1,11 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { isTicketUnused, type Ticket } from '@wind-band/contract/tickets';
+import type { Ticket } from '@wind-band/contract/tickets';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { CURSOR_PAGING, type PageCursor } from '../../../api/paging';
 import { useServices } from '../../../services-context';
+import { Column, Divider } from '../../../ui/layout';
 import { PagedList } from '../../../ui/list';
 import { ListRow } from '../../../ui/list-row';
 import { SearchField } from '../../../ui/search-field';
@@ -33,7 +34,10 @@ export function IssuedTicketList({ concertId }: { concertId: string }): ReactNod
 
   return (
     <>
-      <SearchField label={t('organizer.search')} onSearch={setSearchText} />
+      <Column gap="sm">
+        <SearchField label={t('organizer.search')} onSearch={setSearchText} />
+        <Divider />
+      </Column>
       <PagedList
         key={searchText}
         query={ticketsQuery}
@@ -42,7 +46,7 @@ export function IssuedTicketList({ concertId }: { concertId: string }): ReactNod
           <ListRow
             title={ticket.holderName}
             subtitle={t('serialNumber', { serialNumber: ticket.serialNumber })}
-            trailing={isTicketUnused(ticket) ? undefined : <TicketStatusBadge ticket={ticket} />}
+            badge={<TicketStatusBadge ticket={ticket} />}
             onPress={() => openTicket(ticket)}
           />
         )}

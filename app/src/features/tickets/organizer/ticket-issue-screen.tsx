@@ -53,7 +53,7 @@ export function TicketIssueScreen({ route }: ScreenProps<'TicketIssue'>): ReactN
       title={t('organizer.issue.title')}
       footer={
         <SubmitButton
-          label={t('organizer.issue.submit', { ticketCount: holderNames.length })}
+          label={t('organizer.issue.submit', { count: holderNames.length })}
           error={issueTickets.error}
           isPending={issueTickets.isPending}
           onPress={form.handleSubmit(submitNames)}

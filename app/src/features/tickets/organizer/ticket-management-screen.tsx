@@ -26,7 +26,7 @@ export function TicketManagementScreen({ navigation, route }: ScreenProps<'Ticke
   useRefetchOnFocus();
 
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('organizer.title')}>
       <ScrollBody>
         <ReadOnlyNotice detail={t('organizer.checkInNeedsPlan')} />
         <QueryContent query={overviewQuery}>
