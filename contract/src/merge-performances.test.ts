@@ -1,23 +1,12 @@
 import { mergePerformances } from './merge-performances';
-import type { EditablePerformance } from './performances';
+import { BLANK_PERFORMANCE_FIELDS, type EditablePerformance } from './performances';
 
 function buildRow(groupIds: string[], values: Partial<EditablePerformance> = {}): EditablePerformance {
   return {
     id: null,
     groups: groupIds.map((id) => ({ id, name: id, prefecture: '大阪府', municipality: null, type: 'high' })),
     groupName: groupIds.join('・'),
-    order: null,
-    blockLabel: null,
-    award: 'pending',
-    awardLabel: null,
-    representative: false,
-    runnerUp: false,
-    requiredPieceNumber: null,
-    requiredPiece: null,
-    freePiece: null,
-    composer: null,
-    arranger: null,
-    instrumentation: null,
+    ...BLANK_PERFORMANCE_FIELDS,
     ...values,
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Competition, CompetitionSaveInput } from '@wind-band/contract/competitions';
-import { toPerformanceInput, type PerformanceInput } from '@wind-band/contract/performances';
+import { BLANK_PERFORMANCE_FIELDS, toPerformanceInput, type PerformanceInput } from '@wind-band/contract/performances';
 import type { TestServer } from '../server/test-server';
 import { createEditor } from './users';
 
@@ -9,21 +9,12 @@ export function buildPerformance(
   values: Partial<PerformanceInput> = {},
 ): PerformanceInput {
   return {
+    ...BLANK_PERFORMANCE_FIELDS,
     id: null,
     groupIds: [group.id],
     groupName: group.name,
     order: 1,
-    blockLabel: null,
     award: 'gold',
-    awardLabel: null,
-    representative: false,
-    runnerUp: false,
-    requiredPieceNumber: null,
-    requiredPiece: null,
-    freePiece: null,
-    composer: null,
-    arranger: null,
-    instrumentation: null,
     ...values,
   };
 }
