@@ -7,11 +7,10 @@ import { buildPage, isBelowCursor, PAGE_QUERY_LIMIT } from '../../database/pagin
 import type { DB } from '../../database/schema';
 import { PERFORMANCE_COLUMNS } from './performance-queries';
 
+type GroupResultQuery = SelectQueryBuilder<DB, 'performanceGroup' | 'performance' | 'competition', GroupResult>;
+
 /** Selects a group's published performances, newest first. */
-export function selectGroupResults(
-  database: Database,
-  groupId: string | Expression<string>,
-): SelectQueryBuilder<DB, 'performanceGroup' | 'performance' | 'competition', GroupResult> {
+function selectGroupResults(database: Database, groupId: string | Expression<string>): GroupResultQuery {
   return database
     .selectFrom('performanceGroup')
     .innerJoin('performance', 'performance.id', 'performanceGroup.performanceId')
@@ -32,8 +31,17 @@ export function selectGroupResults(
     .where('performanceGroup.groupId', '=', groupId)
     .where('competition.status', '=', 'published')
     .orderBy('date', 'desc')
-    .orderBy('level', 'desc')
-    .orderBy('performance.id', 'desc');
+    .orderBy('level', 'desc');
+}
+
+/** Selects a group's newest performance. Of several on one day, such as two ensembles, it selects the best. */
+export function selectLatestGroupResult(database: Database, groupId: Expression<string>): GroupResultQuery {
+  return selectGroupResults(database, groupId)
+    .orderBy('representative', 'desc')
+    .orderBy('award')
+    .orderBy('runnerUp', 'desc')
+    .orderBy('performance.id')
+    .limit(1);
 }
 
 export async function listGroupResults(
@@ -42,6 +50,7 @@ export async function listGroupResults(
 ): Promise<Page<GroupResult>> {
   const rows = await selectGroupResults(database, groupId)
     .where(isBelowCursor(['date', 'level', 'performance.id'], cursor))
+    .orderBy('performance.id', 'desc')
     .limit(PAGE_QUERY_LIMIT)
     .execute();
   return buildPage(rows, (row) => [row.competition.date, row.competition.level, row.id]);

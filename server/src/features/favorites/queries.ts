@@ -1,7 +1,7 @@
 import type { Favorite } from '@wind-band/contract/favorites';
 import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection';
-import { selectGroupResults } from '../competitions/group-result-queries';
+import { selectLatestGroupResult } from '../competitions/group-result-queries';
 import { selectConcertSchedule } from '../concerts/list-queries';
 
 /** Lists the groups with the most recent result first, then those without a result in the order followed. */
@@ -17,7 +17,7 @@ export async function listFavorites(database: Database, userId: string, today: s
         municipality: builder.ref('municipality'),
         type: builder.ref('type'),
       }).as('group'),
-      jsonObjectFrom(selectGroupResults(database, builder.ref('favorite.groupId')).limit(1)).as('latestResult'),
+      jsonObjectFrom(selectLatestGroupResult(database, builder.ref('favorite.groupId'))).as('latestResult'),
       jsonObjectFrom(
         selectConcertSchedule(database, today).where('concert.groupId', '=', builder.ref('favorite.groupId')).limit(1),
       ).as('nextConcert'),
