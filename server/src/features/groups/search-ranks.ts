@@ -4,6 +4,7 @@ import { hasCharacters } from '../../database/ranked-search';
 import { listLookupKeys } from '../schools/matching/match-keys';
 import { FINAL_KIND_WORD_PATTERN, normalizeName } from '../schools/matching/name-text';
 import { parsePrintedName } from '../schools/matching/printed-name';
+import { convertInitialsToKana } from './search-words';
 
 type Condition = RawBuilder<unknown>;
 
@@ -37,10 +38,13 @@ function hasPartialName(word: string): Condition {
   return joinConditions('or', [isInName, hasAliasLike(`%${word}%`)]);
 }
 
-/** Every word is in the group's name or location, and at least one is in its name. A number also matches in kanji. */
+/**
+ * Every word is in the group's name or location, and at least one is in its name.
+ * A number also matches in kanji, and initials in kana.
+ */
 function hasWords(words: string[], hasSpelling: (spelling: string) => Condition): Condition {
   const isInName = (word: string): Condition =>
-    joinConditions('or', [...new Set([word, normalizeName(word)])].map(hasSpelling));
+    joinConditions('or', [...new Set([word, normalizeName(word), convertInitialsToKana(word)])].map(hasSpelling));
   const isInNameOrLocation = (word: string): Condition =>
     sql`(${isInName(word)} or starts_with(prefecture::text, ${word}) or starts_with(coalesce(municipality, ''), ${word}))`;
 
