@@ -1,31 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../navigation/types';
+import { useStackNavigation, type ScreenProps } from '../../navigation/types';
 import { ListRow } from '../../ui/list-row';
+import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
 import { ScrollBody } from '../../ui/scroll-body';
 import { SectionHeader } from '../../ui/section-header';
 import { EmptyState } from '../../ui/states';
-import { useIsEditor } from '../account/hooks';
+import { useAccount } from '../account/hooks';
+import { useIsSignedIn } from '../auth/hooks';
 import { GroupCreationSheet } from '../groups/group-creation-form';
 import { GroupPickerSheet } from '../groups/group-picker-sheet';
 
-export function EditorConsoleScreen({ navigation }: ScreenProps<'EditorConsole'>): ReactNode {
-  const { t } = useTranslation(['editorConsole', 'competitionEditor', 'errors', 'groups', 'moderation']);
-  const isEditor = useIsEditor();
+function EditorMenu(): ReactNode {
+  const { t } = useTranslation(['editorConsole', 'competitionEditor', 'groups', 'moderation']);
+  const navigation = useStackNavigation();
   const [isCreatingGroup, setIsCreatingGroup] = useState(false);
   const [isPickingGroup, setIsPickingGroup] = useState(false);
 
-  if (!isEditor) {
-    return (
-      <Screen title={t('title')}>
-        <EmptyState icon="lock-closed-outline" title={t('errors:EDITOR_REQUIRED')} />
-      </Screen>
-    );
-  }
-
   return (
-    <Screen title={t('title')}>
+    <>
       <ScrollBody>
         <SectionHeader title={t('review')} />
         <ListRow
@@ -84,6 +78,34 @@ export function EditorConsoleScreen({ navigation }: ScreenProps<'EditorConsole'>
         />
       )}
       {isCreatingGroup && <GroupCreationSheet onClose={() => setIsCreatingGroup(false)} />}
+    </>
+  );
+}
+
+export function EditorConsoleScreen({ navigation }: ScreenProps<'EditorConsole'>): ReactNode {
+  const { t } = useTranslation(['editorConsole', 'auth', 'errors']);
+  const isSignedIn = useIsSignedIn();
+  const accountQuery = useAccount();
+  const refusal = (
+    <EmptyState
+      icon="lock-closed-outline"
+      title={t('errors:EDITOR_REQUIRED')}
+      message={t('editorsOnly')}
+      action={
+        isSignedIn
+          ? undefined
+          : { label: t('auth:signIn'), icon: 'log-in-outline', onPress: () => navigation.navigate('SignIn') }
+      }
+    />
+  );
+
+  return (
+    <Screen title={t('title')}>
+      {isSignedIn ? (
+        <QueryContent query={accountQuery}>{({ isEditor }) => (isEditor ? <EditorMenu /> : refusal)}</QueryContent>
+      ) : (
+        refusal
+      )}
     </Screen>
   );
 }

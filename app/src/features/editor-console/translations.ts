@@ -1,5 +1,6 @@
 export const en = {
   title: 'Editor console',
+  editorsOnly: 'Sign in with an editor’s account to use the console.',
   review: 'Review',
   reviewQueue: 'Review queue',
   results: 'Results',
@@ -17,6 +18,7 @@ export const en = {
 
 export const ja: typeof en = {
   title: '編集者メニュー',
+  editorsOnly: '編集者のアカウントでログインしてください。',
   review: '確認',
   reviewQueue: '確認待ち',
   results: '大会結果',

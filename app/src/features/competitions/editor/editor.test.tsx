@@ -3,7 +3,7 @@ import { chooseOption, openTab, pressButton, selectSegment, typeText } from '../
 import { renderApp, startApp } from '../../../../../test/app/render-app';
 import { buildPerformance, createCompetition, reviseCompetition } from '../../../../../test/factories/competitions';
 import { createGroup } from '../../../../../test/factories/groups';
-import { createEditor } from '../../../../../test/factories/users';
+import { createEditor, createUser } from '../../../../../test/factories/users';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 
 const server = setUpTestServer();
@@ -32,6 +32,18 @@ async function changeAwardToSilver() {
   await pressButton('Done');
   await pressButton('Publish…');
 }
+
+test('the console offers sign-in to a guest', async () => {
+  await renderApp(server, { linkPath: 'editor' });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('the console refuses a user who is not an editor', async () => {
+  await renderApp(server, { user: await createUser(server), linkPath: 'editor' });
+
+  expect(await screen.findByText('Not permitted')).toBeOnTheScreen();
+});
 
 test('a saved draft appears in the list of drafts', async () => {
   await startNewCompetition();
