@@ -28,7 +28,7 @@ test('a signed-out user reads an announcement that an editor wrote', async () =>
 
   await renderApp(server);
   await openTab('myPage');
-  await pressButton('Columns and announcements');
+  await pressButton('Columns and news');
   await pressButton('速報の予定');
 
   expect(await screen.findByText('当日中に掲載します')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 export const en = {
-  title: 'Columns and announcements',
+  title: 'Columns and news',
   column: 'Column',
   announcement: 'Announcement',
   empty: 'No columns yet',

@@ -24,7 +24,7 @@ function listYearPaths(results: GroupResult[], year: number): LevelPath[] {
   return buildLevelPaths(results.filter((result) => result.competition.year === year));
 }
 
-/** Repeats the newest result above its year, if that year's several charts would push it off the screen. */
+/** Repeats the newest competition's entries above their year, if its several charts would push them off the screen. */
 function LatestResult({ results }: { results: GroupResult[] }): ReactNode {
   const { t } = useTranslation('competitions');
   const [latestResult] = results;
@@ -33,7 +33,11 @@ function LatestResult({ results }: { results: GroupResult[] }): ReactNode {
   return (
     <>
       <SectionHeader title={t('latestResult')} />
-      <GroupResultRow result={latestResult} arePiecesHidden />
+      {results
+        .filter((result) => result.competition.id === latestResult.competition.id)
+        .map((result) => (
+          <GroupResultRow key={result.id} result={result} arePiecesHidden />
+        ))}
     </>
   );
 }

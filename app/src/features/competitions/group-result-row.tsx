@@ -28,12 +28,18 @@ export function GroupResultRow({ result, arePiecesHidden = false }: GroupResultR
     >
       <Row gap="sm" align="flex-start" justify="space-between">
         <Text variant="strong">{t(`levels.${competition.level}`)}</Text>
-        <OutcomeBadges outcome={result} maxWidth="68%" />
+        <OutcomeBadges outcome={result} />
       </Row>
       <Text variant="caption" color="text">
         {competition.name}
       </Text>
-      <Text variant="caption">{joinDetails([formatCompetitionDate(competition), competition.division])}</Text>
+      <Text variant="caption">
+        {joinDetails([
+          formatCompetitionDate(competition),
+          competition.division,
+          arePiecesHidden && result.instrumentation,
+        ])}
+      </Text>
     </ResultRow>
   );
 }

@@ -1,7 +1,6 @@
 import { listOutcomeParts, type OutcomePart } from '@wind-band/contract/outcome-labels';
 import type { Outcome } from '@wind-band/contract/performances';
 import type { ReactNode } from 'react';
-import type { DimensionValue } from 'react-native';
 import { useLocale } from '../../i18n/use-formatters';
 import { Badge, type BadgeTone } from '../../ui/badge';
 import { Row } from '../../ui/layout';
@@ -21,16 +20,10 @@ export function OutcomeBadge({ part: { kind, text } }: { part: OutcomePart }): R
   return <Badge tone={BADGE_TONES[kind]} label={text} icon={kind === 'representative' ? 'arrow-up' : undefined} />;
 }
 
-/** All badges of an outcome, at the end of a row. They wrap at `maxWidth`. */
-export function OutcomeBadges({
-  outcome,
-  maxWidth = '45%',
-}: {
-  outcome: Outcome;
-  maxWidth?: DimensionValue;
-}): ReactNode {
+/** All badges of an outcome, at the end of a row that starts with a short title. */
+export function OutcomeBadges({ outcome }: { outcome: Outcome }): ReactNode {
   return (
-    <Row wrap gap="xs" justify="flex-end" style={{ maxWidth }}>
+    <Row wrap gap="xs" justify="flex-end" style={{ maxWidth: '68%' }}>
       {listOutcomeParts(outcome, useLocale()).map((part) => (
         <OutcomeBadge key={part.kind} part={part} />
       ))}

@@ -8,7 +8,9 @@ import { formatRequiredPiece, toPiece } from '../pieces/piece';
 
 export interface PieceLine {
   label: string;
-  text: string;
+  title: string;
+  /** The composer and arranger, or an empty string. */
+  credits: string;
   isRequired: boolean;
   /** Null if the row does not identify a piece, such as when it prints only a composer. */
   piece: Piece | null;
@@ -19,28 +21,33 @@ export function usePieceLines(performance: PerformanceFields, year?: number): Pi
   const { t } = useTranslation('competitions');
   const { requiredPieceNumber, requiredPiece, freePiece, composer, arranger, instrumentation } = performance;
   const requiredText = formatRequiredPiece(requiredPieceNumber, requiredPiece);
-  const freeText = [freePiece, composer, arranger && t('arranger', { name: arranger })].filter(Boolean).join(' / ');
+  const composerText = freePiece === null && composer !== null ? t('composer', { name: composer }) : composer;
+  const credits = [composerText, arranger && t('arranger', { name: arranger })].filter(Boolean).join(' / ');
 
   const lines: PieceLine[] = [];
   if (requiredText !== '') {
     const piece = toPiece({ title: requiredPiece, year, requiredPieceNumber });
-    lines.push({ label: t('requiredPiece'), text: requiredText, isRequired: true, piece });
+    lines.push({ label: t('requiredPiece'), title: requiredText, credits: '', isRequired: true, piece });
   }
-  if (freeText !== '' || instrumentation !== null) {
+  if (freePiece !== null || credits !== '' || instrumentation !== null) {
     const piece = freePiece === null ? null : toPiece({ title: freePiece, composer });
-    lines.push({ label: instrumentation ?? t('freePiece'), text: freeText, isRequired: false, piece });
+    lines.push({ label: instrumentation ?? t('freePiece'), title: freePiece ?? '', credits, isRequired: false, piece });
   }
   return lines;
 }
 
+export function formatPieceLine({ title, credits }: PieceLine): string {
+  return [title, credits].filter(Boolean).join(' / ');
+}
+
 /** The pieces of a performance as plain text. ResultRow shows them as links. */
 export function PieceLines({ performance }: { performance: PerformanceFields }): ReactNode {
-  return usePieceLines(performance).map(({ label, text, isRequired }) => (
-    <Row key={String(isRequired)} gap="sm" align="flex-start">
+  return usePieceLines(performance).map((line) => (
+    <Row key={String(line.isRequired)} gap="sm" align="flex-start">
       <Text variant="caption" color="accent" style={{ flexShrink: 0, maxWidth: '50%' }}>
-        {label}
+        {line.label}
       </Text>
-      <Text variant="caption">{text}</Text>
+      <Text variant="caption">{formatPieceLine(line)}</Text>
     </Row>
   ));
 }

@@ -6,18 +6,16 @@ import { Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { MIN_TARGET_SIZE, SPACING, useColors, type ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import type { PieceLine } from './piece-lines';
+import { formatPieceLine, type PieceLine } from './piece-lines';
 
-/** About three lines of a half-width column on a 360 pt screen. */
-const MAX_HALF_WIDTH_TEXT_LENGTH = 33;
-
-/** A bare numeral needs only its label's width, and a long title takes two thirds of the row. */
-function getLinkStyle(text: string): ViewStyle {
-  if (text.length <= 1) return styles.numeralLink;
-  return text.length > MAX_HALF_WIDTH_TEXT_LENGTH ? styles.wideLink : styles.link;
+/** A bare numeral needs only its label's width. */
+function getLinkStyle({ title, isRequired }: PieceLine): ViewStyle {
+  if (!isRequired) return styles.freePieceLink;
+  return title.length === 1 ? styles.numeralLink : styles.requiredPieceLink;
 }
 
-function PieceLink({ line: { label, text, piece } }: { line: PieceLine }): ReactNode {
+function PieceLink({ line }: { line: PieceLine }): ReactNode {
+  const { label, title, credits, piece } = line;
   const navigation = useStackNavigation();
   const content = (
     <>
@@ -27,16 +25,21 @@ function PieceLink({ line: { label, text, piece } }: { line: PieceLine }): React
         </Text>
         {piece !== null && <Icon name="chevron-forward" color="accent" size={11} />}
       </Row>
-      {text !== '' && <Text variant="caption">{text}</Text>}
+      {title !== '' && (
+        <Text variant="caption" color="text">
+          {title}
+        </Text>
+      )}
+      {credits !== '' && <Text variant="caption">{credits}</Text>}
     </>
   );
-  const style = getLinkStyle(text);
+  const style = getLinkStyle(line);
   if (piece === null) return <Column style={style}>{content}</Column>;
 
   return (
     <Touchable
       role="link"
-      aria-label={`${label} ${text}`}
+      aria-label={`${label} ${formatPieceLine(line)}`}
       style={style}
       onPress={() => navigation.push('Piece', piece)}
     >
@@ -94,7 +97,7 @@ const styles = StyleSheet.create({
   summary: { minHeight: MIN_TARGET_SIZE, gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   summaryAbovePieces: { paddingBottom: SPACING.xs },
   pieces: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  link: { flex: 1, justifyContent: 'flex-start' },
-  wideLink: { flex: 2, justifyContent: 'flex-start' },
+  requiredPieceLink: { flex: 2, justifyContent: 'flex-start' },
+  freePieceLink: { flex: 3, justifyContent: 'flex-start' },
   numeralLink: { justifyContent: 'flex-start' },
 });

@@ -1,7 +1,9 @@
 import type { Group } from '@wind-band/contract/groups';
 import type { ReactNode } from 'react';
+import { Column } from '../../ui/layout';
 import { Masthead } from '../../ui/masthead';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { FollowButton } from '../favorites/follow-button';
 import { useDescribeGroup } from '../groups/hooks';
 import { RecruitmentBanner } from './recruitment-banner';
@@ -15,7 +17,9 @@ export function GroupMasthead({ group }: { group: Group }): ReactNode {
           {group.kana}
         </Text>
       )}
-      <FollowButton groupId={group.id} />
+      <Column style={{ marginTop: SPACING.xs }}>
+        <FollowButton groupId={group.id} />
+      </Column>
       <RecruitmentBanner groupId={group.id} />
     </Masthead>
   );

@@ -15,6 +15,7 @@ import { GroupSearchResults } from './group-search-results';
 import type { GroupFilters } from './hooks';
 
 interface GroupPickerSheetProps {
+  title?: string;
   initialText?: string;
   initialPrefecture?: Prefecture;
   /** False hides an editor's New group button. */
@@ -29,6 +30,7 @@ interface GroupPickerSheetProps {
 
 /** Searches for a group and closes itself after a choice. An editor can also create the group in place. */
 export function GroupPickerSheet({
+  title,
   initialText = '',
   initialPrefecture,
   canCreate = true,
@@ -67,7 +69,7 @@ export function GroupPickerSheet({
   }
 
   return (
-    <Sheet title={t('choose')} height="full" onClose={onClose}>
+    <Sheet title={title ?? t('choose')} height="full" onClose={onClose}>
       <SearchField label={t('search')} initialText={text} onSearch={setText} autoFocus />
       <ChipBar>
         <GroupFilterChips filters={filters} onChange={setFilters} />

@@ -41,6 +41,7 @@ export function MergeButton({ group }: { group: GroupSummary }): ReactNode {
       />
       {isPickerOpen && (
         <GroupPickerSheet
+          title={t('merge.pickerTitle')}
           initialPrefecture={group.prefecture}
           canCreate={false}
           confirmSelection={confirmMerge}

@@ -28,6 +28,7 @@ export const en = {
   },
   merge: {
     choose: 'Merge a duplicate',
+    pickerTitle: 'Choose the duplicate',
     submit: 'Merge',
     confirmTitle: 'Merge {{duplicate}} into {{name}}?',
     confirmMessage:
@@ -79,6 +80,7 @@ export const ja: typeof en = {
   },
   merge: {
     choose: '重複している団体を統合',
+    pickerTitle: '重複している団体を選択',
     submit: '統合する',
     confirmTitle: '「{{duplicate}}」を「{{name}}」に統合しますか？',
     confirmMessage: '結果・演奏会・記事・代表者・お気に入り登録をこの団体に移します。この操作は取り消せません。',

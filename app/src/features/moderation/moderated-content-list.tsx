@@ -46,7 +46,7 @@ function StatusButton({ content: { kind, id, status, revision } }: { content: Mo
     />
   ) : (
     <Button
-      variant="destructive"
+      variant="plain"
       label={t('hide')}
       isPending={isSaving}
       onPress={() => mutate({ kind, id, status: 'hidden' })}

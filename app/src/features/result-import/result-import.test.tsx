@@ -126,8 +126,8 @@ test("creates an unknown group with the sheet's name, prefecture and group type"
 });
 
 test.each([
-  ['All 2 look right', ['1 青葉高等学校 金賞 ☆', '2 若松高等学校 金賞 ☆']],
-  ['Ignore all 2', ['1 青葉高等学校 金賞', '打楽器搬入', '2 若松高等学校 金賞', '打楽器搬出']],
+  ['These 2 look right', ['1 青葉高等学校 金賞 ☆', '2 若松高等学校 金賞 ☆']],
+  ['Ignore these 2 lines', ['1 青葉高等学校 金賞', '打楽器搬入', '2 若松高等学校 金賞', '打楽器搬出']],
 ])('"%s" clears the items that share a problem', async (buttonLabel, lines) => {
   await createGroup(server, { name: '青葉高等学校' });
   await createGroup(server, { name: '若松高等学校' });

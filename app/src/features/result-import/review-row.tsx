@@ -8,7 +8,7 @@ import { ListRow, RowContainer } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useIsEditor } from '../account/hooks';
-import { OutcomeBadges } from '../competitions/outcome-badges';
+import { OutcomeSummary } from '../competitions/outcome-summary';
 import { PieceLines } from '../competitions/piece-lines';
 import { useDescribeGroup } from '../groups/hooks';
 
@@ -17,6 +17,7 @@ const INLINE_CANDIDATE_COUNT = 4;
 /** What will be published for a row, with the linked groups if their names differ from the printed one. */
 export function RowSummary({ row }: { row: SheetRow }): ReactNode {
   const linkedNames = row.groups.map((group) => group.name).join('・');
+  const caption = linkedNames === '' || linkedNames === row.groupName ? undefined : `→ ${linkedNames}`;
   return (
     <>
       <Row gap="sm" align="flex-start">
@@ -26,10 +27,8 @@ export function RowSummary({ row }: { row: SheetRow }): ReactNode {
           </Text>
         )}
         <Column flex={1}>
-          <Text variant="strong">{row.groupName}</Text>
-          {linkedNames !== '' && linkedNames !== row.groupName && <Text variant="caption">{`→ ${linkedNames}`}</Text>}
+          <OutcomeSummary title={row.groupName} caption={caption} outcome={row} />
         </Column>
-        <OutcomeBadges outcome={row} />
       </Row>
       <PieceLines performance={row} />
     </>

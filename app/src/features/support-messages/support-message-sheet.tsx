@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../i18n/use-formatters';
+import { joinDetails, useFormatters } from '../../i18n/use-formatters';
 import { useServices } from '../../services-context';
 import { SelectField } from '../../ui/form/choice-fields';
 import { FormSheet } from '../../ui/form/form-sheet';
@@ -23,11 +23,12 @@ import { useGroupResults } from '../competitions/hooks';
 
 /** The group's latest competitions, each once although an ensemble contest can list a group twice. */
 function useCompetitionOptions(groupId: string): Option<string>[] {
+  const { formatCompetitionDate } = useFormatters();
   const results = useGroupResults(groupId).data?.pages[0]?.items ?? [];
   const competitionsById = new Map(results.map(({ competition }) => [competition.id, competition]));
-  return [...competitionsById.values()].map(({ id, name, division }) => ({
-    value: id,
-    label: joinDetails([name, division]),
+  return [...competitionsById.values()].map((competition) => ({
+    value: competition.id,
+    label: `${competition.name}\n${joinDetails([formatCompetitionDate(competition), competition.division])}`,
   }));
 }
 
@@ -93,6 +94,7 @@ export function SupportMessageSheet({ groupId, onClose }: { groupId: string; onC
           label={t('body')}
           placeholder={t('placeholder')}
           multiline
+          autoFocus
           // The server ignores a repeated messageId, so text edited after a lost response needs a new one.
           onChange={() => form.setValue('messageId', generateId())}
         />

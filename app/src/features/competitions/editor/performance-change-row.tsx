@@ -4,10 +4,9 @@ import { formatRequiredPieceNumber, hasSameGroups, type PerformanceFields } from
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../i18n/use-formatters';
-import { Column, Row } from '../../../ui/layout';
 import { RowContainer } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
-import { OutcomeBadges } from '../outcome-badges';
+import { OutcomeSummary } from '../outcome-summary';
 
 const KIND_COLORS = { added: 'success', changed: 'accent', removed: 'danger' } as const;
 // prettier-ignore
@@ -46,20 +45,15 @@ export function PerformanceChangeRow({ change, onPress, children }: PerformanceC
 
   return (
     <RowContainer onPress={onPress}>
-      <Row gap="sm">
-        <Column flex={1}>
-          <Text variant="label" color={KIND_COLORS[kind]}>
-            {t(`changeKinds.${kind}`)}
-          </Text>
-          <Text variant="strong">{performance.groupName}</Text>
-        </Column>
-        <OutcomeBadges outcome={performance} />
-      </Row>
-      {before && after && !hasSameGroups(before, after) && <Text variant="caption">{t('groupsChanged')}</Text>}
+      <Text variant="label" color={KIND_COLORS[kind]}>
+        {t(`changeKinds.${kind}`)}
+      </Text>
+      <OutcomeSummary title={performance.groupName} outcome={performance} />
+      {before && after && !hasSameGroups(before, after) && <Text variant="label">{t('groupsChanged')}</Text>}
       {before &&
         after &&
         FIELD_NAMES_IN_DISPLAY_ORDER.filter((field) => before[field] !== after[field]).map((field) => (
-          <Text key={field} variant="caption">
+          <Text key={field} variant="label">
             {t('changedValue', {
               field: t(`rowFields.${field}`),
               before: formatValue(before, field),

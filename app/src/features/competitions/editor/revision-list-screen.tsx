@@ -18,11 +18,18 @@ import { PerformanceChangeRow } from './performance-change-row';
 
 /** A revision can change 2,000 rows, too many for one list item. */
 const INLINE_CHANGE_COUNT = 5;
+// prettier-ignore
+const FIELD_NAMES_IN_DISPLAY_ORDER: FieldChange['field'][] = [
+  'name', 'division', 'category', 'level', 'prefectures', 'date', 'venue', 'sourceNote', 'sourceUrl',
+];
 
 function RevisionEntry({ revision, onShowAll }: { revision: CompetitionRevision; onShowAll: () => void }): ReactNode {
   const { t } = useTranslation(['competitionEditor', 'competitions']);
   const { formatDate, formatPlace, formatTimestamp } = useFormatters();
   const changeCount = revision.performanceChanges.length;
+  const fieldChanges = FIELD_NAMES_IN_DISPLAY_ORDER.flatMap((name) =>
+    revision.fieldChanges.filter(({ field }) => field === name),
+  );
 
   function formatValue(field: FieldChange['field'], value: string): string {
     if (value === '') return t('none');
@@ -40,7 +47,7 @@ function RevisionEntry({ revision, onShowAll }: { revision: CompetitionRevision;
       />
       <RowContainer>
         <Text>{joinDetails([revision.editorName ?? t('noEditor'), formatTimestamp(revision.createdAt)])}</Text>
-        {revision.fieldChanges.map(({ field, before, after }) => (
+        {fieldChanges.map(({ field, before, after }) => (
           <Text key={field} variant="caption">
             {t(before === '' ? 'addedValue' : 'changedValue', {
               field: t(`fields.${field}`),

@@ -58,7 +58,12 @@ function ApplicationReview({ application }: { application: ApplicationDetail }):
           <Detail label={t('review.role')} text={roleTitle} />
           <Detail label={t('note')} text={note} />
           <Detail label={t('review.appliedAt')} text={formatTimestamp(createdAt)} />
-          {proof !== null && <ZoomableImage image={proof} label={t('proof')} isPrivate />}
+          {proof !== null && (
+            <Column gap="xs">
+              <Text variant="caption">{t('proof')}</Text>
+              <ZoomableImage image={proof} label={t('proof')} isPrivate />
+            </Column>
+          )}
         </Column>
       </ScrollBody>
       {(status === 'pending' || status === 'approved') && (

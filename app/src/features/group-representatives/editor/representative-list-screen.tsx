@@ -6,10 +6,12 @@ import { joinDetails } from '../../../i18n/use-formatters';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services-context';
 import { PagedList } from '../../../ui/list';
+import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';
 import { EmptyState } from '../../../ui/states';
+import { SPACING } from '../../../ui/theme';
 
 export function RepresentativeListScreen({ navigation }: ScreenProps<'RepresentativeList'>): ReactNode {
   const { t } = useTranslation('groupRepresentatives');
@@ -25,7 +27,9 @@ export function RepresentativeListScreen({ navigation }: ScreenProps<'Representa
 
   return (
     <Screen title={t('review.listTitle')}>
-      <SearchField label={t('review.search')} onSearch={setText} />
+      <Column style={{ paddingBottom: SPACING.sm }}>
+        <SearchField label={t('review.search')} onSearch={setText} />
+      </Column>
       <PagedList
         key={text}
         query={representativesQuery}
