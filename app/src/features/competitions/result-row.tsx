@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   summary: { minHeight: MIN_TARGET_SIZE, gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   summaryAbovePieces: { paddingBottom: SPACING.xs },
   pieces: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  requiredPieceLink: { flex: 2, justifyContent: 'flex-start' },
-  freePieceLink: { flex: 3, justifyContent: 'flex-start' },
+  requiredPieceLink: { flex: 5, justifyContent: 'flex-start' },
+  freePieceLink: { flex: 6, justifyContent: 'flex-start' },
   numeralLink: { justifyContent: 'flex-start' },
 });
