@@ -135,6 +135,37 @@ test('a file with only the missing rows adds them to the competition', async () 
   expect(await listCompetitions()).toMatchObject([{ performanceCount: 2 }]);
 });
 
+test.each([
+  ['', ['金管八重奏', '木管三重奏']],
+  ['1', ['木管三重奏']],
+])(
+  "with order=%j in both files, a school's row with another instrumentation gives %j",
+  async (order, expectedInstrumentations) => {
+    await createDefaultGroup();
+    await runImport([{ order, instrumentation: '金管八重奏' }]);
+
+    await runImport([{ order, instrumentation: '木管三重奏' }]);
+
+    const [{ performances }] = await listCompetitions();
+    expect(performances.map((row) => row.instrumentation)).toEqual(expectedInstrumentations);
+  },
+);
+
+test.each([
+  { year: '2017' },
+  { category: 'marching' },
+  { level: 'regional' },
+  { competition: '北地区大会', group_name: '若葉高等学校' },
+])('a second file that differs by %j adds a competition', async (cells) => {
+  await createDefaultGroup();
+  await createGroup(server, { name: '若葉高等学校' });
+  await runImport([{}]);
+
+  await runImport([cells]);
+
+  expect(await listCompetitions()).toHaveLength(2);
+});
+
 test("a rerun keeps an editor's correction", async () => {
   await createDefaultGroup();
   await runImport([{ award: '金賞' }]);

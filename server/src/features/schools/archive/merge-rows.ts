@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getInstrumentationKey } from '@wind-band/contract/merge-performances';
 import { hasSameGroups, sortPerformances } from '@wind-band/contract/performances';
 import type { PerformanceRow } from '../../competitions/changes';
 import type { MatchedRow } from './row-matching';
@@ -6,6 +7,13 @@ import type { MatchedRow } from './row-matching';
 interface MergedRows {
   rows: PerformanceRow[];
   unmatchedRows: MatchedRow[];
+}
+
+/** A different instrumentation is another ensemble of the school, unless an equal order marks it as a correction. */
+function isOtherEnsemble(stored: PerformanceRow, { order, instrumentation }: MatchedRow['performance']): boolean {
+  if (stored.instrumentation === null || instrumentation === null) return false;
+  if (order !== null && order === stored.order) return false;
+  return getInstrumentationKey(stored.instrumentation) !== getInstrumentationKey(instrumentation);
 }
 
 /** One school can enter twice, so the instrumentation and order choose among its stored rows. */
@@ -18,7 +26,7 @@ function findStoredRow(
   const rowsOfGroup = storedRows.filter((stored) => hasSameGroups(stored, { groupIds }));
   return (
     rowsOfGroup.find(isSameEntry) ??
-    rowsOfGroup[0] ??
+    rowsOfGroup.find((stored) => !isOtherEnsemble(stored, performance)) ??
     storedRows.find((stored) => stored.groupName === performance.groupName && isSameEntry(stored))
   );
 }
