@@ -3,6 +3,7 @@ import type { Locale } from '@wind-band/contract/fields';
 import { formatOutcome } from '@wind-band/contract/outcome-labels';
 import type { PerformanceFields } from '@wind-band/contract/performances';
 import { truncateText } from '../notifications/truncate-text';
+import { listAnnouncedFields } from './changes';
 
 // These limits keep the payload under the push services' 4,096 bytes even at four bytes a character.
 const MAX_LINE_COUNT = 5;
@@ -43,7 +44,7 @@ interface ResultPushContent {
 
 function formatAnnouncement(performance: PerformanceFields, locale: Locale): string {
   const { blockLabel, order } = performance;
-  const isScheduled = performance.award === 'pending' && !performance.representative && order !== null;
+  const isScheduled = listAnnouncedFields(performance).length === 0 && order !== null;
   const text = isScheduled
     ? TEXTS[locale].formatOrder(`${blockLabel ?? ''} ${order}`.trim())
     : formatOutcome(performance, locale);

@@ -110,6 +110,17 @@ test('announces the running order while the award is pending', async () => {
   expect(await readSentPushes()).toMatchObject([{ body: '青葉高校：出演順 後半 7番' }]);
 });
 
+test.each([
+  [{ representative: true }, '青葉高校：代表'],
+  [{ runnerUp: true }, '青葉高校：次点'],
+])('announces %j of a pending row instead of its running order', async (change, body) => {
+  const { competition } = await publishThenFollow({ award: 'pending' });
+
+  await reviseFirstRow(server, competition, change);
+
+  expect(await readSentPushes()).toMatchObject([{ body }]);
+});
+
 test('sends nothing for a spelling fix', async () => {
   const { competition } = await publishThenFollow();
 
@@ -272,6 +283,17 @@ describe('after a failed send', () => {
     await failFirstSend(failureKind);
 
     expect(await server.database.selectFrom('device').select('id').execute()).toHaveLength(expectedCount);
+  });
+
+  test('the retry leaves out a follower who has received the push', async () => {
+    const { group, competition, follower } = await publishThenFollow({ award: 'pending' });
+    const otherFollower = await createFollower(server, [group]);
+    server.pushSender.failureKindsByToken.set(follower.deviceToken, 'transient');
+    await reviseFirstRow(server, competition, { award: 'gold' });
+
+    await server.runDelayedJobs();
+
+    expect(await readSentPushes()).toMatchObject([{ token: otherFollower.deviceToken }]);
   });
 
   test('the retry is dropped if the competition has been withdrawn', async () => {
