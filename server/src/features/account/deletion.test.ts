@@ -7,7 +7,7 @@ import { createRepresentative } from '../../../../test/factories/group-represent
 import { createGroup } from '../../../../test/factories/groups';
 import { createImage, fetchImageStatus } from '../../../../test/factories/media';
 import { bookTickets, createTicketOrganizer } from '../../../../test/factories/tickets';
-import { createGuest, createUser } from '../../../../test/factories/users';
+import { createGuest, createUser, readMailedCode } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
 const server = setUpTestServer();
@@ -163,4 +163,21 @@ test("another user's article keeps its photo and revision", async () => {
   await (await createUser(server)).client.account.remove();
 
   expect(await server.client.articles.get({ articleId })).toMatchObject({ photos: [photo], revision: 1 });
+});
+
+test("another user's sign-in code stays valid", async () => {
+  const { email } = await createUser(server);
+  const { challengeId } = await server.client.auth.requestSignInCode({ email, locale: 'ja' });
+  const code = await readMailedCode(server);
+
+  await (await createUser(server)).client.account.remove();
+
+  expect(await server.client.auth.verifyCode({ challengeId, code })).toHaveProperty('token');
+});
+
+test("the deletion impact counts only the user's own concerts", async () => {
+  await createTicketOrganizer(server);
+  const { client } = await createTicketOrganizer(server);
+
+  expect(await client.account.getDeletionImpact()).toEqual({ organizedConcertCount: 1 });
 });

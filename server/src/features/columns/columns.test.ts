@@ -7,6 +7,7 @@ import { setUpTestServer } from '../../../../test/server/test-server';
 const server = setUpTestServer();
 
 test('a signed-out reader gets the body of an announcement', async () => {
+  await createColumn(server, { text: '別のコラム' });
   const { columnId, body } = await createColumn(server, { minPlan: 'free' });
 
   expect(await server.client.columns.get({ columnId })).toMatchObject({ body });

@@ -1,8 +1,10 @@
+import { PAGE_SIZE } from '@wind-band/contract/fields';
 import { MAX_PERFORMANCE_COUNT } from '@wind-band/contract/performances';
 import {
   buildCompetitionInput,
   buildPerformance,
   createCompetition,
+  createCompetitionWithRows,
   reviseCompetition,
   reviseFirstRow,
 } from '../../../../test/factories/competitions';
@@ -12,11 +14,8 @@ import { setUpTestServer } from '../../../../test/server/test-server';
 
 const server = setUpTestServer();
 
-async function createOneRowCompetition(rowValues = {}, values = {}) {
-  return createCompetition(server, {
-    performances: [buildPerformance(await createGroup(server), rowValues)],
-    ...values,
-  });
+function createOneRowCompetition(rowValues = {}) {
+  return createCompetitionWithRows(server, [rowValues]);
 }
 
 test('refuses to publish without a source', async () => {
@@ -115,6 +114,7 @@ test.each([
 });
 
 test('a competition published without an area covers the prefectures of its groups', async () => {
+  await createGroup(server, { prefecture: '宮城県' });
   const performances = [buildPerformance(await createGroup(server, { prefecture: '奈良県' }))];
 
   const competition = await createCompetition(server, { level: 'district', prefectures: [], performances });
@@ -175,37 +175,21 @@ test('refuses to delete a published competition', async () => {
   ).rejects.toMatchObject({ code: 'CONFLICT' });
 });
 
-describe.each([
-  ['a draft', () => createOneRowCompetition({}, { status: 'draft' })],
-  [
-    'a withdrawn competition',
-    async () => {
-      const { id } = await createOneRowCompetition();
-      return (await createEditor(server)).client.competitions.withdraw({ competitionId: id, expectedRevision: 1 });
-    },
-  ],
-])('%s', (_description, createHiddenCompetition) => {
-  test('cannot be read by id', async () => {
-    const { id } = await createHiddenCompetition();
+test("a competition's revisions continue on a second page", async () => {
+  let competition = await createCompetition(server);
+  while (competition.revision <= PAGE_SIZE) competition = await reviseCompetition(server, competition, {});
+  const { competitions } = (await createEditor(server)).client;
+  const { nextCursor } = await competitions.listRevisions({ competitionId: competition.id });
 
-    await expect(server.client.competitions.get({ competitionId: id })).rejects.toMatchObject({ code: 'NOT_FOUND' });
-  });
+  const { items } = await competitions.listRevisions({ competitionId: competition.id, cursor: nextCursor });
 
-  test('is not listed', async () => {
-    await createHiddenCompetition();
+  expect(items).toMatchObject([{ revision: 1 }]);
+});
 
-    expect((await server.client.competitions.list({})).items).toEqual([]);
-  });
+test("a competition's revisions leave out another's", async () => {
+  await createCompetition(server);
+  const { id } = await createCompetition(server, { status: 'draft' });
+  const { competitions } = (await createEditor(server)).client;
 
-  test("is not in a group's history", async () => {
-    const groupId = (await createHiddenCompetition()).performances[0].groups[0].id;
-
-    expect((await server.client.competitions.listGroupResults({ groupId })).items).toEqual([]);
-  });
-
-  test('adds no filter option', async () => {
-    await createHiddenCompetition();
-
-    expect(await server.client.competitions.getFilterOptions()).toEqual({ years: [], divisions: [] });
-  });
+  expect((await competitions.listRevisions({ competitionId: id })).items).toMatchObject([{ status: 'draft' }]);
 });

@@ -103,3 +103,10 @@ test("a save leaves another group's profile unchanged", async () => {
 
   expect(await getPublicIntro(otherRepresentative)).toBeNull();
 });
+
+test('the form gets the profile of the given group', async () => {
+  await createRepresentative(server);
+  const { client, groupId } = await createRepresentative(server);
+
+  expect(await client.groupRepresentatives.getGroupProfile({ groupId })).toMatchObject({ id: groupId });
+});

@@ -53,6 +53,13 @@ test('removing an alias leaves the same alias of another group', async () => {
   expect(await searchNames({ text: 'アオスイ' })).toEqual([otherGroup.name]);
 });
 
+test("a group's aliases leave out another group's", async () => {
+  const api = await createEditorApi();
+  await api.addAlias({ groupId: (await createGroup(server)).id, name: 'アオスイ' });
+
+  expect(await api.listAliases({ groupId: (await createGroup(server)).id })).toEqual([]);
+});
+
 test('a rename keeps the old name as an alias', async () => {
   const api = await createEditorApi();
   const group = await createGroup(server, { name: '青葉高等学校' });

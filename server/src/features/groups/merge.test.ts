@@ -1,6 +1,11 @@
 import { sql } from 'kysely';
 import { createArticle } from '../../../../test/factories/articles';
-import { buildPerformance, buildRevisionInput, createCompetition } from '../../../../test/factories/competitions';
+import {
+  buildPerformance,
+  buildRevisionInput,
+  createCompetition,
+  reviseCompetition,
+} from '../../../../test/factories/competitions';
 import { createConcert } from '../../../../test/factories/concerts';
 import { createApplication, createRepresentative } from '../../../../test/factories/group-representatives';
 import { createGroup } from '../../../../test/factories/groups';
@@ -67,19 +72,39 @@ test("keeps a user's approved application rather than the pending one", async ()
   ]);
 });
 
-test('publishing a withdrawn competition after a merge is not a correction', async () => {
-  const { group, duplicate } = await createGroupPair();
-  const editor = await createEditor(server);
-  const performances = [buildPerformance(duplicate, { groupIds: [group.id, duplicate.id] })];
-  const { id: competitionId } = await createCompetition(server, { performances });
-  await editor.client.competitions.withdraw({ competitionId, expectedRevision: 1 });
+describe('publishing a withdrawn competition after a merge is not a correction', () => {
+  async function createWithdrawnCompetition(performance) {
+    return reviseCompetition(server, await createCompetition(server, { performances: [performance] }), {
+      status: 'draft',
+    });
+  }
 
-  await mergeGroups(group, duplicate);
+  async function previewChanges({ id }) {
+    const { competitions } = (await createEditor(server)).client;
+    const input = buildRevisionInput(await competitions.getForEditor({ competitionId: id }), { status: 'published' });
+    return (await competitions.previewPublication(input)).changes;
+  }
 
-  const input = buildRevisionInput(await editor.client.competitions.getForEditor({ competitionId }), {
-    status: 'published',
+  test('if it has both merged groups', async () => {
+    const { group, duplicate } = await createGroupPair();
+    const competition = await createWithdrawnCompetition(
+      buildPerformance(duplicate, { groupIds: [group.id, duplicate.id] }),
+    );
+
+    await mergeGroups(group, duplicate);
+
+    expect(await previewChanges(competition)).toEqual([]);
   });
-  expect(await editor.client.competitions.previewPublication(input)).toMatchObject({ changes: [] });
+
+  test('if only another withdrawn competition has the duplicate', async () => {
+    const { group, duplicate } = await createGroupPair();
+    await createWithdrawnCompetition(buildPerformance(duplicate));
+    const competition = await createWithdrawnCompetition(buildPerformance(await createGroup(server)));
+
+    await mergeGroups(group, duplicate);
+
+    expect(await previewChanges(competition)).toEqual([]);
+  });
 });
 
 test("search finds the group by the duplicate's name", async () => {

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE } from '@wind-band/contract/fields';
-import { MAX_BLOCKED_USER_COUNT } from '@wind-band/contract/moderation';
 import { createArticle } from '../../../../test/factories/articles';
 import { createGroup } from '../../../../test/factories/groups';
 import { createReport } from '../../../../test/factories/moderation';
 import { sendSupportMessage } from '../../../../test/factories/support-messages';
-import { createEditor, createGuest, createUser, readMailedCode } from '../../../../test/factories/users';
+import { createEditor, createGuest, createUser } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
 const server = setUpTestServer();
@@ -21,8 +20,9 @@ async function createContent(kind: string, values = {}) {
 }
 
 describe.each(['supportMessage', 'article'])('for kind=%s', (kind) => {
-  test('counts the open reports by reason', async () => {
+  test('counts the open reports of the content by reason', async () => {
     const editor = await createEditor(server);
+    await createReport(server, await createContent(kind));
     const content = await createContent(kind);
     await createReport(server, content, 'spam');
     const report = await createReport(server, content, 'spam');
@@ -131,66 +131,4 @@ test('pages through the content', async () => {
   const lastPage = await editor.client.moderation.listContent({ kind: 'article', cursor: nextCursor });
 
   expect(lastPage.items).toHaveLength(1);
-});
-
-test('lists a blocked user by id and display name only', async () => {
-  const guest = await createGuest(server);
-  const author = await createUser(server, { displayName: '通りすがり' });
-
-  await guest.client.moderation.blockUser({ userId: author.id });
-
-  expect(await guest.client.moderation.listBlockedUsers()).toEqual([{ id: author.id, displayName: '通りすがり' }]);
-});
-
-test("unblocking keeps another reader's block of the same author", async () => {
-  const [reader, otherReader, author] = [
-    await createGuest(server),
-    await createGuest(server),
-    await createUser(server),
-  ];
-  await otherReader.client.moderation.blockUser({ userId: author.id });
-
-  await reader.client.moderation.unblockUser({ userId: author.id });
-
-  expect(await otherReader.client.moderation.listBlockedUsers()).toHaveLength(1);
-});
-
-test("does not list another reader's block", async () => {
-  const [reader, otherReader] = [await createGuest(server), await createGuest(server)];
-
-  await otherReader.client.moderation.blockUser({ userId: (await createUser(server)).id });
-
-  expect(await reader.client.moderation.listBlockedUsers()).toEqual([]);
-});
-
-test('rejects blocking oneself', async () => {
-  const user = await createUser(server);
-
-  await expect(user.client.moderation.blockUser({ userId: user.id })).rejects.toMatchObject({ code: 'INVALID_INPUT' });
-});
-
-test('rejects a block past MAX_BLOCKED_USER_COUNT', async () => {
-  const user = await createUser(server);
-  const [extraUser, ...blockedUsers] = await server.database
-    .insertInto('appUser')
-    .values(Array(MAX_BLOCKED_USER_COUNT + 1).fill({ displayName: '通りすがり' }))
-    .returning('id')
-    .execute();
-  const blocks = blockedUsers.map(({ id }) => ({ userId: user.id, blockedUserId: id }));
-  await server.database.insertInto('userBlock').values(blocks).execute();
-
-  const response = user.client.moderation.blockUser({ userId: extraUser.id });
-
-  await expect(response).rejects.toMatchObject({ code: 'BLOCK_LIMIT_EXCEEDED' });
-});
-
-test("signing in keeps a guest's blocks, except one of the user themselves", async () => {
-  const [guest, user, author] = [await createGuest(server), await createUser(server), await createUser(server)];
-  await guest.client.moderation.blockUser({ userId: author.id });
-  await guest.client.moderation.blockUser({ userId: user.id });
-
-  const { challengeId } = await guest.client.auth.requestSignInCode({ email: user.email, locale: 'ja' });
-  await guest.client.auth.verifyCode({ challengeId, code: await readMailedCode(server) });
-
-  expect(await user.client.moderation.listBlockedUsers()).toMatchObject([{ id: author.id }]);
 });

@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@wind-band/contract/fields';
 import { createGroup } from '../../../../test/factories/groups';
 import { sendSupportMessage } from '../../../../test/factories/support-messages';
 import { createEditor, createUser } from '../../../../test/factories/users';
@@ -42,6 +43,21 @@ test('removing a word keeps the other words', async () => {
   await editorApi.removeWord({ wordId: word.id });
 
   expect((await editorApi.listWords({ list: 'blocked', text: '無修正' })).items).toEqual([otherWord]);
+});
+
+test('the blocked list leaves out an allowed word', async () => {
+  const editor = await createEditor(server);
+
+  expect((await editor.client.moderation.listWords({ list: 'blocked', text: 'アレグロ' })).items).toEqual([]);
+});
+
+test('the second page of a list does not repeat the first', async () => {
+  const editorApi = (await createEditor(server)).client.moderation;
+  const firstPage = await editorApi.listWords({ list: 'blocked' });
+
+  const secondPage = await editorApi.listWords({ list: 'blocked', cursor: firstPage.nextCursor });
+
+  expect(new Set([...firstPage.items, ...secondPage.items].map(({ id }) => id)).size).toBe(2 * PAGE_SIZE);
 });
 
 test('finds a word by a kana variant', async () => {

@@ -1,6 +1,11 @@
 import { MAX_SHEET_DIVISION_COUNT } from '@wind-band/contract/result-import';
 import { addDays } from '@wind-band/contract/tokyo-time';
-import { buildCompetitionInput, buildPerformance, createCompetition } from '../../../../test/factories/competitions';
+import {
+  buildCompetitionInput,
+  buildPerformance,
+  createCompetition,
+  createCompetitionWithRows,
+} from '../../../../test/factories/competitions';
 import { createGroup } from '../../../../test/factories/groups';
 import { createEditor } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
@@ -98,6 +103,14 @@ describe('prepare', () => {
       event: { name: '北地区大会' },
       divisions: [{ division: '小編成' }],
     });
+  });
+
+  test('ignores the running order of other groups', async () => {
+    await createCompetitionWithRows(server, [{ award: 'pending' }]);
+    await createGroup(server, { name: '青葉高等学校' });
+    const client = await createImportClient();
+
+    expect((await client.prepare({ text: '2026年8月10日\n1 青葉高校 金賞' })).event.name).toBe('');
   });
 
   test("ignores a running order that has only half of the sheet's groups", async () => {

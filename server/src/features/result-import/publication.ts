@@ -4,7 +4,7 @@ import type { ImportInput, MergeTargetQuery } from '@wind-band/contract/result-i
 import type { ServerContext, UserContext } from '../../context';
 import { writeRevision } from '../competitions/revision-writer';
 import { getCompetition } from '../competitions/service';
-import { rememberAlias } from '../schools/name-matcher';
+import { storeChosenAlias } from '../schools/name-matcher';
 import { listCompetitionsInArea } from './queries';
 
 export async function listMergeTargets(context: ServerContext, query: MergeTargetQuery): Promise<Competition[][]> {
@@ -40,7 +40,7 @@ export async function publishImport(
       const isSharedName = aliases.some((alias) => alias.name === name && alias.groupId !== groupId);
       if (competition === undefined || isSharedName) continue;
       const groupType = findSingleGroupType(competition.division);
-      await rememberAlias(transaction, { name, prefectures: competition.prefectures, groupType }, groupId);
+      await storeChosenAlias(transaction, { name, prefectures: competition.prefectures, groupType }, groupId);
     }
   });
 }

@@ -4,7 +4,7 @@ import { createGroup } from '../../../../test/factories/groups';
 import { createSchools } from '../../../../test/factories/schools';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { listAliases } from '../groups/alias-queries';
-import { matchGroupNames, matchOrSuggestGroups, rememberAlias } from './name-matcher';
+import { matchGroupNames, matchOrSuggestGroups, storeChosenAlias } from './name-matcher';
 
 const server = setUpTestServer();
 
@@ -222,18 +222,18 @@ test('a closed school becomes a group when a result first names it', async () =>
 test("an editor's choice matches the next time", async () => {
   const group = await createGroup(server, { name: '埼玉県立桜川工科高等学校', prefecture: '埼玉県' });
 
-  await rememberAlias(server.database, buildQuery('桜工'), group.id);
+  await storeChosenAlias(server.database, buildQuery('桜工'), group.id);
 
   expect(await matchName('桜工')).toEqual({ status: 'matched', names: [group.name] });
 });
 
 test.each(['東中学校', '桜川市立東・紅葉谷中学校'])(
-  '%s is not remembered, as it names several schools',
+  '%s does not become an alias, as it names several schools',
   async (name) => {
     await createDirectory();
     const [{ candidates }] = await matchGroupNames(server.database, [buildQuery(name)]);
 
-    await rememberAlias(server.database, buildQuery(name), candidates[0].id);
+    await storeChosenAlias(server.database, buildQuery(name), candidates[0].id);
 
     expect(await listAliases(server.database, candidates[0].id)).toEqual([]);
   },

@@ -61,7 +61,7 @@ function isNewAlias({ matches, fittingEntries, memberLists }: ResolvedQuery, gro
 }
 
 /** Stores `query.name` as an alias of the group that an editor chose, unless the name also stands for another school. */
-export async function rememberAlias(transaction: Database, query: NameQuery, groupId: string): Promise<void> {
+export async function storeChosenAlias(transaction: Database, query: NameQuery, groupId: string): Promise<void> {
   const resolutions = await resolveNames(transaction, [query]);
   if (!resolutions.every((resolution) => isNewAlias(resolution, groupId))) return;
 

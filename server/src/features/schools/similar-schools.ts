@@ -4,8 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { parseListedName, type ListedName } from './matching/listed-name';
 import type { Interpretation } from './matching/printed-name';
-import { listPrintedNames, parseQueries, type ParsedQuery } from './matching/resolve-name';
-import type { NameQuery } from './matching/types';
+import { listPrintedNames, type ParsedQuery } from './matching/resolve-name';
 
 const MAX_QUERY_COUNT = 50;
 const MAX_SIMILAR_SCHOOL_COUNT = 4;
@@ -48,10 +47,10 @@ function listSchoolsWithCharacters(database: Database, queries: ParsedQuery[]): 
  * Suggests schools, the closest first, for names that matched nothing. A query without prefectures gets none, and
  * the result ends after MAX_QUERY_COUNT queries.
  */
-export async function listSimilarSchools(database: Database, nameQueries: NameQuery[]): Promise<MatchTarget[][]> {
-  if (nameQueries.every((query) => query.prefectures.length === 0)) return [];
+export async function listSimilarSchools(database: Database, allQueries: ParsedQuery[]): Promise<MatchTarget[][]> {
+  const queries = allQueries.slice(0, MAX_QUERY_COUNT);
+  if (queries.every((query) => query.prefectures.length === 0)) return [];
 
-  const queries = parseQueries(nameQueries.slice(0, MAX_QUERY_COUNT));
   const schools = (await listSchoolsWithCharacters(database, queries))
     .map((school) => ({ school, listed: parseListedName(school.name, school) }))
     .sort((left, right) => left.listed.properName.length - right.listed.properName.length);

@@ -73,6 +73,7 @@ test('rejects an unknown groupId', async () => {
 
 test('links a published competition', async () => {
   const { user, group } = await createUserAndGroup();
+  await createCompetition(server, { name: '別の大会' });
   const { id, name } = await createCompetition(server);
 
   await sendSupportMessage(user, group, { competitionId: id });
@@ -102,8 +103,9 @@ describe('a filtered message', () => {
     expect(await listMessages(group)).toEqual([]);
   });
 
-  test('is listed for its author', async () => {
+  test('is listed for its author, without their visible messages', async () => {
     const { user, group, id } = await sendFilteredMessage();
+    await sendSupportMessage(user, group);
 
     expect(await user.client.supportMessages.listOwnHidden({ groupId: group.id })).toMatchObject([{ id }]);
   });
