@@ -37,6 +37,12 @@ test('a rerun changes nothing', async () => {
   expect(await listGroups()).toEqual(expectedGroups);
 });
 
+test('a rerun reports no created group', async () => {
+  await createSchools(server, [{ name: '桜川市立東中学校' }]);
+
+  expect(await createSchools(server, [{ name: '桜川市立東中学校' }])).toMatchObject({ createdGroupCount: 0 });
+});
+
 test('a new name replaces the old one, which becomes an alias', async () => {
   await createSchools(server, [{ name: '埼玉県立桜川高等学校' }]);
   const [{ id }] = await listGroups();
@@ -108,17 +114,32 @@ test('a renamed school without a group still matches its old name', async () => 
   expect(matches).toMatchObject([{ targets: [{ name: '桜川市立青嶺小学校' }] }]);
 });
 
-test('a school that gets a new code keeps its group', async () => {
+test.each([
+  ['as its successor code', { successorCode: 'C100000000009' }],
+  ['in the same municipality', {}],
+])('a school that gets a new code %s keeps its group', async (_description, values) => {
   const name = '桜川市立東中学校';
   await createSchools(server, [{ name }]);
   const [{ id }] = await listGroups();
 
   await createSchools(server, [
-    { name, isClosed: true, successorCode: 'C100000000009' },
+    { name, isClosed: true, ...values },
     { name, code: 'C100000000009' },
   ]);
 
   expect(await listGroups()).toMatchObject([{ id, schoolCode: 'C100000000009' }]);
+});
+
+test("a closed school's namesake in another municipality gets its own group", async () => {
+  const name = '青嶺高等学校';
+  await createSchools(server, [{ name }]);
+
+  await createSchools(server, [
+    { name, isClosed: true },
+    { name, municipality: '若鮎市' },
+  ]);
+
+  expect(await listGroups()).toHaveLength(2);
 });
 
 test('a successor with another name gets its own group', async () => {
@@ -157,6 +178,13 @@ test('linking a group leaves another group without a school code', async () => {
 
 test("does not link a community band that has a school's name", async () => {
   await createGroup(server, { name: '青嶺高等学校', prefecture: '埼玉県', type: 'community' });
+
+  expect(await createSchools(server, [{ name: '青嶺高等学校' }])).toMatchObject({ linkedGroupCount: 0 });
+});
+
+test("does not link an editor's group to a school that has one", async () => {
+  await createSchools(server, [{ name: '青嶺高等学校' }]);
+  await createGroup(server, { name: '青嶺高校', prefecture: '埼玉県' });
 
   expect(await createSchools(server, [{ name: '青嶺高等学校' }])).toMatchObject({ linkedGroupCount: 0 });
 });

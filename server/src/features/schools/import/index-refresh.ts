@@ -12,6 +12,7 @@ export async function refreshGroupIndexColumns(transaction: Database): Promise<v
   for (const { id, searchText, matchKeys, ...group } of groups) {
     const columns = buildGroupIndexColumns(group);
     if (isDeepStrictEqual(columns, { searchText, matchKeys })) continue;
+    // The name condition skips a group that an editor has renamed since the select.
     await transaction
       .updateTable('bandGroup')
       .set(columns)

@@ -70,15 +70,21 @@ export async function linkSchoolToGroup(transaction: Database, code: string, gro
   return true;
 }
 
-/** Lists the schools without a group that continue a closed school of the same name under a new code. */
+/** The list gives a successor code for only some of the schools that continue under a new code. */
+const IS_SUCCESSOR = sql<boolean>`(
+  predecessor.successor_code = school.code
+  or (predecessor.is_closed and not school.is_closed and predecessor.is_public = school.is_public
+    and predecessor.prefecture = school.prefecture and predecessor.municipality = school.municipality)
+)`;
+
+/** Lists the schools that continue a closed school of the same name under a new code, with that school's group. */
 export function listRecodedSchools(database: Database): Promise<{ code: string; groupId: string }[]> {
   return database
     .selectFrom('school')
-    .innerJoin('school as predecessor', 'predecessor.successorCode', 'school.code')
+    .innerJoin('school as predecessor', 'predecessor.name', 'school.name')
     .innerJoin('bandGroup', 'bandGroup.schoolCode', 'predecessor.code')
     .select(['school.code', 'bandGroup.id as groupId'])
-    .whereRef('predecessor.name', '=', 'school.name')
-    .where('school.groupId', 'is', null)
+    .where(IS_SUCCESSOR)
     .execute();
 }
 
