@@ -88,6 +88,15 @@ describe("the deletion of the organizer's account", () => {
     expect(await listSentPushes()).toMatchObject([{ targetId: concertId, title: 'Your tickets are no longer valid' }]);
   });
 
+  test('sends no second push for a withdrawn concert', async () => {
+    await organizer.client.organizers.withdrawConcert({ concertId });
+    await server.waitForJobs();
+
+    await organizer.client.account.remove();
+
+    expect(await listSentPushes()).toHaveLength(1);
+  });
+
   test("sends no push after the concert's date", async () => {
     server.clock.setTime('2026-09-21T00:00:00+09:00');
 

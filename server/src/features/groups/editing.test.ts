@@ -34,6 +34,13 @@ test.each([{ prefecture: '宮城県' }, { type: 'community' }, { name: '若葉�
   },
 );
 
+test('a created group can be read by its id', async () => {
+  await createGroup(server);
+  const group = await (await createEditorApi()).create(buildGroupInput());
+
+  expect(await server.client.groups.get({ groupId: group.id })).toEqual(group);
+});
+
 test('a rename leaves other groups unchanged', async () => {
   const api = await createEditorApi();
   const [group, otherGroup] = [await createGroup(server), await createGroup(server)];

@@ -89,6 +89,19 @@ describe.each(['supportMessage', 'article'])('for kind=%s', (kind) => {
   });
 });
 
+test('a later decision does not change a dismissed report', async () => {
+  const { moderation } = (await createEditor(server)).client;
+  const content = await createContent('supportMessage');
+  await createReport(server, content);
+  await moderation.setContentStatus({ ...content, status: 'visible' });
+
+  await moderation.setContentStatus({ ...content, status: 'hidden' });
+
+  expect(await server.database.selectFrom('contentReport').select('status').execute()).toEqual([
+    { status: 'dismissed' },
+  ]);
+});
+
 test('stores one report when it is sent twice', async () => {
   const guest = await createGuest(server);
   const input = { ...(await createContent('supportMessage')), reason: 'abuse' };

@@ -68,6 +68,12 @@ test('statistics follow a corrected award', async () => {
   });
 });
 
+test('statistics omit another piece', async () => {
+  await createCompetitionWithRows(server, [{ freePiece: '序曲' }, { freePiece: '舞曲' }]);
+
+  expect(await server.client.pieces.getStatistics({ title: '序曲' })).toMatchObject({ performanceCount: 1 });
+});
+
 test('statistics omit a deleted row', async () => {
   const competition = await createCompetitionWithRows(server, [{ freePiece: '序曲' }]);
 
