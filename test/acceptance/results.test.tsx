@@ -74,7 +74,7 @@ test('acceptance 2: viewers see three published performances by order, with awar
     ),
   ).toEqual([
     ['1', '青葉高等学校', 'Silver'],
-    ['2', '若草高等学校', 'Gold', 'Advances'],
+    ['2', '若草高等学校', 'Advances', 'Gold'],
     ['3', '白樺高等学校', 'Bronze'],
   ]);
 });

@@ -13,34 +13,31 @@ interface OutcomeSummaryProps {
   outcome: Outcome;
 }
 
-/**
- * A title with its award, then a caption with the other badges. The awards of a list therefore form one column,
- * and a long title shares its line with only one badge.
- */
+/** The awards of a list form one column. The other badges move under a title that leaves them no room. */
 export function OutcomeSummary({ title, caption = '', outcome }: OutcomeSummaryProps): ReactNode {
   const [awardBadge, ...otherBadges] = listOutcomeParts(outcome, useLocale()).map((part) => (
     <OutcomeBadge key={part.kind} part={part} />
   ));
 
   return (
-    <Column gap="xs">
-      <Row gap="sm" align="flex-start" justify="space-between">
-        <Text variant="strong">{title}</Text>
-        <Row style={styles.award}>{awardBadge}</Row>
-      </Row>
-      {(caption !== '' || otherBadges.length > 0) && (
-        <Row gap="sm" align="flex-start">
-          <Column flex={1}>{caption !== '' && <Text variant="caption">{caption}</Text>}</Column>
-          <Row wrap gap="xs" justify="flex-end" style={styles.otherBadges}>
-            {otherBadges}
-          </Row>
+    <Row gap="xs" align="flex-start">
+      <Column flex={1} gap="xs">
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="strong">{title}</Text>
+          {otherBadges.length > 0 && (
+            <Row wrap gap="xs" style={styles.otherBadges}>
+              {otherBadges}
+            </Row>
+          )}
         </Row>
-      )}
-    </Column>
+        {caption !== '' && <Text variant="caption">{caption}</Text>}
+      </Column>
+      <Row style={styles.award}>{awardBadge}</Row>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   award: { maxWidth: '45%' },
-  otherBadges: { maxWidth: '65%' },
+  otherBadges: { flexShrink: 1 },
 });

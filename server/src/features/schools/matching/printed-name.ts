@@ -1,5 +1,6 @@
 import type { GroupType } from '@wind-band/contract/groups';
 import type { SchoolKind } from '../../../database/schema';
+import { convertInitialsToKana } from '../../groups/search-words';
 import { abbreviateName, removeCorporation } from './abbreviation';
 import { getPlaceName, listFounderSplits, NO_FOUNDER, type FounderSplit } from './founder';
 import { removeClubAndCourse, removeLegalTerms, removeSchoolSuffix, splitAtKindWord } from './kind-word';
@@ -10,7 +11,7 @@ import { KINDS_BY_GROUP_TYPE, SHORT_KIND_WORDS } from './vocabulary';
 export interface Interpretation extends FounderSplit {
   kinds: SchoolKind[];
   branch: string;
-  /** The abbreviated proper name, also with the founder's place name: 富士宮市立第一 can be 富士宮第一. */
+  /** The abbreviated proper name, also with initials in kana and with the founder's place name (富士宮第一). */
   abbreviations: string[];
   withoutCorporation: string;
 }
@@ -32,7 +33,7 @@ function interpretStem(stem: string, kinds: SchoolKind[], branch: string): Inter
 
   return splits.map(({ founder, properName }) => {
     const placeName = getPlaceName(founder.municipality || founder.prefecture);
-    const abbreviations = [properName, placeName + properName].map(abbreviateName);
+    const abbreviations = [properName, placeName + properName, convertInitialsToKana(properName)].map(abbreviateName);
     const withoutCorporation = abbreviateName(removeCorporation(properName));
     return { founder, properName, kinds, branch, abbreviations, withoutCorporation };
   });
