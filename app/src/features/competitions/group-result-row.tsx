@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
 import { useStackNavigation } from '../../navigation/types';
-import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { OutcomeBadges } from './outcome-badges';
+import { OutcomeSummary } from './outcome-summary';
 import { usePieceLines } from './piece-lines';
 import { ResultRow } from './result-row';
 
@@ -26,10 +25,7 @@ export function GroupResultRow({ result, arePiecesHidden = false }: GroupResultR
       pieceLines={arePiecesHidden ? [] : pieceLines}
       onPress={() => navigation.navigate('CompetitionDetail', { competitionId: competition.id })}
     >
-      <Row gap="sm" align="flex-start" justify="space-between">
-        <Text variant="strong">{t(`levels.${competition.level}`)}</Text>
-        <OutcomeBadges outcome={result} />
-      </Row>
+      <OutcomeSummary title={t(`levels.${competition.level}`)} outcome={result} />
       <Text variant="caption" color="text">
         {competition.name}
       </Text>

@@ -1,11 +1,26 @@
-import { listOutcomeParts } from '@wind-band/contract/outcome-labels';
+import { listOutcomeParts, type OutcomePart } from '@wind-band/contract/outcome-labels';
 import type { Outcome } from '@wind-band/contract/performances';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../i18n/use-formatters';
+import { Badge, type BadgeTone } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { OutcomeBadge } from './outcome-badges';
+
+const BADGE_TONES: Record<OutcomePart['kind'], BadgeTone> = {
+  gold: 'gold',
+  silver: 'silver',
+  bronze: 'bronze',
+  none: 'neutral',
+  pending: 'neutral',
+  awardLabel: 'neutral',
+  representative: 'primary',
+  runnerUp: 'neutral',
+};
+
+function OutcomeBadge({ part: { kind, text } }: { part: OutcomePart }): ReactNode {
+  return <Badge tone={BADGE_TONES[kind]} label={text} icon={kind === 'representative' ? 'arrow-up' : undefined} />;
+}
 
 interface OutcomeSummaryProps {
   title: string;

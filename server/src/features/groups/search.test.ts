@@ -97,11 +97,11 @@ test("every part of a group's name finds the group once", async () => {
   );
 });
 
-test('the second page of a search holds the remaining group', async () => {
+test.each(['高', ''])('the second page of a search for %j holds the remaining group', async (text) => {
   await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => createGroup(server)));
-  const { nextCursor } = await server.client.groups.search({ text: '高' });
+  const { nextCursor } = await server.client.groups.search({ text });
 
-  expect(await searchNames({ text: '高', cursor: nextCursor })).toHaveLength(1);
+  expect(await searchNames({ text, cursor: nextCursor })).toHaveLength(1);
 });
 
 test.each([
