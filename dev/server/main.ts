@@ -4,7 +4,7 @@ import { readEnvironment } from '@wind-band/server/environment';
 import { startBackend } from './backend';
 import { runExpo } from './expo-process';
 import { getDatabaseName, getDatabaseUrl, getDevelopmentDatabaseUrl, prepareDatabase } from './local-database';
-import { requireFreePorts } from './port-check';
+import { requireFreePorts, waitForPort } from './port-check';
 import { getDevelopmentPorts, type DevelopmentPorts } from './ports';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './sample-data/accounts';
 import { seedEditorOnly, seedSampleData } from './sample-data/seed';
@@ -54,12 +54,18 @@ async function main(): Promise<void> {
   const backend = await startBackend({ databaseName, ports, publicUrl: `http://${getLanAddress()}:${ports.api}` });
   await (options.empty ? seedEditorOnly(backend.context) : seedSampleData(backend.context));
   const accounts = options.empty ? [SAMPLE_ACCOUNTS.editor] : Object.values(SAMPLE_ACCOUNTS);
-  printSummary({ ports, databaseName, emails: accounts.map((account) => account.email), isBrowserOnly });
 
   const shutdown = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => shutdown.abort());
   const projects = isBrowserOnly ? (['browser'] as const) : (['browser', 'phone'] as const);
-  await Promise.all(projects.map((project) => runExpo(project, ports, shutdown.signal)));
+  const expoExit = Promise.all(projects.map((project) => runExpo(project, ports, shutdown.signal)));
+  const expoStartup = Promise.all(projects.map((project) => waitForPort(ports[project], shutdown.signal)));
+  await Promise.race([expoStartup, expoExit]);
+  if (!shutdown.signal.aborted) {
+    printSummary({ ports, databaseName, emails: accounts.map((account) => account.email), isBrowserOnly });
+  }
+
+  await expoExit;
   await backend.stop();
 }
 
