@@ -14,7 +14,11 @@ import { browserSessionStorage, browserStorage } from './storage';
 
 // The stand-in server forwards API requests and adds the CORS headers that only a browser needs.
 const standInUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_STAND_IN_PORT}`;
-const locale = (new URLSearchParams(location.search).get('lang') ?? navigator.language).startsWith('ja') ? 'ja' : 'en';
+
+// The navigator drops ?lang= from the address, and a tap on a push reloads the page.
+const requestedLanguage = new URLSearchParams(location.search).get('lang');
+if (requestedLanguage !== null) sessionStorage.setItem('lang', requestedLanguage);
+const locale = (sessionStorage.getItem('lang') ?? navigator.language).startsWith('ja') ? 'ja' : 'en';
 
 // Without this the browser draws kanji with Chinese glyph shapes.
 document.documentElement.lang = 'ja';
