@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { CODE_LIFETIME_MINUTES, CodeVerificationInput } from '@wind-band/contract/auth';
+import { type } from '@wind-band/contract/schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/types';
@@ -29,6 +30,11 @@ export function CodeVerificationScreen({ route }: ScreenProps<'CodeVerification'
     }),
   );
 
+  function submitCompleteCode(code: string): void {
+    const input = CodeVerificationInput({ challengeId, code });
+    if (!(input instanceof type.errors) && !verifyCode.isPending) verifyCode.mutate(input);
+  }
+
   return (
     <FormScreen
       title={t('enterCode')}
@@ -50,6 +56,7 @@ export function CodeVerificationScreen({ route }: ScreenProps<'CodeVerification'
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        onChangeText={submitCompleteCode}
       />
       <Button
         variant="plain"

@@ -11,6 +11,8 @@ type InputProps = Omit<TextInputProps, 'value' | 'onChangeText' | 'maxLength' | 
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputProps {
   /** An IconButton inside the end of the box. */
   trailing?: ReactNode;
+  /** Called with the new text while the form still holds the previous value. */
+  onChangeText?: (text: string) => void;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -19,6 +21,7 @@ export function TextField<Values extends FieldValues>({
   label,
   hint,
   trailing,
+  onChangeText,
   ...inputProps
 }: TextFieldProps<Values>): ReactNode {
   const colors = useColors();
@@ -36,7 +39,10 @@ export function TextField<Values extends FieldValues>({
           ref={ref}
           aria-label={label}
           value={String(value ?? '')}
-          onChangeText={onChange}
+          onChangeText={(text) => {
+            onChangeText?.(text);
+            onChange(text);
+          }}
           onBlur={onBlur}
           placeholderTextColor={colors.textSecondary}
           style={[
