@@ -40,7 +40,6 @@ describe('a contributor', () => {
     await pressButton('Send code');
     await screen.findByLabelText('Six-digit code');
     await typeText('Six-digit code', await readMailedCode(server));
-    await pressButton('Confirm');
   }
 
   async function submitAndGetReview(device) {
@@ -175,6 +174,16 @@ describe('an editor', () => {
     const { performances } = await server.client.competitions.get({ competitionId: competition.id });
     return performances.map((row) => row.award);
   }
+
+  test('sees the number of waiting items in the console', async () => {
+    await submitRowValues(user, competition, [{ award: 'gold' }]);
+    await renderApp(server, { user: editor });
+
+    await openTab('myPage');
+    await pressButton('Editor console');
+
+    expect(await screen.findByText('1 waiting')).toBeOnTheScreen();
+  });
 
   test('amends a change before accepting it', async () => {
     await submitRowValues(user, competition, [{ award: 'gold' }]);

@@ -1,6 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
+import { QUEUE_NAMES } from '@wind-band/contract/review-queue';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefetchOnFocus } from '../../api/use-refetch-on-focus';
 import { useStackNavigation, type ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services-context';
+import { Badge } from '../../ui/badge';
 import { ListRow } from '../../ui/list-row';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
@@ -12,6 +17,24 @@ import { useIsSignedIn } from '../auth/hooks';
 import { GroupCreationSheet } from '../groups/group-creation-form';
 import { GroupPickerSheet } from '../groups/group-picker-sheet';
 
+function ReviewQueueRow(): ReactNode {
+  const { t } = useTranslation('editorConsole');
+  const { api } = useServices();
+  const navigation = useStackNavigation();
+  const counts = useQuery(api.reviewQueue.getCounts.queryOptions()).data;
+  const itemCount = QUEUE_NAMES.reduce((sum, queue) => sum + (counts?.[queue] ?? 0), 0);
+  useRefetchOnFocus();
+
+  return (
+    <ListRow
+      icon="file-tray-full-outline"
+      title={t('reviewQueue')}
+      badge={itemCount > 0 ? <Badge tone="accent" label={t('waitingCount', { itemCount })} /> : undefined}
+      onPress={() => navigation.navigate('ReviewQueue')}
+    />
+  );
+}
+
 function EditorMenu(): ReactNode {
   const { t } = useTranslation(['editorConsole', 'competitionEditor', 'groups', 'moderation']);
   const navigation = useStackNavigation();
@@ -22,11 +45,7 @@ function EditorMenu(): ReactNode {
     <>
       <ScrollBody>
         <SectionHeader title={t('review')} />
-        <ListRow
-          icon="file-tray-full-outline"
-          title={t('reviewQueue')}
-          onPress={() => navigation.navigate('ReviewQueue')}
-        />
+        <ReviewQueueRow />
         <SectionHeader title={t('results')} />
         <ListRow
           icon="clipboard-outline"
