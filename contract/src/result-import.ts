@@ -101,6 +101,11 @@ export type SheetPreview = typeof SheetPreview.infer;
 export const EventFields = CompetitionFields.omit('division', 'date');
 export type EventFields = typeof EventFields.infer;
 
+/** The source note of a sheet that names no organizer. */
+export function buildDefaultSourceNote(competitionName: string): string {
+  return competitionName === '' ? '' : `${competitionName} 主催者発表`;
+}
+
 export const ImportPreparationInput = type({ text: SheetText, 'competitionId?': Id });
 export type ImportPreparationInput = typeof ImportPreparationInput.infer;
 

@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { buildDefaultSourceNote } from '@wind-band/contract/result-import';
 import { Fragment, type ReactNode } from 'react';
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +42,12 @@ export function DetailsTab({ competitionId, onDone }: DetailsTabProps): ReactNod
     );
   }
 
+  function updateDefaultSourceNote(newName: string): void {
+    const { name, sourceNote } = form.getValues();
+    if (sourceNote !== buildDefaultSourceNote(name)) return;
+    form.setValue('sourceNote', buildDefaultSourceNote(newName));
+  }
+
   return (
     <FormBody
       footer={
@@ -69,7 +76,7 @@ export function DetailsTab({ competitionId, onDone }: DetailsTabProps): ReactNod
           <Divider />
         </Fragment>
       ))}
-      <CompetitionDetailFields omittedFields={['division', 'date']} />
+      <CompetitionDetailFields omittedFields={['division', 'date']} onChangeName={updateDefaultSourceNote} />
     </FormBody>
   );
 }

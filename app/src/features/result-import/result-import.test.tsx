@@ -69,6 +69,28 @@ test('publishes a clean 30-row sheet in three taps', async () => {
   expect(device.dialogs.confirm).not.toHaveBeenCalled();
 });
 
+describe('a sheet without a title', () => {
+  beforeEach(async () => {
+    await createGroup(server, { name: '青葉高等学校' });
+    await pasteSheet('高等学校A', '1 青葉高等学校 金賞');
+    await selectSegment('Details');
+  });
+
+  test('takes its source from the name that the editor types', async () => {
+    await typeText('Competition name', '北摂地区大会');
+
+    expect(screen.getByLabelText('Source')).toHaveDisplayValue('北摂地区大会 主催者発表');
+  });
+
+  test('keeps a typed source when the name changes', async () => {
+    await typeText('Source', '会場の掲示');
+
+    await typeText('Competition name', '北摂地区大会');
+
+    expect(screen.getByLabelText('Source')).toHaveDisplayValue('会場の掲示');
+  });
+});
+
 test('publishes one competition per division', async () => {
   await createGroup(server, { name: '青葉高等学校' });
   await createGroup(server, { name: '若松高等学校' });

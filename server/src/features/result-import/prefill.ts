@@ -1,8 +1,8 @@
-import type { CompetitionFields, Level } from '@wind-band/contract/competitions';
+import type { Category, CompetitionFields, Level } from '@wind-band/contract/competitions';
 import { findSingleGroupType } from '@wind-band/contract/division';
 import type { GroupSummary } from '@wind-band/contract/groups';
 import { PREFECTURES, REGIONS, type Prefecture } from '@wind-band/contract/prefectures';
-import type { EventFields } from '@wind-band/contract/result-import';
+import { buildDefaultSourceNote, type EventFields } from '@wind-band/contract/result-import';
 import type { Database } from '../../database/connection';
 import { inferTitleFacts } from './event-title';
 import type { ParsedSheet } from './parser/parse-result-sheet';
@@ -43,6 +43,18 @@ export function selectDefaultDivision(lastDivision: string, groups: GroupSummary
   return suitsGroups ? lastDivision : '';
 }
 
+function inferCategory(sheet: ParsedSheet): Category | undefined {
+  const isEnsemble = sheet.rows.some((row) => INSTRUMENTATION_PATTERN.test(compactText(row.instrumentation ?? '')));
+  return inferTitleFacts(sheet.title ?? '').category ?? (isEnsemble ? 'ensemble' : undefined);
+}
+
+/** False if the sheet's title or rows rule out `category`. An ensemble contest has no required pieces. */
+export function isCategoryPossible(sheet: ParsedSheet, category: Category): boolean {
+  const sheetCategory = inferCategory(sheet);
+  if (sheetCategory !== undefined) return sheetCategory === category;
+  return category !== 'ensemble' || sheet.rows.every((row) => row.requiredPieceNumber === null);
+}
+
 function inferLevel(prefectures: Prefecture[], groups: GroupSummary[]): Level {
   if (prefectures.length === 0 && groups.length > 0) return 'national';
   return prefectures.length > 1 ? 'regional' : 'district';
@@ -53,23 +65,22 @@ interface EventSources {
   prefectures: Prefecture[];
   /** The groups that the sheet's names matched. */
   groups: GroupSummary[];
-  /** The sheet's running order, or the editor's last competition if it covered the same area. */
+  /** The sheet's running order, or the editor's last competition if its area and category suit the sheet. */
   previous: CompetitionFields | undefined;
 }
 
 export function buildEventFields({ sheet, prefectures, groups, previous }: EventSources): EventFields {
   const name = sheet.title ?? previous?.name ?? '';
-  const { category, level } = inferTitleFacts(sheet.title ?? '');
-  const isEnsemble = sheet.rows.some((row) => INSTRUMENTATION_PATTERN.test(compactText(row.instrumentation ?? '')));
+  const { level } = inferTitleFacts(sheet.title ?? '');
   const printedSource = sheet.organizer === null ? undefined : `${sheet.organizer} 発表`;
   const previousSource = previous?.sourceNote.replace(previous.name, () => name);
   return {
     name,
     prefectures,
-    category: category ?? (isEnsemble ? 'ensemble' : previous?.category) ?? 'concours',
+    category: inferCategory(sheet) ?? previous?.category ?? 'concours',
     level: level ?? previous?.level ?? inferLevel(prefectures, groups),
     venue: sheet.venue ?? previous?.venue ?? '',
-    sourceNote: printedSource ?? previousSource ?? (name && `${name} 主催者発表`),
+    sourceNote: printedSource ?? previousSource ?? buildDefaultSourceNote(name),
     sourceUrl: previous?.sourceUrl ?? null,
   };
 }

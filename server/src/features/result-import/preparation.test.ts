@@ -66,6 +66,19 @@ describe('prepare', () => {
   });
 
   test.each([
+    ['concours', '編成', 'クラリネット四重奏', ''],
+    ['ensemble', '課題曲', 'Ⅲ', ''],
+    ['ensemble', '編成', 'クラリネット四重奏', '北地区大会'],
+  ])('after a competition of category %s, a sheet with %s=%s is named %j', async (category, column, value, name) => {
+    const { client } = await createEditor(server);
+    await client.competitions.save(buildCompetitionInput({ name: '北地区大会', category }));
+
+    const { event } = await client.resultImport.prepare({ text: `団体名\t${column}\t賞\n青葉高校\t${value}\t金賞` });
+
+    expect(event.name).toBe(name);
+  });
+
+  test.each([
     ['pending', '2026-08-11', '2026-08-10'],
     ['pending', '2026-08-12', '2026-08-12'],
     ['gold', '2026-08-11', '2026-08-11'],

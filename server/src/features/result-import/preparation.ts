@@ -10,7 +10,7 @@ import { ApiError } from '../../http/api-error';
 import { getCompetition } from '../competitions/service';
 import { inferTitleFacts } from './event-title';
 import type { ParsedSheet } from './parser/parse-result-sheet';
-import { buildEventFields, inferPrefectures, selectDefaultDivision } from './prefill';
+import { buildEventFields, inferPrefectures, isCategoryPossible, selectDefaultDivision } from './prefill';
 import { matchRows, parseSheetWithinLimits, type MatchedRow } from './preview';
 import { listMergeTargets } from './publication';
 import { findLastEditedCompetition, findRunningOrder } from './queries';
@@ -56,7 +56,8 @@ async function prepareNewImport(
   sheet: ParsedSheet,
   today: string,
 ): Promise<PreparedImport> {
-  const last = await findLastEditedCompetition(database, user.id);
+  const lastEdited = await findLastEditedCompetition(database, user.id);
+  const last = lastEdited && isCategoryPossible(sheet, lastEdited.category) ? lastEdited : undefined;
   const prefectures =
     inferTitleFacts(sheet.title ?? '').prefectures ??
     (await inferPrefectures(database, sheet, last?.prefectures ?? []));

@@ -14,10 +14,15 @@ interface CompetitionFieldsProps {
   omittedFields?: ('division' | 'date')[];
   /** The competition that the form edits. */
   stored?: CompetitionSummary;
+  onChangeName?: (name: string) => void;
 }
 
 /** The fields that identify a competition. They need a FormProvider. */
-export function CompetitionBasicFields({ omittedFields = [], stored }: CompetitionFieldsProps): ReactNode {
+export function CompetitionBasicFields({
+  omittedFields = [],
+  stored,
+  onChangeName,
+}: CompetitionFieldsProps): ReactNode {
   const { control } = useFormContext<CompetitionFields>();
   const { t } = useTranslation('competitionEditor');
   const categoryOptions = useCategoryOptions();
@@ -27,7 +32,7 @@ export function CompetitionBasicFields({ omittedFields = [], stored }: Competiti
 
   return (
     <>
-      <TextField control={control} name="name" label={t('fields.name')} />
+      <TextField control={control} name="name" label={t('fields.name')} onChangeText={onChangeName} />
       {!omittedFields.includes('division') && (
         <TextField control={control} name="division" label={t('fields.division')} hint={t('divisionHint')} />
       )}
