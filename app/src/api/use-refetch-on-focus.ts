@@ -1,5 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import type { RefetchOptions } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 import { useServices } from '../services-context';
 import { isPersonalQuery } from './query-scope';
 
@@ -13,5 +14,14 @@ export function useRefetchOnFocus(): void {
         { cancelRefetch: false },
       );
     }, [queryClient]),
+  );
+}
+
+/** Refetches one query when the user returns from another tab, because the screens of an inactive tab stay mounted. */
+export function useRefetchOnTabFocus({ refetch }: { refetch: (options: RefetchOptions) => unknown }): void {
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.getParent()?.addListener('focus', () => void refetch({ cancelRefetch: false })),
+    [navigation, refetch],
   );
 }

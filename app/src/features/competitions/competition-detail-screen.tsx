@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefetchOnTabFocus } from '../../api/use-refetch-on-focus';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryContent } from '../../ui/query-content';
 import { Screen } from '../../ui/screen';
@@ -14,6 +15,7 @@ export function CompetitionDetailScreen({ navigation, route }: ScreenProps<'Comp
   const { t } = useTranslation(['competitions', 'common']);
   const isEditor = useIsEditor();
   const competitionQuery = useCompetition(competitionId, minRevision);
+  useRefetchOnTabFocus(competitionQuery);
   const shareAction = useShareAction(`/competitions/${competitionId}`);
 
   return (

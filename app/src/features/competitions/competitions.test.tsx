@@ -2,12 +2,24 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getTokyoDate } from '@wind-band/contract/tokyo-time';
 import { chooseOption, openTab, pressButton } from '../../../../test/app/actions';
 import { renderApp } from '../../../../test/app/render-app';
-import { buildPerformance, createCompetition } from '../../../../test/factories/competitions';
+import { buildPerformance, createCompetition, reviseCompetition } from '../../../../test/factories/competitions';
 import { createGroup } from '../../../../test/factories/groups';
 import { createFollower } from '../../../../test/factories/users';
 import { setUpTestServer } from '../../../../test/server/test-server';
 
 const server = setUpTestServer();
+
+test('an open competition shows a revision that was published while another tab was open', async () => {
+  const competition = await createCompetition(server);
+  await renderApp(server, { linkPath: `competitions/${competition.id}` });
+  await screen.findByText(competition.sourceNote);
+  await openTab('favorites');
+  await reviseCompetition(server, competition, { sourceNote: '連盟の訂正発表' });
+
+  await openTab('results');
+
+  expect(await screen.findByText('連盟の訂正発表')).toBeOnTheScreen();
+});
 
 describe('Results home', () => {
   test('lists a competition of the current date under Today', async () => {

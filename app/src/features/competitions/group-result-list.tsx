@@ -2,6 +2,7 @@ import type { GroupResult } from '@wind-band/contract/competitions';
 import type { Group } from '@wind-band/contract/groups';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefetchOnTabFocus } from '../../api/use-refetch-on-focus';
 import { PagedList } from '../../ui/list';
 import { SectionHeader } from '../../ui/section-header';
 import { EmptyState } from '../../ui/states';
@@ -58,6 +59,7 @@ function YearSummary({ year, results }: { year: number; results: GroupResult[] }
 export function GroupResultList({ group, header }: { group: Group; header: ReactElement }): ReactNode {
   const { t } = useTranslation('competitions');
   const resultsQuery = useGroupResults(group.id);
+  useRefetchOnTabFocus(resultsQuery);
   const results = resultsQuery.data?.pages.flatMap((page) => page.items) ?? [];
 
   return (

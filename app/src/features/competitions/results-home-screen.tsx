@@ -1,8 +1,9 @@
 import type { CompetitionFilters, CompetitionList } from '@wind-band/contract/competitions';
 import { getTokyoDate } from '@wind-band/contract/tokyo-time';
 import { atom, useAtom } from 'jotai';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefetchOnTabFocus } from '../../api/use-refetch-on-focus';
 import { useFormatters } from '../../i18n/use-formatters';
 import type { ScreenProps } from '../../navigation/types';
 import { hasActiveFilter } from '../../ui/filter-chip';
@@ -24,13 +25,7 @@ export function ResultsHomeScreen({ navigation }: ScreenProps<'ResultsHome'>): R
   const listQuery = useCompetitionList(filters);
   const firstPage = listQuery.data?.pages[0];
   const hasCompetitions = firstPage !== undefined && firstPage.items.length > 0;
-
-  // A tab's first screen never remounts, so it refetches when its tab is selected.
-  const { refetch } = listQuery;
-  useEffect(
-    () => navigation.getParent()?.addListener('focus', () => void refetch({ cancelRefetch: false })),
-    [navigation, refetch],
-  );
+  useRefetchOnTabFocus(listQuery);
 
   function getSectionTitle(competition: CompetitionList['items'][number]): string {
     const listDate = firstPage?.today;

@@ -3,6 +3,7 @@ import { getTokyoDate } from '@wind-band/contract/tokyo-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
+import { useRefetchOnTabFocus } from '../../api/use-refetch-on-focus';
 import { joinDetails, useFormatters } from '../../i18n/use-formatters';
 import { useStackNavigation, type ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
@@ -74,6 +75,7 @@ export function ConcertDetailScreen({ navigation, route }: ScreenProps<'ConcertD
   const { t } = useTranslation(['concerts', 'common']);
   const { concertId } = route.params;
   const concertQuery = useConcert(concertId);
+  useRefetchOnTabFocus(concertQuery);
   const isUnlisted = getErrorCode(concertQuery.error) === 'NOT_FOUND';
   const isEditor = useIsEditor();
   const shareAction = useShareAction(`/concerts/${concertId}`);

@@ -2,6 +2,7 @@ import type { ConcertFilters } from '@wind-band/contract/concerts';
 import { atom, useAtom } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefetchOnTabFocus } from '../../api/use-refetch-on-focus';
 import type { ScreenProps } from '../../navigation/types';
 import { ChipBar } from '../../ui/chip';
 import { FilterChip, hasActiveFilter, PrefectureFilterChip } from '../../ui/filter-chip';
@@ -21,6 +22,7 @@ export function ConcertListScreen({ navigation }: ScreenProps<'ConcertList'>): R
   const [filters, setFilters] = useAtom(filtersAtom);
   const [text, setText] = useState('');
   const concertsQuery = useConcerts({ ...filters, text });
+  useRefetchOnTabFocus(concertsQuery);
   const isSearching = hasActiveFilter(filters) || text !== '';
   const clearAction = hasActiveFilter(filters)
     ? { label: t('common:clearFilters'), onPress: () => setFilters({}) }

@@ -40,6 +40,19 @@ test.each([
   await waitFor(() => expect(screen.getByText(/^(Included|Excluded)$/)).toHaveTextContent('Included'));
 });
 
+test('the list shows a concert that was published while another tab was open', async () => {
+  await createConcert(server, { title: 'Earlier' });
+  await renderApp(server);
+  await openTab('concerts');
+  await screen.findByText('Earlier');
+  await openTab('favorites');
+  await createConcert(server, { title: 'Later' });
+
+  await openTab('concerts');
+
+  expect(await screen.findByText('Later')).toBeOnTheScreen();
+});
+
 test('a tap on the push opens the concert', async () => {
   const concert = await createConcert(server, { admissionNote: '入場無料' });
   const device = await renderApp(server);

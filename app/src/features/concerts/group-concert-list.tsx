@@ -1,6 +1,7 @@
 import type { Group } from '@wind-band/contract/groups';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefetchOnTabFocus } from '../../api/use-refetch-on-focus';
 import { useStackNavigation } from '../../navigation/types';
 import { EmptyState } from '../../ui/states';
 import { ConcertSchedule } from './concert-schedule';
@@ -11,6 +12,7 @@ export function GroupConcertList({ group, header }: { group: Group; header: Reac
   const { t } = useTranslation('concerts');
   const navigation = useStackNavigation();
   const concertsQuery = useConcerts({ groupId: group.id });
+  useRefetchOnTabFocus(concertsQuery);
 
   return (
     <ConcertSchedule

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { OrganizedConcert } from '@wind-band/contract/organizers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefetchOnTabFocus } from '../../api/use-refetch-on-focus';
 import { useStackNavigation, type ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services-context';
 import { Column } from '../../ui/layout';
@@ -92,6 +93,7 @@ export function OrganizerConcertScreen({ route }: ScreenProps<'OrganizerConcert'
   const { t } = useTranslation('organizerTools');
   const { api } = useServices();
   const concertQuery = useQuery(api.organizers.getConcert.queryOptions({ input: route.params }));
+  useRefetchOnTabFocus(concertQuery);
 
   return (
     <Screen title={t('concertTitle')}>
