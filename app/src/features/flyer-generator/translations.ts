@@ -25,7 +25,7 @@ export const en = {
   fileHint: "Saved and shared as A4 at 300 dpi. The QR code opens the concert's page once the concert is published.",
   setFlyer: "Use as the concert's flyer",
   confirmSetFlyer: 'Use this flyer for the concert?',
-  confirmSetFlyerMessage: "It replaces the current flyer on the concert's page.",
+  confirmSetFlyerMessage: "It appears on the concert's page, in place of any earlier flyer.",
   flyerSet: "The concert's flyer was updated",
   background: {
     open: 'AI background',
@@ -73,7 +73,7 @@ export const ja: typeof en = {
   fileHint: 'A4・300dpiの画像で保存・共有できます。QRコードからは、公開後の演奏会ページが開きます。',
   setFlyer: '演奏会のチラシに設定',
   confirmSetFlyer: 'このチラシを演奏会に設定しますか？',
-  confirmSetFlyerMessage: '演奏会ページの現在のチラシと置き換わります。',
+  confirmSetFlyerMessage: '演奏会ページに表示されます。設定済みのチラシがある場合は置き換わります。',
   flyerSet: '演奏会のチラシに設定しました',
   background: {
     open: 'AIで背景を作る',
