@@ -22,6 +22,7 @@ import { groupProfileRevisionsMigration } from './0021-group-profile-revisions';
 import { organizerTransferMigration } from './0022-organizer-transfer';
 import { undatedRevisionsMigration } from './0023-undated-revisions';
 import { wordListsMigration } from './0024-word-lists';
+import { filterIndexesMigration } from './0025-filter-indexes';
 
 /** The SQL of each migration, by name. A released migration is never edited; a change is a new entry. */
 export const MIGRATIONS: Record<string, string> = {
@@ -49,4 +50,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0022-organizer-transfer': organizerTransferMigration,
   '0023-undated-revisions': undatedRevisionsMigration,
   '0024-word-lists': wordListsMigration,
+  '0025-filter-indexes': filterIndexesMigration,
 };
