@@ -34,6 +34,7 @@ describe("a new database's lists", () => {
       ['おまえらしね', 'みんなしねよ', 'お前はやくしね', '楽器壊してやる', '会場を爆破する', 'kill yourself'],
     ],
     ['insults', ['ゴミバンド', 'さっさとやめろ', 'ドブス', '指揮者がキモ']],
+    ['insults with an ordinary word attached', ['邪魔なんで帰れ', 'お前キモだな', '才能ないけどよく出てきたね']],
     ['discrimination', ['障害者のくせに', '国へ帰れ']],
     ['sexual content', ['下着の写真送って', 'send nudes']],
     ['solicitation', ['LINE交換しよ', '親には内緒だよ', '電話番号教えて']],
