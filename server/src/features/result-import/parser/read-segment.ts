@@ -29,9 +29,16 @@ function hasAwardWord(text: string): boolean {
   return splitWords(text).some((word) => hasMainAward(parseOutcomeWords(word) ?? []));
 }
 
+/** Where spaces separate the items, a name of several words can also be two names: 青葉大学附属 若松. */
+function assignItemCells(tokens: Token[], state: SheetState): RowCells | null {
+  const row = assignCellsByContent(tokens, state.columns);
+  const isJoinedName = row?.cells.length === 1 && tokens.slice(1).some((token) => token.startsCell);
+  return isJoinedName ? { ...row, warnings: ['GUESSED_COLUMNS'] } : row;
+}
+
 /** A list can name its bands by their numbers alone: 代表 3番、7番. */
 function assignListCells(tokens: Token[], state: SheetState): (RowCells | null)[] {
-  if (!tokens.every((token) => token.kind === 'number')) return [assignCellsByContent(tokens, state.columns)];
+  if (!tokens.every((token) => token.kind === 'number')) return [assignItemCells(tokens, state)];
   return tokens.map(({ text }) => ({ cells: [{ role: 'order', text }], warnings: [] }));
 }
 

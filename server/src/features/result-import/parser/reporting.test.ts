@@ -15,6 +15,8 @@ test.each([
   ['INHERITED_AWARD', ['金賞 若松中学校', '青葉中学校']],
   ['DUPLICATE_ORDER', ['1 若松中学校 金賞', '1 青葉中学校 金賞']],
   ['DUPLICATE_NAME', ['【金賞】青葉、若松', '【銀賞】白鳥、青葉']],
+  ['GUESSED_COLUMNS', ['【金賞】', '白鳥　青葉大学附属　若松']],
+  ['GUESSED_COLUMNS', ['団体名 自由曲 作曲者 編曲者 賞', '青葉高校 舞曲 パラフレーズ ファリャ 金賞']],
   ['MISSING_ORDER', ['1 若松中学校 金賞', '青葉中学校 金賞']],
   ['JOINED_LINES', ['1 青葉中学校', '金賞']],
   ['MISSING_HEADER', ['1 青葉中学校 風紋 保科洋 金賞']],

@@ -71,7 +71,9 @@ export function assignTextColumns(tokens: Token[], headerRoles: ColumnRole[] | n
   const roles = headerRoles?.filter((role) => TEXT_ROLES.includes(role)) ?? guessRoles(texts);
   const cells = distributeTexts(texts, roles);
   if (headerRoles !== null) {
-    const hasTextPerRole = roles.length === texts.length && cells.length === texts.length;
+    // Many pieces have no arranger, so with that column the number of texts proves nothing.
+    const hasTextPerRole =
+      roles.length === texts.length && cells.length === texts.length && !roles.includes('arranger');
     const fitsHeader = roles.length <= 1 || hasTextPerRole || isPieceDelimited(cells, roles);
     return { cells, warnings: fitsHeader ? [] : ['GUESSED_COLUMNS'] };
   }
