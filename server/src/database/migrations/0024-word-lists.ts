@@ -2,47 +2,17 @@ import { INITIAL_ALLOWED_WORDS } from './0012-moderation-allowed-words';
 import { INITIAL_BLOCKED_WORDS } from './0012-moderation-blocked-words';
 import { ADDED_ALLOWED_WORDS } from './0024-word-lists-allowed';
 import { ADDED_BLOCKED_WORDS, REMOVED_BLOCKED_WORDS } from './0024-word-lists-blocked';
+import { buildWordInsertion, buildWordSelection } from './word-list-sql';
 
-const KATAKANA =
-  'ァアィイゥウェエォオカガキギクグケゲコゴサザシジスズセゼソゾタダチヂッツヅテデトドナニヌネノハバパヒビピフブプヘベペホボポマミムメモャヤュユョヨラリルレロワヲンヴ';
-const HIRAGANA =
-  'ぁあぃいぅうぇえぉおかがきぎくぐけげこごさざしじすずせぜそぞただちぢっつづてでとどなにぬねのはばぱひびぴふぶぷへべぺほぼぽまみむめもゃやゅゆょよらりるれろわをんゔ';
+const INITIAL_WORDS = `${buildWordSelection('blocked', INITIAL_BLOCKED_WORDS)}
+  union ${buildWordSelection('allowed', INITIAL_ALLOWED_WORDS)}`;
+const ADDED_WORDS = `${buildWordSelection('blocked', ADDED_BLOCKED_WORDS)}
+    union ${buildWordSelection('allowed', ADDED_ALLOWED_WORDS)}`;
+const REMOVED_WORDS = buildWordSelection('blocked', REMOVED_BLOCKED_WORDS);
 
-/** Equal for the width, case, kana and spacing variants of the column `word`. */
-const WORD_KEY = `translate(lower(normalize(word, nfkc)), '${KATAKANA} ・', '${HIRAGANA}')`;
+export const DEFAULT_WORDS_AFTER_0024 = `${INITIAL_WORDS} union ${ADDED_WORDS} except ${REMOVED_WORDS}`;
 
-/** `words` is separated by commas and line breaks. */
-function buildWordSelection(list: string, words: string): string {
-  return `
-select '${list}'::word_list as list, trim(word) collate "C" as word
-from regexp_split_to_table($words$${words}$words$, '[,\\n]') as word
-where trim(word) <> ''`;
-}
+export const wordListsMigration = `${buildWordInsertion(INITIAL_WORDS, ADDED_WORDS)}
 
-// An editor's decision stands. A new word is skipped if it is a variant of a word that an editor has added or deleted,
-// or if it holds that word and belongs to opposed_list: the list of a deleted word, or 'allowed' for a blocked one.
-export const wordListsMigration = `
-with initial_word as (
-  ${buildWordSelection('blocked', INITIAL_BLOCKED_WORDS)}
-  union ${buildWordSelection('allowed', INITIAL_ALLOWED_WORDS)}
-), edited_word as materialized (
-  select ${WORD_KEY} as key,
-    case when moderation_word.word is null then list when list = 'blocked' then 'allowed' end as opposed_list
-  from moderation_word full join initial_word using (list, word)
-  where moderation_word.word is null or initial_word.word is null
-), new_word as materialized (
-  select list, word, ${WORD_KEY} as key
-  from (
-    ${buildWordSelection('blocked', ADDED_BLOCKED_WORDS)}
-    union ${buildWordSelection('allowed', ADDED_ALLOWED_WORDS)}
-  ) as added_word
-)
-insert into moderation_word (list, word)
-select list, word from new_word
-where not exists (
-  select from edited_word
-  where new_word.key = edited_word.key or (list = opposed_list and strpos(new_word.key, edited_word.key) > 0)
-);
-
-delete from moderation_word where (list, word) in (${buildWordSelection('blocked', REMOVED_BLOCKED_WORDS)});
+delete from moderation_word where (list, word) in (${REMOVED_WORDS});
 `;
