@@ -23,6 +23,7 @@ import { organizerTransferMigration } from './0022-organizer-transfer';
 import { undatedRevisionsMigration } from './0023-undated-revisions';
 import { wordListsMigration } from './0024-word-lists';
 import { filterIndexesMigration } from './0025-filter-indexes';
+import { wordListAdditionsMigration } from './0026-word-list-additions';
 
 /** The SQL of each migration, by name. A released migration is never edited; a change is a new entry. */
 export const MIGRATIONS: Record<string, string> = {
@@ -51,4 +52,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0023-undated-revisions': undatedRevisionsMigration,
   '0024-word-lists': wordListsMigration,
   '0025-filter-indexes': filterIndexesMigration,
+  '0026-word-list-additions': wordListAdditionsMigration,
 };

@@ -1,5 +1,15 @@
 import { convertToHiragana } from '../groups/search-text';
 
+/** Letters and digits that no space, punctuation mark or symbol interrupts. */
+interface LetterRun {
+  letters: string;
+  precedesComma: boolean;
+}
+
+// The segmenter's time grows with the square of a run's length. No sentence has 200 letters without punctuation.
+const LETTER_RUN_PATTERN = /([\p{L}\p{Nd}]{1,200})(、?)/gu;
+const LAUGHTER_PATTERN = /(?<=[\p{Lo}ー])w+(?![a-z])/gu;
+
 /** Unifies width and case, and removes invisible characters and stray combining marks. */
 export function normalizeCharacters(text: string): string {
   return (
@@ -18,7 +28,9 @@ function removeElongation(text: string): string {
   return (
     text
       .replace(/([a-z])\1{2,}/g, '$1')
-      .replace(/ー+/g, 'ー')
+      .replace(/([ーぁぃぅぇぉっァィゥェォッ])\1+/g, '$1')
+      // Before っと, ー does not end the word, as in ずーっと.
+      .replace(/[ー〜~](?=っと)/g, '')
       // Before more hiragana, ねー is the casual form of ない, as in 「後悔しねーよ」.
       .replace(/ねー(?=[ぁ-ゖ])/g, 'ねえ')
       .replace(/(?<![ァ-ヶ])ー|ー(?![ァ-ヶ])/g, ' ')
@@ -30,13 +42,16 @@ export function foldKana(letters: string): string {
   return convertToHiragana(letters).replace(/[ぁぃぅぇぉ]/g, (vowel) => String.fromCharCode(vowel.charCodeAt(0) + 1));
 }
 
-export function listLetterRuns(text: string): string[] {
-  const normalizedText = removeElongation(normalizeCharacters(text)).replace(/['’]/g, '');
-  return normalizedText.match(/[\p{L}\p{Nd}]+/gu) ?? [];
+export function listLetterRuns(text: string): LetterRun[] {
+  const normalizedText = normalizeCharacters(text).replace(LAUGHTER_PATTERN, ' ').replace(/['’]/g, '');
+  const matches = removeElongation(normalizedText).matchAll(LETTER_RUN_PATTERN);
+  return Array.from(matches, ([, letters = '', comma]) => ({ letters, precedesComma: comma !== '' }));
 }
 
 export function extractLetters(text: string): string {
-  return listLetterRuns(text).join('');
+  return listLetterRuns(text)
+    .map(({ letters }) => letters)
+    .join('');
 }
 
 /** Returns a key that is equal for all width, kana and spacing variants of `word`. */

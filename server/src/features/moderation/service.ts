@@ -11,9 +11,9 @@ import { ApiError } from '../../http/api-error';
 import { HOUR_SECONDS, type RateLimit } from '../../http/rate-limiter';
 import { lockUser } from '../account/queries';
 import { insertBlock, listBlockedUsers } from './block-queries';
-import { isWordListed } from './blocked-words';
 import { findContent, updateContentStatus } from './content-queries';
 import { closeOpenReports, countOpenReports, findReportTarget, insertReport } from './report-queries';
+import { isWordListed } from './word-entries';
 import { getWordLists, insertWord } from './word-queries';
 
 const REPORTS_PER_USER: RateLimit = { name: 'reports_per_user', maxCount: 30, windowSeconds: HOUR_SECONDS };

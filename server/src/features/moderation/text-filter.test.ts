@@ -19,10 +19,18 @@ const BLOCKED_WORDS = [
   'きちがい',
   'ぶっころ',
   'こっそり会',
+  'ころす',
+  'ちょん',
+  'ぶさいく',
+  'きもいし',
+  'ろうがい',
+  '市ね',
+  '氏ね',
+  'dick',
   'ass',
   'you suck',
 ];
-const ALLOWED_WORDS = ['アレグロ', 'ばかり', '音楽バカ', 'だしね', 'バンド', 'シネ・パラダイス'];
+const ALLOWED_WORDS = ['アレグロ', 'ばかり', '音楽バカ', 'だしね', 'バンド', 'シネ・パラダイス', 'やくそく'];
 
 const { getStatus, hasBlockedWord } = createTextFilter({ blocked: BLOCKED_WORDS, allowed: ALLOWED_WORDS });
 
@@ -40,6 +48,14 @@ test.each([
   ['a small kana for emphasis', 'バカッ'],
   ['repeated letters', 'you suuuuck'],
   ['repetition', 'シネシネシネ'],
+  ['repeated small kana', 'ぶっっっころす'],
+  ['a repeated vowel', 'ばかあああ'],
+  ['laughter between its letters', 'へwたwくwそw'],
+  ['a kanji that imitates a katakana', '力スしかいない'],
+  ['a final kanji that imitates a katakana', 'お前バ力だろ'],
+  ['a digit that imitates a letter', 'what a d1ck'],
+  ['a masked letter', 'キ〇ガイ'],
+  ['an asterisk for a letter', 'what a d*ck'],
 ])('hides a blocked word written with %s', (_variant, text) => {
   expect(getStatus(text)).toBe('hidden');
 });
@@ -50,6 +66,16 @@ test.each([
   ['after a long hiragana word', 'とりあえずしね'],
   ['in katakana before a long hiragana word', 'ブスうるさい'],
   ['before a listed word in a katakana compound', 'クソバンド'],
+  ['beside a kanji that resembles a katakana', 'その口クソだな'],
+  ['before a final particle and more hiragana', 'しねよいますぐ'],
+  ['directly before a name', 'しね田中'],
+  ['directly after a name', '田中氏ね！まじで'],
+  ['after a name and a middle dot', 'タナカ・シネ'],
+  ['after a name, both with spaces between the letters', 'タ ナ カ　シ ネ'],
+  ['before two final particles', 'ばかかよ'],
+  ['after an honorific', '田中さんばかだよね'],
+  ['after an interjection', 'うわっきもい'],
+  ['before a final particle and a pronoun', 'うざいよおまえ'],
   ['as the stem of a verb', 'こっそり会おう'],
   ['as the stem of a verb in katakana', 'ブッコロスゾ'],
 ])('hides a blocked word %s', (_context, text) => {
@@ -75,6 +101,16 @@ test.each([
   ['the end of a kanji compound', '必死ねばった'],
   ['the start of a kanji compound', 'こっそり会場に行きます'],
   ['a longer English word', 'Classy brass and bassoons'],
+  ['an allowed word with separators between all letters', 'や・く・そ・く'],
+  ['a word with a drawn-out vowel', 'なかよくずーっと'],
+  ['a kanji compound before katakana', 'すごい迫力ス！'],
+  ['the name of a city', '会場は宇都宮市ね、行きます'],
+  ['the name of a person that the text is about', '作曲の高橋氏ね、客席にいたよ'],
+  ['a word with a double consonant', 'がんばっちょんなあ'],
+  ['two words, and ends inside a sound', 'ひびきは、きもいしょうも'],
+  ['two phrases that each start a word', 'あのころ、すごく練習した'],
+  ['a verb ending and the next words', 'あめであろうがいまからいく'],
+  ['an allowed word in mixed kana', 'あれグロ'],
 ])('shows a blocked word that arises inside %s', (_context, text) => {
   expect(getStatus(text)).toBe('visible');
 });
@@ -88,6 +124,10 @@ test.each([
   '下手だシネ',
 ])('an allowed word does not excuse the blocked word in %s', (text) => {
   expect(getStatus(text)).toBe('hidden');
+});
+
+test('a mask does not complete a short word', () => {
+  expect(getStatus('うごき○いい音')).toBe('visible');
 });
 
 test('hides contact details', () => {
@@ -116,6 +156,25 @@ test('hides a blocked word with any separator between its letters', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('spacing inside a blocked word does not excuse a sentence', () => {
+  const sentences = fc.constantFrom(
+    ['全員', '死ね', 'ばいいのに'],
+    ['フルートは', 'ブス', 'ばっかり'],
+    ['お前は', 'へたくそ', 'すぎる'],
+  );
+
+  fc.assert(
+    fc.property(sentences, fc.constantFrom(' ', '　', '・', '★'), ([prefix, word, suffix], separator) => {
+      expect(getStatus(prefix + [...word].join(separator) + suffix)).toBe('hidden');
+    }),
+    { seed: 1 },
+  );
+});
+
+test('finds a blocked word after 120,000 letters without a gap', () => {
+  expect(hasBlockedWord(`${'㌖'.repeat(20_000)}、死ね`)).toBe(true);
 });
 
 test('no surrounding text excuses a blocked word that stands alone', () => {

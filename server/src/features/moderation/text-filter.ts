@@ -1,6 +1,10 @@
 import type { ModerationStatus } from '@wind-band/contract/moderation';
-import { createWordMatcher, type WordLists } from './blocked-words';
+import { createWordMatcher } from './blocked-words';
 import { hasContactDetails } from './contact-details';
+import { replaceHomoglyphs } from './homoglyphs';
+import { normalizeCharacters } from './letters';
+import { createMaskedWordMatcher } from './masked-words';
+import { parseAllowedWords, parseBlockedWords, type WordLists } from './word-entries';
 
 export interface TextFilter {
   /** True for a blocked word, whether or not `text` has contact details. */
@@ -10,7 +14,18 @@ export interface TextFilter {
 }
 
 export function createTextFilter(lists: WordLists): TextFilter {
-  const hasBlockedWord = createWordMatcher(lists);
+  const blockedEntries = parseBlockedWords(lists.blocked);
+  const hasWrittenWord = createWordMatcher(blockedEntries, parseAllowedWords(lists.allowed));
+  const hasMaskedWord = createMaskedWordMatcher(blockedEntries.map(({ letters }) => letters));
+
+  function hasBlockedWord(text: string): boolean {
+    if (hasWrittenWord(text) || hasMaskedWord(text)) return true;
+    // The text as written comes first, because a look-alike may be a real word, as 口 in 「その口クソだな」.
+    const normalizedText = normalizeCharacters(text);
+    const replacedText = replaceHomoglyphs(normalizedText);
+    return replacedText !== normalizedText && hasWrittenWord(replacedText);
+  }
+
   return {
     hasBlockedWord,
     getStatus: (text) => (hasBlockedWord(text) || hasContactDetails(text) ? 'hidden' : 'visible'),

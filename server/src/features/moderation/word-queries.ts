@@ -4,9 +4,9 @@ import type { ListedWord, WordInput, WordListInput } from '@wind-band/contract/m
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { buildPage, isAboveCursor } from '../../database/pagination';
-import type { WordLists } from './blocked-words';
 import { getWordKey } from './letters';
 import { createTextFilter, type TextFilter } from './text-filter';
+import type { WordLists } from './word-entries';
 
 // Building a filter takes about 50 times as long as checking a message, so the last one is kept with its lists.
 let cachedFilter: { lists: WordLists; filter: TextFilter } | undefined;
