@@ -19,7 +19,7 @@ const OTHER_SPELLINGS = `
 baka, bakayaro, bakayarou, busu, debu, zako, uze, uzee, dasai, kiero, kichigai, gaiji
 omae shine, omaera shine, shineyo, sineyo, きもくて無理, きもくてむり, へんたいやろう, へんたい野郎, ていのうども, ばあか
 ばっかじゃねえの, ばっかじゃねの, 全員4ね, お前ら4ね, ぶち○す, キモーイ, ウザーイ, ダサーイ, 56すぞ, 全員56す, 頃すぞ, タヒねば, ファッキュー, まじ56す
-頃すからな, オナニーして, 死ねよ, 死ねば, 氏ねば, 殺せよ, でぶかよ
+頃すからな, オナニーして, 死ねよ, 死ねば, 氏ねば, 殺せよ, でぶかよ, ほんときもい, おまえら4ね, クソダサ
 `;
 
 const THREATS = `

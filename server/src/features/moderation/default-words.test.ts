@@ -27,7 +27,10 @@ describe("a new database's lists", () => {
       ],
     ],
     ['literal uses', ['ゴミの片付けまでありがとう', '替えの下着を忘れずに', '親には内緒で聴きに行きました']],
-    ['figurative uses', ['息を殺してやっと聞こえる音', '希望を抱かせてくれる音', '胸を張って帰れ', 'You killed it!']],
+    [
+      'figurative uses',
+      ['息を殺してやっと聞こえる音', '希望を抱かせてくれる音', '胸を張って帰れ', '連符を瞬殺する', 'You killed it!'],
+    ],
     ['intensified praise', ['親バカなので泣いた', 'くそ感動した', '尊すぎて死んでる', 'ムカつくほど上手い']],
     ['denials and advice', ['下手くそなんかじゃないよ', '無理はやめろよ', 'たくさん失敗しろ']],
     ['the story of a piece', ['トスカが男を刺し殺す場面', '蝶々夫人の自殺の場面']],
@@ -50,7 +53,10 @@ describe("a new database's lists", () => {
       'threats with a word that stories use too',
       ['君を殺すことにした', 'お前を殺す場面を撮る', '死んで、お願い', '自殺して下さい', '学校を爆破するつもりだ'],
     ],
-    ['insults directly after a person', ['あいつきも', '田中さんきも', 'お前きもいって', 'あの子でぶじゃん']],
+    [
+      'insults directly after a person',
+      ['あいつきも', 'あの男子ほんときもいわ', '田中さんきも', 'お前きもいって', 'あの子でぶじゃん'],
+    ],
     ['the readings of words in kanji', ['ろうがいはやめろ', 'じさつしろ', 'いきてるかちない']],
     ['discrimination', ['障害者のくせに', '国へ帰れ']],
     ['sexual content', ['下着の写真送って', '裸になって写真送って', 'send nudes']],
