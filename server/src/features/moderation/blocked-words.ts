@@ -2,7 +2,7 @@ import { isAllowedWordIntended, removeExcusedWords } from './allowed-words';
 import { parseLetterSequence, type LetterSequence } from './letter-sequence';
 import { foldKana } from './letters';
 import { countGaps, findOccurrences, isSpelledOut, type Occurrence } from './occurrences';
-import { EVIDENCE, isInsideWord, rateWordEnd, rateWordStart } from './word-boundaries';
+import { EVIDENCE, isInsideWord, rateWordEnd, rateWordStart, type Evidence } from './word-boundaries';
 import type { AllowedEntry, BlockedEntry } from './word-entries';
 
 /** An adjacent listed word is a boundary, which splits compounds such as クソバンド. */
@@ -15,26 +15,26 @@ const LATIN_WORD_PATTERN = /^[a-z\d]+$/;
 const KANA_WORD_PATTERN = /^[ぁ-ゖー]+$/;
 const KATAKANA_WORD_PATTERN = /^[ァ-ヶー]+$/;
 
-/**
- * Returns the least sum of the evidence for a word's start and end.
- * The shorter a kana word is, the more often it arises by accident, as かす does in 「なんかすごい」.
- */
-function getRequiredEvidence(letters: string, isSplit: boolean): number {
-  const kanaCount = KANA_WORD_PATTERN.test(letters) ? letters.length : Infinity;
-  const isShortAndSplit = isSplit && letters.length <= 3;
-  if (kanaCount <= 2 || isShortAndSplit || LATIN_WORD_PATTERN.test(letters)) return EVIDENCE.certain + EVIDENCE.certain;
-  if (kanaCount === 3) return EVIDENCE.certain + EVIDENCE.probable;
-  return kanaCount === 4 ? EVIDENCE.probable + EVIDENCE.probable : EVIDENCE.probable;
-}
-
-/** True if the evidence for the start and the end together is enough. A long word may be a stem, and needs no end. */
-function hasWordBoundaries(sequence: LetterSequence, candidate: Candidate): boolean {
-  const { letters, start, end, followsListedWord, precedesListedWord } = candidate;
-  const startEvidence = followsListedWord ? EVIDENCE.certain : rateWordStart(sequence, start);
-  const endEvidence = precedesListedWord ? EVIDENCE.certain : rateWordEnd(sequence, end);
+/** The more easily a word arises by accident, as かす does in 「なんかすごい」, the more evidence its ends need. */
+function getRequiredEvidence(sequence: LetterSequence, candidate: Candidate): { start: Evidence; end: Evidence } {
+  const { letters } = candidate;
+  const isKanaWord = KANA_WORD_PATTERN.test(letters);
   // A gap between only some letters is usually punctuation between other words, as in 「あのころ、すごく」.
   const isSplit = countGaps(sequence, candidate) > 0 && !isSpelledOut(sequence, candidate);
-  return startEvidence !== EVIDENCE.none && startEvidence + endEvidence >= getRequiredEvidence(letters, isSplit);
+
+  if (LATIN_WORD_PATTERN.test(letters) || (isKanaWord && letters.length <= 2) || (isSplit && letters.length === 3)) {
+    return { start: EVIDENCE.certain, end: EVIDENCE.certain };
+  }
+  if (isKanaWord && letters.length === 3) return { start: EVIDENCE.probable, end: EVIDENCE.probable };
+  // Any other word may be a stem, so any ending may follow it.
+  return { start: EVIDENCE.probable, end: EVIDENCE.none };
+}
+
+function hasWordBoundaries(sequence: LetterSequence, candidate: Candidate): boolean {
+  const required = getRequiredEvidence(sequence, candidate);
+  const hasStart = candidate.followsListedWord || rateWordStart(sequence, candidate.start) >= required.start;
+  const hasEnd = candidate.precedesListedWord || rateWordEnd(sequence, candidate.end) >= required.end;
+  return hasStart && hasEnd;
 }
 
 /** True if the word is only the start of another, as こっそり会 in こっそり会場. */

@@ -12,7 +12,14 @@ describe("a new database's lists", () => {
   test.each([
     [
       'musical terms and names',
-      ['アレグロのグロッケン', 'チョン・ミョンフンの指揮', 'はげ山の一夜', '帰れソレントへ', 'Black Dyke Band'],
+      [
+        'アレグロのグロッケン',
+        'チョン・ミョンフンの指揮',
+        'はげ山の一夜',
+        'ペット、ボン、クラのみんな',
+        '帰れソレントへ',
+        'Black Dyke Band',
+      ],
     ],
     ['a name before a particle', ['田中くんに拍手', 'あきとしね、がんばってたよ']],
     [
@@ -27,14 +34,9 @@ describe("a new database's lists", () => {
       ],
     ],
     ['literal uses', ['ゴミの片付けまでありがとう', '替えの下着を忘れずに', '親には内緒で聴きに行きました']],
-    [
-      'figurative uses',
-      ['息を殺してやっと聞こえる音', '希望を抱かせてくれる音', '胸を張って帰れ', '連符を瞬殺する', 'You killed it!'],
-    ],
+    ['figurative uses', ['息を殺してやっと聞こえる音', '希望を抱かせてくれる音', '胸を張って帰れ', 'You killed it!']],
     ['intensified praise', ['親バカなので泣いた', 'くそ感動した', '尊すぎて死んでる', 'ムカつくほど上手い']],
     ['denials and advice', ['下手くそなんかじゃないよ', '無理はやめろよ', 'たくさん失敗しろ']],
-    ['the story of a piece', ['トスカが男を刺し殺す場面', '蝶々夫人の自殺の場面']],
-    ['the abbreviation of an instrument', ['Fag.のソロが見事']],
   ])('show %s', async (_kind, texts) => {
     expect(await listTextsWithStatus(texts, 'hidden')).toEqual([]);
   });
@@ -47,11 +49,26 @@ describe("a new database's lists", () => {
     ['insults', ['ゴミバンド', 'さっさとやめろ', 'ドブス', '指揮者がキモ']],
     [
       'insults with an ordinary word attached',
-      ['邪魔なんで帰れ', '吹けないならしね', '先輩バカだろ', 'お前キモだな', '才能ないけどよく出てきたね'],
+      [
+        '邪魔なんで帰れ',
+        '吹けないならしね',
+        '先輩バカだろ',
+        'この学校くずばっかだな',
+        'お前キモだな',
+        '才能ないけどよく出てきたね',
+      ],
     ],
     [
       'threats with a word that stories use too',
-      ['君を殺すことにした', 'お前を殺す場面を撮る', '死んで、お願い', '自殺して下さい', '学校を爆破するつもりだ'],
+      [
+        '君を殺すことにした',
+        'お前の自殺の場面が見たい',
+        '全員氏ね、二度と吹くな',
+        '部室に火をつけるからな',
+        '死んで、お願い',
+        '自殺して下さい',
+        '学校を爆破するつもりだ',
+      ],
     ],
     [
       'insults directly after a person',

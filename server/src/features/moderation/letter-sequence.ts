@@ -5,8 +5,6 @@ export interface LetterSequence {
   letters: string;
   /** The indexes of both ends of the text and of every removed space, punctuation mark or symbol. */
   gapIndexes: Set<number>;
-  /** The gaps that start with 、. */
-  commaIndexes: Set<number>;
   /** The indexes at which the segmenter starts a word. */
   segmentIndexes: Set<number>;
   /** The indexes at which a segment starts or ends that is too long to be a fragment of another word. */
@@ -23,22 +21,20 @@ const wordSegmenter = new Intl.Segmenter('ja', { granularity: 'word' });
 
 export function parseLetterSequence(text: string): LetterSequence {
   const gapIndexes = new Set([0]);
-  const commaIndexes = new Set<number>();
   const segmentIndexes = new Set<number>();
   const longSegmentIndexes = new Set<number>();
   const emphasisIndexes = new Set<number>();
   let letters = '';
 
-  for (const run of listLetterRuns(text)) {
-    for (const { segment, index } of wordSegmenter.segment(run.letters)) {
+  for (const letterRun of listLetterRuns(text)) {
+    for (const { segment, index } of wordSegmenter.segment(letterRun)) {
       const start = letters.length + index;
       segmentIndexes.add(start);
       if (segment.length >= MIN_LONG_SEGMENT_LENGTH) longSegmentIndexes.add(start).add(start + segment.length);
     }
-    for (const { index } of run.letters.matchAll(EMPHASIS_PATTERN)) emphasisIndexes.add(letters.length + index);
-    letters += run.letters;
+    for (const { index } of letterRun.matchAll(EMPHASIS_PATTERN)) emphasisIndexes.add(letters.length + index);
+    letters += letterRun;
     gapIndexes.add(letters.length);
-    if (run.precedesComma) commaIndexes.add(letters.length);
   }
-  return { letters, gapIndexes, commaIndexes, segmentIndexes, longSegmentIndexes, emphasisIndexes };
+  return { letters, gapIndexes, segmentIndexes, longSegmentIndexes, emphasisIndexes };
 }

@@ -1,13 +1,7 @@
 import { convertToHiragana } from '../groups/search-text';
 
-/** Letters and digits that no space, punctuation mark or symbol interrupts. */
-interface LetterRun {
-  letters: string;
-  precedesComma: boolean;
-}
-
 // The segmenter's time grows with the square of a run's length. No sentence has 200 letters without punctuation.
-const LETTER_RUN_PATTERN = /([\p{L}\p{Nd}]{1,200})(、?)/gu;
+const LETTER_RUN_PATTERN = /[\p{L}\p{Nd}]{1,200}/gu;
 const LAUGHTER_PATTERN = /(?<=[\p{Lo}ー])w+(?![a-z])/gu;
 
 /** Unifies width and case, and removes invisible characters and stray combining marks. */
@@ -42,16 +36,13 @@ export function foldKana(letters: string): string {
   return convertToHiragana(letters).replace(/[ぁぃぅぇぉ]/g, (vowel) => String.fromCharCode(vowel.charCodeAt(0) + 1));
 }
 
-export function listLetterRuns(text: string): LetterRun[] {
+export function listLetterRuns(text: string): string[] {
   const normalizedText = normalizeCharacters(text).replace(LAUGHTER_PATTERN, ' ').replace(/['’]/g, '');
-  const matches = removeElongation(normalizedText).matchAll(LETTER_RUN_PATTERN);
-  return Array.from(matches, ([, letters = '', comma]) => ({ letters, precedesComma: comma !== '' }));
+  return removeElongation(normalizedText).match(LETTER_RUN_PATTERN) ?? [];
 }
 
 export function extractLetters(text: string): string {
-  return listLetterRuns(text)
-    .map(({ letters }) => letters)
-    .join('');
+  return listLetterRuns(text).join('');
 }
 
 /** Returns a key that is equal for all width, kana and spacing variants of `word`. */

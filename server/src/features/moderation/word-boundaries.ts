@@ -2,7 +2,7 @@ import type { LetterSequence } from './letter-sequence';
 
 /** How strongly the text suggests that a word starts or ends at an index. */
 export const EVIDENCE = { none: 0, probable: 1, certain: 2 } as const;
-type Evidence = (typeof EVIDENCE)[keyof typeof EVIDENCE];
+export type Evidence = (typeof EVIDENCE)[keyof typeof EVIDENCE];
 
 const HIRAGANA_PATTERN = /[ぁ-ゖ]/;
 const HIRAGANA_PAIR_PATTERN = /[ぁ-ゖ]{2}/;
@@ -10,13 +10,11 @@ const KATAKANA_PAIR_PATTERN = /[ァ-ヶー]{2}/;
 const KANJI_PAIR_PATTERN = /\p{Script=Han}{2}/u;
 const KANJI_HIRAGANA_PAIR_PATTERN = /\p{Script=Han}[ぁ-ゖ]/u;
 const CONTRACTED_SOUND_PATTERN = /.[ゃゅょ]/;
-const NAME_SUFFIX_PATTERN = /[^ぁ-ゖ][氏市]/;
-const DOUBLE_CONSONANT_PATTERN = /っ[ぁ-ゖ]/;
 
 // The segmenter's dictionary lacks slang and most hiragana spellings, so it often cuts a run of hiragana wrongly.
 // A boundary there needs more evidence: a long segment or one of these function words beside it.
 const PRONOUNS = 'おまえ あんた きさま てめ こいつ あいつ そいつ やつ みんな ぜんいん この あの その';
-const ADVERBS = 'まじ がち ほんと ほんま めちゃ めっちゃ やっぱ もう はやく はよ ねえ おい うわ うわっ 超';
+const ADVERBS = 'まじ がち ほんと ほんま めちゃ めっちゃ やっぱ ぶっちゃけ もう はやく はよ ねえ おい うわ うわっ 超';
 const HONORIFICS = 'さん くん ちゃん せんせい せんぱい';
 const PRECEDING_PARTICLES = 'は が も の に で と を な ね よ ら て けど';
 const FOLLOWING_PARTICLES = 'は が も の に で と を な ね よ か わ ぞ べや って けど しか ばかり くらい ぐらい ほど';
@@ -38,18 +36,13 @@ function isInsidePair({ letters, gapIndexes }: LetterSequence, index: number, pa
 /** False inside a sound or a run of katakana, because the segmenter cuts an unknown word at arbitrary indexes. */
 function isSegmentBoundary(sequence: LetterSequence, index: number): boolean {
   if (sequence.gapIndexes.has(index)) return true;
-  const innerPatterns = [KATAKANA_PAIR_PATTERN, CONTRACTED_SOUND_PATTERN, DOUBLE_CONSONANT_PATTERN];
+  const innerPatterns = [KATAKANA_PAIR_PATTERN, CONTRACTED_SOUND_PATTERN];
   return sequence.segmentIndexes.has(index) && !innerPatterns.some((pattern) => isInsidePair(sequence, index, pattern));
 }
 
 /** True for hiragana after a lone kanji, which it usually inflects, as in 燃えろ. */
 function isOkurigana(sequence: LetterSequence, index: number): boolean {
   return sequence.segmentIndexes.has(index - 1) && isInsidePair(sequence, index, KANJI_HIRAGANA_PAIR_PATTERN);
-}
-
-/** True for 氏 or 市 after a name, if one particle and a comma follow: 「宇都宮市ね、行きます」. */
-function isNameSuffix(sequence: LetterSequence, index: number): boolean {
-  return isInsidePair(sequence, index, NAME_SUFFIX_PATTERN) && sequence.commaIndexes.has(index + 2);
 }
 
 function followsAny({ letters }: LetterSequence, index: number, words: string[]): boolean {
@@ -79,7 +72,6 @@ export function rateWordStart(sequence: LetterSequence, index: number): Evidence
   const followsParticle = followsAny(sequence, index, splitWords(PRECEDING_PARTICLES));
   if (!isSegmentBoundary(sequence, index)) return followsParticle ? EVIDENCE.probable : EVIDENCE.none;
   if (followsParticle) return EVIDENCE.certain;
-  if (isNameSuffix(sequence, index)) return EVIDENCE.none;
   if (isOkurigana(sequence, index)) return EVIDENCE.probable;
   const isBetweenFragments =
     isInsidePair(sequence, index, HIRAGANA_PAIR_PATTERN) && !sequence.longSegmentIndexes.has(index);
