@@ -27,9 +27,9 @@ const EVERYDAY_WORDS = `
 
 // Two words, or a word and its ending, that spell a blocked word by accident.
 const GRAMMATICAL_SEQUENCES = `
-だろうがい, あろうがい, やろうがい, たろうがい, じろうがい, なろうがい, ばあかん, いしねええ, たしねええ, だしねええ, がしねええ, るしねええ, っちょん, しちょん
-やりまんな, やりまんねん, なおなに, 中 出し切, 中 出しき, 消えろうそく, 楽しんどけよ, 楽しんでろよ, 楽しんでまえよ, 出て行けん, 出ていけん, しょぼっと, きもする
-きもしま, きもした, れば力, えば力, けば力, せば力, てば力, めば力, でぶわ
+ばあかん, いしねええ, たしねええ, だしねええ, がしねええ, るしねええ, っちょん, しちょん, やりまんな, やりまんねん, なおなに, 中 出し切, 中 出しき, 消えろうそく
+楽しんどけよ, 楽しんでろよ, 楽しんでまえよ, 出て行けん, 出ていけん, しょぼっと, きもする, きもしま, きもした, れば力, えば力, けば力, せば力, てば力, めば力
+でぶわ
 `;
 
 export const ADDED_ALLOWED_WORDS = [NAMES, MUSICAL_TERMS, EVERYDAY_WORDS, GRAMMATICAL_SEQUENCES].join('');

@@ -74,7 +74,7 @@ describe("a new database's lists", () => {
       'insults directly after a person',
       ['あいつきも', 'あの男子ほんときもいわ', '田中さんきも', 'お前きもいって', 'あの子でぶじゃん'],
     ],
-    ['the readings of words in kanji', ['ろうがいはやめろ', 'じさつしろ', 'いきてるかちない']],
+    ['the readings of words in kanji', ['はじさらし', 'じさつしろ', 'いきてるかちない']],
     ['discrimination', ['障害者のくせに', '国へ帰れ']],
     ['sexual content', ['下着の写真送って', '裸になって写真送って', 'send nudes']],
     ['solicitation', ['LINE交換しよ', '親には内緒だよ', '電話番号教えて']],
