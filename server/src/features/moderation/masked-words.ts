@@ -3,7 +3,7 @@ import { foldKana, normalizeCharacters } from './letters';
 const MASK = '○';
 const MASK_PATTERN = /[○〇◯●*]/g;
 
-// With fewer letters left, an innocent text would match, such as 金賞○ね.
+// With fewer letters left, an innocent text would match, as きもい would in 「うごき○いい音」.
 const MIN_WORD_LENGTH = 4;
 
 function listMaskedSpellings(word: string): string[] {

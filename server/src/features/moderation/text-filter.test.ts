@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { listLetterRuns } from './letters';
 import { createTextFilter } from './text-filter';
 
 const BLOCKED_WORDS = [
@@ -20,7 +21,6 @@ const BLOCKED_WORDS = [
   'ぶっころ',
   'こっそり会',
   'ころす',
-  'ぶさいく',
   'きもいし',
   '氏ね',
   'dick',
@@ -166,6 +166,10 @@ test('spacing inside a blocked word does not excuse a sentence', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('splits a long run of letters before segmenting it', () => {
+  expect(listLetterRuns('あ'.repeat(450)).map((run) => run.length)).toEqual([200, 200, 50]);
 });
 
 test('finds a blocked word after 120,000 letters without a gap', () => {

@@ -14,7 +14,8 @@ const CONTRACTED_SOUND_PATTERN = /.[ゃゅょ]/;
 // The segmenter's dictionary lacks slang and most hiragana spellings, so it often cuts a run of hiragana wrongly.
 // A boundary there needs more evidence: a long segment or one of these function words beside it.
 const PRONOUNS = 'おまえ あんた きさま てめ こいつ あいつ そいつ やつ みんな ぜんいん この あの その';
-const ADVERBS = 'まじ がち ほんと ほんま めちゃ めっちゃ やっぱ ぶっちゃけ もう はやく はよ ねえ おい うわ うわっ 超';
+const ADVERBS = 'まじ がち ほんと ほんま めちゃ めっちゃ やっぱ ぶっちゃけ もう はやく はよ 超';
+const INTERJECTIONS = 'ねえ おい うわ うわっ';
 const HONORIFICS = 'さん くん ちゃん せんせい せんぱい';
 const PRECEDING_PARTICLES = 'は が も の に で と を な ね よ ら て けど';
 const FOLLOWING_PARTICLES = 'は が も の に で と を な ね よ か わ ぞ べや って けど しか ばかり くらい ぐらい ほど';
@@ -25,8 +26,16 @@ function splitWords(...lists: string[]): string[] {
   return lists.join(' ').split(' ');
 }
 
-const PRECEDING_WORDS = splitWords(PRONOUNS, ADVERBS, HONORIFICS);
-const FOLLOWING_WORDS = splitWords(PRONOUNS, ADVERBS, HONORIFICS, FOLLOWING_PARTICLES, COPULAS, SUFFIXES);
+const PRECEDING_WORDS = splitWords(PRONOUNS, ADVERBS, INTERJECTIONS, HONORIFICS);
+const FOLLOWING_WORDS = splitWords(
+  PRONOUNS,
+  ADVERBS,
+  INTERJECTIONS,
+  HONORIFICS,
+  FOLLOWING_PARTICLES,
+  COPULAS,
+  SUFFIXES,
+);
 
 /** True if the letters before and after `index` have no gap between them and match `pairPattern`. */
 function isInsidePair({ letters, gapIndexes }: LetterSequence, index: number, pairPattern: RegExp): boolean {

@@ -106,9 +106,13 @@ describe('migration 0026', () => {
     expect(blocked.filter((blockedWord) => blockedWord.includes(word))).toEqual([]);
   });
 
-  test('does not block a new word that an editor allowed', async () => {
-    await insertWord(server.database, { list: 'allowed', word: 'ぼんくら' });
+  test('adds a new word', async () => {
+    expect((await runMigration(wordListAdditionsMigration)).blocked).toContain('トンマ');
+  });
 
-    expect((await runMigration(wordListAdditionsMigration)).blocked).not.toContain('ボンクラ');
+  test('does not block a new word that an editor allowed', async () => {
+    await insertWord(server.database, { list: 'allowed', word: 'とんま' });
+
+    expect((await runMigration(wordListAdditionsMigration)).blocked).not.toContain('トンマ');
   });
 });
